@@ -1,0 +1,52 @@
+"""Derives a recipe's nutrition, diet type and allergens from its (food, grams) pairs."""
+
+from collections.abc import Iterable, Sequence
+from typing import Protocol
+
+from app.nutrition.amounts import scale_amounts, sum_amounts
+from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.diet import Allergen, FoodDietType
+
+
+class IngredientFood(Protocol):
+    @property
+    def per100g(self) -> NutrientAmounts: ...
+
+    @property
+    def diet_type(self) -> FoodDietType: ...
+
+    @property
+    def allergens(self) -> Sequence[str] | None:
+        """Allergen values, or None when they are unknown."""
+
+
+WeighedFood = tuple[IngredientFood, float]
+
+
+def calculate_nutrition_per_serving(ingredients: Iterable[WeighedFood], servings: int) -> NutrientAmounts:
+    """Sum the ingredients' nutrients, without cooking losses, and divide by `servings`."""
+    return sum_amounts(scale_amounts(food.per100g, grams / 100 / servings) for food, grams in ingredients)
+
+
+def calculate_grams_per_serving(ingredients: Iterable[WeighedFood], servings: int) -> float:
+    return sum(grams for _, grams in ingredients) / servings
+
+
+def derive_diet_type(ingredients: Iterable[WeighedFood]) -> FoodDietType:
+    """Return the strictest diet type that every ingredient is known to satisfy."""
+    diet_types = {food.diet_type for food, _ in ingredients}
+    if not diet_types or FoodDietType.UNKNOWN in diet_types:
+        return FoodDietType.UNKNOWN
+    if FoodDietType.VEGETARIAN in diet_types:
+        return FoodDietType.VEGETARIAN
+    return FoodDietType.VEGAN
+
+
+def derive_allergens(ingredients: Iterable[WeighedFood]) -> tuple[Allergen, ...] | None:
+    """Return the union of the ingredients' allergens, or None if any ingredient's are unknown."""
+    present: set[str] = set()
+    for food, _ in ingredients:
+        if food.allergens is None:
+            return None
+        present.update(food.allergens)
+    return tuple(allergen for allergen in Allergen if allergen in present)
