@@ -1,0 +1,169 @@
+# Common foods that SR28 lacks, by key. Their figures are calculated from `ingredients`.
+#   ingredients: grams of each SR28 food number or common food key
+#   yield_grams: finished weight, where cooking or drying changes it
+#   values:      published amounts per 100 g, which replace the calculated ones; they need a `source`
+#   unknown:     nutrients that the ingredients cannot predict
+
+# Fortified and published figures
+iodised-salt:
+  ingredients: {salt: 100}
+  values: {iodine: 5200}
+  source: USDA, FDA and ODS-NIH iodine database, release 4 (78 µg in 1.5 g)
+nori:
+  ingredients: {"11446": 100}
+  yield_grams: 16
+  values: {iodine: 2320}
+  unknown: [vitamin_c]
+  source: USDA, FDA and ODS-NIH iodine database, release 4 (116 µg in 5 g)
+oat-milk:
+  ingredients: {rolled-oats: 7, rapeseed-oil: 2.1, salt: 0.1, water: 90.8}
+  values: {kcal: 45, b12: 0.5, calcium: 148.5, vitamin_d: 1.7, potassium: 148, sugars: 2.32}
+  unknown: [phosphorus, vitamin_a, retinol, riboflavin]
+  source: USDA FNDDS 2021–23 (kcal, b12) and FoodData Central food 2257046 (the others)
+soya-mince-dry:
+  ingredients: {"16117": 100}
+  values: {kcal: 366, protein: 51.1, b12: 0}
+  source: USDA FNDDS 2021–23, textured vegetable protein
+soya-chunks-dry:
+  ingredients: {soya-mince-dry: 100}
+soya-mince-cooked:
+  ingredients: {soya-mince-dry: 100, water: 200}
+nutritional-yeast:
+  # Baker's yeast is the same species, Saccharomyces cerevisiae.
+  ingredients: {dried-yeast: 100}
+  unknown: [b12]
+fortified-nutritional-yeast:
+  ingredients: {dried-yeast: 100}
+  values: {b12: 40}
+  unknown: [folic_acid]
+  source: the low end of the label range reported by nutritionqna.com (4 µg in 10 g)
+
+# Vegan versions of foods whose SR28 row includes milk or added vitamins
+dark-chocolate:
+  ingredients: {"19904": 100}
+  unknown: [b12, cholesterol, retinol]
+vegan-butter:
+  ingredients: {"04611": 100}
+  unknown: [b12, vitamin_a, vitamin_b6, vitamin_d, retinol]
+
+# Meat and dairy alternatives
+seitan:
+  ingredients: {vital-wheat-gluten: 100, soy-sauce: 20, water: 180}
+soya-cream:
+  ingredients: {soya-milk: 85, sunflower-oil: 15}
+cashew-cheese:
+  ingredients: {cashews: 100, water: 60, lemon-juice: 15, nutritional-yeast: 5, salt: 2}
+vegan-mayonnaise:
+  ingredients: {rapeseed-oil: 68, soya-milk: 25, cider-vinegar: 4, yellow-mustard: 2, salt: 1}
+vegan-pesto:
+  ingredients: {basil: 50, olive-oil: 60, pine-nuts: 35, nutritional-yeast: 8, lemon-juice: 8, garlic: 4, salt: 2}
+light-coconut-milk:
+  ingredients: {coconut-milk: 35, water: 65}
+
+# Spice blends
+mixed-herbs:
+  ingredients: {dried-thyme: 1, dried-oregano: 1, dried-marjoram: 1, dried-basil: 1}
+garam-masala:
+  ingredients: {coriander-seeds: 30, cumin-seeds: 25, black-pepper: 15, cinnamon: 12, cardamom: 12, cloves: 6}
+five-spice:
+  ingredients: {aniseed: 25, fennel-seeds: 25, cinnamon: 25, black-pepper: 15, cloves: 10}
+berbere:
+  ingredients: {paprika: 45, cayenne: 20, coriander-seeds: 10, fenugreek-seeds: 8, ground-ginger: 7, cardamom: 5, allspice: 5}
+zaatar:
+  ingredients: {dried-thyme: 35, sesame-seeds: 30, dried-oregano: 20, sumac: 10, salt: 5}
+ras-el-hanout:
+  ingredients: {cumin-seeds: 25, coriander-seeds: 20, cinnamon: 15, ground-ginger: 15, turmeric: 10, black-pepper: 10, allspice: 5}
+baharat:
+  ingredients: {black-pepper: 20, paprika: 20, cumin-seeds: 20, coriander-seeds: 15, cinnamon: 10, allspice: 10, nutmeg: 5}
+cajun-seasoning:
+  ingredients: {paprika: 40, garlic-powder: 15, onion-powder: 15, cayenne: 10, black-pepper: 10, dried-thyme: 10}
+jerk-seasoning:
+  ingredients: {allspice: 30, onion-powder: 20, dried-thyme: 15, cayenne: 15, garlic-powder: 10, black-pepper: 5, cinnamon: 5}
+
+# Pastes and sauces
+chilli-oil:
+  ingredients: {rapeseed-oil: 90, cayenne: 10}
+dark-soy-sauce:
+  ingredients: {soy-sauce: 85, black-treacle: 15}
+kecap-manis:
+  ingredients: {brown-sugar: 60, soy-sauce: 35, water: 5}
+gochujang:
+  ingredients: {miso: 35, "19352": 25, cayenne: 12, sugar: 8, salt: 3, water: 17}
+doubanjiang:
+  ingredients: {red-chilli: 55, fava-beans-cooked: 25, salt: 13, plain-flour: 7}
+sweet-chilli-sauce:
+  ingredients: {sugar: 45, water: 28, white-vinegar: 12, red-chilli: 8, garlic: 3, cornflour: 2, salt: 2}
+sambal-oelek:
+  ingredients: {red-chilli: 85, white-vinegar: 10, salt: 5}
+harissa:
+  ingredients: {dried-chillies: 20, water: 50, olive-oil: 15, garlic: 7, coriander-seeds: 3, caraway-seeds: 2, salt: 3}
+chipotle-paste:
+  ingredients: {dried-chillies: 18, tomato-puree: 20, water: 42, cider-vinegar: 12, sugar: 5, salt: 3}
+red-curry-paste:
+  ingredients: {dried-chillies: 15, shallot: 22, lemongrass: 18, garlic: 15, ginger: 10, salt: 7, coriander-seeds: 3, water: 10}
+green-curry-paste:
+  ingredients: {green-chilli: 35, lemongrass: 18, shallot: 15, garlic: 13, ginger: 9, salt: 7, coriander-seeds: 3}
+yellow-curry-paste:
+  ingredients: {shallot: 25, lemongrass: 20, garlic: 17, ginger: 10, dried-chillies: 8, salt: 7, turmeric: 5, cumin-seeds: 3, water: 5}
+tamarind-paste:
+  ingredients: {"09322": 50, water: 50}
+dried-hibiscus:
+  ingredients: {"09311": 100}
+  yield_grams: 15
+  unknown: [vitamin_c]
+pomegranate-molasses:
+  ingredients: {pomegranate-juice: 500}
+  yield_grams: 100
+mirin:
+  ingredients: {rice-wine: 70, sugar: 30}
+preserved-lemon:
+  ingredients: {lemon: 60, lemon-zest: 32, salt: 8}
+creme-fraiche:
+  ingredients: {double-cream: 85, buttermilk: 15}
+guacamole:
+  ingredients: {avocado: 200, tomato: 40, onion: 20, lime-juice: 15, salt: 2}
+
+# Doughs
+chapati:
+  ingredients: {wholemeal-flour: 100, water: 65, rapeseed-oil: 4, salt: 1}
+  yield_grams: 145
+shortcrust-pastry:
+  ingredients: {plain-flour: 100, vegan-butter: 50, water: 18}
+dumpling-wrappers:
+  ingredients: {plain-flour: 100, water: 40, salt: 1}
+gnocchi:
+  ingredients: {potato-boiled: 100, plain-flour: 30, salt: 1}
+korean-rice-cakes:
+  ingredients: {rice-flour: 100, water: 60, salt: 1}
+
+# Simple dishes and drinks
+porridge-soya:
+  ingredients: {rolled-oats: 45, soya-milk: 270}
+  yield_grams: 290
+porridge-milk:
+  ingredients: {rolled-oats: 45, semi-skimmed-milk: 270}
+  yield_grams: 290
+roast-potatoes:
+  ingredients: {potato: 1000, rapeseed-oil: 35}
+  yield_grams: 720
+roasted-chickpeas:
+  ingredients: {chickpeas-cooked: 250, olive-oil: 10, salt: 1}
+  yield_grams: 125
+dal:
+  ingredients: {red-lentils-dry: 200, water: 750, onion: 100, tomato: 100, rapeseed-oil: 25, garlic: 10, turmeric: 3, salt: 5}
+  yield_grams: 1000
+lentil-soup:
+  ingredients: {red-lentils-dry: 150, vegetable-stock: 1000, carrot: 150, onion: 110, olive-oil: 15}
+  yield_grams: 1250
+frozen-berries:
+  ingredients: {"09318": 1, "09518": 1, "09054": 1, "09048": 1}
+fruit-smoothie:
+  ingredients: {strawberries: 80, banana: 70, apple-juice: 100}
+latte:
+  ingredients: {espresso: 60, semi-skimmed-milk: 240}
+soya-latte:
+  ingredients: {espresso: 60, soya-milk: 240}
+oat-latte:
+  ingredients: {espresso: 60, oat-milk: 240}
+tea-with-milk:
+  ingredients: {black-tea: 220, semi-skimmed-milk: 30}
