@@ -19,8 +19,8 @@ class ServingBounds:
 
 SERVING_BOUNDS = {
     Meal.BREAKFAST: ServingBounds(grams=(45, 900), kcal=(180, 750), sodium_mg=(0, 1150)),
-    Meal.LUNCH: ServingBounds(grams=(130, 1100), kcal=(270, 880), sodium_mg=(0, 1200)),
-    Meal.DINNER: ServingBounds(grams=(160, 1200), kcal=(320, 1000), sodium_mg=(0, 1200)),
+    Meal.LUNCH: ServingBounds(grams=(100, 1100), kcal=(270, 880), sodium_mg=(0, 1200)),
+    Meal.DINNER: ServingBounds(grams=(120, 1200), kcal=(320, 1000), sodium_mg=(0, 1200)),
     Meal.SNACK: ServingBounds(grams=(12, 600), kcal=(40, 520), sodium_mg=(0, 800)),
 }
 MAX_TOTAL_SPICE_GRAMS = 16

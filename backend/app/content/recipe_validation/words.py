@@ -7,7 +7,7 @@ from app.content.food_table import FoodRecord
 from app.content.recipe_record import convert_to_ascii
 
 WORD = re.compile(r"[a-z]+")
-IRREGULAR_PLURALS = {"leaves": "leaf", "loaves": "loaf", "halves": "half", "chillies": "chilli"}
+IRREGULAR_PLURALS = {"leaves": "leaf", "loaves": "loaf", "halves": "half", "chillies": "chilli", "greens": "greens"}
 
 # Words of a food's name that do not identify the food.
 QUALIFIER = re.compile(
@@ -48,7 +48,7 @@ def get_singular(word: str) -> str:
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` as lower-case ASCII singulars, without numbers or punctuation."""
-    return [get_singular(word) for word in WORD.findall(convert_to_ascii(text))]
+    return [get_singular(word) for word in WORD.findall(convert_to_ascii(text).replace("'", ""))]
 
 
 def get_food_words(food: FoodRecord) -> frozenset[str]:
