@@ -7,7 +7,13 @@ from app.content.food_table import FoodRecord
 from app.content.recipe_record import convert_to_ascii
 
 WORD = re.compile(r"[a-z]+")
-IRREGULAR_PLURALS = {"leaves": "leaf", "loaves": "loaf", "halves": "half", "chillies": "chilli", "greens": "greens"}
+IRREGULAR_PLURALS = {
+    "leaves": "leaf",
+    "loaves": "loaf",
+    "halves": "half",
+    "chillies": "chilli",
+    "greens": "greens",
+}
 
 # Words of a food's name that do not identify the food.
 QUALIFIER = re.compile(

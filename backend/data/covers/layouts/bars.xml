@@ -1,0 +1,18 @@
+<g>
+  <include part="table"/>
+  <include part="lined-board"/>
+  <repeat at="-88 -54 -5; 0 -56 2; 88 -56 -3; -86 48 3; 2 46 -4; 92 48 10">
+    <rect x="-36" y="-36" width="79" height="88" rx="7" fill="#3a1d05" fill-opacity=".16"/>
+    <rect x="-39" y="-40" width="78" height="87" rx="6" fill="{batter #c9823a 22 -14}"/>
+    <first>
+      <rect if-title="millionaire|nanaimo|tiffin|chocolate.*(bar|slice|square)|bark" x="-39" y="-43" width="78" height="76" rx="6" fill="{chocolate +6}"/>
+      <rect if-has="jam" x="-39" y="-43" width="78" height="76" rx="6" fill="{jam}"/>
+      <g>
+        <rect x="-39" y="-43" width="78" height="76" rx="6" fill="{batter #d9993f 16}"/>
+        <scatter of="oat grain" coverage=".6" coat="{batter} 50" area="rect -38 -42 76 74"/>
+      </g>
+    </first>
+    <path d="M-28 -26l14 -5l9 5M4 18l12 -6l12 3" stroke="{batter +22}" stroke-width="2"/>
+    <include part="sprinkles" transform="translate(0 -5) scale(1.12)"/>
+  </repeat>
+</g>

@@ -1,0 +1,14 @@
+<g>
+  <include part="table"/>
+  <include part="plate" main="{tint +45}"/>
+  <include part="sweet-props"/>
+  <repeat at="0 -78; 68 -40; 68 38; 0 78; -68 40; -68 -38; 0 0">
+    <circle cx="4" cy="6" r="39" fill="url(#shadow)"/>
+    <first>
+      <include if-has="aromatic vegetable seasoning" part="sphere" main="{blend #d08a35 62}"/>
+      <include if-has="dried_fruit" part="sphere" main="{blend batter 35}"/>
+      <include part="sphere" main="{batter}"/>
+    </first>
+    <scatter of="seed oat nut | herb flakes cocoa" limit="2" count="26" max-extent="5" area="circle 0 0 34"/>
+  </repeat>
+</g>

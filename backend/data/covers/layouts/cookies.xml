@@ -1,0 +1,21 @@
+<g>
+  <include part="table"/>
+  <include part="plate" main="{tint}"/>
+  <include part="sweet-props"/>
+  <repeat at="-4 -78; 72 -28 40; 50 62 -20; -42 66 10; -78 -20 -30; 0 -2 0 1.08">
+    <first>
+      <g if-title="cracker|crispbread|shortbread|biscotti|cantucci|thins">
+        <rect x="-36" y="-27" width="78" height="62" rx="8" fill="#2b2118" fill-opacity=".2"/>
+        <rect x="-38" y="-31" width="76" height="62" rx="7" fill="{batter #e2a650 25}" stroke="{batter #c9823a 45 -4}" stroke-width="4"/>
+        <path d="M-20 -12H22M-20 12H22" stroke="{batter -30}" stroke-width="3.5" stroke-dasharray=".1 20"/>
+      </g>
+      <g>
+        <circle cx="2" cy="5" r="44" fill="#2b2118" fill-opacity=".2"/>
+        <path d="M-43 0C-45 -24 -24 -44 0 -43C26 -45 44 -22 43 0C45 26 22 44 0 43C-24 45 -44 24 -43 0" fill="{batter #c9823a 38 -5}"/>
+        <circle cx="-1" cy="-2" r="37" fill="{batter #e2a650 22}"/>
+        <path d="M-24 -12l10 -5l6 5M6 18l10 -6l9 2M4 -26l8 6M-20 16l7 4" stroke="{batter -18}" stroke-width="1.6"/>
+      </g>
+    </first>
+    <include part="sprinkles" transform="scale(1.08)"/>
+  </repeat>
+</g>

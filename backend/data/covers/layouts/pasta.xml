@@ -1,0 +1,14 @@
+<g>
+  <include part="table"/>
+  <include part="fork"/>
+  <include part="bowl"/>
+  <circle r="114" fill="{sauce -6}"/>
+  <first>
+    <scatter if-has="pasta" of="pasta" limit="1" coverage="1.25" scale="1.2" coat="{sauce} 33" area="circle 0 0 121"/>
+    <include if-has="grain" part="grain-bed" main="{grain sauce 40}"/>
+    <scatter shape="gnocchi" colour="{dough sauce 20}" coverage="1" scale="1.2" area="circle 0 0 118"/>
+  </first>
+  <scatter shape="spot" colour="{sauce}" count="26" shadow="none" area="circle 0 0 104"/>
+  <scatter of="piece" form="cooked" coverage=".26" coat="{sauce} 8" area="circle 0 0 110"/>
+  <include part="garnish"/>
+</g>

@@ -1,0 +1,19 @@
+<g>
+  <include part="table"/>
+  <first>
+    <include if-title="paella" part="pan"/>
+    <g>
+      <include part="utensil"/>
+      <include part="bowl"/>
+    </g>
+  </first>
+  <first>
+    <include if-has="puree hot_sauce" part="grain-bed" main="{grain sauce 68}"/>
+    <include if-food="turmeric|saffron|beetroot|curry" part="grain-bed" main="{grain sauce 68}"/>
+    <include part="grain-bed" main="{grain sauce 36}"/>
+  </first>
+  <scatter unless-has="grain" shape="crumb" colour="{batter +15}" coverage=".7" shadow="none" area="circle 0 0 118"/>
+  <scatter of="piece dal" form="cooked" coverage=".33" max-extent="19" area="circle 0 0 112"/>
+  <include part="garnish"/>
+  <scatter of="citrus" limit="1" count="1" scale="1.2" area="circle 72 62 10"/>
+</g>

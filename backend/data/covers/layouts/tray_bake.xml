@@ -1,0 +1,12 @@
+<g>
+  <include part="table"/>
+  <g transform="rotate(-3)">
+    <include part="tray"/>
+    <scatter shape="spot" colour="{sauce}" count="40" scale="2.2" shadow="none" area="rect -134 -104 268 208"/>
+    <scatter of="piece pasta | base nut" form="cooked" limit="6" coverage=".92" scale="1.35" coat="{sauce -10} 14" area="rect -138 -108 276 216"/>
+    <repeat at="-50 0; 50 0 180">
+      <include part="garnish" transform="scale(.92)"/>
+    </repeat>
+    <scatter of="citrus" limit="1" count="2" area="rect -130 -100 260 200"/>
+  </g>
+</g>
