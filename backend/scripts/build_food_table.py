@@ -5,8 +5,8 @@ from pathlib import Path
 import typer
 
 from app.content.food_table import FOOD_TABLE_PATH
+from scripts.food_table.corrections import add_iodine, apply_corrections
 from scripts.food_table.records import build_common_entries, build_usda_entries
-from scripts.food_table.source_files import read_csv_rows
 from scripts.food_table.sr28 import read_sr28
 from scripts.food_table.writer import write_food_table
 
@@ -14,8 +14,8 @@ from scripts.food_table.writer import write_food_table
 def build_food_table(sr28_directory: Path) -> None:
     """Build the food table from FOOD_DES.txt, NUT_DATA.txt and WEIGHT.txt in SR28_DIRECTORY."""
     usda_foods = read_sr28(sr28_directory)
-    for row in read_csv_rows("iodine.csv"):
-        usda_foods[row["usda_id"]].per100g["iodine"] = 100 * float(row["iodine_ug"]) / float(row["grams"])
+    apply_corrections(usda_foods)
+    add_iodine(usda_foods)
 
     entries = list(build_common_entries(usda_foods))
     common_ids = {entry.record.external_id for entry in entries}

@@ -17,9 +17,9 @@ from app.search.tokenizer import tokenize_text
 from app.search.vocabulary import Vocabulary
 
 # The share of a name that follows its first comma, such as "cooked" in "Lentils, cooked".
-QUALIFIER_SHARE = 0.1
+QUALIFIER_SHARE = 0.05
 KEYWORD_WEIGHT = -0.15
-ALIAS_PENALTY = 0.1
+ALIAS_PENALTY = 0.15
 PENALTY_PER_RANK = 0.08
 MAX_PENALIZED_RANK = 15
 MISSING_OPTIONAL_PENALTY = 0.2

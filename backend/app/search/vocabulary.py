@@ -11,7 +11,7 @@ from app.search.query_terms import SYNONYMS_BY_STEM
 from app.search.tokenizer import stem_token
 
 SYNONYM_PENALTY = 0.05
-PREFIX_PENALTY = 0.4
+PREFIX_PENALTY = 0.5
 PENALTY_PER_EDIT = 0.4
 MIN_LENGTH_FOR_ONE_EDIT = 4
 MIN_LENGTH_FOR_TWO_EDITS = 7

@@ -11,23 +11,24 @@
     bread and butter pickles, '^oil, \w+ butter', '^refried beans, canned, vegetarian', cream style]
 - result: vegetarian
   match: [morningstar, gardenburger, worthington, loma linda]
+  unless: [parmesan]
 - result: unknown
   match: [meatless, vegetarian (fillets|meatloaf), veggie burgers, saltines, fish-shaped, '^rolls, hamburger',
-    ^pickle relish, animal crackers, '^cookies, animal', '^sauce, (duck|steak)', goldfish, 'hamburger buns?',
-    'hot dog buns?']
+    ^pickle relish, animal crackers, '^cookies, animal', '^sauce, (duck|steak)', 'goldfish.*crackers',
+    hamburger rolls, oyster crackers, limburger, parmesan garlic wings]
 
 # Meat, fish and slaughter products
 - result: excluded
   match: [beef\w*, pork, chicken, turkey, ham, bacon, lamb, mutton, veal, duck, goose, 'meats?', 'meatballs?', meaty,
     'sausages?', 'franks?', 'frankfurters?', pepperoni, salami, sirloin, steak, '\w*burgers?', 'hot ?dogs?', lard,
     tallow, animal fat, \w*fish, 'clams?', 'oysters?', shrimp, crab, lobster, tuna, salmon, shark, anchov\w+,
-    'gelatins?', 'marshmallows?', "s'?mores?", rennin, worcestershire, caesar, human, isinglass]
+    'gelatins?', 'marshmallows?', "s'?mores?", rennin, worcestershire, caesar, green goddess, human, isinglass]
   unless: ['^egg, ', coconut meat, grated meat, steak (fries|cut), without meat, no meat]
 - result: excluded # cheeses whose definition requires animal rennet
   match: [parmesan, romano, pecorino, gruyere, gorgonzola, roquefort, fontina]
-- result: excluded # usually made with lard, pork or gelatine
+- result: excluded # usually made with lard, suet, pork or gelatine
   match: ['^beans, baked, home', refried beans, ^chili with beans, '^beans, chili', rice krispies treats,
-    lucky charms, frosted mini-wheats, pop-tarts.*frosted, starburst]
+    lucky charms, frosted mini-wheats, pop-tarts.*frosted, starburst, '^pie, mince']
   unless: [vegetarian]
 
 # Dishes are kept only when the name gives no reason to expect meat or meat stock
@@ -38,7 +39,8 @@
   groups: [soups_sauces]
   match: [gravy, chowder, gumbo, wonton, won ton, egg drop, hot and sour, consomme, bouillon, ramen, 'noodles?',
     scotch broth, 'pepper ?pot', wedding, '(soup,|french) onion', pot roast, rib, stew, fajita, chunky, sofrito,
-    goldfish, 'shapes?', stars, alphabet, jambalaya, split pea, dumplings]
+    goldfish, 'shapes?', stars, alphabet, jambalaya, split pea, dumplings, scooby-doo, phineas, golden mushroom,
+    tortilla, '(campbell.s|healthy request).*(vegetable|minestrone|lentil) soup']
 - result: excluded
   groups: [fast_food, meals, restaurant]
   unless: [french fri\w+, 'hash ?browns?', hash brown rounds, onion rings, coleslaw, sundae, cone, shake, 'cookies?',
@@ -50,7 +52,7 @@
   groups: [native]
   match: ['^\w*berr(y|ies), (wild|raw|low|high)', ^chokecherries, ^prickly pears, ^agave, ^cattail, ^lambsquarters,
     ^prairie turnips, ^rose hips, ^stinging nettles, ^hazelnuts, ^pinon nuts, ^plums, ^rhubarb, ^squash,
-    '^corn, ', ^cornmeal, ^melon, ^willow, ^sourdock, ^fireweed, ^tea]
+    '^corn, ', ^cornmeal, ^melon, '^willow, young', ^sourdock, ^fireweed, ^tea]
 - result: excluded
   groups: [native]
 
@@ -59,7 +61,7 @@
   groups: [dairy]
   match: ['^egg, ', ^eggnog, '^butter,', ^butter oil, '^milk, ', '^cream, (fluid|sour, cultured)', ^kefir,
     '^yogurt, (greek, )?plain', '^cream substitute, powdered', ^dulce de leche, '^cheese, (cottage|cream|ricotta)']
-  unless: [filled, imitation, '^butter, light', with fruit]
+  unless: [filled, imitation, '^butter, light', with fruit, with vegetables, strawberry]
 - result: vegetarian
   groups: [vegetables]
   match: ['^potatoes, (mashed|scalloped|au gratin), home', flakes without milk.*added, herbs and cheese,
@@ -84,7 +86,8 @@
   unless: [milk, butter, cream, cheese, 'eggs?', honey, margarine, yogurt, soymilk, 'vitamins? .*\bd', fortified, fried,
     sauteed, hash brown, puffs, breaded, o'brien, au gratin, scalloped, '^potatoes, mashed', seasoned, seasoning,
     kimchi, smoothie, maraschino, candied, glazed, formulated, flavor\w*, restaurant, chow mein, spread,
-    'potatoes, .*roasted', '^beans, baked', pie mix, spanish style, japanese style, '^vitasoy(?!.*tofu)']
+    'potatoes, .*roasted', '^beans, baked', pie mix, spanish style, japanese style,
+    ruby red, potato wedges, 'cooked, stewed', shellie, harvard, v-lite, antioxidants, '^vitasoy(?!.*tofu)']
 - result: vegan
   groups: [fats]
   match: ['^oil, ', '^vegetable oil, ', vinegar and oil]

@@ -42,11 +42,24 @@ fortified-nutritional-yeast:
 dark-chocolate:
   ingredients: {"19904": 100}
   unknown: [b12, cholesterol, retinol]
+burger-bun:
+  ingredients: {"18350": 100}
+  unknown: [b12, vitamin_a, retinol]
+breadcrumbs:
+  ingredients: {"18079": 100}
+  unknown: [b12]
+hoisin-sauce:
+  ingredients: {"06175": 100}
+  unknown: [cholesterol]
 vegan-butter:
   ingredients: {"04611": 100}
   unknown: [b12, vitamin_a, vitamin_b6, vitamin_d, retinol]
 
-# Meat and dairy alternatives
+# Protein foods and dairy alternatives
+paneer:
+  # Queso blanco is also an acid-set fresh cheese, but it is salted.
+  ingredients: {"01229": 100}
+  unknown: [sodium]
 seitan:
   ingredients: {vital-wheat-gluten: 100, soy-sauce: 20, water: 180}
 soya-cream:
@@ -123,7 +136,7 @@ creme-fraiche:
 guacamole:
   ingredients: {avocado: 200, tomato: 40, onion: 20, lime-juice: 15, salt: 2}
 
-# Doughs
+# Doughs and baked goods
 chapati:
   ingredients: {wholemeal-flour: 100, water: 65, rapeseed-oil: 4, salt: 1}
   yield_grams: 145
@@ -135,6 +148,21 @@ gnocchi:
   ingredients: {potato-boiled: 100, plain-flour: 30, salt: 1}
 korean-rice-cakes:
   ingredients: {rice-flour: 100, water: 60, salt: 1}
+digestive-biscuit:
+  ingredients: {plain-flour: 54, wholemeal-flour: 16, palm-oil: 20, sugar: 16, salt: 1}
+  yield_grams: 100
+oatcake:
+  ingredients: {rolled-oats: 90, sunflower-oil: 12, salt: 1.5}
+  yield_grams: 98
+flapjack:
+  ingredients: {rolled-oats: 250, butter: 125, brown-sugar: 100, golden-syrup: 60}
+  yield_grams: 505
+crumpet:
+  ingredients: {plain-flour: 100, water: 120, baking-powder: 3, dried-yeast: 2, salt: 1.5}
+  yield_grams: 195
+scone:
+  ingredients: {self-raising-flour: 225, whole-milk: 150, butter: 55, sugar: 25}
+  yield_grams: 390
 
 # Simple dishes and drinks
 porridge-soya:

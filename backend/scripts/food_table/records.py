@@ -8,14 +8,19 @@ from app.nutrition.aisle import Aisle
 from app.nutrition.diet import FoodDietType
 from scripts.food_table.derivation import CompositionResolver
 from scripts.food_table.diet_rules import classify_food
-from scripts.food_table.portions import MAX_PORTION_COUNT, convert_measures, resolve_portions
+from scripts.food_table.portions import (
+    MAX_PORTION_COUNT,
+    choose_default_count,
+    convert_measures,
+    resolve_portions,
+)
 from scripts.food_table.source_files import read_csv_rows
 from scripts.food_table.sr28 import UsdaFood
 from scripts.food_table.usda_names import has_brand_name, split_description
 
 # Common foods have search ranks 1 to 4.
-GENERIC_FOOD_RANK = 7
-BRANDED_FOOD_RANK = 9
+GENERIC_FOOD_RANK = 10
+BRANDED_FOOD_RANK = 13
 
 
 class TableEntry(NamedTuple):
@@ -73,6 +78,7 @@ def _build_common_entry(aisle: Aisle, row: dict[str, str], resolver: Composition
 
 def _build_usda_entry(food: UsdaFood, group: dict[str, str], diet_type: FoodDietType) -> TableEntry:
     name, description = split_description(food.description)
+    portions = convert_measures(food.measures, keep_unmapped=True)[:MAX_PORTION_COUNT]
     record = FoodRecord(
         external_id=food.usda_id,
         source="fdc",
@@ -85,8 +91,8 @@ def _build_usda_entry(food: UsdaFood, group: dict[str, str], diet_type: FoodDiet
         allergens=None,
         aisle=Aisle(group["aisle"]),
         thumbnail=group["thumbnail"],
-        portions=tuple(convert_measures(food.measures, keep_unmapped=True)[:MAX_PORTION_COUNT]),
-        default_portion_count=1,
+        portions=tuple(portions),
+        default_portion_count=choose_default_count(food, portions),
         is_suggestable=False,
         search_rank=BRANDED_FOOD_RANK if has_brand_name(food.description) else GENERIC_FOOD_RANK,
         per100g=food.per100g,

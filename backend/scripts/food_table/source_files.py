@@ -1,7 +1,6 @@
 """Reads the editable inputs of the food table."""
 
 import csv
-from pathlib import Path
 
 import yaml
 

@@ -1,0 +1,45 @@
+import json
+from pathlib import Path
+
+import pytest
+
+from app.content.food_table import load_food_table
+from app.search.food_documents import build_food_document
+from app.search.text_index import TextIndex
+
+FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
+FOODS = load_food_table()
+
+
+@pytest.fixture(scope="module")
+def food_index():
+    return TextIndex(
+        [
+            build_food_document(food.name, food.name_es, food.aliases, food.description, food.search_rank)
+            for food in FOODS
+        ]
+    )
+
+
+def search_top_ids(food_index, query):
+    return {FOODS[index].external_id for index in food_index.search(query, limit=3)}
+
+
+@pytest.mark.parametrize("filename", ["food_search.json", "food_search_additional.json"])
+def test_top_three_accuracy_is_at_least_95_percent(food_index, filename):
+    cases = json.loads((FIXTURE_DIRECTORY / filename).read_bytes())
+    failed_queries = [
+        case["query"]
+        for case in cases
+        if search_top_ids(food_index, case["query"]).isdisjoint(case["expectedExternalIds"])
+    ]
+    assert len(failed_queries) <= 0.05 * len(cases), failed_queries
+
+
+@pytest.mark.parametrize("field", ["name", "name_es"])
+def test_every_common_food_is_found_by_its_name(food_index, field):
+    names_by_id = {food.external_id: getattr(food, field) for food in FOODS if food.key}
+    failed_names = [
+        name for food_id, name in names_by_id.items() if food_id not in search_top_ids(food_index, name)
+    ]
+    assert failed_names == []
