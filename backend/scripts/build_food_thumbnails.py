@@ -29,17 +29,17 @@ def _tint_image(image: Image.Image, colour: str, region: str) -> Image.Image:
     """Recolour the pixels of `region` (all pixels if it is empty), keeping their shading."""
     pixels = np.array(image)
     hue, saturation, _ = (np.array(band) for band in image.convert("RGB").convert("HSV").split())
+    luminance = np.array(image.convert("L"), dtype=float)
     regions = {
         "pale": saturation < 70,
         "warm": (hue < 40) | (hue > 215),
         "cool": hue > 130,
-        "red": (hue < 20) | (hue > 215),
+        "red": ((hue < 16) | (hue > 225)) & (luminance < 150) & (saturation > 60),
     }
     mask = pixels[..., 3] > 0
     if region:
         mask &= regions[region]
-    luminance = np.array(image.convert("L"), dtype=float)[mask]
-    shading = luminance - np.median(luminance)
+    shading = luminance[mask] - np.median(luminance[mask])
     pixels[mask, :3] = np.clip(np.array(ImageColor.getrgb(colour)) + shading[:, None], 0, 255)
     return Image.fromarray(pixels)
 
