@@ -8,7 +8,7 @@ import typer
 from app.content.food_table import load_food_table
 from app.content.recipe_library import RECIPE_DIRECTORY, parse_recipe_directory
 from app.content.recipe_validation.summary import MAX_QUICK_MINUTES, summarise_recipes
-from app.content.recipe_validation.validator import validate_library
+from app.content.recipe_validation.validator import index_foods_by_key, validate_library
 from app.nutrition.diet import Meal
 
 
@@ -24,7 +24,7 @@ def validate_recipes(
     def is_selected(path: Path) -> bool:
         return any(path.is_relative_to(selected_path) for selected_path in selected_paths)
 
-    foods_by_key = {food.key: food for food in load_food_table()}
+    foods_by_key = index_foods_by_key(load_food_table())
     library = parse_recipe_directory()
     library_faults = library.faults + validate_library(library.recipes, foods_by_key)
     faults = [fault for fault in library_faults if is_selected(fault.path)]

@@ -3,10 +3,10 @@
 - title: palak|saag|pesto|pistou|green (curry|sauce|goddess|smoothie|soup|shakshuka)|verdes?\b|ghormeh|callaloo|hariyali
   food: spinach|-greens$|^(basil|coriander|parsley|kale|rocket|chard)$
   values: { tint: 5, solubility: 1 }
-- title: chocolate(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro
+- title: chocolate(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|champ[ou]rr?ado
   food: -chocolate$
   values: { tint: 9 }
-- title: scramble|bhurji|akuri|omelet|frittata|quiche|egg
+- title: scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|\beggs?\b
   food: tofu$|^paneer$
   values: { role: piece, group: protein, shape: curd, colour: "#f9d55e" }
 - title: scramble|bhurji|akuri|menemen|fried rice|migas|perico|revuelto|stir-fr|strapatsada

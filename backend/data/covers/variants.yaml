@@ -17,16 +17,19 @@ pancakes:
 flatbread:
   focaccia: focaccia|schiacciata
 dumplings:
+  idli: idli
   samosas: samosa|sambus|samoosa|fatayer|triangle|briouat|\bbrik|singara|samusa
   pasties: empanad|past(y|ies|el|eis)|calzone|turnover|patt(y|ies)|\bpies\b|puffs?\b|pirozh|pyrizh|gujiya
   steamed_buns: momo|khinkali|\bbao|\bbuns?\b|modak|manti
   ravioli: ravioli|tortell|agnolotti|maultasch
+porridge:
+  granola: granola
 smoothie:
   hot_drink: ^(?!.*\b(iced|cold|smoothie|shake|bubble)).*\b(hot|latte|chai|tea|coffee|mulled|warm|atole|champurrado|sahlab|salep|golden milk|cocoa)\b
 muffins:
-  swirl_buns: cinnamon (bun|roll)|swirl|pinwheel|scroll|bullar|chelsea|cardamom bun
+  swirl_buns: cinnamon (bun|roll)|swirl|spiral|pinwheel|scroll|bullar|chelsea|cardamom bun
   buns: ^(?!.*(muffin|cupcake|cups|cakes|friand|magdalena))
 pudding:
   ice_cream: ice cream|nice cream|sorbet|gelato|kulfi|frozen|granita
 stuffed:
-  stuffed_round: pepper|tomato|mushroom|apple|onion|pumpkin|gemista|acorn|portobello
+  stuffed_round: pepper|tomato|pomodori|mushroom|apple|onion|pumpkin|gemista|acorn|portobello

@@ -14,6 +14,9 @@ TITLE_TINT_FACTOR = 1.6
 # The default colour takes part in every mixture, so that a trace of one pigment cannot set the result.
 DEFAULT_PIGMENT_WEIGHT = 25
 DOUGH_GROUPS = ("flour", "bread", "flatbread", "oat")
+# Foods of other groups are taken to be a topping or filling, unless the title names them.
+BATTER_GROUPS = ("milk", "cream", "yogurt", "egg", "fat", "sugar", "cocoa", "chocolate", "paste", "dal")
+UNNAMED_SPICE_BATTER_SHARE = 0.4
 
 
 @dataclass(frozen=True)
@@ -21,6 +24,7 @@ class DishFood:
     appearance: Appearance
     prominence: float
     tint: float
+    is_named_in_title: bool
 
 
 @dataclass(frozen=True)
@@ -48,10 +52,11 @@ def build_dish(title: str, ingredients: Sequence[tuple[str, float]]) -> Dish:
         if appearance is None or appearance.role == "invisible" or grams <= 0:
             continue
         prominence, tint = grams * appearance.prominence, grams * appearance.tint
-        if _is_named_in_title(food_key, title):
+        is_named_in_title = _is_named_in_title(food_key, title)
+        if is_named_in_title:
             prominence *= TITLE_PROMINENCE_FACTOR
             tint *= TITLE_TINT_FACTOR
-        foods.append(DishFood(appearance, prominence, tint))
+        foods.append(DishFood(appearance, prominence, tint, is_named_in_title))
     return Dish(title, sorted(foods, key=lambda food: (-food.prominence, food.appearance.key)))
 
 
@@ -66,18 +71,28 @@ def derive_colours(dish: Dish) -> dict[str, str]:
     for food in reversed(dish.foods):
         appearance = food.appearance
         colours[appearance.group] = colours[appearance.role] = appearance.colour
-        is_dough = appearance.group in DOUGH_GROUPS
         dissolved_tint = food.tint * appearance.solubility
         mixtures["sauce"].append((appearance.colour, dissolved_tint))
         mixtures["blend"].append(
             (appearance.colour, dissolved_tint if appearance.role == "base" else food.tint)
         )
-        mixtures["batter"].append((appearance.colour, food.tint if is_dough else dissolved_tint))
-        mixtures["dough"].append((appearance.colour, food.tint if is_dough else 0))
+        mixtures["batter"].append((appearance.colour, food.tint * _get_batter_share(food)))
+        mixtures["dough"].append((appearance.colour, food.tint if appearance.group in DOUGH_GROUPS else 0))
     return colours | {name: mix_pigments(pigments) for name, pigments in mixtures.items()}
 
 
+def _get_batter_share(food: DishFood) -> float:
+    group = food.appearance.group
+    if group in DOUGH_GROUPS:
+        return 1
+    if group in BATTER_GROUPS or food.is_named_in_title:
+        return food.appearance.solubility
+    return UNNAMED_SPICE_BATTER_SHARE if group == "spice" else 0
+
+
 def _is_named_in_title(food_key: str, title: str) -> bool:
-    noun = re.sub(r"-(dry|cooked|canned|boiled|baked|seeds|juice|zest)$", "", food_key).rpartition("-")[2]
+    noun = re.sub(r"-(dry|cooked|canned|boiled|baked|seeds|juice|zest|puree)$", "", food_key).rpartition("-")[
+        2
+    ]
     stem = re.sub(r"(ies|es|s)$", "", noun)
     return re.search(rf"\b{re.escape(stem)}(y|e|ies|es|s)?\b", title) is not None

@@ -11,9 +11,10 @@ from app.content.covers.geometry import choose_positions, sample_area
 from app.content.covers.sprites import Sprite, SpriteSheet
 
 SHADE_PERCENTS = (-6, -2, 2, 12)
-MAX_PIECES_PER_SPRITE = 520
+MAX_PIECES_PER_AREA = 380
 # Pieces below this radius are drawn first, so that they do not hide larger ones.
 SMALL_PIECE_RADIUS = 6
+MIN_SHADOW_RADIUS = 3
 
 
 @dataclass(frozen=True)
@@ -36,7 +37,8 @@ class PiecePainter:
         markup = []
         for index, sprite in enumerate(sprites):
             centre = cmath.rect(distance, start_angle + index * math.tau / len(sprites))
-            markup.append(self._fill_area([sprite], f"circle {centre.real} {centre.imag} {cluster_radius}"))
+            area = f"circle {centre.real} {centre.imag} {cluster_radius}"
+            markup.append(self._fill_area([replace(sprite, max_coverage=math.inf)], area))
         return "".join(markup)
 
     def draw_row(self, sprites: Sequence[Sprite]) -> str:
@@ -77,15 +79,16 @@ class PiecePainter:
 
     def _count_pieces(self, sprite: Sprite, share: float, area_size: float) -> int:
         if "count" in self.attributes:
-            count = float(self.attributes["count"])
+            count = share * float(self.attributes["count"])
         else:
-            count = float(self.attributes["coverage"]) * area_size / (math.pi * sprite.radius**2)
-        return max(1, round(share * min(count, MAX_PIECES_PER_SPRITE)))
+            coverage = min(share * float(self.attributes["coverage"]), sprite.max_coverage)
+            count = coverage * area_size / (math.pi * sprite.radius**2)
+        return max(1, round(min(count, share * MAX_PIECES_PER_AREA)))
 
     def _draw_piece(self, sprite: Sprite, position: complex, angle: float) -> str:
         sprite = replace(sprite, scale=sprite.scale * (0.92 + 0.14 * self.generator.random()))
         shade = SHADE_PERCENTS[int(len(SHADE_PERCENTS) * self.generator.random())]
         markup = self.sheet.draw_sprite(sprite, position, angle, shade)
-        if self.attributes.get("shadow") == "none":
+        if self.attributes.get("shadow") == "none" or sprite.radius < MIN_SHADOW_RADIUS:
             return markup
         return self.sheet.draw_shadow(sprite, position, angle) + markup

@@ -14,7 +14,9 @@ HueFamily = Literal["neutral", "warm", "green", "purple"]
 # Opposite hues average to grey-brown, so hue families other than the dominant one are attenuated.
 MINOR_FAMILY_WEIGHT = 0.15
 MAX_NEUTRAL_SATURATION = 0.3
-SATURATION_GAIN = 1.08
+SATURATION_GAIN = 1.12
+MAX_SATURATION = 0.82
+ORANGE_HUE = 28 / 360
 
 
 def mix_pigments(pigments: Sequence[tuple[str, float]]) -> str:
@@ -31,7 +33,10 @@ def mix_pigments(pigments: Sequence[tuple[str, float]]) -> str:
     ]
     channels = np.array([parse_colour(colour) for colour, _ in pigments]).clip(0.05)
     hue, saturation, value = colorsys.rgb_to_hsv(*np.exp(np.average(np.log(channels), 0, weights)))
-    return format_colour(colorsys.hsv_to_rgb(hue, min(saturation * SATURATION_GAIN, 0.86), value))
+    if dominant_family == "warm" and hue < ORANGE_HUE:
+        # Diluted tomato and chilli turn orange, where plain mixing would give pink.
+        hue += (ORANGE_HUE - hue) * (1 - saturation)
+    return format_colour(colorsys.hsv_to_rgb(hue, min(saturation * SATURATION_GAIN, MAX_SATURATION), value))
 
 
 def _classify_hue(colour: str) -> HueFamily:

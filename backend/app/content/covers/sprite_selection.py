@@ -10,6 +10,9 @@ from app.content.covers.sprites import Sprite
 DEFAULT_FOOD_LIMIT = 5
 # An exponent below 1 keeps minor ingredients visible beside the main one.
 PROMINENCE_EXPONENT = 0.7
+# A food's coverage is limited by its share of the dish, so that a little onion cannot fill a bowl.
+MIN_COVERAGE_LIMIT = 0.06
+COVERAGE_PER_SHARE = 4.5
 
 
 def select_sprites(dish: Dish, attributes: Mapping[str, str]) -> list[Sprite]:
@@ -22,6 +25,7 @@ def select_sprites(dish: Dish, attributes: Mapping[str, str]) -> list[Sprite]:
 
 
 def _select_food_sprites(dish: Dish, attributes: Mapping[str, str]) -> list[Sprite]:
+    total_prominence = sum(food.prominence for food in dish.select_foods("base piece garnish dal"))
     sprites = []
     for food in dish.select_foods(attributes["of"]):
         appearance = food.appearance
@@ -29,7 +33,9 @@ def _select_food_sprites(dish: Dish, attributes: Mapping[str, str]) -> list[Spri
         if shape_name := attributes.get("shape") or cooked_shape or appearance.shape:
             accent = appearance.accent or appearance.colour
             weight = food.prominence**PROMINENCE_EXPONENT
-            sprites.append(Sprite(shape_name, appearance.colour, accent, weight=weight))
+            share = food.prominence / max(total_prominence, food.prominence)
+            limit = max(MIN_COVERAGE_LIMIT, COVERAGE_PER_SHARE * share)
+            sprites.append(Sprite(shape_name, appearance.colour, accent, weight=weight, max_coverage=limit))
     offset = int(attributes.get("offset", 0))
     return sprites[offset : offset + int(attributes.get("limit", DEFAULT_FOOD_LIMIT))]
 

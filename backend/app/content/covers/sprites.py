@@ -1,5 +1,6 @@
 """Coloured shapes, each defined once in the SVG document and drawn by reference."""
 
+import math
 from dataclasses import dataclass
 
 from app.content.covers.assets import load_shape
@@ -18,6 +19,7 @@ class Sprite:
     scale: float = 1
     weight: float = 1
     """Relative share of the pieces when several sprites are scattered together."""
+    max_coverage: float = math.inf
 
     @property
     def radius(self) -> float:

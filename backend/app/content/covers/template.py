@@ -41,16 +41,14 @@ class TemplateExpander:
             case "include":
                 part = load_template("parts", attributes.pop("part"))
                 transform = attributes.pop("transform", "")
-                return (
-                    f'<g transform="{transform}">{self.expand_element(part, {**colours, **attributes})}</g>'
-                )
+                return _format_group(transform, self.expand_element(part, {**colours, **attributes}))
             case "first":
                 return self._expand_elements(children[:1], colours)
             case "random":
                 return self.expand_element(children[self.generator.integers(len(children))], colours)
             case "repeat":
                 return "".join(
-                    f'<g transform="{_format_transform(*pose.split())}">{self._expand_elements(children, colours)}</g>'
+                    _format_group(_format_transform(*pose.split()), self._expand_elements(children, colours))
                     for pose in attributes["at"].split(";")
                 )
             case "background":
@@ -88,3 +86,7 @@ class TemplateExpander:
 
 def _format_transform(x: str, y: str, angle: str = "0", scale: str = "1") -> str:
     return f"translate({x} {y}) rotate({angle}) scale({scale})"
+
+
+def _format_group(transform: str, markup: str) -> str:
+    return f'<g transform="{transform}">{markup}</g>' if transform else markup

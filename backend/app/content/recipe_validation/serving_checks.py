@@ -41,7 +41,9 @@ def check_serving(recipe: RecipeRecord, foods: Sequence[FoodRecord]) -> Iterator
     yield from _check_range("sodium mg", nutrition.get("sodium", 0), bounds.sodium_mg)
 
     spices = {
-        food.key: grams / recipe.servings for food, grams in weighed_foods if food.aisle == Aisle.SPICES
+        food.key: grams / recipe.servings
+        for food, grams in weighed_foods
+        if food.key and food.aisle == Aisle.SPICES
     }
     yield from _check_range("spice grams", sum(spices.values()), (0, MAX_TOTAL_SPICE_GRAMS))
     for key, grams in spices.items():

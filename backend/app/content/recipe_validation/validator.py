@@ -7,6 +7,10 @@ from app.content.recipe_record import RecipeFault, RecipeRecord
 from app.content.recipe_validation import ingredient_checks, library_checks, serving_checks, step_checks
 
 
+def index_foods_by_key(foods: Sequence[FoodRecord]) -> dict[str, FoodRecord]:
+    return {food.key: food for food in foods if food.key}
+
+
 def validate_library(
     recipes: Sequence[RecipeRecord], foods_by_key: Mapping[str, FoodRecord]
 ) -> list[RecipeFault]:

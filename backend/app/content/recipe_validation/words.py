@@ -59,7 +59,7 @@ def split_words(text: str) -> list[str]:
 
 def get_food_words(food: FoodRecord) -> frozenset[str]:
     """Return the words by which a step may refer to `food`."""
-    return _expand_names(" ".join((food.key, food.name, *food.aliases)))
+    return _expand_names(" ".join((food.key or "", food.name, *food.aliases)))
 
 
 @cache

@@ -3,7 +3,7 @@
   <include part="plate" main="{tint +45}"/>
   <include part="sweet-props"/>
   <repeat at="0 -78; 68 -40; 68 38; 0 78; -68 40; -68 -38; 0 0">
-    <circle cx="4" cy="6" r="39" fill="url(#shadow)"/>
+    <include part="round-shadow" transform="translate(4 6) scale(0.39)"/>
     <first>
       <include if-has="aromatic vegetable seasoning" part="sphere" main="{blend #d08a35 62}"/>
       <include if-has="dried_fruit" part="sphere" main="{blend batter 35}"/>

@@ -4,7 +4,8 @@
   <include part="bowl"/>
   <include part="stew-surface"/>
   <include part="stew-pieces"/>
-  <random>
+  <scatter unless-has="grain mash" of="flatbread" count="3" scale="2" area="ellipse -118 40 40 80"/>
+  <random if-has="grain mash flour">
     <include part="starch-side"/>
     <include part="starch-side" transform="rotate(35)"/>
     <include part="starch-side" transform="rotate(-30)"/>

@@ -1,7 +1,6 @@
 <g>
   <include part="table"/>
   <include part="plate" main="{tint}"/>
-  <ring of="flatbread snack bread" shape="triangle" limit="1" radius="116" count="13" angle="90" scale="1.15"/>
   <include part="props"/>
   <include part="bowl" vessel="#ffffff" transform="scale(.8)"/>
   <include part="liquid" main="{blend}" transform="scale(.83)"/>
@@ -16,4 +15,10 @@
   </first>
   <scatter if-food="paprika|cayenne" shape="speck" colour="#cf421c" count="50" shadow="none" area="circle 0 0 72"/>
   <include part="garnish" transform="scale(.78)"/>
+  <first>
+    <row if-has="flatbread snack" of="flatbread snack" shape="triangle" limit="1" line="-142 20 -84 106" count="4" scale="1.6" angle="-20"/>
+    <repeat if-has="bread" at="-138 56 62 .5; -108 96 42 .5">
+      <include part="bread-slice"/>
+    </repeat>
+  </first>
 </g>

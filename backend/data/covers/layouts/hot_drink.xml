@@ -2,7 +2,7 @@
   <include part="table"/>
   <include part="spoon"/>
   <include part="plate" main="{tint}" transform="scale(.95)"/>
-  <circle cx="7" cy="11" r="108" fill="url(#shadow)"/>
+  <include part="round-shadow" transform="translate(7 11) scale(1.08)"/>
   <rect x="80" y="-15" width="56" height="30" rx="14" fill="#fff" transform="rotate(28)"/>
   <circle r="98" fill="#fff"/>
   <include part="liquid" main="{blend}" transform="scale(.73)"/>

@@ -5,9 +5,9 @@
   <repeat at="8 30; 2 12; -2 -6; -4 -24">
     <ellipse cx="2" cy="9" rx="96" ry="80" fill="#3a1d05" fill-opacity=".16"/>
     <ellipse cy="4" rx="96" ry="80" fill="{batter +22}"/>
-    <ellipse cy="-2" rx="92" ry="74" fill="{batter #dc9a42 45}"/>
+    <ellipse cy="-2" rx="92" ry="74" fill="{batter #e2a040 60}"/>
   </repeat>
-  <ellipse cx="-4" cy="-27" rx="78" ry="61" fill="{batter #c97f2e 55}"/>
+  <ellipse cx="-4" cy="-27" rx="78" ry="61" fill="{batter #d0852c 70}"/>
   <first>
     <g if-has="aromatic herb chilli seasoning">
       <scatter shape="spot" colour="#a85f22" count="16" shadow="none" area="ellipse -4 -26 82 64"/>

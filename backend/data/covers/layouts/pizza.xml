@@ -1,6 +1,6 @@
 <g>
   <include part="table"/>
-  <circle cx="4" cy="8" r="157" fill="url(#shadow)"/>
+  <include part="round-shadow" transform="translate(4 8) scale(1.57)"/>
   <rect x="120" y="-19" width="90" height="38" rx="18" fill="#a9713f" transform="rotate(30)"/>
   <circle r="146" fill="#a9713f"/>
   <circle r="135" fill="#dfa254"/>

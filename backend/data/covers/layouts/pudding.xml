@@ -2,7 +2,7 @@
   <include part="table"/>
   <include part="spoon"/>
   <include part="plate" main="{tint}" transform="scale(.97)"/>
-  <circle cx="6" cy="10" r="120" fill="url(#shadow)"/>
+  <include part="round-shadow" transform="translate(6 10) scale(1.2)"/>
   <circle r="108" fill="#fff"/>
   <circle r="107" stroke="#fff" stroke-width="9" stroke-dasharray=".1 11.9"/>
   <first>

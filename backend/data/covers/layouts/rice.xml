@@ -8,9 +8,9 @@
     </g>
   </first>
   <first>
-    <include if-has="puree hot_sauce" part="grain-bed" main="{grain sauce 68}"/>
-    <include if-food="turmeric|saffron|beetroot|curry" part="grain-bed" main="{grain sauce 68}"/>
-    <include part="grain-bed" main="{grain sauce 36}"/>
+    <include if-has="puree hot_sauce" part="grain-bed" main="{grain #f5c24a 45 sauce 62}"/>
+    <include if-food="turmeric|saffron|beetroot|curry" part="grain-bed" main="{grain #f5c24a 45 sauce 62}"/>
+    <include part="grain-bed" main="{grain #f5c24a 18 sauce 30}"/>
   </first>
   <scatter unless-has="grain" shape="crumb" colour="{batter +15}" coverage=".7" shadow="none" area="circle 0 0 118"/>
   <scatter of="piece dal" form="cooked" coverage=".33" max-extent="19" area="circle 0 0 112"/>

@@ -10,7 +10,7 @@
       <include if-title="potato|jacket|kumpir" part="boat" main="#fae6a6" skin="#b47a3e"/>
       <include part="boat" main="{vegetable +25}" skin="{vegetable -22}"/>
     </first>
-    <ellipse rx="34" ry="76" fill="{sauce -6}"/>
+    <scatter shape="curd" colour="{sauce -4}" coverage="1.7" scale="1.2" shadow="none" area="ellipse 0 0 39 80"/>
     <scatter of="grain dal" coverage="1" coat="{sauce} 30" shadow="none" area="ellipse 0 0 37 79"/>
     <scatter of="pulse protein cheese leaf aromatic | piece" form="cooked" coverage=".75" max-extent="12" area="ellipse 0 0 39 80"/>
     <scatter of="vegetable" offset="1" form="cooked" coverage=".25" max-extent="11" area="ellipse 0 0 37 78"/>

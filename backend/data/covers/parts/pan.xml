@@ -1,6 +1,6 @@
 <!-- Food fills a radius of 120. -->
 <g>
-  <circle cx="6" cy="10" r="152" fill="url(#shadow)"/>
+  <include part="round-shadow" transform="translate(6 10) scale(1.52)"/>
   <g transform="rotate(32)">
     <rect x="120" y="-15" width="100" height="30" rx="15" fill="#30363f"/>
     <circle cx="204" r="6" fill="{table}"/>

@@ -1,6 +1,6 @@
 <!-- A small dish of sauce. Colour: main. -->
 <g>
-  <circle cx="2" cy="4" r="42" fill="url(#shadow)"/>
+  <include part="round-shadow" transform="translate(2 4) scale(0.42)"/>
   <circle r="37" fill="#fff" stroke="#e6e2da"/>
   <circle r="30" fill="{main -10}"/>
   <circle cx=".5" cy="1.5" r="28" fill="{main}"/>

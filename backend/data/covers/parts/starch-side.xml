@@ -3,8 +3,8 @@
   <path d="M-16 -117A118 118 0 0 0 -16 117C12 60 -18 -40 -16 -117" fill="#3a1d05" fill-opacity=".16" transform="translate(5 0)"/>
   <first>
     <g if-has="grain">
-      <path d="M-16 -117A118 118 0 0 0 -16 117C12 60 -18 -40 -16 -117" fill="{grain -6}"/>
-      <scatter of="grain" limit="1" count="400" scale="1.15" shadow="none" area="polygon -12 -120 2 50 -10 120 -58 106 -96 74 -119 26 -119 -26 -96 -74 -58 -106"/>
+      <path d="M-16 -117A118 118 0 0 0 -16 117C12 60 -18 -40 -16 -117" fill="{grain #c9a768 26}"/>
+      <scatter of="grain" limit="1" count="300" scale="1.3" shadow="none" area="polygon -12 -120 2 50 -10 120 -58 106 -96 74 -119 26 -119 -26 -96 -74 -58 -106"/>
     </g>
     <g>
       <path d="M-16 -117A118 118 0 0 0 -16 117C12 60 -18 -40 -16 -117" fill="{mash +25}"/>
