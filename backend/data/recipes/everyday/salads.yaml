@@ -114,7 +114,7 @@
     smoked-paprika: 2
     sherry-vinegar: 16
     butter-beans-cooked: 420
-    roasted-red-peppers: 160, in strips
+    roasted-red-peppers: 120, in strips
     parsley: 20, leaves picked
   steps:
     - Fry the almonds and garlic in the oil over medium-low heat for 3 minutes, until straw-coloured.
