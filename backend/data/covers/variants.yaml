@@ -20,12 +20,12 @@ dumplings:
   idli: idli
   samosas: samosa|sambus|samoosa|fatayer|triangle|briouat|\bbrik|singara|samusa
   pasties: empanad|past(y|ies|el|eis)|calzone|turnover|patt(y|ies)|\bpies\b|puffs?\b|pirozh|pyrizh|gujiya
-  steamed_buns: momo|khinkali|\bbao|\bbuns?\b|modak|manti
+  steamed_buns: momo|khinkali|\bbao|\bbuns?\b|modak|manti|siu mai
   ravioli: ravioli|tortell|agnolotti|maultasch
 porridge:
   granola: granola
 smoothie:
-  hot_drink: ^(?!.*\b(iced|cold|smoothie|shake|bubble)).*\b(hot|latte|chai|tea|coffee|mulled|warm|atole|champurrado|sahlab|salep|golden milk|cocoa)\b
+  hot_drink: ^(?!.*\b(iced|cold|smoothie|shake|bubble)).*\b(hot|latte|chai|tea|coffee|mulled|warm|atole|champurrado|sahlab|salep|golden milk|doodh|cocoa)\b
 muffins:
   swirl_buns: cinnamon (bun|roll)|swirl|spiral|pinwheel|scroll|bullar|chelsea|cardamom bun
   buns: ^(?!.*(muffin|cupcake|cups|cakes|friand|magdalena))

@@ -15,6 +15,7 @@ MAX_PIECES_PER_AREA = 380
 # Pieces below this radius are drawn first, so that they do not hide larger ones.
 SMALL_PIECE_RADIUS = 6
 MIN_SHADOW_RADIUS = 3
+CLUSTER_OVERLAP_FACTOR = 1.16
 
 
 @dataclass(frozen=True)
@@ -30,8 +31,8 @@ class PiecePainter:
     def draw_clusters(self, sprites: Sequence[Sprite]) -> str:
         """Give each sprite its own round cluster inside a circle of `radius`."""
         radius = float(self.attributes["radius"])
-        sine = math.sin(math.pi / max(len(sprites), 3))
-        cluster_radius = 1.14 * radius * sine / (1 + sine)
+        sine = math.sin(math.pi / max(len(sprites), 2))
+        cluster_radius = CLUSTER_OVERLAP_FACTOR * radius * sine / (1 + sine)
         distance = radius - cluster_radius if len(sprites) > 1 else 0
         start_angle = self.generator.uniform(0, math.tau)
         markup = []

@@ -33,7 +33,9 @@ def _select_food_sprites(dish: Dish, attributes: Mapping[str, str]) -> list[Spri
         if shape_name := attributes.get("shape") or cooked_shape or appearance.shape:
             accent = appearance.accent or appearance.colour
             weight = food.prominence**PROMINENCE_EXPONENT
-            share = food.prominence / max(total_prominence, food.prominence)
+            share = (
+                1 if appearance.role == "base" else food.prominence / max(total_prominence, food.prominence)
+            )
             limit = max(MIN_COVERAGE_LIMIT, COVERAGE_PER_SHARE * share)
             sprites.append(Sprite(shape_name, appearance.colour, accent, weight=weight, max_coverage=limit))
     offset = int(attributes.get("offset", 0))

@@ -15,8 +15,8 @@ COMMON_FOOD = re.compile(
 )
 NON_INGREDIENT_MENTION = re.compile(
     r"\b(?:like|size of|resemble|resembling|texture of|without|no|instead of)(?: \w+){1,4}"
-    r"|\b\w+ (?:sized?|like|masher|ricer|cooker|peeler|thermometer|free)\b"
-    r"|\b(?:their|it|own|natural) (?:oil|sugar|salt)\b|\boil (?:\w+ ){0,2}(?:separate|split|rise)\b"
+    r"|\b\w+ (?:sized?|masher|ricer|cooker|peeler|thermometer|free)\b"
+    r"|\b(?:their|it|own|natural|slick of) (?:oil|sugar|salt)\b|\boil (?:\w+ ){0,2}(?:separate|split|rise)\b"
     r"|\b(?:cauliflower|broccoli) rice\b|\b(?:or rice|rice the|rice them)\b"
 )
 HARD_BOIL = re.compile(

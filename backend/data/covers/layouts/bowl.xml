@@ -16,5 +16,6 @@
   </first>
   <clusters of="vegetable leaf fruit pulse protein cheese dal | piece" radius="116" coverage="1.35"/>
   <scatter if-food="^egg$" shape="fried-egg" colour="#ffffff" count="1" scale="1.25" area="circle 0 0 8"/>
+  <scatter unless-food="^egg$" of="citrus" limit="1" count="1" area="circle 0 0 6"/>
   <include part="garnish" transform="scale(.9)"/>
 </g>

@@ -9,6 +9,7 @@
     <path d="M-27 -12Q-22 -27 -8 -29" stroke="{batter +35}" stroke-width="4"/>
     <path if-title="cross" d="M0 -38V38M-38 0H38" stroke="#fdf0d0" stroke-width="6"/>
     <circle if-title="bagel|simit|doughnut|ring" r="12" fill="#f1e2c6" stroke="{batter -22}" stroke-width="3"/>
+    <scatter of="vegetable leaf" form="cooked" count="6" max-extent="8" area="circle 0 0 34"/>
     <include part="sprinkles"/>
   </repeat>
 </g>

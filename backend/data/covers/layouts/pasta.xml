@@ -2,9 +2,9 @@
   <include part="table"/>
   <include part="fork"/>
   <include part="bowl"/>
-  <circle r="114" fill="{sauce -6}"/>
+  <circle r="114" fill="{sauce -14}"/>
   <first>
-    <scatter if-has="pasta" of="pasta" limit="1" coverage="1.25" scale="1.2" coat="{sauce} 33" area="circle 0 0 121"/>
+    <scatter if-has="pasta" of="pasta" limit="1" coverage="1.05" scale="1.25" coat="{sauce +10} 26" area="circle 0 0 121"/>
     <include if-has="grain" part="grain-bed" main="{grain sauce 40}"/>
     <scatter shape="gnocchi" colour="{dough sauce 20}" coverage="1" scale="1.2" area="circle 0 0 118"/>
   </first>

@@ -1,7 +1,10 @@
 <g>
   <include part="table"/>
   <include part="spoon"/>
-  <include part="bowl"/>
+  <random>
+    <include part="bowl"/>
+    <include part="bowl" vessel="{tint}"/>
+  </random>
   <first>
     <include if-title="smoothie|acai|nice cream" part="liquid" main="{blend}"/>
     <g>

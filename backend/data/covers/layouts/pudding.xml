@@ -7,7 +7,7 @@
   <circle r="107" stroke="#fff" stroke-width="9" stroke-dasharray=".1 11.9"/>
   <first>
     <include if-title="mousse|fool|jelly|kissel|kisiel|compote|whip|mango|cream" part="liquid" main="{blend}" transform="scale(.8)"/>
-    <include if-title="flan|caramel|brulee|catalana|toffee" part="liquid" main="#cf8228" transform="scale(.8)"/>
+    <include if-title="flan|creme caramel|brulee|catalana|toffee" part="liquid" main="#cf8228" transform="scale(.8)"/>
     <g>
       <include part="liquid" main="{batter}" transform="scale(.8)"/>
       <scatter of="grain oat bread" coverage=".4" coat="{batter} 45" shadow="none" area="circle 0 0 90"/>
@@ -15,7 +15,7 @@
   </first>
   <path d="M-62 20C-74 -40 -10 -80 40 -54M66 -14C74 40 14 80 -34 56" stroke="#fff" stroke-opacity=".22" stroke-width="6"/>
   <scatter if-food="chia" shape="dot" colour="#5b534c" count="200" shadow="none" area="circle 0 0 90"/>
-  <scatter of="fruit | jam" limit="3" coverage=".75" scale="1.1" area="circle 8 4 54"/>
+  <scatter of="fruit | jam pulse" limit="3" coverage=".75" scale="1.1" area="circle 8 4 54"/>
   <scatter of="nut chocolate dried_fruit seed aril" limit="3" count="16" area="circle 0 0 62"/>
   <scatter of="cocoa spice" shape="speck" count="40" scale=".8" shadow="none" area="circle 0 0 56"/>
   <scatter of="herb" count="2" area="circle 0 0 22"/>

@@ -11,6 +11,6 @@
     </g>
   </first>
   <scatter shape="droplet" colour="{fat}" count="12" shadow="none" area="circle 0 0 96"/>
-  <scatter of="bread" count="6" area="ellipse 48 28 38 52"/>
+  <scatter of="bread" coat="#e0a045 35" count="6" area="ellipse 48 28 38 52"/>
   <include part="garnish" transform="translate(10 10) scale(.88)"/>
 </g>

@@ -1,0 +1,48 @@
+from dataclasses import dataclass, field
+
+import pytest
+
+from app.nutrition.diet import Allergen, FoodDietType
+from app.nutrition.recipe_composition import (
+    calculate_nutrition_per_serving,
+    derive_allergens,
+    derive_diet_type,
+)
+
+
+@dataclass
+class StubFood:
+    per100g: dict = field(default_factory=dict)
+    diet_type: FoodDietType = FoodDietType.VEGAN
+    allergens: tuple | None = ()
+
+
+def test_nutrition_is_weighted_by_grams_and_divided_by_servings():
+    ingredients = [(StubFood({"kcal": 100}), 300), (StubFood({"kcal": 900}), 20)]
+
+    assert calculate_nutrition_per_serving(ingredients, servings=2) == pytest.approx({"kcal": 240})
+
+
+@pytest.mark.parametrize(
+    ("diet_types", "expected"),
+    [
+        (["vegan", "vegan"], "vegan"),
+        (["vegan", "vegetarian"], "vegetarian"),
+        (["vegetarian", "unknown"], "unknown"),
+        ([], "unknown"),
+    ],
+)
+def test_diet_type_is_the_one_that_every_ingredient_satisfies(diet_types, expected):
+    ingredients = [(StubFood(diet_type=FoodDietType(diet_type)), 10) for diet_type in diet_types]
+
+    assert derive_diet_type(ingredients) == expected
+
+
+def test_allergens_are_the_union():
+    ingredients = [(StubFood(allergens=("soy",)), 10), (StubFood(allergens=("soy", "gluten")), 10)]
+
+    assert derive_allergens(ingredients) == (Allergen.GLUTEN, Allergen.SOY)
+
+
+def test_unknown_allergens_stay_unknown():
+    assert derive_allergens([(StubFood(allergens=("soy",)), 10), (StubFood(allergens=None), 10)]) is None
