@@ -12,6 +12,9 @@
 - title: scramble|bhurji|akuri|menemen|fried rice|migas|perico|revuelto|stir-fr|strapatsada
   food: ^egg$
   values: { role: piece, group: protein, prominence: 2 }
+- title: (boiled|devilled|soft|tea|jammy|marinated) eggs?|egg (curry|salad|masala)|ramen|nicoise
+  food: ^egg$
+  values: { role: piece, group: protein, shape: egg-half, solubility: 0 }
 - title: mash|champ\b|colcannon|shepherd|cottage|stamppot|parmentier|puree
   food: ^(potato|sweet-potato)$
   values: { role: base, group: mash }

@@ -9,7 +9,7 @@ wrap:
   crepes: dosa|crepe|pancake|pesarattu|blintz|nalesnik|palacsint|palacink|omelet|chilla|cheela
 sandwich:
   burger: bagel|\b(buns?|baps?|muffins?|pav|arepas?|sliders?|sloppy)\b
-  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|po.? ?boy|ciabatta|cheesesteak
+  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak
   tacos: pitta|pocket|sabich
 pancakes:
   waffles: waffle

@@ -22,7 +22,7 @@
   <scatter of="fruit | nut chocolate dried_fruit" limit="2" coverage=".55" max-extent="18" scale="1.1" area="ellipse 4 -66 84 31"/>
   <scatter of="fruit | nut chocolate dried_fruit" limit="2" coverage=".55" max-extent="18" scale="1.1" area="ellipse -56 -10 44 40"/>
   <scatter of="fruit | nut chocolate dried_fruit" limit="2" coverage=".5" max-extent="18" area="ellipse 76 -22 30 22"/>
-  <row if-title="lemon|lime|orange|citrus" unless-has="fruit" of="citrus" shape="citrus-slice" limit="1" line="-56 -40 24 -64" count="4" scale="1.1"/>
+  <row if-food="-zest$" unless-has="fruit" of="citrus" shape="citrus-slice" limit="1" line="-56 -40 24 -64" count="4" scale="1.1"/>
   <scatter shape="dot" colour="#fffdf6" count="90" scale=".8" shadow="none" area="ellipse -6 -60 90 34"/>
   <scatter of="seed" count="40" area="ellipse -14 -54 84 36"/>
 </g>

@@ -1,7 +1,7 @@
 <g>
   <include part="table"/>
   <background>
-    <circle r="140" fill="{table +55}"/>
+    <circle r="140" fill="{tint +35}"/>
   </background>
   <ellipse cx="6" cy="126" rx="70" ry="13" fill="#2b2118" fill-opacity=".12"/>
   <path d="M-68 -96L-52 118Q0 138 52 118L68 -96z" fill="#f6fbfc" stroke="#d5e2e6" stroke-width="2"/>

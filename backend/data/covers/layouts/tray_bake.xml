@@ -2,6 +2,7 @@
   <include part="table"/>
   <g transform="rotate(-3)">
     <include part="tray"/>
+    <rect if-food="cauliflower|tofu|^potato|new-potatoes|parsnip|gnocchi|halloumi" x="-146" y="-116" width="292" height="232" rx="14" fill="#4c5560"/>
     <scatter shape="spot" colour="{sauce}" count="40" scale="2.2" shadow="none" area="rect -134 -104 268 208"/>
     <scatter of="piece pasta | base nut" form="cooked" limit="6" coverage=".92" scale="1.35" coat="{sauce -10} 14" area="rect -138 -108 276 216"/>
     <repeat at="-50 0; 50 0 180">
