@@ -48,7 +48,7 @@
     - Add the pomegranate molasses, cinnamon, salt and chickpeas to the sauce and cook for 15 minutes, until deep brown and glossy. Fold in the squash.
     - Boil the rice for 10 minutes, drain well and spoon the fesenjan beside it.
 - title: Gheymeh, split pea stew with crisp potatoes
-  description: Yellow split peas in a lime and cinnamon tomato sauce, topped with matchstick chips.
+  description: Chana dal in a lime and cinnamon tomato sauce, topped with matchstick chips.
   cuisine: persian
   meal: dinner
   servings: 4
