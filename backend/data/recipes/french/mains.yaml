@@ -214,7 +214,7 @@
     watercress: 40
     salt: 0.5
   steps:
-    - Dry the chips, toss with the salt and half the oil and bake at 220°C (425°F) for 30 minutes, turning once.
+    - Dry the potato chips, toss with the salt and half the oil and bake at 220°C (425°F) for 30 minutes, turning once.
     - Press the pepper into the seitan and sear in the remaining oil over medium-high heat for 3 minutes a side. Keep warm.
     - Soften the shallot in the pan, reduce the wine to a spoonful and bubble with the soya cream for a minute. Pour over the steaks and add the frites and watercress.
 - title: Daube provençale
