@@ -315,26 +315,6 @@
     - Layer the potato with the soya cream, garlic and half the salt, cover and bake at 190°C (375°F) for 35 minutes, then uncover for 20.
     - Mash the beans with the carrot, courgette, gram flour, mixed herbs, ketchup and remaining salt and shape into plump rounds.
     - Cook in the oil on a hotplate over medium heat for 6 minutes a side, until well crusted, and serve with the bake.
-- title: Anzac biscuits
-  description: Oat, coconut and golden syrup biscuits that keep for weeks.
-  cuisine: australian
-  meal: snack
-  servings: 16
-  minutes: 30
-  cover: cookies
-  ingredients:
-    rolled-oats: 100
-    plain-flour: 140
-    desiccated-coconut: 70
-    brown-sugar: 130
-    vegan-butter: 120
-    golden-syrup: 45
-    bicarbonate-of-soda: 3
-    water: 25, boiling
-  steps:
-    - Mix the oats, flour, coconut and sugar.
-    - Melt the vegan butter and golden syrup, add the bicarbonate of soda dissolved in the water and pour the froth into the bowl.
-    - Flatten spoonfuls on lined trays and bake at 170°C (340°F) for 14 minutes, until deep gold.
 - title: Lamingtons
   description: Cubes of vanilla sponge dipped in chocolate icing and rolled in coconut.
   cuisine: australian
@@ -445,3 +425,20 @@
     - Scald the apricots for 5 minutes and drain well.
     - Process with most of the coconut, the macadamias and golden syrup until it clumps, and press into a lined tin.
     - Spread with the icing sugar mixed with the lemon juice, sprinkle on the remaining coconut and chill for 1 hour before slicing.
+- title: Passion fruit melting moments
+  description: Fork-pressed, crumbly biscuits sandwiched with a sharp fruit icing.
+  cuisine: australian
+  meal: snack
+  servings: 12
+  minutes: 55
+  cover: cookies
+  ingredients:
+    vegan-butter: 200, soft
+    icing-sugar: 170
+    plain-flour: 180
+    cornflour: 60
+    passion-fruit: 25
+  steps:
+    - Cream four-fifths of the vegan butter with a third of the icing sugar and mix in the plain flour and cornflour.
+    - Roll into small balls, press with a fork and bake at 160°C (325°F) for 16 minutes, until firm but still pale. Cool on the tray.
+    - Beat the passion fruit with the remaining butter and icing sugar and use it to join the biscuits in pairs.
