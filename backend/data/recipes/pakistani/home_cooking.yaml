@@ -571,7 +571,7 @@
     - Add the tomatoes, cayenne, turmeric and half the salt, cover and cook on low for 20 minutes.
     - Meanwhile cook the rice and lentils with the water and remaining salt, covered, for 16 minutes, until dry. Serve together.
 - title: Balochi dal with garlic and lime
-  description: Plain-spoken split peas with crushed coriander, sharpened with lime.
+  description: Creamy split peas with crushed coriander, sharpened with lime.
   cuisine: pakistani
   meal: dinner
   servings: 3
