@@ -3,7 +3,10 @@
 - title: palak|saag|pesto|pistou|green (curry|sauce|goddess|smoothie|soup|shakshuka)|verdes?\b|ghormeh|callaloo|hariyali
   food: spinach|-greens$|^(basil|coriander|parsley|kale|rocket|chard)$
   values: { tint: 5, solubility: 1 }
-- title: chocolate(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|champ[ou]rr?ado
+- title: smoothie|shake|juice
+  food: spinach|kale
+  values: { tint: 10 }
+- title: chocolate?\b(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|champ[ou]rr?ado
   food: -chocolate$
   values: { tint: 9 }
 - title: scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|\beggs?\b

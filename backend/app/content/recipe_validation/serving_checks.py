@@ -24,7 +24,7 @@ SERVING_BOUNDS = {
     Meal.SNACK: ServingBounds(grams=(12, 600), kcal=(40, 520), sodium_mg=(0, 800)),
 }
 MAX_TOTAL_SPICE_GRAMS = 16
-MAX_SINGLE_SPICE_GRAMS = 10
+MAX_SINGLE_SPICE_GRAMS = 12
 # Lower limits for spices that are inedible or toxic in ordinary amounts, by a word of the food key.
 MAX_POTENT_SPICE_GRAMS = {"saffron": 0.3, "asafoetida": 1, "cloves": 1, "nutmeg": 1, "cayenne": 2}
 

@@ -29,7 +29,7 @@
             </repeat>
             <scatter shape="curd" colour="{sauce}" coverage="1.7" scale="1.7" shadow="none" area="rect -134 -52 268 104"/>
           </g>
-          <g if-title="lasagn|moussaka|parmigiana|pastitsio|kugel|souffle|pastel|bobotie|\bpie\b|pudding|kopita|borek|burek|banitsa">
+          <g if-title="lasagn|mo?uss?aka|parmigiana|pastitsio|kugel|souffle|pastel|bobotie|\bpie\b|pudding|kopita|bore[kg]|burek|banitsa">
             <include part="baked-top" main="#f9e2a4" edge="{sauce -6}"/>
             <path d="M-42 -96V96M42 -96V96M-124 0H124" stroke="{sauce -14}" stroke-width="3.5"/>
             <scatter of="vegetable leaf" form="cooked" limit="2" count="9" area="rect -120 -92 240 184"/>
