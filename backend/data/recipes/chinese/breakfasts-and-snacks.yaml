@@ -556,3 +556,19 @@
     - Warm the pumpkin puree with the sugar until steaming, then knead in the rice flour to make a smooth dough.
     - Shape into walnut-sized balls, flatten, dampen and press both sides in the sesame seeds.
     - Fry in the oil over medium-low heat, covered, for 4 minutes a side, until golden and slightly puffed.
+- title: Cornmeal congee with sweet potato
+  description: The thin, sunny maize porridge of northern farmhouses, sipped straight from the bowl.
+  cuisine: chinese
+  meal: breakfast
+  servings: 2
+  minutes: 25
+  cover: porridge
+  ingredients:
+    sweet-potato: 280, cut into chunks
+    water: 900
+    cornmeal: 75, fine
+    sunflower-seeds: 24, toasted
+  steps:
+    - Boil the sweet potato in three quarters of the water for 8 minutes.
+    - Stir the cornmeal into the remaining cold water until free of lumps, then pour it into the pan in a stream.
+    - Simmer on low for 12 minutes, stirring, until silky with no raw taste, and top with the sunflower seeds.
