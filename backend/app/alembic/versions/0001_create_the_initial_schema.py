@@ -1,0 +1,208 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "content_versions",
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("digest", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_content_versions")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("is_email_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=True),
+        sa.Column("google_subject", sa.String(), nullable=True),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("role", sa.String(length=32), nullable=False),
+        sa.Column("subscription_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("unit_system", sa.String(length=32), nullable=False),
+        sa.Column("diet_type", sa.String(length=32), nullable=True),
+        sa.Column("sex", sa.String(length=32), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column("height_cm", sa.Integer(), nullable=True),
+        sa.Column("weight_kg", sa.Float(), nullable=True),
+        sa.Column("activity", sa.String(length=32), nullable=True),
+        sa.Column("goal", sa.String(length=32), nullable=True),
+        sa.Column("allergens", postgresql.ARRAY(sa.String(length=32)), nullable=False),
+        sa.Column("has_iron_factor", sa.Boolean(), nullable=False),
+        sa.Column("target_overrides", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sa.String(length=32), nullable=False),
+        sa.Column("target_type", sa.String(length=32), nullable=False),
+        sa.Column("target_id", sa.String(), nullable=False),
+        sa.Column("target_label", sa.String(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_audit_entries_moderator_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_target_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_target_user_id"), "audit_entries", ["target_user_id"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.String(length=32), nullable=False),
+        sa.Column("code_digest", sa.String(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+        sa.UniqueConstraint("user_id", "purpose", name=op.f("uq_email_codes_user_id_purpose")),
+    )
+    op.create_table(
+        "foods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.String(length=32), nullable=False),
+        sa.Column("external_id", sa.String(), nullable=True),
+        sa.Column("key", sa.String(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("name_es", sa.String(), nullable=True),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("diet_type", sa.String(length=32), nullable=False),
+        sa.Column("allergens", postgresql.ARRAY(sa.String(length=32)), nullable=True),
+        sa.Column("aisle", sa.String(length=32), nullable=False),
+        sa.Column("thumbnail", sa.String(), nullable=False),
+        sa.Column("per100g", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("portions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("default_portion_count", sa.Float(), nullable=False),
+        sa.Column("is_suggestable", sa.Boolean(), nullable=False),
+        sa.Column("search_rank", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_foods_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_foods")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_foods_external_id")),
+    )
+    op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
+    op.create_table(
+        "targets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("kcal", sa.Integer(), nullable=False),
+        sa.Column("protein_g", sa.Float(), nullable=False),
+        sa.Column("carbs_g", sa.Float(), nullable=False),
+        sa.Column("fat_g", sa.Float(), nullable=False),
+        sa.Column("fibre_g", sa.Float(), nullable=False),
+        sa.Column("micro", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("calculation", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("weight_kg", sa.Float(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_targets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "effective_date", name=op.f("pk_targets")),
+    )
+    op.create_table(
+        "weight_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("kg", sa.Float(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weight_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_weight_entries")),
+    )
+    op.create_table(
+        "log_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("meal", sa.String(length=32), nullable=False),
+        sa.Column("food_id", sa.Uuid(), nullable=True),
+        sa.Column("grams", sa.Float(), nullable=True),
+        sa.Column("portion", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("name_es", sa.String(), nullable=True),
+        sa.Column("thumbnail", sa.String(), nullable=True),
+        sa.Column("nutrients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_supplement", sa.Boolean(), nullable=False),
+        sa.Column("supplement_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_day_ref", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["food_id"], ["foods.id"], name=op.f("fk_log_entries_food_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_log_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_log_entries")),
+    )
+    op.create_index(op.f("ix_log_entries_food_id"), "log_entries", ["food_id"], unique=False)
+    op.create_index(op.f("ix_log_entries_user_id_date"), "log_entries", ["user_id", "date"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_log_entries_user_id_date"), table_name="log_entries")
+    op.drop_index(op.f("ix_log_entries_food_id"), table_name="log_entries")
+    op.drop_table("log_entries")
+    op.drop_table("weight_entries")
+    op.drop_table("targets")
+    op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
+    op.drop_table("foods")
+    op.drop_table("email_codes")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_moderator_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_table("users")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("content_versions")

@@ -1,0 +1,47 @@
+"""Builds the FastAPI application from the settings and integrations that an entry point chooses."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from app import routers
+from app.database import connect_database
+from app.error_handlers import register_error_handlers
+from app.integrations import Integrations
+from app.modules import import_submodules
+from app.resources import Resources
+from app.schemas.common import ErrorResponse
+from app.settings import Settings
+
+# Upload routes set their own `max_body_size`.
+DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024
+
+
+def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        async with connect_database(settings) as session_factory:
+            app.state.resources = Resources(settings, integrations, session_factory)
+            yield
+
+    app = FastAPI(
+        title="Sorrel",
+        version="1.0.0",
+        lifespan=manage_resources,
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+            "5XX": {"model": ErrorResponse, "description": "The server failed"},
+        },
+    )
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"]
+        )
+    register_error_handlers(app)
+    for module in import_submodules(routers):
+        app.include_router(module.router)
+    return app

@@ -1,0 +1,83 @@
+"""FastAPI dependencies, as `Annotated` aliases for route parameters."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import FailedAttemptError, ForbiddenError, SubscriptionRequiredError, UnauthorizedError
+from app.models.accounts import Role, User
+from app.resources import Resources
+from app.security import decode_auth_session_id
+from app.services import auth_session_service
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_resources(request: Request) -> Resources:
+    resources: Resources = request.app.state.resources
+    return resources
+
+
+AppResources = Annotated[Resources, Depends(get_resources)]
+
+
+async def open_session(resources: AppResources) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session. It commits once, before the response is sent."""
+    async with resources.session_factory() as session:
+        try:
+            yield session
+        except FailedAttemptError:
+            await session.commit()
+            raise
+        await session.commit()
+
+
+Session = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+
+async def get_auth_session_id(
+    resources: AppResources,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> UUID:
+    if credentials is None:
+        raise UnauthorizedError("the Authorization header must hold a bearer token")
+    return decode_auth_session_id(resources.settings, credentials.credentials)
+
+
+AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+
+
+async def get_current_user(auth_session_id: AuthSessionId, session: Session) -> User:
+    return await auth_session_service.get_session_user(session, auth_session_id)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_subscriber(user: CurrentUser) -> User:
+    if not user.is_subscriber:
+        raise SubscriptionRequiredError("this route requires an active subscription")
+    return user
+
+
+CurrentSubscriber = Annotated[User, Depends(get_current_subscriber)]
+
+
+async def get_current_moderator(user: CurrentUser) -> User:
+    if not user.is_moderator:
+        raise ForbiddenError(f"role must be {Role.MODERATOR}, got {user.role}")
+    return user
+
+
+CurrentModerator = Annotated[User, Depends(get_current_moderator)]
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

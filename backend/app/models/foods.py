@@ -1,0 +1,55 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import String
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlmodel import Field, SQLModel
+from typing_extensions import TypedDict
+
+from app.models.columns import create_enum_type
+from app.nutrition.aisle import Aisle
+from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.diet import Allergen, FoodDietType
+
+
+class FoodSource(StrEnum):
+    FDC = "fdc"
+    RECIPE = "recipe"
+    CUSTOM = "custom"
+
+
+class StoredPortion(TypedDict):
+    """A household measure, and the weight of one such measure."""
+
+    name: str
+    grams: float
+
+
+class Food(SQLModel, table=True):
+    __tablename__ = "foods"
+
+    id: UUID = Field(primary_key=True)
+    source: FoodSource = Field(sa_type=create_enum_type(FoodSource))
+    # Set for the bundled foods only, which every member can read.
+    external_id: str | None = Field(default=None, unique=True)
+    # Set for the common foods only. Recipe files refer to foods by it.
+    key: str | None = None
+    owner_id: UUID | None = Field(default=None, foreign_key="users.id", ondelete="CASCADE", index=True)
+    name: str
+    name_es: str | None = None
+    description: str = ""
+    aliases: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+    diet_type: FoodDietType = Field(sa_type=create_enum_type(FoodDietType))
+    # None means unknown, which never counts as safe.
+    allergens: list[Allergen] | None = Field(default=None, sa_type=ARRAY(create_enum_type(Allergen)))
+    aisle: Aisle = Field(default=Aisle.OTHER, sa_type=create_enum_type(Aisle))
+    thumbnail: str
+    per100g: NutrientAmounts = Field(sa_type=JSONB)
+    # The default amount is `default_portion_count` of the first portion.
+    portions: list[StoredPortion] = Field(default_factory=list, sa_type=JSONB)
+    default_portion_count: float = 1
+    is_suggestable: bool = False
+    search_rank: int = 0
+    # Foods are soft-deleted, so that entries still queued on a phone can refer to them.
+    deleted_at: datetime | None = None

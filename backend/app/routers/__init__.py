@@ -1,0 +1,1 @@
+"""One module per resource. Each exports a `router`, which `create_app` includes."""

@@ -1,0 +1,24 @@
+from fastapi import APIRouter
+
+from app.dependencies import CurrentUser, Session
+from app.schemas.targets import TargetSettings, TargetsRead
+from app.services import target_service
+
+router = APIRouter(prefix="/me/targets", tags=["targets"])
+
+
+@router.get("")
+async def get_targets(user: CurrentUser, session: Session) -> TargetsRead:
+    return TargetsRead.model_validate(await target_service.get_current_targets(session, user))
+
+
+@router.get("/history")
+async def list_target_history(user: CurrentUser, session: Session) -> list[TargetsRead]:
+    return [
+        TargetsRead.model_validate(targets) for targets in await target_service.list_targets(session, user)
+    ]
+
+
+@router.put("/settings")
+async def update_target_settings(body: TargetSettings, user: CurrentUser, session: Session) -> TargetsRead:
+    return TargetsRead.model_validate(await target_service.update_target_settings(session, user, body))

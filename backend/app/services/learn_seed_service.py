@@ -1,0 +1,5 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+
+async def seed_learning_content(session: AsyncSession) -> None:
+    pass

@@ -1,0 +1,7 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.accounts import User
+
+
+async def erase_member_recipes(session: AsyncSession, user: User) -> None:
+    pass

@@ -1,0 +1,5 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+
+async def seed_sample_community(session: AsyncSession) -> None:
+    pass
