@@ -1,0 +1,77 @@
+const { readdirSync } = require('node:fs');
+
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// From the top layer to the bottom one. A directory imports only from its own layer and from lower ones.
+const LAYERS = [
+  ['adapters'],
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['context'],
+  ['services'],
+  ['storage', 'locales'],
+  ['domain', 'api'],
+  ['constants'],
+];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'frontend/tests/**', 'frontend/jest.setup.js'];
+
+function resolveDirectories(names) {
+  return names.map((name) => `frontend/${name}`);
+}
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: resolveDirectories(layer),
+  from: resolveDirectories(LAYERS.slice(0, index + 1).flat()),
+}));
+
+// An area's sections use their own directory, shared/ and ui/. Screens combine the areas.
+const sectionZones = readdirSync(`${__dirname}/frontend/components`).map((area) => ({
+  target: `frontend/components/${area}`,
+  from: 'frontend/components',
+  except: area === 'ui' ? ['./ui'] : [...new Set([`./${area}`, './shared', './ui'])],
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['backend', '**/dist', '**/.expo', 'e2e/output', 'frontend/api/generated']),
+  expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // tsc reports these faults. The rules would parse every dependency again.
+      'import/export': 'off',
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['{frontend,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-nested-ternary': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [{ target: 'frontend', from: 'dev' }, ...layerZones, ...sectionZones] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', beforeEach: 'readonly' } },
+  },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);
