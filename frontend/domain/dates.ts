@@ -1,0 +1,30 @@
+import { addDays, differenceInCalendarDays, format, parseISO, startOfWeek } from 'date-fns';
+
+/** A calendar date as YYYY-MM-DD. It has no time zone, so it never shifts. Such strings sort by date. */
+export type CalendarDate = string;
+
+/** The earliest date that the server accepts. */
+export const EARLIEST_DATE: CalendarDate = '2000-01-01';
+
+export function toCalendarDate(instant: Date): CalendarDate {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Lists the dates from `startDate` to `endDate`, both included. */
+export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
+  const length = differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+  return Array.from({ length }, (_, index) => addCalendarDays(startDate, index));
+}
+
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return toCalendarDate(startOfWeek(parseISO(date), { weekStartsOn: 1 }));
+}
+
+/** Entries can be dated at most one day ahead. */
+export function getLatestEntryDate(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, 1);
+}

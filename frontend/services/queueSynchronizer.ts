@@ -1,0 +1,79 @@
+import { getErrorCode, isRejection } from '../api/errors';
+import type { ApiCall } from '../api/operations';
+import type { ListChange, ListItem } from '../domain/listChanges';
+import type { QueuedWrite, WriteQueue } from '../storage/writeQueue';
+
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+type Options = {
+  queue: WriteQueue;
+  sendCall: (call: ApiCall) => Promise<unknown>;
+  applyConfirmedChange: (change: ListChange) => Promise<void>;
+};
+
+/**
+ * Sends queued writes one at a time, in order. A write leaves the queue only after the server confirms it,
+ * and every queued call is idempotent, so each takes effect exactly once.
+ */
+export class QueueSynchronizer {
+  private isActive = false;
+  private isSending = false;
+  private retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly options: Options) {}
+
+  /** Sends now and whenever the queue changes. Returns a function that stops the sending. */
+  startSending(): () => void {
+    this.isActive = true;
+    const unsubscribe = this.options.queue.store.subscribe(() => void this.sendPendingWrites());
+    void this.sendPendingWrites();
+    return () => {
+      this.isActive = false;
+      clearTimeout(this.retryTimer);
+      unsubscribe();
+    };
+  }
+
+  async sendPendingWrites(): Promise<void> {
+    if (this.isSending) return;
+    this.isSending = true;
+    clearTimeout(this.retryTimer);
+    try {
+      let write = this.options.queue.getNextWrite();
+      while (write && this.isActive) {
+        await this.sendWrite(write);
+        this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
+        write = this.options.queue.getNextWrite();
+      }
+    } catch {
+      this.scheduleRetry();
+    } finally {
+      this.isSending = false;
+    }
+  }
+
+  private async sendWrite(write: QueuedWrite): Promise<void> {
+    const { queue, sendCall, applyConfirmedChange } = this.options;
+    let response: unknown;
+    try {
+      response = await sendCall(write.call);
+    } catch (error) {
+      if (!isRejection(error)) throw error;
+      const isAlreadyDeleted = write.change.item === null && getErrorCode(error) === 'not_found';
+      if (!isAlreadyDeleted && this.isActive) return queue.setRejection(write, getErrorCode(error));
+    }
+    // After a sign-out the write stays queued, and the account's next session replays it.
+    if (!this.isActive) return;
+    const item = write.change.item && response ? (response as ListItem) : write.change.item;
+    await applyConfirmedChange({ ...write.change, item });
+    await queue.removeWrite(write);
+  }
+
+  private scheduleRetry(): void {
+    if (!this.isActive) return;
+    this.retryTimer = setTimeout(() => void this.sendPendingWrites(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+}

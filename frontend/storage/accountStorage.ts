@@ -1,0 +1,42 @@
+import { deviceStorage, type JsonStorage } from './jsonStorage';
+
+/** One account's data on this phone, in three tiers. No other account reads it. */
+export type AccountStorage = {
+  /** Writes that the server has not confirmed. They outlive a sign-out. */
+  queue: JsonStorage;
+  /** Copies of server data that offline logging needs. */
+  essential: JsonStorage;
+  /** Copies of server data that are dropped when the phone's storage is full. */
+  cache: JsonStorage;
+};
+
+function getAccountScope(userId: string): JsonStorage {
+  return deviceStorage.createScope(`account:${userId}`);
+}
+
+export function getAccountStorage(userId: string): AccountStorage {
+  const scope = getAccountScope(userId);
+  return {
+    queue: scope.createScope('queue'),
+    essential: scope.createScope('essential'),
+    cache: scope.createScope('cache'),
+  };
+}
+
+/** Stores a copy of server data. A failure only costs offline access, so it is logged and not thrown. */
+export async function writeServerCopy(storage: JsonStorage, key: string, value: unknown): Promise<void> {
+  try {
+    await storage.writeValue(key, value);
+  } catch (error) {
+    console.warn(`failed to store the key ${key}`, error);
+  }
+}
+
+export async function removeServerCopies(userId: string): Promise<void> {
+  const storage = getAccountStorage(userId);
+  await Promise.all([storage.essential.removeAllValues(), storage.cache.removeAllValues()]);
+}
+
+export async function removeAccountData(userId: string): Promise<void> {
+  await getAccountScope(userId).removeAllValues();
+}
