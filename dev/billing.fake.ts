@@ -1,0 +1,3 @@
+import type { Billing } from 'frontend/services/billing';
+
+export const fakeBilling: Billing = {};

@@ -1,0 +1,3 @@
+import type { GoogleSignIn } from 'frontend/services/googleSignIn';
+
+export const fakeGoogleSignIn: GoogleSignIn = {};

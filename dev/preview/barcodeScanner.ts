@@ -1,0 +1,3 @@
+import type { BarcodeScanner } from 'frontend/services/barcodeScanner';
+
+export const barcodeScanner: BarcodeScanner = {};

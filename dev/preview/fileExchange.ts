@@ -1,0 +1,3 @@
+import type { FileExchange } from 'frontend/services/fileExchange';
+
+export const fileExchange: FileExchange = {};

@@ -1,0 +1,3 @@
+import type { ImagePicker } from 'frontend/services/imagePicker';
+
+export const imagePicker: ImagePicker = {};

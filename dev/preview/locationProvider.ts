@@ -1,0 +1,3 @@
+import type { LocationProvider } from 'frontend/services/locationProvider';
+
+export const locationProvider: LocationProvider = {};

@@ -1,0 +1,3 @@
+import type { ReminderScheduler } from 'frontend/services/reminderScheduler';
+
+export const reminderScheduler: ReminderScheduler = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function VideoPlayer(): ReactNode {
+  return null;
+}

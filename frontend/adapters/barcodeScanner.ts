@@ -1,0 +1,3 @@
+import type { BarcodeScanner } from '../services/barcodeScanner';
+
+export const barcodeScanner: BarcodeScanner = {};

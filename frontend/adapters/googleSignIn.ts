@@ -1,0 +1,3 @@
+import type { GoogleSignIn } from '../services/googleSignIn';
+
+export const googleSignIn: GoogleSignIn = {};

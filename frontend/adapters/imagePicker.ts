@@ -1,0 +1,3 @@
+import type { ImagePicker } from '../services/imagePicker';
+
+export const imagePicker: ImagePicker = {};

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import type { CalendarDate } from '../../domain/dates';
+
+type Props = { date: CalendarDate };
+
+export function B12Card(_props: Props): ReactNode {
+  return null;
+}

@@ -1,0 +1,102 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './Text';
+import { radii, spacing } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
+import { createThemedStyles } from '../../context/ThemeContext';
+
+/** Tells inputs that they are inside a sheet, which must follow their keyboard. */
+export const IsInSheetContext = createContext(false);
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      accessibilityLabel={t('close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+type Props = PropsWithChildren<{
+  title: string;
+  /** Leaves the title to screen readers, for content that has its own heading. */
+  isTitleHidden?: boolean;
+  /** Called when the user dismisses the sheet. The parent then unmounts it. */
+  onClose: () => void;
+}>;
+
+/** A bottom sheet that is open while it is mounted. Its children render outside the screen's own contexts. */
+export function Sheet({ title, isTitleHidden, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { subscribeToBackButton } = useServices();
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+    return subscribeToBackButton(() => sheetRef.current?.dismiss());
+  }, [subscribeToBackButton]);
+
+  function handleDismiss(): void {
+    // This also fires after an unmount, when `onClose` could close the parent's next sheet.
+    if (sheetRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - spacing.lg}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}
+        >
+          {!isTitleHidden && (
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+          )}
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  handle: { width: 38, backgroundColor: colors.border },
+  content: { gap: spacing.gap, paddingHorizontal: 20, paddingTop: spacing.xs },
+}));

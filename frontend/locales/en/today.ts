@@ -1,0 +1,1 @@
+export const today = { kcalLeft: 'kcal left', kcalOver: 'kcal over', errors: {} };

@@ -1,0 +1,3 @@
+export const communityScreens = {};
+
+export const communityTabs = {};

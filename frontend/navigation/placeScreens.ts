@@ -1,0 +1,3 @@
+export const placeScreens = {};
+
+export const placeTabs = {};

@@ -1,0 +1,3 @@
+export const planScreens = {};
+
+export const planTabs = {};

@@ -1,0 +1,3 @@
+export const recipeScreens = {};
+
+export const recipeTabs = {};
