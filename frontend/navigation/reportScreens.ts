@@ -1,1 +1,3 @@
-export const reportScreens = {};
+import { NutrientReportScreen } from '../screens/report/NutrientReportScreen';
+
+export const reportScreens = { NutrientReport: NutrientReportScreen };

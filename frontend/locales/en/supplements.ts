@@ -1,1 +1,1 @@
-export const supplements = { errors: {} };
+export const supplements = { setup: { skip: 'Skip for now' }, errors: {} };

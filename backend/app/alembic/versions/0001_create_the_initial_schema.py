@@ -130,6 +130,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
     op.create_table(
+        "supplements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("label_amounts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("nutrients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_supplements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_supplements")),
+    )
+    op.create_table(
         "targets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("effective_date", sa.Date(), nullable=False),
@@ -195,6 +210,7 @@ def downgrade() -> None:
     op.drop_table("log_entries")
     op.drop_table("weight_entries")
     op.drop_table("targets")
+    op.drop_table("supplements")
     op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
     op.drop_table("foods")
     op.drop_table("email_codes")
