@@ -1,1 +1,5 @@
-export const profile = { errors: {} };
+export const profile = {
+  title: 'Profile',
+  sections: { tracking: 'Tracking', mine: 'Mine', preferences: 'Preferences' },
+  errors: {},
+};

@@ -1,3 +1,7 @@
 import type { profile as english } from '../en/profile';
 
-export const profile: typeof english = { errors: {} };
+export const profile: typeof english = {
+  title: 'Perfil',
+  sections: { tracking: 'Seguimiento', mine: 'Lo mío', preferences: 'Preferencias' },
+  errors: {},
+};

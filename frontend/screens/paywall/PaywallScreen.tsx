@@ -1,5 +1,35 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActiveSubscriptionCard } from '../../components/paywall/ActiveSubscriptionCard';
+import { BenefitsCard } from '../../components/paywall/BenefitsCard';
+import { OfferList } from '../../components/paywall/OfferList';
+import { PaywallHero } from '../../components/paywall/PaywallHero';
+import { PurchaseActions } from '../../components/paywall/PurchaseActions';
+import { HeroScreen } from '../../components/shared/HeroScreen';
+import { QueryState } from '../../components/shared/QueryState';
+import { ListSkeleton } from '../../components/ui/Skeleton';
+import { useUser } from '../../context/AccountContext';
+import { useOffers } from '../../hooks/billing/useBilling';
+import type { Offer } from '../../services/billing';
 
 export function PaywallScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('paywall');
+  const { isSubscriber, subscriptionExpiresAt } = useUser();
+  const offersQuery = useOffers();
+  const [selectedOffer, setSelectedOffer] = useState<Offer>();
+  const offer = selectedOffer ?? offersQuery.data?.[0];
+
+  return (
+    <HeroScreen title={t('title')} hero={<PaywallHero />} footer={<PurchaseActions offer={offer} />}>
+      <BenefitsCard />
+      {isSubscriber && subscriptionExpiresAt ? (
+        <ActiveSubscriptionCard expiresAt={subscriptionExpiresAt} />
+      ) : (
+        <QueryState query={offersQuery} skeleton={<ListSkeleton rowCount={2} />}>
+          {(offers) => <OfferList offers={offers} selectedOffer={offer} onSelect={setSelectedOffer} />}
+        </QueryState>
+      )}
+    </HeroScreen>
+  );
 }
