@@ -1,6 +1,6 @@
 import type { CalendarDate } from './dates';
 import { applyListChange, type ListChange } from './listChanges';
-import type { LogEntryRead } from '../api/generated';
+import type { LogEntryRead, Meal } from '../api/generated';
 
 export const LOG_LIST_NAME = 'log';
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
@@ -25,4 +25,16 @@ export function applyChangesToDay(
   changes: ListChange<LogEntryRead>[],
 ): LogEntryRead[] {
   return changes.reduce((result, change) => applyChangeToDay(date, result, change), entries);
+}
+
+/** Supplement doses have a meal too, but Today lists them apart. */
+export function getMealEntries(entries: LogEntryRead[], meal: Meal): LogEntryRead[] {
+  return entries.filter((entry) => entry.meal === meal && !entry.isSupplement);
+}
+
+/** Returns the meal that someone who logs at the local `hour` most likely means. */
+export function getMealForHour(hour: number): Meal {
+  if (hour >= 4 && hour < 11) return 'breakfast';
+  if (hour >= 11 && hour < 16) return 'lunch';
+  return hour >= 18 && hour < 23 ? 'dinner' : 'snack';
 }

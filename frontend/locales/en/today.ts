@@ -1,1 +1,29 @@
-export const today = { kcalLeft: 'kcal left', kcalOver: 'kcal over', errors: {} };
+export const today = {
+  kcalLeft: 'kcal left',
+  kcalOver: 'kcal over',
+  ofKcalEaten: 'of {{target}} kcal eaten',
+  allNutrients: 'All nutrients',
+  incomplete: '* Some foods have no value for this',
+  chooseDate: 'Choose a date',
+  backToToday: 'Back to today',
+  dayWithEntries: '{{date}}, food logged',
+  empty: { title: 'Nothing logged yet – add your first food', action: 'Add food' },
+  repeatYesterday: 'Same as yesterday',
+  repeatPreviousDay: 'Same as the day before',
+  entry: {
+    date: 'Date: {{date}}',
+    delete: 'Delete entry',
+    deleted: '{{name}} deleted',
+    updated: '{{name}} updated',
+    unsynced: 'Not synced yet',
+  },
+  sync: {
+    offline: 'You’re offline. What you log is kept on your phone.',
+    pending_one: '{{count}} change is saved on your phone and will sync when Sorrel can be reached.',
+    pending_other: '{{count}} changes are saved on your phone and will sync when Sorrel can be reached.',
+    rejectedTitle_one: 'A change wasn’t saved',
+    rejectedTitle_other: '{{count}} changes weren’t saved',
+    discard: 'Discard',
+  },
+  errors: {},
+};

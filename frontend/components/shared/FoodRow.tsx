@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FoodThumbnail } from './FoodThumbnail';
+import type { FoodRead, LogEntryRead, Meal } from '../../api/generated';
+import type { CalendarDate } from '../../domain/dates';
+import { type FoodAmount, getDefaultAmount } from '../../domain/portions';
+import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
+import { useLogActions } from '../../hooks/log/useLogActions';
+import { useSingleFlight } from '../../hooks/log/useSingleFlight';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+
+type Props = {
+  food: FoodRead;
+  date: CalendarDate;
+  meal: Meal;
+  /** What "+" logs. The default is the food's default portion. */
+  amount?: FoodAmount;
+  /** Stands between the amount and the kcal: "+268 mg". */
+  detail?: string;
+  onPress?: () => void;
+};
+
+/** A food or recipe whose "+" logs it at once and becomes a tick. Pressing the tick removes that entry. */
+export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): ReactNode {
+  const { t } = useTranslation('foods');
+  const { getName, formatNutrient } = useFormatter();
+  const { formatAmount } = useAmountFormatter();
+  const { logFood, deleteEntry } = useLogActions();
+  const runWrite = useSingleFlight();
+  const [lastEntry, setLastEntry] = useState<LogEntryRead | null>(null);
+  // FlashList reuses a row, with its state, for other foods.
+  const addedEntry = lastEntry?.foodId === food.id ? lastEntry : null;
+
+  const name = getName(food);
+  const rowAmount = amount ?? getDefaultAmount(food);
+  const kcalText =
+    'kcal' in food.per100g && formatNutrient('kcal', (food.per100g.kcal * rowAmount.grams) / 100);
+
+  async function toggleEntry(): Promise<void> {
+    if (addedEntry) await deleteEntry(addedEntry);
+    setLastEntry(addedEntry ? null : await logFood({ food, date, meal, ...rowAmount }));
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={[formatAmount(rowAmount), detail, kcalText].filter(Boolean).join(' · ')}
+      leading={<FoodThumbnail thumbnail={food.thumbnail} />}
+      onPress={onPress}
+      action={
+        <IconButton
+          icon={addedEntry ? 'checkmark' : 'add'}
+          variant={addedEntry ? 'primary' : 'tinted'}
+          size={32}
+          label={t(addedEntry ? 'row.remove' : 'row.add', { name })}
+          onPress={() => runWrite(toggleEntry)}
+        />
+      }
+    />
+  );
+}

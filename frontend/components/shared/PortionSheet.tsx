@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FoodHeading } from './FoodHeading';
+import { MealSelect } from './MealSelect';
+import { PortionForm } from './PortionForm';
+import type { FoodRead, Meal } from '../../api/generated';
+import type { CalendarDate } from '../../domain/dates';
+import { type FoodAmount, getDefaultAmount } from '../../domain/portions';
+import { useLogActions } from '../../hooks/log/useLogActions';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { showToast } from '../../services/feedback';
+import { Sheet } from '../ui/Sheet';
+
+type ContentProps = {
+  food: FoodRead;
+  date: CalendarDate;
+  meal: Meal;
+  /** The amount that the member usually logs, if there is one. */
+  usualAmount?: FoodAmount;
+  /** Called after the entry is logged and announced. The parent then unmounts the sheet. */
+  onSaved: () => void;
+};
+
+function PortionSheetContent({
+  food,
+  date,
+  meal: initialMeal,
+  usualAmount,
+  onSaved,
+}: ContentProps): ReactNode {
+  const { t } = useTranslation(['foods', 'common']);
+  const { logFood, deleteEntry } = useLogActions();
+  const [meal, setMeal] = useState(initialMeal);
+  const proposedAmount = usualAmount ?? getDefaultAmount(food);
+  // A food of the bundled table starts in grams, so that a weight can be typed at once.
+  const startsInGrams = !usualAmount && food.externalId !== null;
+  const [initialAmount] = useState(startsInGrams ? { ...proposedAmount, portion: null } : proposedAmount);
+
+  async function saveEntry(amount: FoodAmount): Promise<void> {
+    const isUntouched = amount === initialAmount;
+    const entry = await logFood({ food, date, meal, ...(isUntouched ? proposedAmount : amount) });
+    showToast(t(`addedTo.${meal}`), { label: t('common:undo'), onPress: () => void deleteEntry(entry) });
+    onSaved();
+  }
+
+  return (
+    <>
+      <FoodHeading food={food} />
+      <PortionForm
+        food={food}
+        initialAmount={initialAmount}
+        date={date}
+        submitLabel={t(`addTo.${meal}`)}
+        onSubmit={saveEntry}
+      >
+        <MealSelect value={meal} onChange={setMeal} />
+      </PortionForm>
+    </>
+  );
+}
+
+/** Asks for an amount of a food or recipe and logs it. */
+export function PortionSheet({ onClose, ...props }: ContentProps & { onClose: () => void }): ReactNode {
+  const { getName } = useFormatter();
+  return (
+    <Sheet isTitleHidden title={getName(props.food)} onClose={onClose}>
+      <PortionSheetContent {...props} />
+    </Sheet>
+  );
+}
