@@ -1,3 +1,5 @@
+import { ExploreScreen } from '../screens/places/ExploreScreen';
+
 export const placeScreens = {};
 
-export const placeTabs = {};
+export const placeTabs = { Explore: ExploreScreen };

@@ -46,6 +46,7 @@ class User(SQLModel, table=True):
     subscription_expires_at: datetime | None = None
     created_at: datetime = Field(default_factory=get_timestamp)
 
+    city_id: int | None = Field(default=None, foreign_key="cities.id", ondelete="SET NULL")
     time_zone: str = "UTC"
     language: Language = Field(default=Language.ENGLISH, sa_type=create_enum_type(Language))
     unit_system: UnitSystem = Field(default=UnitSystem.METRIC, sa_type=create_enum_type(UnitSystem))

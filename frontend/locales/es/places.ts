@@ -1,3 +1,9 @@
 import type { places as english } from '../en/places';
 
-export const places: typeof english = { errors: {} };
+export const places: typeof english = {
+  explore: {
+    segments: { places: 'Lugares', learn: 'Aprender' },
+    subtitles: { places: 'Dónde comer y comprar', learn: 'Guías y cursos en vídeo' },
+  },
+  errors: {},
+};

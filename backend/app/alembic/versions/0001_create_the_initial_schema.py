@@ -10,6 +10,24 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "cities",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("name_es", sa.String(), nullable=True),
+        sa.Column("region_code", sa.String(), nullable=True),
+        sa.Column("country_code", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("search_names", sa.String(), nullable=False),
+        sa.Column("venue_count", sa.Integer(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
+    )
+    op.create_index(
+        op.f("ix_cities_venue_count_population"), "cities", ["venue_count", "population"], unique=False
+    )
+    op.create_table(
         "content_versions",
         sa.Column("name", sa.String(), nullable=False),
         sa.Column("digest", sa.String(), nullable=False),
@@ -33,6 +51,7 @@ def upgrade() -> None:
         sa.Column("role", sa.String(length=32), nullable=False),
         sa.Column("subscription_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=True),
         sa.Column("time_zone", sa.String(), nullable=False),
         sa.Column("language", sa.String(length=32), nullable=False),
         sa.Column("unit_system", sa.String(length=32), nullable=False),
@@ -46,9 +65,47 @@ def upgrade() -> None:
         sa.Column("allergens", postgresql.ARRAY(sa.String(length=32)), nullable=False),
         sa.Column("has_iron_factor", sa.Boolean(), nullable=False),
         sa.Column("target_overrides", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["cities.id"], name=op.f("fk_users_city_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
+    )
+    op.create_table(
+        "venues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("osm_ref", sa.String(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("diet", sa.String(length=32), nullable=False),
+        sa.Column("cuisines", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("address_text", sa.String(), nullable=False),
+        sa.Column("hours", sa.String(), nullable=False),
+        sa.Column("website", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=True),
+        sa.Column("country_code", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("edited_columns", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("rating_avg", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["cities.id"], name=op.f("fk_venues_city_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venues")),
+        sa.UniqueConstraint("osm_ref", name=op.f("uq_venues_osm_ref")),
+    )
+    op.create_index(op.f("ix_venues_city_id_diet"), "venues", ["city_id", "diet"], unique=False)
+    op.create_index(
+        "ix_venues_position",
+        "venues",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
     )
     op.create_table(
         "audit_entries",
@@ -129,6 +186,29 @@ def upgrade() -> None:
         sa.UniqueConstraint("external_id", name=op.f("uq_foods_external_id")),
     )
     op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_reviews_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_reviews_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_reviews_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("author_id", "venue_id", name=op.f("uq_reviews_author_id_venue_id")),
+    )
+    op.create_index(
+        op.f("ix_reviews_venue_id_created_at_id"), "reviews", ["venue_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "supplements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -211,6 +291,8 @@ def downgrade() -> None:
     op.drop_table("weight_entries")
     op.drop_table("targets")
     op.drop_table("supplements")
+    op.drop_index(op.f("ix_reviews_venue_id_created_at_id"), table_name="reviews")
+    op.drop_table("reviews")
     op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
     op.drop_table("foods")
     op.drop_table("email_codes")
@@ -219,6 +301,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_moderator_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index("ix_venues_position", table_name="venues", postgresql_using="gist")
+    op.drop_index(op.f("ix_venues_city_id_diet"), table_name="venues")
+    op.drop_table("venues")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
     op.drop_table("content_versions")
+    op.drop_index(op.f("ix_cities_venue_count_population"), table_name="cities")
+    op.drop_table("cities")

@@ -1,0 +1,74 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Field, SQLModel
+
+from app.models.columns import create_enum_type, get_timestamp
+
+
+class VenueKind(StrEnum):
+    RESTAURANT = "restaurant"
+    SHOP = "shop"
+
+
+class VenueDiet(StrEnum):
+    VEGAN = "vegan"
+    VEGETARIAN = "vegetarian"
+    # Also serves meat or fish.
+    VEGAN_OPTIONS = "vegan_options"
+
+
+class Venue(SQLModel, table=True):
+    __tablename__ = "venues"
+    __table_args__ = (
+        Index(None, "city_id", "diet"),
+        Index("ix_venues_position", text("point(lng, lat)"), postgresql_using="gist"),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    # The element's type and id, such as "node/42". None for a venue that a moderator added.
+    osm_ref: str | None = Field(default=None, unique=True)
+    name: str
+    search_text: str
+    kind: VenueKind = Field(sa_type=create_enum_type(VenueKind))
+    diet: VenueDiet = Field(sa_type=create_enum_type(VenueDiet))
+    cuisines: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+    address_text: str = ""
+    # In OpenStreetMap's opening_hours syntax, and in `time_zone`.
+    hours: str = ""
+    website: str = ""
+
+    lat: float
+    lng: float
+    city_id: int | None = Field(default=None, foreign_key="cities.id", ondelete="SET NULL")
+    country_code: str
+    time_zone: str
+
+    is_closed: bool = False
+    # The columns that a moderator changed, which imports leave as they are.
+    edited_columns: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+
+    # Both cover visible reviews only.
+    review_count: int = 0
+    rating_avg: float = 0
+
+
+class Review(SQLModel, table=True):
+    __tablename__ = "reviews"
+    __table_args__ = (
+        UniqueConstraint("author_id", "venue_id"),
+        CheckConstraint("stars BETWEEN 1 AND 5", name="stars_range"),
+        Index(None, "venue_id", "created_at", "id"),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    venue_id: UUID = Field(foreign_key="venues.id", ondelete="CASCADE")
+    author_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
+    stars: int
+    text: str
+    is_hidden: bool = False
+    created_at: datetime = Field(default_factory=get_timestamp)
+    updated_at: datetime = Field(default_factory=get_timestamp)
