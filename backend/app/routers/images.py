@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from fastapi import APIRouter, UploadFile
+from fastapi.responses import FileResponse
+
+from app.dependencies import AppResources, CurrentUser, Session
+from app.models.images import ImageSize
+from app.responses import create_webp_response
+from app.schemas.images import ImageRead
+from app.services import image_service, image_upload_service
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+router = APIRouter(prefix="/images", tags=["images"])
+
+
+@router.post(
+    "", status_code=201, max_body_size=image_upload_service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+)
+async def upload_image(
+    file: UploadFile, user: CurrentUser, session: Session, resources: AppResources
+) -> ImageRead:
+    storage = resources.integrations.media_storage
+    return ImageRead.model_validate(
+        await image_upload_service.create_image(session, storage, user, file.file)
+    )
+
+
+@router.get("/{image_id}/{size}.webp", response_class=FileResponse)
+async def get_image(
+    image_id: UUID, size: ImageSize, user: CurrentUser, session: Session, resources: AppResources
+) -> FileResponse:
+    storage = resources.integrations.media_storage
+    path = await image_service.get_image_file(session, storage, user, image_id, size)
+    return create_webp_response(path, is_public=False)
