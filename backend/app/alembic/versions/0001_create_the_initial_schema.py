@@ -34,6 +34,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_content_versions")),
     )
     op.create_table(
+        "obsolete_files",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_obsolete_files")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.String(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -187,6 +193,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
     op.create_table(
+        "images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("audience", sa.String(length=32), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_images_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
+    )
+    op.create_index(
+        op.f("ix_images_created_at"),
+        "images",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
+    )
+    op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
+    op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -282,9 +310,80 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_log_entries_food_id"), "log_entries", ["food_id"], unique=False)
     op.create_index(op.f("ix_log_entries_user_id_date"), "log_entries", ["user_id", "date"], unique=False)
+    op.create_table(
+        "recipes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("origin", sa.String(length=32), nullable=False),
+        sa.Column("slug", sa.String(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("reject_reason", sa.String(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("position", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("cuisine", sa.String(length=32), nullable=False),
+        sa.Column("meal_type", sa.String(length=32), nullable=False),
+        sa.Column("servings", sa.Integer(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("ingredients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("diet_type", sa.String(length=32), nullable=False),
+        sa.Column("allergens", postgresql.ARRAY(sa.String(length=32)), nullable=True),
+        sa.Column("per_serving", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("serving_grams", sa.Float(), nullable=False),
+        sa.Column("kcal", sa.Float(), nullable=False),
+        sa.Column("rich_in", postgresql.ARRAY(sa.String(length=32)), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("cover_layout", sa.String(), nullable=False),
+        sa.Column("cover_version", sa.String(), nullable=False),
+        sa.Column("photo_url", sa.String(), nullable=False),
+        sa.Column("thumbnail_url", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_recipes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["id"], ["foods.id"], name=op.f("fk_recipes_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_recipes_image_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
+        sa.UniqueConstraint("slug", name=op.f("uq_recipes_slug")),
+    )
+    op.create_index(
+        op.f("ix_recipes_author_id_updated_at_id"), "recipes", ["author_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_recipes_image_id"), "recipes", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_recipes_origin_status_updated_at_id"),
+        "recipes",
+        ["origin", "status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "favourite_recipes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipe_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipe_id"], ["recipes.id"], name=op.f("fk_favourite_recipes_recipe_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourite_recipes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "recipe_id", name=op.f("pk_favourite_recipes")),
+    )
+    op.create_index(op.f("ix_favourite_recipes_recipe_id"), "favourite_recipes", ["recipe_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_favourite_recipes_recipe_id"), table_name="favourite_recipes")
+    op.drop_table("favourite_recipes")
+    op.drop_index(op.f("ix_recipes_origin_status_updated_at_id"), table_name="recipes")
+    op.drop_index(op.f("ix_recipes_image_id"), table_name="recipes")
+    op.drop_index(op.f("ix_recipes_author_id_updated_at_id"), table_name="recipes")
+    op.drop_table("recipes")
     op.drop_index(op.f("ix_log_entries_user_id_date"), table_name="log_entries")
     op.drop_index(op.f("ix_log_entries_food_id"), table_name="log_entries")
     op.drop_table("log_entries")
@@ -293,6 +392,11 @@ def downgrade() -> None:
     op.drop_table("supplements")
     op.drop_index(op.f("ix_reviews_venue_id_created_at_id"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(op.f("ix_images_owner_id"), table_name="images")
+    op.drop_index(
+        op.f("ix_images_created_at"), table_name="images", postgresql_where=sa.text("NOT is_attached")
+    )
+    op.drop_table("images")
     op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
     op.drop_table("foods")
     op.drop_table("email_codes")
@@ -306,6 +410,7 @@ def downgrade() -> None:
     op.drop_table("venues")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
+    op.drop_table("obsolete_files")
     op.drop_table("content_versions")
     op.drop_index(op.f("ix_cities_venue_count_population"), table_name="cities")
     op.drop_table("cities")

@@ -28,6 +28,10 @@ class Palettes(BaseModel):
     scenes: list[dict[str, str]]
 
 
+def list_artwork_paths() -> list[Path]:
+    return sorted(path for path in COVER_DIRECTORY.rglob("*") if path.is_file())
+
+
 def read_yaml(file_name: str) -> object:
     return yaml.load((COVER_DIRECTORY / file_name).read_bytes(), Loader=yaml.CSafeLoader)
 
