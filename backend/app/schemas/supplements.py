@@ -1,4 +1,3 @@
-from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -46,4 +45,3 @@ class SupplementWrite(ApiModel):
 
 class SupplementRead(SupplementWrite):
     id: UUID
-    created_at: datetime
