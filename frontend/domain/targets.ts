@@ -1,5 +1,14 @@
 import type { CalendarDate } from './dates';
-import type { TargetsRead } from '../api/generated';
+import type { IntakeRangeRead, TargetsRead } from '../api/generated';
+
+/** Energy is high above this multiple of its target. */
+const HIGH_TARGET_RATIO = 1.1;
+/** The tops of the National Academies' Acceptable Macronutrient Distribution Ranges. */
+const MACRO_LIMITS: Record<string, { energyShare: number; kcalPerGram: number } | undefined> = {
+  protein: { energyShare: 0.35, kcalPerGram: 4 },
+  carbs: { energyShare: 0.65, kcalPerGram: 4 },
+  fat: { energyShare: 0.35, kcalPerGram: 9 },
+};
 
 /** Returns the targets that applied on `date`. Earlier days use the first targets, which onboarding creates. */
 export function getTargetsForDate(history: TargetsRead[], date: CalendarDate): TargetsRead {
@@ -16,4 +25,19 @@ export function getTargetMinimum(targets: TargetsRead, code: string): number {
     fibre: targets.fibreG,
   };
   return macroMinimums[code] ?? targets.micro[code]?.min ?? 0;
+}
+
+/** Returns the daily maximum of the nutrient `code`, or null if it has none. */
+export function getTargetMaximum(targets: TargetsRead, code: string): number | null {
+  if (code === 'kcal') return targets.kcal * HIGH_TARGET_RATIO;
+  const macroLimit = MACRO_LIMITS[code];
+  if (!macroLimit) return targets.micro[code]?.max ?? null;
+
+  const rangeMaximum = (targets.kcal * macroLimit.energyShare) / macroLimit.kcalPerGram;
+  // A member's own target can exceed the range. Reaching that target must not read as high.
+  return Math.max(rangeMaximum, getTargetMinimum(targets, code) * HIGH_TARGET_RATIO);
+}
+
+export function hasTarget({ min, max }: IntakeRangeRead): boolean {
+  return min > 0 || max !== null;
 }
