@@ -1,0 +1,36 @@
+import type { NutrientCode } from './nutrients';
+import { getDefaultDoseUnit, type LabelRow } from './supplementLabels';
+import type { SupplementKind } from '../api/generated';
+
+export const B12_DAILY_DOSE_UG = 25;
+
+/** A row without an amount starts blank. */
+export type PresetRow = Omit<LabelRow, 'amount'> & { amount?: number };
+
+const MULTIVITAMIN_CODES: NutrientCode[] = [
+  'b12',
+  'vitamin_d',
+  'iodine',
+  'selenium',
+  'riboflavin',
+  'vitamin_b6',
+  'folic_acid',
+  'iron',
+  'zinc',
+];
+
+/** The rows with which the editor starts. The amounts are common label strengths, not advice. */
+export const SUPPLEMENT_PRESETS: Record<SupplementKind, PresetRow[]> = {
+  b12: [{ code: 'b12', amount: B12_DAILY_DOSE_UG, unit: 'µg' }],
+  vitamin_d: [{ code: 'vitamin_d', amount: 1000, unit: 'IU' }],
+  iodine: [{ code: 'iodine', amount: 150, unit: 'µg' }],
+  algae_oil: [
+    { code: 'dha', amount: 250, unit: 'mg' },
+    { code: 'epa', unit: 'mg' },
+  ],
+  iron: [{ code: 'iron', amount: 14, unit: 'mg' }],
+  multivitamin: MULTIVITAMIN_CODES.map((code) => ({ code, unit: getDefaultDoseUnit(code) })),
+  other: [],
+};
+
+export const SUPPLEMENT_KINDS = Object.keys(SUPPLEMENT_PRESETS) as SupplementKind[];
