@@ -6,6 +6,8 @@ from enum import StrEnum
 # The energy equation and the reference intakes apply to adults only.
 MIN_AGE_YEARS = 18
 MAX_AGE_YEARS = 120
+MIN_WEIGHT_KG = 30
+MAX_WEIGHT_KG = 300
 
 
 class Sex(StrEnum):

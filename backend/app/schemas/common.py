@@ -11,6 +11,7 @@ from app.nutrition.catalogue import NUTRIENTS_BY_CODE
 ItemT = TypeVar("ItemT")
 
 TIME_ZONES = available_timezones()
+EARLIEST_DATE = datetime.date(2000, 1, 1)
 MAX_GRAMS = 5000
 MAX_NUTRIENT_AMOUNT = 1_000_000
 # PostgreSQL cannot store the NUL character.
@@ -65,7 +66,7 @@ def validate_nutrient_code(code: str) -> str:
 # Every field of this type also sets `max_length`.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NUL_FREE_PATTERN)]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
-CalendarDate = Annotated[datetime.date, Field(ge=datetime.date(2000, 1, 1), lt=datetime.date(2200, 1, 1))]
+CalendarDate = Annotated[datetime.date, Field(ge=EARLIEST_DATE, lt=datetime.date(2200, 1, 1))]
 Grams = Annotated[float, Field(gt=0, le=MAX_GRAMS)]
 NutrientCode = Annotated[str, StringConstraints(max_length=40), AfterValidator(validate_nutrient_code)]
 NutrientMap = dict[NutrientCode, Annotated[float, Field(ge=0, le=MAX_NUTRIENT_AMOUNT)]]

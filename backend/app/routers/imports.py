@@ -1,0 +1,35 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, UploadFile
+
+from app.dependencies import CurrentUser, Session
+from app.schemas.imports import ImportSummary
+from app.services import import_service
+from app.transfer.dates import DateOrder
+
+MAX_FILE_BYTES = 20_000_000
+MULTIPART_OVERHEAD_BYTES = 2_000
+
+router = APIRouter(
+    prefix="/me/imports", tags=["imports"], max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+)
+
+DateOrderQuery = Annotated[DateOrder | None, Query(alias="dateOrder")]
+
+
+@router.post("/preview")
+async def preview_import(
+    file: UploadFile, user: CurrentUser, session: Session, date_order: DateOrderQuery = None
+) -> ImportSummary:
+    """Report what importing the CSV `file` would do, without storing anything."""
+    pending_import = await import_service.prepare_import(session, user, await file.read(), date_order)
+    return import_service.summarize_import(pending_import)
+
+
+@router.post("")
+async def import_file(
+    file: UploadFile, user: CurrentUser, session: Session, date_order: DateOrderQuery = None
+) -> ImportSummary:
+    pending_import = await import_service.prepare_import(session, user, await file.read(), date_order)
+    await import_service.store_import(session, user, pending_import)
+    return import_service.summarize_import(pending_import)
