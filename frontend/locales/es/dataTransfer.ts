@@ -1,3 +1,83 @@
 import type { dataTransfer as english } from '../en/dataTransfer';
 
-export const dataTransfer: typeof english = { errors: {} };
+export const dataTransfer: typeof english = {
+  export: {
+    title: 'Exportar mis datos',
+    heading: 'Tus datos son tuyos',
+    message: 'Guarda una copia, ábrela en una hoja de cálculo o envíasela a tu dietista.',
+    action: 'Exportar',
+    log: { title: 'Diario', subtitle: 'CSV con cada nutriente' },
+    weights: { title: 'Pesos', subtitle: 'CSV en kilogramos' },
+    account: { title: 'Todo', subtitle: 'JSON de toda tu cuenta' },
+    unsynced_one: 'Hay un cambio sin sincronizar que no saldrá en la exportación.',
+    unsynced_other: 'Hay {{count}} cambios sin sincronizar que no saldrán en la exportación.',
+  },
+  import: {
+    title: 'Importar un diario',
+    heading: 'Trae tu historial',
+    message: 'Primero verás una vista previa, y nada se añade dos veces.',
+    cronometer: 'Desde Cronometer',
+    cronometerFiles: 'Su servings.csv o dailysummary.csv',
+    sorrel: 'Desde Sorrel',
+    sorrelFiles: 'Un diario o unos pesos exportados',
+    chooseFile: 'Elegir un archivo CSV',
+    chooseAnotherFile: 'Elegir otro archivo',
+    sending: 'Enviando… {{percent}} %',
+    reading: 'Leyendo el archivo…',
+    saving: 'Guardando tus registros…',
+    confirm_one: 'Importar 1 registro',
+    confirm_other: 'Importar {{count, number}} registros',
+    finished_one: '1 registro importado',
+    finished_other: '{{count, number}} registros importados',
+    finishedMessage: 'Tus días y tus gráficos ya están al día.',
+  },
+  dateOrder: {
+    title: '¿Qué va primero?',
+    message: 'Las fechas de este archivo, como {{exampleDate}}, se pueden leer de dos formas.',
+    dayFirst: 'Primero el día',
+    monthFirst: 'Primero el mes',
+  },
+  formats: {
+    sorrel_log: 'Diario de Sorrel',
+    sorrel_weights: 'Pesos',
+    cronometer_servings: 'Raciones de Cronometer',
+    cronometer_summary: 'Resumen diario de Cronometer',
+  },
+  preview: {
+    newCount: 'Nuevos',
+    duplicateCount: 'Ya estaban',
+    skippedCount: 'Omitidos',
+    nothingNew: 'Este archivo no tiene nada nuevo que importar.',
+    samples: 'Primeros registros',
+    unconvertible: 'No se importa, porque su unidad no se puede convertir: {{columns}}.',
+  },
+  skipped: {
+    title_one: '1 fila omitida',
+    title_other: '{{count, number}} filas omitidas',
+    line: 'Línea {{lineNumber}}',
+    lineWithValue: 'Línea {{lineNumber}} · «{{value}}»',
+    more: 'Y {{count, number}} más',
+  },
+  skipReasons: {
+    invalid_date: 'No es una fecha como 2026-12-31',
+    date_out_of_range: 'Fecha anterior a 2000 o futura',
+    invalid_number: 'No es un número',
+    number_out_of_range: 'Número demasiado pequeño o grande',
+    missing_name: 'Falta el nombre del alimento',
+    no_nutrients: 'No tiene cifras de nutrientes',
+    extra_columns: 'Más columnas que la cabecera',
+    day_already_imported: 'Día importado de otro archivo',
+  },
+  errors: {
+    import_too_large: 'El archivo pasa de 20 MB. Exporta un periodo más corto e impórtalo por partes.',
+    import_too_many_rows: 'El archivo tiene más de 100.000 filas. Impórtalo por partes.',
+    import_encoding:
+      'No podemos leer el texto del archivo. En tu hoja de cálculo, guárdalo como «CSV UTF-8».',
+    import_malformed: 'El archivo está cortado o tiene unas comillas sueltas. Vuelve a exportarlo.',
+    import_unknown_format: 'El archivo no tiene una cabecera con fecha y alimentos, nutrientes o pesos.',
+    import_no_nutrients:
+      'El archivo tiene alimentos, pero no nutrientes. Importa el dailysummary.csv de Cronometer.',
+    import_ambiguous_numbers:
+      'No sabemos si números como 1.234 son decimales o miles. Guárdalos con dos decimales.',
+  },
+};
