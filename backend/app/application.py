@@ -11,6 +11,7 @@ from app.database import connect_database
 from app.error_handlers import register_error_handlers
 from app.integrations import Integrations
 from app.modules import import_submodules
+from app.realtime.server import mount_chat_server
 from app.resources import Resources
 from app.schemas.common import ErrorResponse
 from app.settings import Settings
@@ -44,4 +45,5 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     register_error_handlers(app)
     for module in import_submodules(routers):
         app.include_router(module.router)
+    mount_chat_server(app, settings)
     return app

@@ -1,7 +1,27 @@
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app import clock
 from app.models.accounts import User
+from app.models.chat import Message
+from app.models.events import Event, Rsvp
+from app.models.forum import Reply, Thread
+from app.services import event_service
+from app.services.message_service import ERASED_MESSAGE_VALUES
+from app.services.thread_service import ERASED_THREAD_VALUES
 
 
 async def erase_member_content(session: AsyncSession, user: User) -> None:
-    pass
+    """Erase what `user` wrote, release their RSVPs and cancel their events. Others' replies remain."""
+    attended_event_ids = select(Rsvp.event_id).filter_by(user_id=user.id).order_by(col(Rsvp.event_id))
+    for event_id in (await session.exec(attended_event_ids)).all():
+        await event_service.delete_rsvp(session, user, event_id)
+    is_upcoming = col(Event.starts_at) > clock.get_now()
+    await session.exec(
+        update(Event)
+        .filter_by(organiser_id=user.id)
+        .values(description="", place="", is_cancelled=col(Event.is_cancelled) | is_upcoming)
+    )
+    await session.exec(delete(Reply).filter_by(author_id=user.id))
+    await session.exec(update(Thread).filter_by(author_id=user.id).values(ERASED_THREAD_VALUES))
+    await session.exec(update(Message).filter_by(author_id=user.id).values(ERASED_MESSAGE_VALUES))

@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "cities",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
@@ -34,6 +35,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_content_versions")),
     )
     op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.String(length=32), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("state", sa.String(length=32), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+        sa.UniqueConstraint(
+            "target_type", "target_id", name=op.f("uq_moderation_cases_target_type_target_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_state_updated_at_id"),
+        "moderation_cases",
+        ["state", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "obsolete_files",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
@@ -46,6 +65,24 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
+    op.create_table(
+        "channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("name_es", sa.String(), nullable=True),
+        sa.Column("topic", sa.String(length=32), nullable=True),
+        sa.Column("city_id", sa.Integer(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["cities.id"], name=op.f("fk_channels_city_id"), ondelete="RESTRICT"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
+        sa.UniqueConstraint("city_id", name=op.f("uq_channels_city_id")),
+        sa.UniqueConstraint("topic", name=op.f("uq_channels_topic")),
+    )
+    op.create_index(op.f("ix_channels_is_hidden"), "channels", ["is_hidden"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -151,6 +188,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"], ["users.id"], name=op.f("fk_blocks_blocked_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
+    op.create_table(
+        "channel_members",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_channel_members_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_channel_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("channel_id", "user_id", name=op.f("pk_channel_members")),
+    )
+    op.create_index(op.f("ix_channel_members_user_id"), "channel_members", ["user_id"], unique=False)
+    op.create_table(
         "email_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -164,6 +228,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
         sa.UniqueConstraint("user_id", "purpose", name=op.f("uq_email_codes_user_id_purpose")),
     )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organiser_id", sa.Uuid(), nullable=True),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("chat_channel_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("place", sa.String(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("attendee_count", sa.Integer(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("attendee_count BETWEEN 0 AND capacity", name=op.f("ck_events_attendee_count")),
+        sa.ForeignKeyConstraint(
+            ["chat_channel_id"], ["channels.id"], name=op.f("fk_events_chat_channel_id"), ondelete="RESTRICT"
+        ),
+        sa.ForeignKeyConstraint(
+            ["city_id"], ["cities.id"], name=op.f("fk_events_city_id"), ondelete="RESTRICT"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organiser_id"], ["users.id"], name=op.f("fk_events_organiser_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("chat_channel_id", name=op.f("uq_events_chat_channel_id")),
+    )
+    op.create_index(
+        op.f("ix_events_city_id_starts_at_id"), "events", ["city_id", "starts_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_events_organiser_id"), "events", ["organiser_id"], unique=False)
+    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
     op.create_table(
         "foods",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -215,6 +310,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("details", sa.String(), nullable=False),
+        sa.Column("state", sa.String(length=32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_reports_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_reports_case_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -252,6 +366,17 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_supplements")),
     )
+    op.create_table(
+        "suspensions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_suspensions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_suspensions")),
+    )
+    op.create_index(op.f("ix_suspensions_ends_at"), "suspensions", ["ends_at"], unique=False)
     op.create_table(
         "targets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -311,6 +436,30 @@ def upgrade() -> None:
     op.create_index(op.f("ix_log_entries_food_id"), "log_entries", ["food_id"], unique=False)
     op.create_index(op.f("ix_log_entries_user_id_date"), "log_entries", ["user_id", "date"], unique=False)
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_messages_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_messages_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_messages_image_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_author_id"), "messages", ["author_id"], unique=False)
+    op.create_index(op.f("ix_messages_image_id"), "messages", ["image_id"], unique=False)
+    op.create_table(
         "recipes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("origin", sa.String(length=32), nullable=False),
@@ -362,6 +511,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "rsvps",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_rsvps_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rsvps_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_rsvps")),
+    )
+    op.create_index(op.f("ix_rsvps_user_id"), "rsvps", ["user_id"], unique=False)
+    op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_threads_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["images.id"], name=op.f("fk_threads_image_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_author_id_created_at_id"), "threads", ["author_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_threads_category_created_at_id"), "threads", ["category", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_threads_created_at_id"), "threads", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_threads_image_id"), "threads", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_threads_search_text"),
+        "threads",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
         "favourite_recipes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("recipe_id", sa.Uuid(), nullable=False),
@@ -375,23 +572,69 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "recipe_id", name=op.f("pk_favourite_recipes")),
     )
     op.create_index(op.f("ix_favourite_recipes_recipe_id"), "favourite_recipes", ["recipe_id"], unique=False)
+    op.create_table(
+        "replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_replies_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_replies_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_replies")),
+    )
+    op.create_index(
+        op.f("ix_replies_author_id_created_at_id"), "replies", ["author_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_replies_thread_id_created_at_id"), "replies", ["thread_id", "created_at", "id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_replies_thread_id_created_at_id"), table_name="replies")
+    op.drop_index(op.f("ix_replies_author_id_created_at_id"), table_name="replies")
+    op.drop_table("replies")
     op.drop_index(op.f("ix_favourite_recipes_recipe_id"), table_name="favourite_recipes")
     op.drop_table("favourite_recipes")
+    op.drop_index(
+        op.f("ix_threads_search_text"),
+        table_name="threads",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_threads_image_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_created_at_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_category_created_at_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_author_id_created_at_id"), table_name="threads")
+    op.drop_table("threads")
+    op.drop_index(op.f("ix_rsvps_user_id"), table_name="rsvps")
+    op.drop_table("rsvps")
     op.drop_index(op.f("ix_recipes_origin_status_updated_at_id"), table_name="recipes")
     op.drop_index(op.f("ix_recipes_image_id"), table_name="recipes")
     op.drop_index(op.f("ix_recipes_author_id_updated_at_id"), table_name="recipes")
     op.drop_table("recipes")
+    op.drop_index(op.f("ix_messages_image_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_author_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_log_entries_user_id_date"), table_name="log_entries")
     op.drop_index(op.f("ix_log_entries_food_id"), table_name="log_entries")
     op.drop_table("log_entries")
     op.drop_table("weight_entries")
     op.drop_table("targets")
+    op.drop_index(op.f("ix_suspensions_ends_at"), table_name="suspensions")
+    op.drop_table("suspensions")
     op.drop_table("supplements")
     op.drop_index(op.f("ix_reviews_venue_id_created_at_id"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_images_owner_id"), table_name="images")
     op.drop_index(
         op.f("ix_images_created_at"), table_name="images", postgresql_where=sa.text("NOT is_attached")
@@ -399,7 +642,15 @@ def downgrade() -> None:
     op.drop_table("images")
     op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
     op.drop_table("foods")
+    op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
+    op.drop_index(op.f("ix_events_organiser_id"), table_name="events")
+    op.drop_index(op.f("ix_events_city_id_starts_at_id"), table_name="events")
+    op.drop_table("events")
     op.drop_table("email_codes")
+    op.drop_index(op.f("ix_channel_members_user_id"), table_name="channel_members")
+    op.drop_table("channel_members")
+    op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
@@ -409,8 +660,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_venues_city_id_diet"), table_name="venues")
     op.drop_table("venues")
     op.drop_table("users")
+    op.drop_index(op.f("ix_channels_is_hidden"), table_name="channels")
+    op.drop_table("channels")
     op.drop_table("rate_limit_counters")
     op.drop_table("obsolete_files")
+    op.drop_index(op.f("ix_moderation_cases_state_updated_at_id"), table_name="moderation_cases")
+    op.drop_table("moderation_cases")
     op.drop_table("content_versions")
     op.drop_index(op.f("ix_cities_venue_count_population"), table_name="cities")
     op.drop_table("cities")

@@ -1,0 +1,1 @@
+"""Live chat over Socket.IO. docs/community.md lists the events."""

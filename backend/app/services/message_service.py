@@ -1,0 +1,92 @@
+"""Stores and reads chat messages. The caller broadcasts a change after it has committed."""
+
+from uuid import UUID
+
+from sqlmodel import col, func, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.errors import InvalidFieldError
+from app.models.accounts import User
+from app.models.chat import Channel, ChannelMember, Message
+from app.schemas.chat import HistoryRequest, MessageCreate, MessageRead, ReadPositionUpdate
+from app.schemas.common import Page
+from app.services import channel_access_service, posting_service
+from app.services.channel_access_service import ChannelHiddenError
+from app.services.content_visibility import create_visibility_filter
+
+# An erased message keeps its row, so that a resend cannot bring it back and its id still works as `before`.
+ERASED_MESSAGE_VALUES = {"author_id": None, "text": ""}
+
+
+def build_message_read(message: Message, author: User) -> MessageRead:
+    return MessageRead(
+        **message.model_dump(), author=author, image_url=message.image_url, hidden=message.is_hidden
+    )
+
+
+async def allocate_sequence(session: AsyncSession, channel_id: UUID) -> int:
+    """The channel's row stays locked until the commit, so sequence order is commit order."""
+    result = await session.exec(
+        update(Channel)
+        .filter_by(id=channel_id)
+        .values(last_sequence=Channel.last_sequence + 1)
+        .returning(col(Channel.last_sequence))
+    )
+    return int(result.scalar_one())
+
+
+async def create_message(
+    session: AsyncSession, user: User, request: MessageCreate
+) -> tuple[MessageRead, bool]:
+    """Return the stored message, and whether it is new. A resend returns the first attempt's message."""
+    if not request.text and request.image_url is None:
+        raise InvalidFieldError("text", "is required unless imageUrl is given")
+    channel = await channel_access_service.get_joined_channel(session, user, request.channel_id)
+    if channel.is_hidden:
+        raise ChannelHiddenError(channel.id)
+    resent_message = await posting_service.find_resent_post(session, user, Message, request.id)
+    if resent_message is not None:
+        return build_message_read(resent_message, user), False
+
+    await posting_service.authorize_post(session, user, posting_service.MESSAGE_LIMIT)
+    sequence = await allocate_sequence(session, channel.id)
+    message = Message(**request.model_dump(exclude={"image_url"}), author_id=user.id, sequence=sequence)
+    await posting_service.set_post_image(session, user, message, request.image_url)
+    session.add(message)
+    return build_message_read(message, user), True
+
+
+async def list_messages(session: AsyncSession, viewer: User, request: HistoryRequest) -> Page[MessageRead]:
+    """Return the messages before `request.before`, newest first. `next_cursor` is the next `before`."""
+    channel = await channel_access_service.get_joined_channel(session, viewer, request.channel_id)
+    statement = (
+        select(Message, User)
+        .join(User)
+        .where(Message.channel_id == channel.id, create_visibility_filter(Message, viewer))
+        .order_by(col(Message.sequence).desc())
+        .limit(request.limit + 1)
+    )
+    if request.before is not None:
+        boundary = await session.get(Message, request.before)
+        if boundary is None or boundary.channel_id != channel.id:
+            raise InvalidFieldError("before", f"must be the id of a message in channel {channel.id}")
+        statement = statement.where(Message.sequence < boundary.sequence)
+    rows = (await session.exec(statement)).all()
+    messages = [build_message_read(*row) for row in rows[: request.limit]]
+    return Page(items=messages, next_cursor=str(messages[-1].id) if len(rows) > request.limit else None)
+
+
+async def update_read_position(session: AsyncSession, user: User, request: ReadPositionUpdate) -> None:
+    channel = await channel_access_service.get_joined_channel(session, user, request.channel_id)
+    sequence = min(request.sequence, channel.last_sequence)
+    await session.exec(
+        update(ChannelMember)
+        .filter_by(channel_id=channel.id, user_id=user.id)
+        .values(last_read_sequence=func.greatest(ChannelMember.last_read_sequence, sequence))
+    )
+
+
+async def delete_message(session: AsyncSession, user: User, message_id: UUID) -> Message:
+    message = await posting_service.lock_own_post(session, user, Message, message_id)
+    await posting_service.set_post_image(session, user, message, None)
+    return message.sqlmodel_update(ERASED_MESSAGE_VALUES)
