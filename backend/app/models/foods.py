@@ -1,8 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import String
+from sqlalchemy import Index, String, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 from typing_extensions import TypedDict
@@ -28,6 +29,15 @@ class StoredPortion(TypedDict):
 
 class Food(SQLModel, table=True):
     __tablename__ = "foods"
+    __table_args__ = (
+        Index(
+            "ix_foods_owner_id_barcode",
+            "owner_id",
+            "barcode",
+            unique=True,
+            postgresql_where=text("barcode IS NOT NULL"),
+        ),
+    )
 
     id: UUID = Field(primary_key=True)
     source: FoodSource = Field(sa_type=create_enum_type(FoodSource))
@@ -51,5 +61,11 @@ class Food(SQLModel, table=True):
     default_portion_count: float = 1
     is_suggestable: bool = False
     search_rank: int = 0
+
+    # Set for members' custom foods only.
+    barcode: str | None = None
+    label_format: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
+    search_text: str | None = None
+
     # Foods are soft-deleted, so that entries still queued on a phone can refer to them.
     deleted_at: datetime | None = None

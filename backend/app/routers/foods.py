@@ -17,7 +17,7 @@ async def search_foods(
     session: Session,
     limit: Annotated[int, Query(ge=1, le=100)] = 20,
 ) -> list[FoodRead]:
-    return await food_search_service.search_foods(session, q, limit)
+    return await food_search_service.search_foods(session, user, q, limit)
 
 
 @router.get("/common")

@@ -1,14 +1,16 @@
-"""Search over the bundled foods, which each API process holds in memory."""
+"""Search over the bundled foods, which each API process holds in memory, and the member's custom foods."""
 
 from collections.abc import Sequence
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.models.accounts import User
 from app.models.foods import Food
 from app.schemas.foods import FoodRead
 from app.search.food_documents import build_food_document
 from app.search.text_index import TextIndex
+from app.services import custom_food_service
 from app.services.process_cache import ProcessCache
 
 
@@ -40,8 +42,12 @@ async def load_bundled_food_index(session: AsyncSession) -> FoodIndex:
 bundled_food_index = ProcessCache(load_bundled_food_index)
 
 
-async def search_foods(session: AsyncSession, query: str, limit: int) -> list[FoodRead]:
-    return (await bundled_food_index.get_value(session)).search_foods(query, limit)
+async def search_foods(session: AsyncSession, user: User, query: str, limit: int) -> list[FoodRead]:
+    """Return the matching custom foods of `user`, then the best matching bundled foods."""
+    custom_foods = await custom_food_service.search_custom_foods(session, user, query, limit)
+    index = await bundled_food_index.get_value(session)
+    bundled_foods = index.search_foods(query, limit - len(custom_foods))
+    return [*map(FoodRead.model_validate, custom_foods), *bundled_foods]
 
 
 async def list_common_foods(session: AsyncSession) -> list[FoodRead]:

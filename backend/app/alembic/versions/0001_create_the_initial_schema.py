@@ -279,6 +279,9 @@ def upgrade() -> None:
         sa.Column("default_portion_count", sa.Float(), nullable=False),
         sa.Column("is_suggestable", sa.Boolean(), nullable=False),
         sa.Column("search_rank", sa.Integer(), nullable=False),
+        sa.Column("barcode", sa.String(), nullable=True),
+        sa.Column("label_format", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("search_text", sa.String(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_foods_owner_id"), ondelete="CASCADE"
@@ -287,6 +290,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("external_id", name=op.f("uq_foods_external_id")),
     )
     op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_foods_owner_id_barcode",
+        "foods",
+        ["owner_id", "barcode"],
+        unique=True,
+        postgresql_where=sa.text("barcode IS NOT NULL"),
+    )
     op.create_table(
         "images",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -640,6 +650,9 @@ def downgrade() -> None:
         op.f("ix_images_created_at"), table_name="images", postgresql_where=sa.text("NOT is_attached")
     )
     op.drop_table("images")
+    op.drop_index(
+        "ix_foods_owner_id_barcode", table_name="foods", postgresql_where=sa.text("barcode IS NOT NULL")
+    )
     op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
     op.drop_table("foods")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
