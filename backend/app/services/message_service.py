@@ -71,9 +71,13 @@ async def list_messages(session: AsyncSession, viewer: User, request: HistoryReq
         if boundary is None or boundary.channel_id != channel.id:
             raise InvalidFieldError("before", f"must be the id of a message in channel {channel.id}")
         statement = statement.where(Message.sequence < boundary.sequence)
-    rows = (await session.exec(statement)).all()
-    messages = [build_message_read(*row) for row in rows[: request.limit]]
-    return Page(items=messages, next_cursor=str(messages[-1].id) if len(rows) > request.limit else None)
+    messages = [build_message_read(*row) for row in await session.exec(statement)]
+    return build_history_page(messages, request.limit)
+
+
+def build_history_page(messages: list[MessageRead], limit: int) -> Page[MessageRead]:
+    next_cursor = str(messages[limit - 1].id) if len(messages) > limit else None
+    return Page(items=messages[:limit], next_cursor=next_cursor)
 
 
 async def update_read_position(session: AsyncSession, user: User, request: ReadPositionUpdate) -> None:
