@@ -28,3 +28,16 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 export function getLatestEntryDate(today: CalendarDate): CalendarDate {
   return addCalendarDays(today, 1);
 }
+
+/** Returns the date nearest to `date` on which an entry is allowed. */
+export function clampEntryDate(date: CalendarDate, today: CalendarDate): CalendarDate {
+  const latestDate = getLatestEntryDate(today);
+  if (date > latestDate) return latestDate;
+  return date < EARLIEST_DATE ? EARLIEST_DATE : date;
+}
+
+/** Lists Monday to Sunday of the week that contains `date`. */
+export function listWeekDates(date: CalendarDate): CalendarDate[] {
+  const weekStart = getWeekStart(date);
+  return listDates(weekStart, addCalendarDays(weekStart, 6));
+}

@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import type { CalendarDate } from './dates';
 import { applyListChange, type ListChange } from './listChanges';
 import type { LogEntryRead, Meal } from '../api/generated';
@@ -30,6 +32,10 @@ export function applyChangesToDay(
 /** Supplement doses have a meal too, but Today lists them apart. */
 export function getMealEntries(entries: LogEntryRead[], meal: Meal): LogEntryRead[] {
   return entries.filter((entry) => entry.meal === meal && !entry.isSupplement);
+}
+
+export function sumKcal(entries: LogEntryRead[]): number {
+  return sumBy(entries, (entry) => entry.nutrients.kcal ?? 0);
 }
 
 /** Returns the meal that someone who logs at the local `hour` most likely means. */

@@ -1,13 +1,14 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { QueueSynchronizer } from './queueSynchronizer';
-import { listLogEntries, type LogEntryRead } from '../api/generated';
+import { listCommonFoods, listLogEntries, type LogEntryRead } from '../api/generated';
 import { sendApiCall } from '../api/operations';
 import { createQueryClient } from '../api/queryClient';
 import type { CalendarDate } from '../domain/dates';
 import { applyListChange, type ListChange, type ListItem } from '../domain/listChanges';
 import { LOG_LIST_NAME } from '../domain/logDays';
 import { type AccountStorage, getAccountStorage } from '../storage/accountStorage';
+import { FoodCache } from '../storage/foodCache';
 import { LogStore } from '../storage/logStore';
 import { persistQueries, restoreQueries } from '../storage/queryStorage';
 import { WriteQueue } from '../storage/writeQueue';
@@ -18,6 +19,7 @@ export type AccountData = {
   queryClient: QueryClient;
   queue: WriteQueue;
   logStore: LogStore;
+  foodCache: FoodCache;
 };
 
 async function fetchEntries(startDate: CalendarDate, endDate: CalendarDate): Promise<LogEntryRead[]> {
@@ -30,8 +32,9 @@ export async function loadAccountData(userId: string): Promise<AccountData> {
   const queryClient = createQueryClient();
   const queue = new WriteQueue(storage);
   const logStore = new LogStore(storage, fetchEntries);
+  const foodCache = new FoodCache(storage, async () => (await listCommonFoods()).data);
   await Promise.all([restoreQueries(queryClient, storage), queue.loadWrites(), logStore.loadDays()]);
-  return { storage, queryClient, queue, logStore };
+  return { storage, queryClient, queue, logStore, foodCache };
 }
 
 /** The log has its own store. Every other list is the query whose key is `[listName]`. */

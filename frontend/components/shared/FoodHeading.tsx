@@ -4,24 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { FoodThumbnail } from './FoodThumbnail';
 import type { FoodRead } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
+import { isCustomFood } from '../../domain/foods';
+import { useAvoidedAllergenNames } from '../../hooks/foods/useAvoidedAllergenNames';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-type Props = { food: FoodRead; action?: ReactNode };
+type Props = { food: FoodRead };
 
 /** A food's picture, name and diet, with a warning if it contains one of the member's allergens. */
-export function FoodHeading({ food, action }: Props): ReactNode {
+export function FoodHeading({ food }: Props): ReactNode {
   const { t } = useTranslation(['foods', 'common']);
   const { getName, language } = useFormatter();
   const user = useUser();
-  const allergens = (food.allergens ?? []).filter((allergen) => user.allergens.includes(allergen));
+  const allergens = useAvoidedAllergenNames(food);
   const isSuitable = food.dietType === 'vegan' || food.dietType === user.dietType;
-  // Descriptions exist in English only.
-  const hasDescription = language === 'en' && food.description !== food.name;
-  const caption = [food.source === 'fdc' && 'USDA', hasDescription && food.description].filter(Boolean);
+  // The bundled descriptions exist in English only.
+  const hasDescription = (language === 'en' || isCustomFood(food)) && food.description !== food.name;
+  const caption = [hasDescription && food.description, food.source === 'fdc' && 'USDA'].filter(Boolean);
 
   return (
     <>
@@ -32,25 +34,15 @@ export function FoodHeading({ food, action }: Props): ReactNode {
             {getName(food)}
           </Text>
           {caption.length > 0 && (
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {caption.join(' · ')}
             </Text>
           )}
         </Column>
-        {action ?? (
-          <Badge label={t(`common:dietTypes.${food.dietType}`)} tone={isSuitable ? 'success' : 'warning'} />
-        )}
+        <Badge label={t(`common:dietTypes.${food.dietType}`)} tone={isSuitable ? 'success' : 'warning'} />
       </Row>
-      {allergens.length > 0 && (
-        <Notice
-          tone="danger"
-          icon="warning-outline"
-          message={t('portion.allergenWarning', {
-            allergens: allergens
-              .map((allergen) => t(`common:allergens.${allergen}`).toLowerCase())
-              .join(', '),
-          })}
-        />
+      {allergens !== '' && (
+        <Notice tone="danger" icon="warning-outline" message={t('portion.allergenWarning', { allergens })} />
       )}
       {food.allergens === null && user.allergens.length > 0 && (
         <Notice tone="warning" message={t('portion.allergensUnknown')} />

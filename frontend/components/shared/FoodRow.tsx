@@ -5,10 +5,12 @@ import { FoodThumbnail } from './FoodThumbnail';
 import type { FoodRead, LogEntryRead, Meal } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
 import { type FoodAmount, getDefaultAmount } from '../../domain/portions';
+import { useAvoidedAllergenNames } from '../../hooks/foods/useAvoidedAllergenNames';
 import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
 import { useLogActions } from '../../hooks/log/useLogActions';
 import { useSingleFlight } from '../../hooks/log/useSingleFlight';
 import { useFormatter } from '../../hooks/shared/useFormatter';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 
@@ -29,6 +31,7 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
   const { getName, formatNutrient } = useFormatter();
   const { formatAmount } = useAmountFormatter();
   const { logFood, deleteEntry } = useLogActions();
+  const allergens = useAvoidedAllergenNames(food);
   const runWrite = useSingleFlight();
   const [lastEntry, setLastEntry] = useState<LogEntryRead | null>(null);
   // FlashList reuses a row, with its state, for other foods.
@@ -38,6 +41,7 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
   const rowAmount = amount ?? getDefaultAmount(food);
   const kcalText =
     'kcal' in food.per100g && formatNutrient('kcal', (food.per100g.kcal * rowAmount.grams) / 100);
+  const allergenText = allergens !== '' && t('row.contains', { allergens });
 
   async function toggleEntry(): Promise<void> {
     if (addedEntry) await deleteEntry(addedEntry);
@@ -47,8 +51,9 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
   return (
     <ListRow
       title={name}
-      subtitle={[formatAmount(rowAmount), detail, kcalText].filter(Boolean).join(' · ')}
+      subtitle={[formatAmount(rowAmount), detail, kcalText, allergenText].filter(Boolean).join(' · ')}
       leading={<FoodThumbnail thumbnail={food.thumbnail} />}
+      trailing={allergens !== '' && <Icon name="warning" size={18} color="high" />}
       onPress={onPress}
       action={
         <IconButton

@@ -8,8 +8,8 @@ import type { FoodRead, Meal } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
 import { type FoodAmount, getDefaultAmount } from '../../domain/portions';
 import { useLogActions } from '../../hooks/log/useLogActions';
+import { useUndoableActions } from '../../hooks/log/useUndoableActions';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { showToast } from '../../services/feedback';
 import { Sheet } from '../ui/Sheet';
 
 type ContentProps = {
@@ -29,8 +29,9 @@ function PortionSheetContent({
   usualAmount,
   onSaved,
 }: ContentProps): ReactNode {
-  const { t } = useTranslation(['foods', 'common']);
-  const { logFood, deleteEntry } = useLogActions();
+  const { t } = useTranslation('foods');
+  const { logFood } = useLogActions();
+  const { announceAddedEntries } = useUndoableActions();
   const [meal, setMeal] = useState(initialMeal);
   const proposedAmount = usualAmount ?? getDefaultAmount(food);
   // A food of the bundled table starts in grams, so that a weight can be typed at once.
@@ -40,7 +41,7 @@ function PortionSheetContent({
   async function saveEntry(amount: FoodAmount): Promise<void> {
     const isUntouched = amount === initialAmount;
     const entry = await logFood({ food, date, meal, ...(isUntouched ? proposedAmount : amount) });
-    showToast(t(`addedTo.${meal}`), { label: t('common:undo'), onPress: () => void deleteEntry(entry) });
+    announceAddedEntries([entry]);
     onSaved();
   }
 

@@ -1,31 +1,51 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { LogEntryRead, Meal } from '../../api/generated';
-import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
+import type { LogEntryRead } from '../../api/generated';
+import { sumKcal } from '../../domain/logDays';
+import type { EntrySlot } from '../../hooks/log/useLogActions';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { FoodThumbnail } from '../shared/FoodThumbnail';
 import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-type Props = { meal: Meal; entries: LogEntryRead[] };
+type Props = PropsWithChildren<EntrySlot & { entries: LogEntryRead[] }>;
 
-export function MealCard({ meal, entries }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { getName, formatNumber } = useFormatter();
-  const { formatAmountWithGrams } = useAmountFormatter();
+export function MealCard({ date, meal, entries, children }: Props): ReactNode {
+  const { t } = useTranslation(['common', 'foods']);
+  const navigation = useNavigation();
+  const { formatNutrient } = useFormatter();
   return (
-    <Card isList role="region" aria-label={t(`meals.${meal}`)} title={t(`meals.${meal}`)}>
-      {entries.map(({ grams, portion, ...entry }) => (
-        <ListRow
-          key={entry.id}
-          title={getName(entry)}
-          subtitle={grams === null ? undefined : formatAmountWithGrams({ grams, portion })}
-          leading={<FoodThumbnail thumbnail={entry.thumbnail} />}
-          trailing={<Text variant="strong">{formatNumber(entry.nutrients.kcal ?? 0, 0)}</Text>}
+    <Card isList role="region" aria-label={t(`meals.${meal}`)}>
+      <Row style={styles.header}>
+        <Row isFlexible isWrapping gap="sm" style={styles.title}>
+          <Text variant="heading" role="heading">
+            {t(`meals.${meal}`)}
+          </Text>
+          {entries.length > 0 && (
+            <Text variant="caption" color="secondaryText">
+              {formatNutrient('kcal', sumKcal(entries))}
+            </Text>
+          )}
+        </Row>
+        <IconButton
+          icon="add"
+          variant="tinted"
+          size={32}
+          label={t(`foods:addTo.${meal}`)}
+          onPress={() => navigation.navigate('AddFood', { date, meal })}
         />
-      ))}
+      </Row>
+      {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target is wider than its circle, which lines up with the kcal below it.
+  header: { marginRight: -6 },
+  title: { alignItems: 'baseline' },
+});

@@ -1,54 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LogEntryRead, TargetsRead } from '../../api/generated';
-import { shadows } from '../../constants/theme';
+import { shadows, spacing } from '../../constants/theme';
+import type { CalendarDate } from '../../domain/dates';
 import { getNutrient, MACRO_CODES, sumAmounts } from '../../domain/nutrients';
 import { getTargetMinimum } from '../../domain/targets';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Icon } from '../ui/Icon';
+import { Column, Divider, Row } from '../ui/Layout';
 import { ProgressBar, ProgressRing } from '../ui/Progress';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-type Props = { entries: LogEntryRead[]; targets: TargetsRead };
+type Props = { date: CalendarDate; entries: LogEntryRead[]; targets: TargetsRead };
 
-export function SummaryCard({ entries, targets }: Props): ReactNode {
+export function SummaryCard({ date, entries, targets }: Props): ReactNode {
   const { t } = useTranslation('today');
+  const navigation = useNavigation();
   const { formatNumber, getName } = useFormatter();
   const totals = sumAmounts(entries.map((entry) => entry.nutrients));
   const eatenKcal = Math.round(totals.kcal ?? 0);
   const remainingKcal = targets.kcal - eatenKcal;
+  const incompleteCodes = MACRO_CODES.filter((code) =>
+    entries.some((entry) => !entry.isSupplement && !(code in entry.nutrients)),
+  );
 
   return (
     <Card style={styles.card}>
-      <Row gap="page">
-        <ProgressRing progress={eatenKcal / targets.kcal} size={122} thickness={12}>
-          <Text variant="title">{formatNumber(Math.abs(remainingKcal))}</Text>
-          <Text variant="caption" color="secondaryText">
-            {remainingKcal < 0 ? t('kcalOver') : t('kcalLeft')}
+      <Touchable onPress={() => navigation.navigate('NutrientReport', { date })} style={styles.content}>
+        <Row style={styles.figures}>
+          <ProgressRing progress={eatenKcal / targets.kcal} size={122} thickness={12}>
+            <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+              {formatNumber(Math.abs(remainingKcal))}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={1} adjustsFontSizeToFit>
+              {remainingKcal < 0 ? t('kcalOver') : t('kcalLeft')}
+            </Text>
+          </ProgressRing>
+          <Column isFlexible gap="gap">
+            {MACRO_CODES.map((code) => (
+              <Column key={code} gap="xs">
+                <Row isWrapping gap="xs" justify="space-between">
+                  <Text variant="label">{getName(getNutrient(code))}</Text>
+                  <Text variant="caption" color="secondaryText">
+                    <Text variant="label">
+                      {formatNumber(totals[code] ?? 0, 0)}
+                      {incompleteCodes.includes(code) && '*'}
+                    </Text>
+                    {` / ${formatNumber(getTargetMinimum(targets, code), 0)} g`}
+                  </Text>
+                </Row>
+                <ProgressBar progress={(totals[code] ?? 0) / getTargetMinimum(targets, code)} color={code} />
+              </Column>
+            ))}
+          </Column>
+        </Row>
+        {incompleteCodes.length > 0 && (
+          <Text variant="small" color="secondaryText" align="right">
+            {t('incomplete')}
           </Text>
-        </ProgressRing>
-        <Column isFlexible gap="gap">
-          {MACRO_CODES.map((code) => (
-            <Column key={code} gap="xs">
-              <Row justify="space-between">
-                <Text variant="label">{getName(getNutrient(code))}</Text>
-                <Text variant="caption" color="secondaryText">
-                  <Text variant="label">{formatNumber(totals[code] ?? 0, 0)}</Text>
-                  {` / ${formatNumber(getTargetMinimum(targets, code), 0)} g`}
-                </Text>
-              </Row>
-              <ProgressBar progress={(totals[code] ?? 0) / getTargetMinimum(targets, code)} color={code} />
-            </Column>
-          ))}
-        </Column>
-      </Row>
+        )}
+        <Divider />
+        <Row gap="xs">
+          <Text variant="caption" color="secondaryText" style={styles.eaten}>
+            <Text variant="label">{formatNumber(eatenKcal)}</Text>
+            {` ${t('ofKcalEaten', { target: formatNumber(targets.kcal) })}`}
+          </Text>
+          <Text variant="label" color="link">
+            {t('allNutrients')}
+          </Text>
+          <Icon name="chevron-forward" size={15} color="link" />
+        </Row>
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { boxShadow: shadows.floating },
+  card: { padding: 0, boxShadow: shadows.floating },
+  content: { gap: spacing.gap, padding: spacing.page, paddingBottom: spacing.gap + 2 },
+  figures: { gap: 20 },
+  eaten: { flex: 1 },
 });

@@ -9,7 +9,9 @@ import type {
   Portion,
 } from '../../api/generated';
 import type { ApiCall } from '../../api/operations';
+import { useAccountData } from '../../context/AccountContext';
 import type { CalendarDate } from '../../domain/dates';
+import { isFoodEntry } from '../../domain/foods';
 import { LOG_LIST_NAME } from '../../domain/logDays';
 import { type NutrientAmounts, scaleAmounts } from '../../domain/nutrients';
 import { playSaveHaptic } from '../../services/feedback';
@@ -19,9 +21,10 @@ import { useEnqueueWrite } from '../shared/useWriteQueue';
 /** What the app needs to log a food or a recipe offline. */
 export type LoggableFood = Pick<FoodRead, 'id' | 'name' | 'nameEs' | 'thumbnail' | 'per100g'>;
 
-type EntrySlot = { date: CalendarDate; meal: Meal };
+export type EntrySlot = { date: CalendarDate; meal: Meal };
 type FoodEntryInput = EntrySlot & {
-  food: LoggableFood;
+  /** A whole FoodRead is also kept for offline search. */
+  food: LoggableFood | FoodRead;
   grams: number;
   portion?: Portion | null;
   planDayRef?: string;
@@ -32,13 +35,15 @@ type NutrientEntryInput = EntrySlot & {
   isSupplement?: boolean;
   supplementId?: string | null;
 };
-type EntryEdit = Partial<Pick<LogEntryRead, keyof LogEntryUpdate>>;
+export type EntryEdit = Partial<Pick<LogEntryRead, keyof LogEntryUpdate>>;
 
 type LogActions = {
   logFood: (input: FoodEntryInput) => Promise<LogEntryRead>;
   /** Logs a supplement dose or a quick add. */
   logNutrients: (input: NutrientEntryInput) => Promise<LogEntryRead>;
-  editEntry: (entry: LogEntryRead, edit: EntryEdit) => Promise<void>;
+  /** Logs the same food and amount, or the same nutrients, as a new entry. */
+  copyEntry: (entry: LogEntryRead, slot: EntrySlot) => Promise<LogEntryRead>;
+  editEntry: (entry: LogEntryRead, edit: EntryEdit) => Promise<LogEntryRead>;
   deleteEntry: (entry: LogEntryRead) => Promise<void>;
   restoreEntry: (entry: LogEntryRead) => Promise<void>;
 };
@@ -67,6 +72,7 @@ function applyEdit(entry: LogEntryRead, edit: EntryEdit): LogEntryRead {
 /** Each action shows at once with a provisional snapshot, and goes to the server through the write queue. */
 export function useLogActions(): LogActions {
   const enqueueWrite = useEnqueueWrite();
+  const { foodCache } = useAccountData();
   const { getName } = useFormatter();
 
   async function enqueueChange(call: ApiCall, entry: LogEntryRead, item: LogEntryRead | null): Promise<void> {
@@ -88,19 +94,32 @@ export function useLogActions(): LogActions {
     return entry;
   }
 
+  async function logFood({ food, ...fields }: FoodEntryInput): Promise<LogEntryRead> {
+    const { id, name, nameEs, thumbnail, per100g } = food;
+    const nutrients = scaleAmounts(per100g, fields.grams / 100);
+    const entry = await createEntry({ ...fields, foodId: id }, { name, nameEs, thumbnail, nutrients });
+    if ('searchRank' in food) void foodCache.saveLoggedFood(food);
+    return entry;
+  }
+
+  function copyEntry(entry: LogEntryRead, slot: EntrySlot): Promise<LogEntryRead> {
+    const { foodId, grams, portion, name, nameEs, thumbnail, nutrients } = entry;
+    const fields = isFoodEntry(entry) ? { foodId, grams, portion } : { name, nutrients };
+    return createEntry({ ...slot, ...fields }, { name, nameEs, thumbnail, nutrients });
+  }
+
+  async function editEntry(entry: LogEntryRead, edit: EntryEdit): Promise<LogEntryRead> {
+    const editedEntry = applyEdit(entry, edit);
+    const options = { path: { entry_id: entry.id }, body: edit };
+    await enqueueChange({ operation: 'updateLogEntry', options }, entry, editedEntry);
+    return editedEntry;
+  }
+
   return {
-    logFood: ({ food: { id, name, nameEs, thumbnail, per100g }, ...fields }) =>
-      createEntry(
-        { ...fields, foodId: id },
-        { name, nameEs, thumbnail, nutrients: scaleAmounts(per100g, fields.grams / 100) },
-      ),
+    logFood,
+    copyEntry,
     logNutrients: (fields) => createEntry(fields, { name: fields.name, nutrients: fields.nutrients }),
-    editEntry: (entry, edit) =>
-      enqueueChange(
-        { operation: 'updateLogEntry', options: { path: { entry_id: entry.id }, body: edit } },
-        entry,
-        applyEdit(entry, edit),
-      ),
+    editEntry,
     deleteEntry: (entry) =>
       enqueueChange({ operation: 'deleteLogEntry', options: { path: { entry_id: entry.id } } }, entry, null),
     restoreEntry: (entry) =>

@@ -14,28 +14,36 @@ export type LogRange = {
   days: LogDays;
   /** False while a date is neither stored on the phone nor fetched. */
   isComplete: boolean;
+  missingDates: CalendarDate[];
   isFetching: boolean;
+  /** True while a fetch waits for a connection. */
+  isPaused: boolean;
   error: Error | null;
   refetch: () => Promise<unknown>;
 };
 
 /** The log from `startDate` to `endDate`, at most 92 days: at once from the phone, then from the server. */
-export function useLogDays(startDate: CalendarDate, endDate: CalendarDate): LogRange {
+export function useLogDays(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  queryOptions: { staleTime?: number } = {},
+): LogRange {
   const { logStore } = useAccountData();
   const today = useToday();
   const confirmedDays = useStore(logStore.store, (state) => state.days);
   const changes = getPendingChanges<LogEntryRead>(useQueuedWrites(), LOG_LIST_NAME);
 
   // The query only schedules the refresh. The entries go to `logStore`.
-  const { isFetching, error, refetch } = useQuery({
+  const { isFetching, isPaused, error, refetch } = useQuery({
     queryKey: [LOG_LIST_NAME, startDate, endDate],
     queryFn: () => logStore.refreshDays(startDate, endDate).then(() => null),
+    ...queryOptions,
   });
 
   const dates = listDates(startDate, endDate);
   const days = Object.fromEntries(
     dates.map((date) => [date, applyChangesToDay(date, confirmedDays[date] ?? [], changes)]),
   );
-  const isComplete = dates.every((date) => date in confirmedDays || date >= today);
-  return { days, isComplete, isFetching, error, refetch };
+  const missingDates = dates.filter((date) => date < today && !(date in confirmedDays));
+  return { days, isComplete: missingDates.length === 0, missingDates, isFetching, isPaused, error, refetch };
 }

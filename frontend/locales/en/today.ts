@@ -12,7 +12,6 @@ export const today = {
   repeatPreviousDay: 'Same as the day before',
   entry: {
     date: 'Date: {{date}}',
-    delete: 'Delete entry',
     deleted: '{{name}} deleted',
     updated: '{{name}} updated',
     unsynced: 'Not synced yet',

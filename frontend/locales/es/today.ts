@@ -14,7 +14,6 @@ export const today: typeof english = {
   repeatPreviousDay: 'Igual que el día anterior',
   entry: {
     date: 'Fecha: {{date}}',
-    delete: 'Eliminar registro',
     deleted: 'Has eliminado {{name}}',
     updated: 'Has actualizado {{name}}',
     unsynced: 'Sin sincronizar',

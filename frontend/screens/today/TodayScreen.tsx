@@ -1,42 +1,53 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlannedMealsCard } from '../../components/plans/PlannedMealsCard';
 import { QueryState } from '../../components/shared/QueryState';
-import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScrollView } from '../../components/shared/TabScrollView';
 import { B12Card } from '../../components/supplements/B12Card';
 import { DueDosesCard } from '../../components/supplements/DueDosesCard';
-import { MealCard } from '../../components/today/MealCard';
+import { EmptyDayCard } from '../../components/today/EmptyDayCard';
+import { MealCards } from '../../components/today/MealCards';
+import { RejectedWritesCard } from '../../components/today/RejectedWritesCard';
 import { SummaryCard } from '../../components/today/SummaryCard';
-import { getMealEntries, MEALS } from '../../domain/logDays';
+import { SyncNotice } from '../../components/today/SyncNotice';
+import { TodayHeader } from '../../components/today/TodayHeader';
+import { ListSkeleton } from '../../components/ui/Skeleton';
 import { getTargetsForDate } from '../../domain/targets';
-import { useLogDays } from '../../hooks/log/useLogDays';
-import { useToday } from '../../hooks/shared/useClock';
-import { useFormatter } from '../../hooks/shared/useFormatter';
+import { useLogWeek } from '../../hooks/log/useLogWeek';
+import { useSelectedDate } from '../../hooks/log/useSelectedDate';
 import { useTargetHistory } from '../../hooks/targets/useTargets';
 
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const date = useToday();
-  const log = useLogDays(date, date);
+  const queryClient = useQueryClient();
+  const { date, selectDate } = useSelectedDate();
+  const week = useLogWeek(date);
   const targetHistory = useTargetHistory();
+  const dayQuery = { ...week, data: week.missingDates.includes(date) ? undefined : week.days[date] };
 
   return (
     <TabScrollView
-      header={<TabHeader hasOverlap title={t('today')} subtitle={formatDate(date, 'long')} />}
-      onRefresh={log.refetch}
+      header={<TodayHeader date={date} days={week.days} onSelectDate={selectDate} />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <QueryState query={targetHistory}>
-        {(history) => <SummaryCard entries={log.days[date]} targets={getTargetsForDate(history, date)} />}
+      <QueryState query={dayQuery}>
+        {(entries) => (
+          <>
+            <QueryState query={targetHistory} skeleton={<ListSkeleton rowCount={3} />}>
+              {(history) => (
+                <SummaryCard date={date} entries={entries} targets={getTargetsForDate(history, date)} />
+              )}
+            </QueryState>
+            <RejectedWritesCard />
+            <SyncNotice />
+            <B12Card date={date} />
+            <DueDosesCard date={date} />
+            <PlannedMealsCard date={date} />
+            {entries.every((entry) => entry.isSupplement) && <EmptyDayCard date={date} />}
+            <MealCards date={date} entries={entries} />
+          </>
+        )}
       </QueryState>
-      <B12Card date={date} />
-      <DueDosesCard date={date} />
-      <PlannedMealsCard date={date} />
-      {MEALS.map((meal) => (
-        <MealCard key={meal} meal={meal} entries={getMealEntries(log.days[date], meal)} />
-      ))}
     </TabScrollView>
   );
 }

@@ -1,3 +1,0 @@
-import type { BarcodeScanner } from '../services/barcodeScanner';
-
-export const barcodeScanner: BarcodeScanner = {};

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { FoodRead } from '../../api/generated';
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import type { FoodShortlists } from '../../hooks/foods/useFoodShortlists';
+import type { FoodSearch } from '../../hooks/foods/useServerFoodSearch';
+import type { EntrySlot } from '../../hooks/log/useLogActions';
+import { EmptyState } from '../shared/EmptyState';
+import { FoodRow } from '../shared/FoodRow';
+import { ListSkeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+
+type Props = EntrySlot &
+  FoodShortlists & {
+    query: string;
+    search: FoodSearch;
+    /** Stands above the shortlists, and below search results. */
+    actions: ReactElement;
+    onSelect: (food: FoodRead) => void;
+  };
+
+/** The results for `query`, or the shortlists while it is empty. */
+export function FoodList({
+  date,
+  meal,
+  shortlists,
+  usualAmountsByFoodId,
+  query,
+  search,
+  actions,
+  onSelect,
+}: Props): ReactNode {
+  const { t } = useTranslation('foods');
+  const { colors } = useTheme();
+  const hasQuery = query !== '';
+  const items = hasQuery
+    ? search.foods
+    : shortlists.flatMap(({ name, foods }) => [t(`search.${name}`), ...foods]);
+  const listRef = useRef<FlashListRef<string | FoodRead>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query]);
+
+  function renderItem(item: string | FoodRead): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <Text variant="label" color="secondaryText" role="heading" style={styles.heading}>
+          {item}
+        </Text>
+      );
+    }
+    const amount = usualAmountsByFoodId.get(item.id);
+    return <FoodRow food={item} date={date} meal={meal} amount={amount} onPress={() => onSelect(item)} />;
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (search.isSearching) return <ListSkeleton />;
+    return (
+      <EmptyState
+        illustration="magnifyingGlass"
+        title={hasQuery ? t('search.noResultsTitle', { query }) : t('search.emptyTitle')}
+        message={t(hasQuery ? 'search.noResultsMessage' : 'search.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) => renderItem(item)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={hasQuery ? null : actions}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={
+        <>
+          {search.isSearching && items.length > 0 && <ActivityIndicator color={colors.accent} />}
+          {hasQuery && !search.isSearching && actions}
+        </>
+      }
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.page },
+  heading: { paddingTop: spacing.gap, paddingBottom: spacing.xs },
+  footer: { paddingVertical: spacing.gap },
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { LogEntryRead } from '../../api/generated';
+import { spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { isWeighedEntry } from '../../domain/foods';
+import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
+import { useSingleFlight } from '../../hooks/log/useSingleFlight';
+import { useUndoableActions } from '../../hooks/log/useUndoableActions';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { FoodThumbnail } from '../shared/FoodThumbnail';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+const DELETE_SWIPE_DISTANCE = 120;
+const QUICK_ADD_THUMBNAIL = 'lightning';
+
+type Props = { entry: LogEntryRead; isUnsynced: boolean; onPress: () => void };
+
+/** An entry of a meal. A swipe to the left deletes it. */
+export function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const { getName, formatNumber } = useFormatter();
+  const { formatAmountWithGrams } = useAmountFormatter();
+  const { deleteEntryWithUndo } = useUndoableActions();
+  const runWrite = useSingleFlight();
+
+  return (
+    <Swipeable
+      rightThreshold={DELETE_SWIPE_DISTANCE}
+      onSwipeableOpen={() => runWrite(() => deleteEntryWithUndo(entry))}
+      containerStyle={styles.container}
+      childrenContainerStyle={styles.row}
+      renderRightActions={() => (
+        <View style={styles.deleteAction}>
+          <Icon name="trash-outline" color="onPrimary" />
+        </View>
+      )}
+    >
+      <ListRow
+        title={getName(entry)}
+        subtitle={isWeighedEntry(entry) ? formatAmountWithGrams(entry) : undefined}
+        leading={<FoodThumbnail thumbnail={entry.thumbnail ?? QUICK_ADD_THUMBNAIL} />}
+        onPress={onPress}
+        trailing={
+          <Row gap="sm">
+            {isUnsynced && (
+              <View role="img" aria-label={t('entry.unsynced')}>
+                <Icon name="cloud-upload-outline" size={16} />
+              </View>
+            )}
+            <Text variant="strong">
+              {'kcal' in entry.nutrients ? formatNumber(entry.nutrients.kcal, 0) : '–'}
+            </Text>
+          </Row>
+        }
+      />
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { marginHorizontal: -spacing.page },
+  row: { paddingHorizontal: spacing.page, backgroundColor: colors.card },
+  deleteAction: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.lg,
+    backgroundColor: colors.dangerFill,
+  },
+}));

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import type { LogEntryRead } from '../../api/generated';
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { useSingleFlight } from '../../hooks/log/useSingleFlight';
+import { useUndoableActions } from '../../hooks/log/useUndoableActions';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+type Props = {
+  title: string;
+  subtitle: string;
+  accessibilityLabel?: string;
+  leading: ReactNode;
+  logEntries: () => Promise<LogEntryRead[]>;
+};
+
+/** Something that one tap logs, with Undo. */
+export function SuggestionTile({
+  title,
+  subtitle,
+  accessibilityLabel,
+  leading,
+  logEntries,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { announceAddedEntries } = useUndoableActions();
+  const runWrite = useSingleFlight();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => runWrite(() => logEntries().then(announceAddedEntries))}
+    >
+      <Row gap="sm" style={styles.tile}>
+        {leading}
+        <Column style={styles.text}>
+          <Text variant="label" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="small" color="onTrack" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </Column>
+        <Icon name="add" size={18} color="link" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    padding: 6,
+    paddingRight: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.softTint,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+}));

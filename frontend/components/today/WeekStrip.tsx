@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { radii } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { addCalendarDays, type CalendarDate, listWeekDates } from '../../domain/dates';
+import type { LogDays } from '../../domain/logDays';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { playSelectionHaptic } from '../../services/feedback';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const MIN_SWIPE_DISTANCE = 24;
+const MAX_FONT_SCALE = 1.3;
+
+type Props = {
+  selectedDate: CalendarDate;
+  /** The week's log. A date that it lacks cannot be selected. */
+  days: LogDays;
+  onSelect: (date: CalendarDate) => void;
+};
+
+/** The days of one week, with a dot under each that has entries. A swipe changes the week. */
+export function WeekStrip({ selectedDate, days, onSelect }: Props): ReactNode {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const { formatDate } = useFormatter();
+
+  function selectDate(date: CalendarDate): void {
+    playSelectionHaptic();
+    onSelect(date);
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => selectDate(addCalendarDays(selectedDate, translationX > 0 ? -7 : 7)));
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View role="radiogroup" collapsable={false} style={styles.strip}>
+        {listWeekDates(selectedDate).map((date) => {
+          const isSelected = date === selectedDate;
+          const hasEntries = days[date]?.length > 0;
+          const dateText = formatDate(date, 'long');
+          const textProps = {
+            color: isSelected ? 'primary' : 'onPrimary',
+            maxFontSizeMultiplier: MAX_FONT_SCALE,
+          } as const;
+          return (
+            <Touchable
+              key={date}
+              role="radio"
+              aria-label={hasEntries ? t('dayWithEntries', { date: dateText }) : dateText}
+              aria-checked={isSelected}
+              disabled={!(date in days)}
+              onPress={() => selectDate(date)}
+              style={[styles.day, isSelected && styles.selectedDay]}
+            >
+              <Text variant="small" {...textProps}>
+                {formatDate(date, 'weekdayInitial')}
+              </Text>
+              <Text variant="button" {...textProps}>
+                {formatDate(date, 'day')}
+              </Text>
+              <View
+                style={[styles.dot, hasEntries && (isSelected ? styles.selectedDot : styles.loggedDot)]}
+              />
+            </Touchable>
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { width: 46, alignItems: 'center', paddingVertical: 5, borderRadius: radii.button },
+  selectedDay: { backgroundColor: colors.onPrimary },
+  dot: { width: 4, height: 4, borderRadius: radii.pill },
+  loggedDot: { backgroundColor: colors.onPrimaryAccent },
+  selectedDot: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,51 @@
+import type { FoodIndex, FoodMatch, IndexedFood } from './foodIndex';
+import { listSynonymStems, stemToken } from './tokens';
+
+const SYNONYM_PENALTY = 0.05;
+const PREFIX_PENALTY = 0.5;
+const PENALTY_PER_EDIT = 0.4;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 7;
+
+/** For each food that matches one query token, the penalty of each matching stem. */
+export type TokenMatches = Map<IndexedFood, Map<string, number>>;
+
+/** MiniSearch counts two swapped letters as two edits, although they are one typo. */
+function listTranspositions(token: string): string[] {
+  return Array.from(
+    { length: token.length - 1 },
+    (_, index) => token.slice(0, index) + token[index + 1] + token[index] + token.slice(index + 2),
+  );
+}
+
+/** Matches by stem, synonym and prefix. Only a token without such a match is treated as a typo. */
+export function matchToken(indexes: FoodIndex[], token: string): TokenMatches {
+  const matches: TokenMatches = new Map();
+
+  function addMatches(penalty: number, findMatches: (index: FoodIndex) => FoodMatch[]): void {
+    for (const { indexedFood, stems } of indexes.flatMap(findMatches)) {
+      const penalties = matches.get(indexedFood) ?? new Map<string, number>();
+      stems.forEach((stem) => penalties.set(stem, Math.min(penalty, penalties.get(stem) ?? Infinity)));
+      matches.set(indexedFood, penalties);
+    }
+  }
+
+  function addStemMatches(penalty: number, stems: string[]): void {
+    addMatches(penalty, (index) => stems.flatMap((stem) => index.matchStem(stem)));
+  }
+
+  addStemMatches(0, [stemToken(token)]);
+  addStemMatches(SYNONYM_PENALTY, listSynonymStems(stemToken(token)));
+  addMatches(PREFIX_PENALTY, (index) => index.matchWord(token, { prefix: true }));
+  if (matches.size > 0 || token.length < MIN_LENGTH_FOR_ONE_EDIT) return matches;
+
+  addStemMatches(PENALTY_PER_EDIT, listTranspositions(token).map(stemToken));
+  // Short words that differ in their first letter are usually unrelated, as in milk and silk.
+  addMatches(PENALTY_PER_EDIT, (index) =>
+    index.matchWord(token, { fuzzy: 1 }).filter(({ stems }) => stems.some((stem) => stem[0] === token[0])),
+  );
+  if (token.length >= MIN_LENGTH_FOR_TWO_EDITS) {
+    addMatches(2 * PENALTY_PER_EDIT, (index) => index.matchWord(token, { fuzzy: 2 }));
+  }
+  return matches;
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useCustomFoods } from './useCustomFoods';
+import type { FoodRead } from '../../api/generated';
+import { useAccountData } from '../../context/AccountContext';
+import type { CachedFoods } from '../../storage/foodCache';
+
+/** The stored foods. They are empty in the first render, after which they are loaded and refreshed. */
+export function useCachedFoods(): CachedFoods {
+  const { foodCache } = useAccountData();
+  // The query only schedules the work. The foods go to `foodCache`.
+  useQuery({
+    queryKey: ['foodCache'],
+    queryFn: () => foodCache.refreshCommonFoodsIfStale().then(() => null),
+    networkMode: 'offlineFirst',
+  });
+  return useStore(foodCache.store);
+}
+
+/** Every food that is stored on the phone, the member's custom foods included. */
+export function useFoodsById(): ReadonlyMap<string, FoodRead> {
+  const { commonFoods, loggedFoods } = useCachedFoods();
+  const customFoods = useCustomFoods().items;
+  return new Map([...loggedFoods, ...commonFoods, ...customFoods].map((food) => [food.id, food]));
+}

@@ -1,0 +1,88 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FoodRead } from '../../api/generated';
+import { AddFoodHeader, type AddFoodTab } from '../../components/foods/AddFoodHeader';
+import { FoodActions } from '../../components/foods/FoodActions';
+import { FoodList } from '../../components/foods/FoodList';
+import { QuickAddSheet } from '../../components/foods/QuickAddSheet';
+import { RecipeLogList } from '../../components/recipes/RecipeLogList';
+import { PortionSheet } from '../../components/shared/PortionSheet';
+import { Screen } from '../../components/shared/Screen';
+import { Notice } from '../../components/ui/Notice';
+import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
+import { useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
+import type { EntrySlot } from '../../hooks/log/useLogActions';
+import { useToday } from '../../hooks/shared/useClock';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+
+/** `selectedFood` is open in the Portion sheet. The scanner and the custom food form return with it. */
+type Props = StaticScreenProps<EntrySlot & { selectedFood?: FoodRead }>;
+
+export function AddFoodScreen({ route }: Props): ReactNode {
+  const { selectedFood, ...slot } = route.params;
+  const { t } = useTranslation('foods');
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const [searchText, setSearchText] = useState('');
+  const [tab, setTab] = useState<AddFoodTab>('foods');
+  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  const query = searchText.trim();
+  const search = useFoodSearch(tab === 'foods' ? query : '');
+  const shortlists = useFoodShortlists(slot.meal);
+  const title = t(`addTo.${slot.meal}`);
+
+  function selectFood(food?: FoodRead): void {
+    navigation.dispatch(CommonActions.setParams({ selectedFood: food }));
+  }
+
+  return (
+    <Screen
+      isPlain
+      isScrollable={false}
+      title={slot.date === today ? title : `${title} · ${formatDate(slot.date, 'short')}`}
+      header={
+        <AddFoodHeader
+          {...slot}
+          searchText={searchText}
+          tab={tab}
+          onChangeSearchText={setSearchText}
+          onChangeTab={setTab}
+        />
+      }
+      footer={
+        tab === 'foods' &&
+        search.isOffline && (
+          <Notice tone="warning" icon="cloud-offline-outline" message={t('search.offline')} />
+        )
+      }
+    >
+      {tab === 'foods' ? (
+        <FoodList
+          {...slot}
+          {...shortlists}
+          query={query}
+          search={search}
+          actions={<FoodActions slot={slot} query={query} onQuickAdd={() => setIsQuickAddOpen(true)} />}
+          onSelect={selectFood}
+        />
+      ) : (
+        <RecipeLogList {...slot} source={tab} searchText={searchText} onSaved={navigation.goBack} />
+      )}
+      {selectedFood && (
+        <PortionSheet
+          {...slot}
+          food={selectedFood}
+          usualAmount={shortlists.usualAmountsByFoodId.get(selectedFood.id)}
+          onClose={() => selectFood(undefined)}
+          onSaved={navigation.goBack}
+        />
+      )}
+      {isQuickAddOpen && (
+        <QuickAddSheet {...slot} onClose={() => setIsQuickAddOpen(false)} onSaved={navigation.goBack} />
+      )}
+    </Screen>
+  );
+}
