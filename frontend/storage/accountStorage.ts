@@ -1,9 +1,11 @@
 import { deviceStorage, type JsonStorage } from './jsonStorage';
 
-/** One account's data on this phone, in three tiers. No other account reads it. */
+/** One account's data on this phone, in four tiers. No other account reads it. */
 export type AccountStorage = {
   /** Writes that the server has not confirmed. They outlive a sign-out. */
   queue: JsonStorage;
+  /** The member's choices for this phone, such as reminder times. They outlive a sign-out. */
+  settings: JsonStorage;
   /** Copies of server data that offline logging needs. */
   essential: JsonStorage;
   /** Copies of server data that are dropped when the phone's storage is full. */
@@ -18,6 +20,7 @@ export function getAccountStorage(userId: string): AccountStorage {
   const scope = getAccountScope(userId);
   return {
     queue: scope.createScope('queue'),
+    settings: scope.createScope('settings'),
     essential: scope.createScope('essential'),
     cache: scope.createScope('cache'),
   };

@@ -28,8 +28,8 @@ type Props = {
 /** A food or recipe whose "+" logs it at once and becomes a tick. Pressing the tick removes that entry. */
 export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): ReactNode {
   const { t } = useTranslation('foods');
-  const { getName, formatNutrient } = useFormatter();
-  const { formatAmount } = useAmountFormatter();
+  const { getName } = useFormatter();
+  const { formatAmount, formatKcal } = useAmountFormatter();
   const { logFood, deleteEntry } = useLogActions();
   const allergens = useAvoidedAllergenNames(food);
   const runWrite = useSingleFlight();
@@ -39,8 +39,7 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
 
   const name = getName(food);
   const rowAmount = amount ?? getDefaultAmount(food);
-  const kcalText =
-    'kcal' in food.per100g && formatNutrient('kcal', (food.per100g.kcal * rowAmount.grams) / 100);
+  const kcalText = formatKcal(food, rowAmount);
   const allergenText = allergens !== '' && t('row.contains', { allergens });
 
   async function toggleEntry(): Promise<void> {

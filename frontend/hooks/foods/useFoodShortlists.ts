@@ -1,6 +1,7 @@
 import differenceBy from 'lodash/differenceBy';
 
 import { useCachedFoods, useFoodsById } from './useCachedFoods';
+import { useCustomFoods } from './useCustomFoods';
 import { useSnapshot } from './useSnapshot';
 import type { FoodRead, Meal } from '../../api/generated';
 import { STARTER_FOOD_IDS } from '../../constants/starterFoods';
@@ -16,7 +17,7 @@ const MIN_HISTORY_FOOD_COUNT = 6;
 
 export type FoodShortlists = {
   /** The lists that have foods. No food is in two of them. */
-  shortlists: { name: 'usual' | 'recent' | 'starters'; foods: FoodRead[] }[];
+  shortlists: { name: 'usual' | 'recent' | 'custom' | 'starters'; foods: FoodRead[] }[];
   usualAmountsByFoodId: ReadonlyMap<string, FoodAmount>;
 };
 
@@ -24,6 +25,7 @@ export type FoodShortlists = {
 export function useFoodShortlists(meal: Meal): FoodShortlists {
   const { allergens } = useUser();
   const { commonFoods } = useCachedFoods();
+  const customFoods = useCustomFoods().items;
   const foodsById = useFoodsById();
   const history = useLogHistory();
   const entries = useSnapshot(history.entries, history.isComplete);
@@ -46,6 +48,7 @@ export function useFoodShortlists(meal: Meal): FoodShortlists {
   const shortlists: FoodShortlists['shortlists'] = [
     { name: 'usual', foods: usualFoods },
     { name: 'recent', foods: recentFoods.slice(0, MAX_RECENT_COUNT) },
+    { name: 'custom', foods: customFoods.filter((food) => !usualAmountsByFoodId.has(food.id)) },
     { name: 'starters', foods: loggedFoods.length < MIN_HISTORY_FOOD_COUNT ? starterFoods : [] },
   ];
   return { shortlists: shortlists.filter(({ foods }) => foods.length > 0), usualAmountsByFoodId };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Portion } from '../../api/generated';
+import type { FoodRead, Portion } from '../../api/generated';
 import { type FoodAmount, getPortionCount, isHouseholdMeasure } from '../../domain/portions';
 import { useFormatter } from '../shared/useFormatter';
 
@@ -14,11 +14,13 @@ type AmountFormatter = {
   formatAmount: (amount: FoodAmount) => string;
   /** "½ cup · 52 g" or "52 g". */
   formatAmountWithGrams: (amount: FoodAmount) => string;
+  /** "230 kcal", or null if the food's kcal are unknown. */
+  formatKcal: (food: FoodRead, amount: FoodAmount) => string | null;
 };
 
 export function useAmountFormatter(): AmountFormatter {
   const { t } = useTranslation('portions');
-  const { formatFraction, formatNumber } = useFormatter();
+  const { formatFraction, formatNumber, formatNutrient } = useFormatter();
 
   function formatUnit(portion: Portion | null, count = 1): string {
     if (portion === null) return 'g';
@@ -36,5 +38,9 @@ export function useAmountFormatter(): AmountFormatter {
     return `${formatAmount(amount)} · ${formatAmount({ ...amount, portion: null })}`;
   }
 
-  return { formatUnit, formatAmount, formatAmountWithGrams };
+  function formatKcal({ per100g }: FoodRead, { grams }: FoodAmount): string | null {
+    return 'kcal' in per100g ? formatNutrient('kcal', (per100g.kcal * grams) / 100) : null;
+  }
+
+  return { formatUnit, formatAmount, formatAmountWithGrams, formatKcal };
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FoodRead } from '../../api/generated';
+import { AddFoodFooter } from '../../components/foods/AddFoodFooter';
 import { AddFoodHeader, type AddFoodTab } from '../../components/foods/AddFoodHeader';
 import { FoodActions } from '../../components/foods/FoodActions';
 import { FoodList } from '../../components/foods/FoodList';
@@ -10,9 +11,9 @@ import { QuickAddSheet } from '../../components/foods/QuickAddSheet';
 import { RecipeLogList } from '../../components/recipes/RecipeLogList';
 import { PortionSheet } from '../../components/shared/PortionSheet';
 import { Screen } from '../../components/shared/Screen';
-import { Notice } from '../../components/ui/Notice';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
 import { useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
+import { useAddedEntries } from '../../hooks/log/useAddedEntries';
 import type { EntrySlot } from '../../hooks/log/useLogActions';
 import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
@@ -32,6 +33,8 @@ export function AddFoodScreen({ route }: Props): ReactNode {
   const query = searchText.trim();
   const search = useFoodSearch(tab === 'foods' ? query : '');
   const shortlists = useFoodShortlists(slot.meal);
+  const addedEntries = useAddedEntries();
+  const isOffline = tab === 'foods' && search.isOffline;
   const title = t(`addTo.${slot.meal}`);
 
   function selectFood(food?: FoodRead): void {
@@ -53,9 +56,8 @@ export function AddFoodScreen({ route }: Props): ReactNode {
         />
       }
       footer={
-        tab === 'foods' &&
-        search.isOffline && (
-          <Notice tone="warning" icon="cloud-offline-outline" message={t('search.offline')} />
+        (isOffline || addedEntries.length > 0) && (
+          <AddFoodFooter isOffline={isOffline} addedEntries={addedEntries} onDone={navigation.goBack} />
         )
       }
     >
