@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from app.dependencies import CurrentUser, Session
-from app.schemas.targets import TargetSettings, TargetsRead
+from app.schemas.targets import EditableTargetRead, TargetSettings, TargetsRead
 from app.services import target_service
 
 router = APIRouter(prefix="/me/targets", tags=["targets"])
@@ -17,6 +17,12 @@ async def list_target_history(user: CurrentUser, session: Session) -> list[Targe
     return [
         TargetsRead.model_validate(targets) for targets in await target_service.list_targets(session, user)
     ]
+
+
+@router.get("/editable")
+async def get_editable_targets(user: CurrentUser) -> dict[str, EditableTargetRead]:
+    editable_targets = target_service.calculate_editable_targets(user)
+    return {code: EditableTargetRead.model_validate(target) for code, target in editable_targets.items()}
 
 
 @router.put("/settings")

@@ -31,6 +31,14 @@ class TargetsRead(ApiModel):
     updated_at: datetime
 
 
+class EditableTargetRead(ApiModel):
+    """`calculated` applies without an override. An override must be in [`min`, `max`]."""
+
+    calculated: float
+    min: float
+    max: float
+
+
 class TargetSettings(ApiModel):
     """The member's own minimums by nutrient code. An empty `overrides` resets every target."""
 

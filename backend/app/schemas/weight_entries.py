@@ -4,9 +4,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from app.nutrition.body_profile import MAX_WEIGHT_KG, MIN_WEIGHT_KG
 from app.schemas.common import ApiModel, CalendarDate
 
-WeightKg = Annotated[float, Field(ge=30, le=300)]
+WeightKg = Annotated[float, Field(ge=MIN_WEIGHT_KG, le=MAX_WEIGHT_KG)]
 
 
 class WeightEntryCreate(ApiModel):
@@ -19,3 +20,4 @@ class WeightEntryRead(ApiModel):
     id: UUID
     date: datetime.date
     kg: float
+    created_at: datetime.datetime

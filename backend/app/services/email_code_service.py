@@ -20,7 +20,7 @@ from app.services.rate_limit_service import RateLimit
 from app.settings import Settings
 
 CODE_LIFETIME = timedelta(minutes=15)
-DELIVERY_TIMEOUT = timedelta(days=1)
+DELIVERY_TIMEOUT = timedelta(hours=1)
 MAX_FAILED_ATTEMPTS = 5
 CODE_REQUEST_LIMIT = RateLimit("email_code_request", max_attempts=5, window=timedelta(hours=1))
 
@@ -90,10 +90,15 @@ async def verify_code(
 
 
 async def resend_confirmation_code(session: AsyncSession, user: User) -> None:
+    if user.is_email_confirmed:
+        return
     await rate_limit_service.record_attempt(session, CODE_REQUEST_LIMIT, user.email)
     await request_code(session, user, EmailCodePurpose.CONFIRM_EMAIL)
 
 
 async def confirm_email(session: AsyncSession, settings: Settings, user: User, code: str) -> None:
+    """A confirmed address is accepted again, so that a retry after a lost response succeeds."""
+    if user.is_email_confirmed:
+        return
     await session.delete(await verify_code(session, settings, user, EmailCodePurpose.CONFIRM_EMAIL, code))
     user.is_email_confirmed = True

@@ -1,17 +1,15 @@
 """A member's preferences, body profile and subscription."""
 
-from uuid import uuid4
-
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
 from app.errors import InvalidFieldError
 from app.integrations.receipts import ReceiptVerifier
 from app.models.accounts import User
-from app.models.targets import WeightEntry
 from app.nutrition.body_profile import MAX_AGE_YEARS, MIN_AGE_YEARS
 from app.schemas.users import ProfileUpdate, UserUpdate
-from app.services import target_service
+from app.services import target_service, weight_service
+from app.services.user_locks import lock_user
 
 
 def update_user(user: User, update: UserUpdate) -> None:
@@ -27,8 +25,9 @@ async def update_profile(session: AsyncSession, user: User, profile: ProfileUpda
             "birthYear", f"must be in [{earliest_year}, {latest_year}], got {profile.birth_year}"
         )
 
+    await lock_user(session, user)
     if profile.weight_kg != user.weight_kg:
-        session.add(WeightEntry(user_id=user.id, id=uuid4(), date=today, kg=profile.weight_kg))
+        await weight_service.record_current_weight(session, user, today, profile.weight_kg)
     user.sqlmodel_update(profile.model_dump(exclude_none=True))
     await target_service.recalculate_targets(session, user)
 

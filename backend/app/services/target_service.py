@@ -12,12 +12,11 @@ from app.errors import ConflictError, InvalidFieldError
 from app.models.accounts import User
 from app.models.targets import Targets
 from app.nutrition.body_profile import BodyProfile
-from app.nutrition.targets import MIN_TARGET_KCAL, calculate_daily_targets
+from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.editable_targets import EditableTarget, get_editable_targets
+from app.nutrition.targets import calculate_daily_targets
 from app.schemas.targets import TargetSettings
-
-MAX_MACRO_OVERRIDES = {"kcal": 6000, "protein": 400, "carbs": 1000, "fat": 400, "fibre": 150}
-# The bound for a micronutrient without an upper limit, in its own unit.
-MAX_MICRO_OVERRIDE = 10_000
+from app.services.user_locks import lock_user
 
 
 class ProfileRequiredError(ConflictError):
@@ -78,24 +77,32 @@ async def recalculate_targets(session: AsyncSession, user: User) -> Targets:
     return targets
 
 
-def validate_override(targets: Targets, code: str, amount: float) -> None:
-    if code in MAX_MACRO_OVERRIDES:
-        max_amount = MAX_MACRO_OVERRIDES[code]
-    elif code in targets.micro and code != "sodium":
-        max_amount = targets.micro[code]["max"] or MAX_MICRO_OVERRIDE
-    else:
-        raise InvalidFieldError(f"overrides.{code}", "has no editable minimum")
-    min_amount = MIN_TARGET_KCAL if code == "kcal" else 0.1
-    if not min_amount <= amount <= max_amount:
-        raise InvalidFieldError(
-            f"overrides.{code}", f"must be in [{min_amount:g}, {max_amount:g}], got {amount:g}"
+def calculate_editable_targets(user: User) -> dict[str, EditableTarget]:
+    """Only the kcal override is applied, because the calculated macronutrients follow it."""
+    kcal_override = {code: amount for code, amount in user.target_overrides.items() if code == "kcal"}
+    return get_editable_targets(
+        calculate_daily_targets(
+            get_body_profile(user), has_iron_factor=user.has_iron_factor, overrides=kcal_override
         )
+    )
+
+
+def validate_overrides(user: User, overrides: NutrientAmounts) -> None:
+    editable_targets = calculate_editable_targets(user)
+    for code, amount in overrides.items():
+        target = editable_targets.get(code)
+        if target is None:
+            raise InvalidFieldError(f"overrides.{code}", "has no editable minimum")
+        # Some upper limits fall with age, and a stored override must not block other changes.
+        if amount != user.target_overrides.get(code) and not target.min <= amount <= target.max:
+            raise InvalidFieldError(
+                f"overrides.{code}", f"must be in [{target.min:g}, {target.max:g}], got {amount:g}"
+            )
 
 
 async def update_target_settings(session: AsyncSession, user: User, settings: TargetSettings) -> Targets:
-    current_targets = await get_current_targets(session, user)
-    for code, amount in settings.overrides.items():
-        validate_override(current_targets, code, amount)
+    await lock_user(session, user)
+    validate_overrides(user, settings.overrides)
     user.target_overrides = settings.overrides
     user.has_iron_factor = settings.has_iron_factor
     return await recalculate_targets(session, user)

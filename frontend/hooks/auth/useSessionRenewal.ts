@@ -7,7 +7,7 @@ import { useSession } from '../../context/SessionContext';
 
 const RENEWAL_INTERVAL_MS = 10 * 60_000;
 
-/** On start and on return to the foreground: reports the phone's time zone, renews the token, reloads the user. */
+/** On start and on return to the foreground: renews the token, reloads the user, reports the phone's time zone. */
 export function useSessionRenewal(): void {
   const session = useSession();
   const user = useUser();
@@ -17,7 +17,9 @@ export function useSessionRenewal(): void {
     queryKey: ['sessionRenewal', timeZone],
     queryFn: async () => {
       await session.renewSession();
-      if (timeZone && timeZone !== user.timeZone) await updateMe({ body: { timeZone } });
+      if (timeZone && timeZone !== user.timeZone) {
+        await session.updateUser((await updateMe({ body: { timeZone } })).data);
+      }
       return null;
     },
     staleTime: RENEWAL_INTERVAL_MS,

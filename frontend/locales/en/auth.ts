@@ -1,1 +1,86 @@
-export const auth = { errors: {} };
+export const auth = {
+  welcome: {
+    title: 'Eat plants, miss nothing',
+    message: 'Track your B12, iron and protein, and find recipes, places and people that fit.',
+    signUp: 'Create an account',
+    signIn: 'I already have an account',
+  },
+  google: 'Continue with Google',
+  fields: {
+    email: 'E-mail',
+    password: 'Password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{min}} characters',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    code: 'Six-digit code',
+    codeHint: 'It works for 15 minutes. Check your spam folder too.',
+  },
+  validation: { email: 'Enter an address like name@example.com', code: 'Enter all six digits' },
+  signUp: {
+    title: 'Create your account',
+    message: 'It’s free, and takes about a minute.',
+    submit: 'Create account',
+  },
+  signIn: {
+    title: 'Welcome back',
+    message: 'Sign in to pick up where you left off.',
+    submit: 'Sign in',
+    forgotPassword: 'Forgot your password?',
+  },
+  code: { resend: 'Send a new code', resent: 'A new code is on its way. Earlier ones no longer work.' },
+  confirmEmail: {
+    title: 'Confirm your e-mail',
+    open: 'Enter code',
+    message: 'Enter the code we sent to {{email}}.',
+    submit: 'Confirm',
+    done: 'Your e-mail is confirmed',
+  },
+  resetRequest: {
+    title: 'Reset your password',
+    message: 'We’ll e-mail you a six-digit code.',
+    submit: 'Send code',
+  },
+  resetCode: { title: 'Check your inbox', message: 'If {{email}} has an account, we’ve sent it a code.' },
+  resetPassword: { title: 'Choose a password', submit: 'Save and sign in' },
+  changePassword: {
+    title: 'Change password',
+    message: 'This signs you out on your other devices.',
+    done: 'Your password is changed',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Sorrel?',
+    message: 'Everything you’ve logged is saved to your account.',
+    unsynced_one:
+      '{{count}} change hasn’t synced yet. It stays on this phone and syncs when you sign in here again.',
+    unsynced_other:
+      '{{count}} changes haven’t synced yet. They stay on this phone and sync when you sign in here again.',
+  },
+  deleteAccount: {
+    open: 'Delete account',
+    title: 'Delete your account?',
+    message: 'This can’t be undone. You will lose:',
+    consequences: {
+      tracking: 'Your food log, weights and targets',
+      content: 'Your recipes, favourites, reviews and course progress',
+      community: 'Your posts and messages, and the events you’re organising',
+    },
+    exportHint: 'Want a copy? Export your data from Profile first.',
+    subscriptionHint: 'This doesn’t cancel Sorrel Plus. Cancel it in your store’s subscription settings.',
+    word: 'DELETE',
+    prompt: 'Type {{word}} to confirm',
+    mismatch: 'That doesn’t say {{word}}',
+    submit: 'Delete my account',
+    done: 'Your account has been deleted',
+  },
+  errors: {
+    email_taken: 'This address already has an account. Sign in instead.',
+    invalid_credentials: 'That e-mail and password don’t match.',
+    wrong_password: 'That isn’t your current password.',
+    invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
+    invalid_google_token: 'Google couldn’t confirm that account. Try again, or use your e-mail.',
+    google_unavailable: 'Signing in with Google didn’t work. Please try again.',
+  },
+};

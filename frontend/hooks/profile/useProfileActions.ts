@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type ProfileUpdate,
+  updateMe,
+  updateProfile,
+  type UserRead,
+  type UserUpdate,
+} from '../../api/generated';
+import { useUser } from '../../context/AccountContext';
+import { useSession } from '../../context/SessionContext';
+import { showToast } from '../../services/feedback';
+import { useErrorMessage } from '../shared/useErrorMessage';
+import { TARGETS_QUERY_KEY } from '../targets/useTargets';
+
+type ProfileActions = {
+  /** Returns the updated user, which the caller stores in the session. */
+  saveProfile: (profile: Omit<ProfileUpdate, 'timeZone'>, displayName?: string) => Promise<UserRead>;
+  /** A failure is shown as a toast with Retry. */
+  savePreferences: (preferences: UserUpdate) => void;
+  refreshProfile: () => Promise<unknown>;
+};
+
+export function useProfileActions(): ProfileActions {
+  const { t } = useTranslation();
+  const user = useUser();
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const getErrorMessage = useErrorMessage();
+
+  function savePreferences(preferences: UserUpdate): void {
+    updateMe({ body: preferences })
+      .then(({ data }) => session.updateUser(data))
+      .then(() => queryClient.invalidateQueries())
+      .catch((error: unknown) =>
+        showToast(getErrorMessage(error), { label: t('retry'), onPress: () => savePreferences(preferences) }),
+      );
+  }
+
+  return {
+    savePreferences,
+    saveProfile: async (profile, displayName) => {
+      if (displayName && displayName !== user.displayName) await updateMe({ body: { displayName } });
+      const timeZone = getCalendars()[0].timeZone ?? user.timeZone;
+      const { data } = await updateProfile({ body: { ...profile, timeZone } });
+      // Targets, weights, and everything that is filtered by diet or allergens depend on the profile.
+      void queryClient.invalidateQueries();
+      return data;
+    },
+    refreshProfile: () =>
+      Promise.allSettled([
+        session.renewSession(),
+        queryClient.invalidateQueries({ queryKey: TARGETS_QUERY_KEY }),
+      ]),
+  };
+}
