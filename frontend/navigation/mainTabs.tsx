@@ -8,12 +8,14 @@ import { recipeTabs } from './recipeScreens';
 import { TabBar } from './TabBar';
 import { useSessionRenewal } from '../hooks/auth/useSessionRenewal';
 import { useReminderScheduling } from '../hooks/reminders/useReminderScheduling';
+import { useRefreshAfterWeightSync } from '../hooks/weight/useRefreshAfterWeightSync';
 import { TodayScreen } from '../screens/today/TodayScreen';
 
 /** Runs the work that lasts as long as a member is signed in. */
 function SignedInEffects({ children }: PropsWithChildren): ReactNode {
   useSessionRenewal();
   useReminderScheduling();
+  useRefreshAfterWeightSync();
   return children;
 }
 
