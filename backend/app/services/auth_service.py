@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.errors import ConflictError, FailedAttemptError
+from app.errors import FailedAttemptError
 from app.integrations.google_identity import GoogleIdentity, InvalidGoogleTokenError
 from app.models.accounts import EmailCodePurpose, Language, User
 from app.schemas.auth import Credentials, Registration
@@ -20,7 +20,8 @@ SIGN_IN_LIMIT = RateLimit("sign_in", max_attempts=10, window=timedelta(minutes=1
 DEFAULT_DISPLAY_NAMES = {Language.ENGLISH: "New member", Language.SPANISH: "Nuevo miembro"}
 
 
-class EmailTakenError(ConflictError):
+class EmailTakenError(FailedAttemptError):
+    status_code = 409
     code = "email_taken"
 
 
@@ -34,9 +35,10 @@ async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
 
 
 async def insert_user(session: AsyncSession, user: User) -> None:
-    session.add(user)
     try:
-        await session.flush()
+        # The savepoint keeps the rest of the transaction, such as a counted attempt, after a conflict.
+        async with session.begin_nested():
+            session.add(user)
     except IntegrityError as error:
         raise EmailTakenError("email is already registered", {"email": "is already registered"}) from error
 

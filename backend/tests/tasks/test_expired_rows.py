@@ -1,0 +1,31 @@
+import pytest
+from sqlmodel import delete, func, select, text
+
+from app.models.accounts import AuthSession, EmailCode
+from app.models.rate_limits import RateLimitCounter
+from app.tasks.expired_rows import delete_expired_rows
+from tests.account_requests import register_user
+
+
+@pytest.mark.parametrize("model", [AuthSession, EmailCode, RateLimitCounter])
+@pytest.mark.parametrize(("day_count", "expected_row_count"), [(0, 1), (61, 0)])
+async def test_only_expired_rows_are_deleted(
+    fixed_clock, client, resources, session, model, day_count, expected_row_count
+):
+    await session.exec(delete(model))
+    await session.commit()
+    await register_user(client)
+    fixed_clock.advance_time(days=day_count)
+
+    await delete_expired_rows(resources)
+
+    assert await session.scalar(select(func.count()).select_from(model)) == expected_row_count
+
+
+async def test_only_consumed_broker_messages_are_deleted(resources, session):
+    await session.exec(text("CREATE TABLE kombu_message (visible) AS VALUES (true), (false)"))
+    await session.commit()
+
+    await delete_expired_rows(resources)
+
+    assert (await session.exec(text("SELECT visible FROM kombu_message"))).all() == [(True,)]
