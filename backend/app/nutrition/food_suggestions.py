@@ -15,15 +15,22 @@ MIN_SOURCE_SHARE = 0.08
 # The weight of a deficit that earlier suggestions close. Above 0, so that the member gets alternatives.
 ALTERNATIVE_WEIGHT = 0.25
 # Applied once for each earlier suggestion from the same aisle, and once for each that shares an allergen.
-SIMILARITY_FACTOR = 0.7
+SIMILARITY_FACTOR = 0.5
 # Applied once for each step of `search_rank`, which is higher for less familiar foods.
 SEARCH_RANK_FACTOR = 0.9
 # The energy of a portion at which its score is halved.
 HALF_SCORE_KCAL = 400
-# Food keys by nutrient code. Oxalate binds the calcium of spinach, and this B12 is inactive or erratic.
+# Plant-based diets most often lack these nutrients. The others tend to follow from the day's next meal.
+PRIORITY_CODES = {"b12", "calcium", "iron", "zinc", "iodine", "selenium", "vitamin_d", "ala", "protein"}
+PRIORITY_WEIGHT = 3
+# The keys of the foods that get no credit for a nutrient, by nutrient code.
 UNRELIABLE_SOURCES = {
+    # Oxalate binds nearly all of it.
     "calcium": {"spinach", "spinach-cooked"},
+    # It is inactive, or varies from batch to batch.
     "b12": {"nori", "tempeh-cooked", "mushrooms-cooked", "vitamin-d-mushrooms"},
+    # USDA's figure is about twice that of the cooked beans themselves.
+    "zinc": {"baked-beans"},
 }
 
 
@@ -65,7 +72,8 @@ def calculate_benefit(portion: FoodPortion, deficit: Deficit, selection: Sequenc
     selected_amount = sum(get_reliable_amount(selected, deficit) for selected in selection)
     missing_share = max(0, deficit.missing_amount - selected_amount) / deficit.daily_minimum
     supplied_share = get_reliable_amount(portion, deficit) / deficit.daily_minimum
-    return min(supplied_share, missing_share) * missing_share
+    priority = PRIORITY_WEIGHT if deficit.code in PRIORITY_CODES else 1
+    return min(supplied_share, missing_share) * missing_share * priority
 
 
 def calculate_score(

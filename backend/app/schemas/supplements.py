@@ -1,14 +1,15 @@
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, model_validator
 
 from app.models.supplements import SupplementKind
 from app.nutrition.catalogue import NUTRIENTS
 from app.schemas.common import MAX_NUTRIENT_AMOUNT, ApiModel, NutrientCode, NutrientMap, Text
 
 MAX_SUPPLEMENT_NAME_LENGTH = 60
+INTERNATIONAL_UNIT_CODES = ("vitamin_a", "retinol", "vitamin_d", "vitamin_e")
 
 
 def normalize_weekdays(weekdays: list[int]) -> list[int]:
@@ -31,6 +32,12 @@ class LabelAmount(ApiModel):
     code: NutrientCode
     amount: float = Field(gt=0, le=MAX_NUTRIENT_AMOUNT)
     unit: DoseUnit
+
+    @model_validator(mode="after")
+    def validate_unit(self) -> Self:
+        if self.unit is DoseUnit.INTERNATIONAL_UNIT and self.code not in INTERNATIONAL_UNIT_CODES:
+            raise ValueError(f"unit IU is not defined for code {self.code}")
+        return self
 
 
 class SupplementWrite(ApiModel):
