@@ -1,0 +1,71 @@
+"""Scores a dish's options by effort, variety and shopping. Lower is better."""
+
+import numpy as np
+
+from app.nutrition.diet import Meal
+from app.nutrition.planner.goals import FloatArray, IndexArray
+from app.nutrition.planner.menu import REPEAT_INTERVAL_DAYS, DishOptions, Menu
+
+# Longer times are mostly soaking, chilling or baking, which need no attention.
+MAX_EFFORT_MINUTES = 75
+COST_PER_MINUTE = {Meal.BREAKFAST: 0.035, Meal.LUNCH: 0.03, Meal.DINNER: 0.015, Meal.SNACK: 0.07}
+# A recipe for more than this, such as a whole cake, is impractical to make for one portion.
+MAX_SMALL_BATCH_SERVINGS = 4
+LARGE_BATCH_COST = 1.5
+OTHER_MEAL_COST = 3.0
+POOR_LEFTOVER_COST = 8.0
+REHEATABLE_DISH_TYPES = (
+    *("bowl", "casserole", "curry_rice", "pasta", "pie", "rice"),
+    *("soup", "stew", "stir_fry", "stuffed", "tray_bake"),
+)
+# The cost of a similar dish on the same day, on an adjacent day, and elsewhere within a week.
+SIMILARITY_COSTS = np.array([2.0, 0.7, *[0.35] * (REPEAT_INTERVAL_DAYS - 2), 0])
+SECOND_WEEK_REPEAT_COST = 1.0
+NEW_PERISHABLE_COST = 0.7
+NEW_STAPLE_COST = 0.45
+
+
+class PracticalCosts:
+    def __init__(self, menu: Menu) -> None:
+        self.menu = menu
+        table = menu.table
+        self.effort_costs = {
+            meal: COST_PER_MINUTE[meal] * np.minimum(table.minutes, MAX_EFFORT_MINUTES)
+            + LARGE_BATCH_COST * (table.servings > MAX_SMALL_BATCH_SERVINGS)
+            + OTHER_MEAL_COST * ~table.is_meal[meal]
+            for meal in Meal
+        }
+        self.leftover_costs = POOR_LEFTOVER_COST * ~np.isin(table.dish_type_names, REHEATABLE_DISH_TYPES)
+        self.ingredient_costs = np.where(table.is_perishable, NEW_PERISHABLE_COST, NEW_STAPLE_COST)
+        self.ingredient_costs[0] = 0
+
+    def calculate_costs(self, options: DishOptions) -> FloatArray:
+        menu, table = self.menu, self.menu.table
+        used_rows = menu.rows[menu.servings > 0]
+        costs: FloatArray = (
+            self.effort_costs[menu.get_meal(options.dish)][options.rows]
+            + self._calculate_similarity_costs(options, table.dish_types)
+            + self._calculate_similarity_costs(options, table.protein_sources)
+            + self._calculate_similarity_costs(options, table.main_produce)
+            + self._calculate_shopping_costs(options, used_rows)
+        )
+        if len(options.dish) > 1:
+            costs += self.leftover_costs[table.dish_types[options.rows]]
+        if menu.request.day_count > REPEAT_INTERVAL_DAYS:
+            costs += SECOND_WEEK_REPEAT_COST * np.isin(options.rows, used_rows)
+        return costs
+
+    def _calculate_similarity_costs(self, options: DishOptions, labels: IndexArray) -> FloatArray:
+        menu = self.menu
+        distances = np.minimum(menu.get_day_distances(options.dish), REPEAT_INTERVAL_DAYS)
+        slot_costs = SIMILARITY_COSTS[distances] * (menu.servings > 0)
+        option_labels = labels[options.rows]
+        label_costs = np.bincount(labels[menu.rows], slot_costs, minlength=option_labels.max(initial=0) + 1)
+        return np.asarray(label_costs[option_labels], dtype=float)
+
+    def _calculate_shopping_costs(self, options: DishOptions, used_rows: IndexArray) -> FloatArray:
+        ingredients = self.menu.table.ingredients
+        new_ingredient_costs = self.ingredient_costs.copy()
+        new_ingredient_costs[ingredients[used_rows]] = 0
+        costs: FloatArray = new_ingredient_costs.take(ingredients.take(options.rows, axis=0)).sum(axis=1)
+        return costs
