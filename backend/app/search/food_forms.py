@@ -16,6 +16,7 @@ NAME_REPLACEMENTS = {
     "gram flour": "chickpea flour",
     "guacamole": "avocado guacamole",
     "hummus": "chickpea hummus",
+    "olive oil": "oliveoil",
     "passata": "tomato passata",
     "sweet potato": "sweetpotato",
     "tahini": "sesame tahini",
@@ -34,6 +35,4 @@ def get_name_stems(name: str) -> frozenset[str]:
 def select_food_forms(food_names: Iterable[str], candidate_names: Iterable[str]) -> frozenset[str]:
     """Return those of `candidate_names` that are a form or variety of any of `food_names`."""
     stem_sets = [stems for name in food_names if (stems := get_name_stems(name))]
-    return frozenset(
-        name for name in candidate_names if any(map(get_name_stems(name).issuperset, stem_sets))
-    )
+    return frozenset(name for name in candidate_names if any(map(get_name_stems(name).issuperset, stem_sets)))

@@ -583,6 +583,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_favourite_recipes_recipe_id"), "favourite_recipes", ["recipe_id"], unique=False)
     op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.String(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "planner_options", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("title_es", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column("description_es", sa.String(), nullable=False),
+        sa.Column("goal", sa.String(length=32), nullable=False),
+        sa.Column("diet_type", sa.String(length=32), nullable=False),
+        sa.Column("days", sa.Integer(), nullable=False),
+        sa.Column("kcal_per_day", sa.Integer(), nullable=False),
+        sa.Column("premium", sa.Boolean(), nullable=False),
+        sa.Column("cover_recipe_id", sa.Uuid(), nullable=True),
+        sa.Column("day_meals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_recipe_id"], ["recipes.id"], name=op.f("fk_plans_cover_recipe_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_plans_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+        sa.UniqueConstraint("slug", name=op.f("uq_plans_slug")),
+    )
+    op.create_index(op.f("ix_plans_cover_recipe_id"), "plans", ["cover_recipe_id"], unique=False)
+    op.create_index(op.f("ix_plans_owner_id"), "plans", ["owner_id"], unique=False)
+    op.create_table(
         "replies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
@@ -605,12 +637,54 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_replies_thread_id_created_at_id"), "replies", ["thread_id", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "plan_enrolments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("state", sa.String(length=32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("days", sa.Integer(), nullable=False),
+        sa.Column("kcal_per_day", sa.Integer(), nullable=False),
+        sa.Column("day_meals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_plan_enrolments_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_enrolments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_enrolments")),
+    )
+    op.create_index(
+        "ix_plan_enrolments_active",
+        "plan_enrolments",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_index(op.f("ix_plan_enrolments_plan_id"), "plan_enrolments", ["plan_id"], unique=False)
+    op.create_index(
+        op.f("ix_plan_enrolments_user_id_ended_at"), "plan_enrolments", ["user_id", "ended_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_plan_enrolments_user_id_ended_at"), table_name="plan_enrolments")
+    op.drop_index(op.f("ix_plan_enrolments_plan_id"), table_name="plan_enrolments")
+    op.drop_index(
+        "ix_plan_enrolments_active",
+        table_name="plan_enrolments",
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_table("plan_enrolments")
     op.drop_index(op.f("ix_replies_thread_id_created_at_id"), table_name="replies")
     op.drop_index(op.f("ix_replies_author_id_created_at_id"), table_name="replies")
     op.drop_table("replies")
+    op.drop_index(op.f("ix_plans_owner_id"), table_name="plans")
+    op.drop_index(op.f("ix_plans_cover_recipe_id"), table_name="plans")
+    op.drop_table("plans")
     op.drop_index(op.f("ix_favourite_recipes_recipe_id"), table_name="favourite_recipes")
     op.drop_table("favourite_recipes")
     op.drop_index(

@@ -7,7 +7,8 @@ from statistics import fmean
 
 from app.nutrition.amounts import scale_amounts, sum_amounts
 from app.nutrition.catalogue import NutrientAmounts
-from app.nutrition.planner.goals import COVERAGE_CODES, LIMITED_FORMS, MACRO_CODES, PlanGoals, get_intake
+from app.nutrition.intake import get_intake
+from app.nutrition.planner.goals import COVERAGE_CODES, LIMITED_FORMS, MACRO_CODES, PlanGoals
 from app.nutrition.planner.request import PlannedMeal
 
 # Unfortified plant foods do not supply these reliably, so the planner does not optimise them.
@@ -35,8 +36,14 @@ class Coverage:
     # The nutrients that are above their upper limit on at least one day.
     exceeded_codes: list[str]
 
+    @property
+    def covered_count(self) -> int:
+        return sum(nutrient.is_met for nutrient in self.food_nutrients)
 
-def sum_days(meals: Iterable[PlannedMeal], per_serving: Mapping[str, NutrientAmounts]) -> list[NutrientAmounts]:
+
+def sum_days(
+    meals: Iterable[PlannedMeal], per_serving: Mapping[str, NutrientAmounts]
+) -> list[NutrientAmounts]:
     """Total `meals`, which are in day order. `per_serving` is keyed by recipe id."""
     return [
         sum_amounts(scale_amounts(per_serving[meal.recipe_id], meal.servings) for meal in day_meals)

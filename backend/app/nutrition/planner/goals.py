@@ -7,6 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.intake import get_intake
 from app.nutrition.reference_intakes import IntakeRange
 
 FloatArray = NDArray[np.floating]
@@ -31,15 +32,6 @@ LIMITED_FORMS = {
 }
 # The top of each acceptable distribution range, in grams per kcal of the target.
 MAX_GRAMS_PER_KCAL = {"fat": 0.35 / 9, "carbs": 0.65 / 4}
-NIACIN_MG_PER_TRYPTOPHAN_G = 1000 / 60
-
-
-def get_intake(amounts: Mapping[str, float], code: str) -> float:
-    """Return the amount that counts towards the minimum of `code`. An unknown amount counts as 0."""
-    intake = amounts.get(code, 0)
-    if code == "niacin":
-        intake += amounts.get("tryptophan", 0) * NIACIN_MG_PER_TRYPTOPHAN_G
-    return intake
 
 
 @dataclass(frozen=True)

@@ -74,7 +74,9 @@ class Menu:
     def list_options(self, dish: list[int], rows: IndexArray) -> DishOptions:
         """Offer each of `rows` that is no repeat, in the portions just below and above the remaining kcal."""
         is_repeat = np.zeros(len(self.table.ids), dtype=bool)
-        is_repeat[self.rows[(self.servings > 0) & (self.get_day_distances(dish) < REPEAT_INTERVAL_DAYS)]] = True
+        is_repeat[self.rows[(self.servings > 0) & (self.get_day_distances(dish) < REPEAT_INTERVAL_DAYS)]] = (
+            True
+        )
         rows = rows[~is_repeat[rows]]
 
         remaining_kcal = np.array([self.get_remaining_kcal(slot_index) for slot_index in dish])

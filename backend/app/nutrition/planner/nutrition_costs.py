@@ -2,9 +2,14 @@
 
 import numpy as np
 
-from app.nutrition.planner.goals import KCAL_TOLERANCE, LIMITED_FORMS, MINIMUM_CODES, FloatArray
+from app.nutrition.planner.goals import (
+    KCAL_TOLERANCE,
+    LIMITED_FORMS,
+    MAX_GRAMS_PER_KCAL,
+    MINIMUM_CODES,
+    FloatArray,
+)
 from app.nutrition.planner.menu import DishOptions, Menu
-from app.nutrition.planner.goals import MAX_GRAMS_PER_KCAL
 
 # Keeps float32 sums and rounded log amounts on the permitted side of each bound.
 SAFETY_MARGIN = 0.002
@@ -40,18 +45,21 @@ class NutritionCosts:
 
     def calculate_costs(self, options: DishOptions) -> FloatArray:
         macro_excess = self._calculate_excess(options, self.menu.table.macro_amounts, self.macro_limits)
-        return (
+        costs: FloatArray = (
             self._calculate_shortfall_costs(options)
             + MACRO_EXCESS_WEIGHT * macro_excess
             + MEAL_SIZE_WEIGHT * self._calculate_size_errors(options)
         )
+        return costs
 
     def _calculate_excess(self, options: DishOptions, amounts: FloatArray, limits: FloatArray) -> FloatArray:
         excess = np.zeros(len(options.rows))
         option_amounts = amounts.take(options.rows, axis=0)
         for slot_index, servings in zip(options.dish, options.servings.T, strict=True):
             headroom = limits - self.menu.sum_day(amounts, slot_index)
-            excess += sum_positive_shares(servings[:, None] * option_amounts - headroom, np.maximum(limits, 1))
+            excess += sum_positive_shares(
+                servings[:, None] * option_amounts - headroom, np.maximum(limits, 1)
+            )
         return excess
 
     def _calculate_shortfall_costs(self, options: DishOptions) -> FloatArray:

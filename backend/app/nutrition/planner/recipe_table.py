@@ -7,7 +7,8 @@ import numpy as np
 from app.nutrition import recipe_composition
 from app.nutrition.aisle import Aisle
 from app.nutrition.diet import Allergen, FoodDietType, Meal
-from app.nutrition.planner.goals import LIMITED_FORMS, MAX_GRAMS_PER_KCAL, MINIMUM_CODES, get_intake
+from app.nutrition.intake import get_intake
+from app.nutrition.planner.goals import LIMITED_FORMS, MAX_GRAMS_PER_KCAL, MINIMUM_CODES
 from app.nutrition.planner.recipes import PlannerRecipe
 
 PERISHABLE_AISLES = {Aisle.FRUIT_VEGETABLES, Aisle.HERBS, Aisle.BAKERY, Aisle.CHILLED}
@@ -46,7 +47,9 @@ class RecipeTable:
 
     def _fill_row(self, row: int, recipe: PlannerRecipe) -> None:
         ingredients = recipe.ingredients
-        self.ingredients[row, : len(ingredients)] = [self.ingredient_indices[food.name] for food, _ in ingredients]
+        self.ingredients[row, : len(ingredients)] = [
+            self.ingredient_indices[food.name] for food, _ in ingredients
+        ]
         self.is_vegan[row] = recipe_composition.derive_diet_type(ingredients) == FoodDietType.VEGAN
         allergens = recipe_composition.derive_allergens(ingredients)
         # Unknown allergens never count as safe.

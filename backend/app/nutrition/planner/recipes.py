@@ -23,7 +23,7 @@ class PlannerRecipe:
     meal: Meal
     minutes: int
     servings: int
-    # The cover layout, such as "soup" or "sandwich". Empty when unknown.
+    # The cover layout, such as "soup" or "sandwich".
     dish_type: str
     # (food, grams) pairs for the whole recipe.
     ingredients: Sequence[tuple[PlannerFood, float]]

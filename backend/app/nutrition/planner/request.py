@@ -32,7 +32,9 @@ class PlannedMeal:
 
 def get_allowed_mask(table: RecipeTable, request: PlanRequest) -> NDArray[np.bool_]:
     """Return which recipes satisfy the diet, allergens, dislikes and cooking time of `request`."""
-    is_disliked = np.array([False, *(name in request.disliked_ingredient_names for name in table.ingredient_indices)])
+    is_disliked = np.array(
+        [False, *(name in request.disliked_ingredient_names for name in table.ingredient_indices)]
+    )
     is_allowed: NDArray[np.bool_] = (table.kcal > 0) & ~is_disliked[table.ingredients].any(axis=1)
     if request.diet_type == DietType.VEGAN:
         is_allowed &= table.is_vegan

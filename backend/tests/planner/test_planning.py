@@ -1,0 +1,65 @@
+import pytest
+
+from app.nutrition.diet import Meal
+from app.nutrition.planner.coverage import calculate_coverage, sum_days
+from app.nutrition.planner.planning import Constraint, UnsatisfiableRequestError, plan_meals
+from app.nutrition.planner.search import MenuSearch
+from tests.planner.factories import build_request
+
+
+def test_same_seed_gives_same_menu(table):
+    request = build_request(day_count=2)
+    assert plan_meals(table, request, seed=1) == plan_meals(table, request, seed=1)
+
+
+def test_another_seed_changes_most_recipes(table):
+    first, second = ({meal.recipe_id for meal in plan_meals(table, build_request(), seed)} for seed in (1, 2))
+    assert len(first & second) < len(first) / 2
+
+
+def test_vegan_week_covers_nearly_all_minimums(table, per_serving):
+    request = build_request()
+    coverage = calculate_coverage(sum_days(plan_meals(table, request, seed=1), per_serving), request.goals)
+    assert coverage.covered_count >= 19
+
+
+@pytest.mark.parametrize(("kcal", "expected_count"), [(1200, 1), (2400, 2), (4000, 4)])
+def test_high_targets_get_extra_snacks(table, kcal, expected_count):
+    meals = plan_meals(table, build_request(kcal=kcal, day_count=1), seed=1)
+    assert [meal.meal for meal in meals].count(Meal.SNACK) == expected_count
+
+
+def test_meals_leave_room_for_a_supplement_under_the_upper_limit(table, per_serving):
+    meals = plan_meals(table, build_request(daily_doses=[{"iron": 28}] * 7), seed=1)
+    assert max(totals["iron"] for totals in sum_days(meals, per_serving)) <= 45 - 28
+
+
+def test_swapping_leftovers_also_swaps_their_dinner(table):
+    request = build_request(day_count=2, has_leftovers=True)
+    meals = plan_meals(table, request, seed=1)
+    [alternative] = MenuSearch(table, request).list_alternatives(meals, meal_index=5, limit=1)
+    assert [(meal.day, meal.meal) for meal in alternative if meal not in meals] == [
+        (1, "dinner"),
+        (2, "lunch"),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [
+        ({"max_minutes": 5, "has_leftovers": True}, Constraint.COOKING_TIME),
+        ({"daily_doses": [{"iron": 65}] * 7, "max_minutes": 45}, Constraint.SUPPLEMENTS),
+        ({"kcal": 12_000, "max_minutes": 45}, Constraint.KCAL_TARGET),
+    ],
+)
+def test_unsatisfiable_request_names_the_constraint_to_relax(table, fields, expected):
+    with pytest.raises(UnsatisfiableRequestError) as error:
+        plan_meals(table, build_request(day_count=2, **fields), seed=1)
+    assert error.value.constraint == expected
+
+
+def test_disliking_every_food_names_the_dislikes(table):
+    request = build_request(max_minutes=30, disliked_ingredient_names=frozenset(table.ingredient_indices))
+    with pytest.raises(UnsatisfiableRequestError) as error:
+        plan_meals(table, request, seed=1)
+    assert error.value.constraint == Constraint.DISLIKES
