@@ -27,7 +27,7 @@ export type B12Week = {
   status: 'sufficient' | 'coveredBySupplement' | 'insufficient';
 };
 
-function summarizeB12Day({ date, entries, targets }: ReportDay): B12Day {
+export function summarizeB12Day({ date, entries, targets }: ReportDay): B12Day {
   const [doses, foods] = partition(entries, (entry) => entry.isSupplement);
   const foodUg = sumIntake(foods, 'b12');
   const supplementUg = sumIntake(doses, 'b12');

@@ -18,6 +18,9 @@ const ENERGY_CODES: NutrientCode[] = ['kcal', 'carbs', 'fat'];
 /** Nearly every food has a trace of sodium or fat, so an exceeded maximum leaves this share of itself. */
 const TRACE_ALLOWANCE_SHARE = 0.05;
 
+/** Unfortified plant foods cannot meet the minimums of these nutrients. */
+export const SUPPLEMENT_DEPENDENT_CODES = ['b12', 'vitamin_d', 'iodine'] as const;
+
 export function listSuggestableCodes(targets: TargetsRead): NutrientCode[] {
   return REPORT_CODES.filter((code) => !ENERGY_CODES.includes(code) && getTargetMinimum(targets, code) > 0);
 }

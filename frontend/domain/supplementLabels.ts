@@ -18,6 +18,8 @@ const FOLATE_PER_FOLIC_ACID = 1.7;
 const OMEGA_3_CODES: NutrientCode[] = ['ala', 'epa', 'dha'];
 
 export type LabelRow = { code: NutrientCode; amount: number; unit: DoseUnit };
+/** A row of the editor. Without `amount`, it is blank. */
+export type DraftLabelRow = Omit<LabelRow, 'amount'> & { amount?: number };
 
 /** The nutrients that a label can list. Folate is entered as folic acid, the form that has a limit. */
 export const LABEL_CODES: NutrientCode[] = nutrients
@@ -31,6 +33,10 @@ export function listDoseUnits(code: NutrientCode): DoseUnit[] {
 
 export function getDefaultDoseUnit(code: NutrientCode): DoseUnit {
   return getNutrient(code).unit === 'µg' ? 'µg' : 'mg';
+}
+
+export function listFilledRows(rows: DraftLabelRow[]): LabelRow[] {
+  return rows.filter((row): row is LabelRow => row.amount !== undefined);
 }
 
 export function convertToCatalogueUnit({ code, amount, unit }: LabelRow): number {

@@ -1,11 +1,11 @@
+import { B12_WEEKLY_DOSE_UG } from './b12Week';
 import type { NutrientCode } from './nutrients';
-import { getDefaultDoseUnit, type LabelRow } from './supplementLabels';
+import { type DraftLabelRow, getDefaultDoseUnit } from './supplementLabels';
+import type { ScheduleType } from './supplementSchedule';
 import type { SupplementKind } from '../api/generated';
 
-export const B12_DAILY_DOSE_UG = 25;
-
-/** A row without an amount starts blank. */
-export type PresetRow = Omit<LabelRow, 'amount'> & { amount?: number };
+export const MAX_SUPPLEMENT_COUNT = 20;
+export const B12_DOSES_UG: Record<ScheduleType, number> = { daily: 25, weekly: B12_WEEKLY_DOSE_UG };
 
 const MULTIVITAMIN_CODES: NutrientCode[] = [
   'b12',
@@ -20,8 +20,8 @@ const MULTIVITAMIN_CODES: NutrientCode[] = [
 ];
 
 /** The rows with which the editor starts. The amounts are common label strengths, not advice. */
-export const SUPPLEMENT_PRESETS: Record<SupplementKind, PresetRow[]> = {
-  b12: [{ code: 'b12', amount: B12_DAILY_DOSE_UG, unit: 'µg' }],
+export const SUPPLEMENT_PRESETS: Record<SupplementKind, DraftLabelRow[]> = {
+  b12: [{ code: 'b12', amount: B12_DOSES_UG.daily, unit: 'µg' }],
   vitamin_d: [{ code: 'vitamin_d', amount: 1000, unit: 'IU' }],
   iodine: [{ code: 'iodine', amount: 150, unit: 'µg' }],
   algae_oil: [

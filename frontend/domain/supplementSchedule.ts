@@ -6,8 +6,16 @@ import type { LogEntryRead, SupplementRead } from '../api/generated';
 /** Monday is 1 and Sunday is 7. */
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function getIsoWeekday(date: CalendarDate): number {
+export const SCHEDULE_TYPES = ['daily', 'weekly'] as const;
+export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
+
+function getIsoWeekday(date: CalendarDate): number {
   return getISODay(parseISO(date));
+}
+
+/** A weekly schedule starts with one dose, on the weekday of `today`. */
+export function getDefaultWeekdays(scheduleType: ScheduleType, today: CalendarDate): number[] {
+  return scheduleType === 'daily' ? ISO_WEEKDAYS : [getIsoWeekday(today)];
 }
 
 export function isDailySchedule(weekdays: number[]): boolean {
@@ -30,7 +38,7 @@ export function containsB12(supplement: SupplementRead): boolean {
   return 'b12' in supplement.nutrients;
 }
 
-/** Finds the dose that Today offers beside the B12 gauge. A multivitamin is listed by its name instead. */
-export function findB12Dose(dueSupplements: SupplementRead[]): SupplementRead | undefined {
-  return dueSupplements.find((supplement) => supplement.kind === 'b12' && containsB12(supplement));
+/** Finds a plain B12 supplement, which Today offers beside the gauge. A multivitamin does not count. */
+export function findB12Supplement(supplements: SupplementRead[]): SupplementRead | undefined {
+  return supplements.find((supplement) => supplement.kind === 'b12' && containsB12(supplement));
 }

@@ -38,6 +38,7 @@ export function getTargetMaximum(targets: TargetsRead, code: string): number | n
   return Math.max(rangeMaximum, getTargetMinimum(targets, code) * HIGH_TARGET_RATIO);
 }
 
-export function hasTarget({ min, max }: IntakeRangeRead): boolean {
-  return min > 0 || max !== null;
+/** Returns the amount that fills a bar: the minimum, else the maximum, else null. */
+export function getReferenceAmount({ min, max }: IntakeRangeRead): number | null {
+  return min > 0 ? min : max;
 }

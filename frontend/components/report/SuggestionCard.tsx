@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import lowerFirst from 'lodash/lowerFirst';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SuggestionList } from './SuggestionList';
+import { spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import type { CalendarDate } from '../../domain/dates';
+import { listSuggestableCodes, SUPPLEMENT_DEPENDENT_CODES } from '../../domain/deficits';
+import type { ReportDay } from '../../domain/indicators';
+import { getNutrient, type NutrientCode } from '../../domain/nutrients';
+import { getPeriodRange } from '../../domain/reportPeriods';
+import { useFoodSuggestionRequest } from '../../hooks/report/useFoodSuggestions';
+import { useReportDays } from '../../hooks/report/useReportDays';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+type ContentProps = { day: ReportDay; focusCode: NutrientCode | null };
+
+function SuggestionCardContent({ day, focusCode }: ContentProps): ReactNode {
+  const { t } = useTranslation('report');
+  const { getName } = useFormatter();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const request = useFoodSuggestionRequest(day, focusCode);
+  const hasDeficit = Object.keys(request.deficits).length > 0;
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="button" color="onTint" role="heading">
+        {focusCode
+          ? t('suggestions.nutrientTitle', { name: lowerFirst(getName(getNutrient(focusCode))) })
+          : t('suggestions.title')}
+      </Text>
+      {hasDeficit ? (
+        <SuggestionList key={focusCode} request={request} date={day.date} focusCode={focusCode} />
+      ) : (
+        <Text color="onTrack">{t('suggestions.noDeficit')}</Text>
+      )}
+      {SUPPLEMENT_DEPENDENT_CODES.filter((code) => code in request.deficits).map((code) => (
+        <Notice
+          key={code}
+          tone="b12"
+          message={t(`suggestions.supplementAdvice.${code}`)}
+          action={{
+            label: t('suggestions.addSupplement'),
+            onPress: () => navigation.navigate('SupplementEditor', { kind: code }),
+          }}
+        />
+      ))}
+    </Card>
+  );
+}
+
+type Props = {
+  date: CalendarDate;
+  /** The nutrient to suggest foods for. If it is not suggestable, the card covers all of the day's deficits. */
+  code: NutrientCode;
+};
+
+/** The card that members know as "Top up". */
+export function SuggestionCard({ date, code }: Props): ReactNode {
+  const day = useReportDays(getPeriodRange('day', date)).data?.[0];
+  if (!day) return null;
+  const focusCode = listSuggestableCodes(day.targets).includes(code) ? code : null;
+  return <SuggestionCardContent day={day} focusCode={focusCode} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: spacing.sm, backgroundColor: colors.softTint },
+}));
