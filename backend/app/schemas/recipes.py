@@ -15,9 +15,12 @@ from app.schemas.images import ImageUrl
 MAX_MINUTES = 20_160
 
 
-class RecipeQuery(PageQuery):
-    origin: RecipeOrigin = RecipeOrigin.LIBRARY
+class RecipeSearchQuery(PageQuery):
     q: Text = Field(default="", max_length=100)
+
+
+class RecipeQuery(RecipeSearchQuery):
+    origin: RecipeOrigin = RecipeOrigin.LIBRARY
     vegan_only: bool = False
     meal_type: Meal | None = None
     cuisine: Cuisine | None = None
@@ -67,6 +70,7 @@ class IngredientRead(ApiModel):
 
 class RecipeRead(RecipeSubmission):
     author_id: UUID | None
+    is_bundled: bool = Field(description="True for the model-written recipes that ship with the server")
     version: int
     description: str
     image_url: str | None = Field(description="The uploaded photo. Null when `photoUrl` is an illustration.")
@@ -103,6 +107,10 @@ class RecipeUpdate(ApiModel):
 class RecipeCreate(RecipeUpdate):
     id: UUID4 = Field(default_factory=uuid4, description="A repeated request updates the same recipe")
     origin: RecipeOrigin = RecipeOrigin.COMMUNITY
+
+
+class RecipeQueueSummary(ApiModel):
+    pending_count: int
 
 
 class RecipeApproval(ApiModel):

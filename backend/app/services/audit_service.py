@@ -1,13 +1,20 @@
 """The log of moderators' actions."""
 
 from dataclasses import dataclass
+from typing import Annotated
 from uuid import UUID
 
-from sqlmodel import col, update
+from pydantic import Field, TypeAdapter
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.accounts import User
 from app.models.audit import AuditAction, AuditEntry, AuditTargetType
+from app.schemas.audit import AuditEntryRead
+from app.schemas.common import Page, PageQuery
+from app.services.paging import decode_cursor, split_page
+
+entry_id_adapter: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)])
 
 
 @dataclass(frozen=True)
@@ -32,6 +39,22 @@ def record_action(
             reason=reason,
         )
     )
+
+
+async def list_entries(session: AsyncSession, query: PageQuery) -> Page[AuditEntryRead]:
+    statement = (
+        select(AuditEntry, User.display_name)
+        .outerjoin(User, col(User.id) == AuditEntry.moderator_id)
+        .order_by(col(AuditEntry.id).desc())
+        .limit(query.limit + 1)
+    )
+    if query.cursor:
+        statement = statement.where(col(AuditEntry.id) < decode_cursor(query.cursor, entry_id_adapter))
+    entries = [
+        AuditEntryRead(**dict(entry), moderator_name=name) for entry, name in await session.exec(statement)
+    ]
+    items, next_cursor = split_page(entries, query.limit, lambda entry: entry.id)
+    return Page(items=list(items), next_cursor=next_cursor)
 
 
 async def erase_member_labels(session: AsyncSession, user: User) -> None:

@@ -15,5 +15,5 @@ def schedule_file_deletion(session: AsyncSession, keys: Iterable[str]) -> None:
 
 
 async def delete_obsolete_files(session: AsyncSession, storage: MediaStorage) -> None:
-    for key in await session.scalars(delete(ObsoleteFile).returning(col(ObsoleteFile.key))):
+    for key in (await session.exec(delete(ObsoleteFile).returning(col(ObsoleteFile.key)))).scalars():
         await asyncio.to_thread(storage.delete_file, key)

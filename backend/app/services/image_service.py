@@ -67,7 +67,7 @@ async def set_image_audience(session: AsyncSession, image_id: UUID | None, audie
 
 
 async def delete_images(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    image_ids = await session.scalars(delete(Image).where(condition).returning(col(Image.id)))
+    image_ids = (await session.exec(delete(Image).where(condition).returning(col(Image.id)))).scalars()
     schedule_file_deletion(
         session, [get_storage_key(image_id, size) for image_id in image_ids for size in ImageSize]
     )

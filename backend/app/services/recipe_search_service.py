@@ -40,7 +40,7 @@ def remove_qualifier(food_name: str) -> str:
 
 async def load_search_index(session: AsyncSession, origin: RecipeOrigin) -> RecipeSearchIndex:
     recipes = await session.exec(
-        select(Recipe.id, Recipe.title, Recipe.cuisine, col(Recipe.ingredients))
+        select(Recipe.id, Recipe.title, col(Recipe.cuisine), col(Recipe.ingredients))
         .where(Recipe.origin == origin, Recipe.status == RecipeStatus.APPROVED)
         .order_by(col(Recipe.position), col(Recipe.id))
     )

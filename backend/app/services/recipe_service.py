@@ -8,7 +8,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import NotFoundError
 from app.models.accounts import User
 from app.models.recipes import FavouriteRecipe, Recipe, RecipeOrigin, RecipeStatus
-from app.schemas.recipes import IngredientRead, RecipeRead
+from app.schemas.common import Page
+from app.schemas.foods import FoodRead
+from app.schemas.recipes import IngredientRead, RecipeRead, RecipeSubmission, RecipeSummary
 from app.services.recipe_columns import build_recipe_food
 from app.services.recipe_ingredient_service import Ingredient, load_ingredients
 
@@ -63,6 +65,19 @@ async def describe_recipe(session: AsyncSession, recipe: Recipe) -> RecipeRead:
             "image_url": recipe.photo_url if recipe.image_id else None,
             "ingredients": [describe_ingredient(item) for item in await load_ingredients(session, recipe)],
             "favourite_count": favourite_count,
+            "is_bundled": recipe.slug is not None,
             "food": build_recipe_food(recipe),
         }
     )
+
+
+async def convert_to_foods(
+    session: AsyncSession, page: Page[RecipeSummary] | Page[RecipeSubmission]
+) -> Page[FoodRead]:
+    """Return the recipes of `page` as foods, without the drafts that have no ingredients."""
+    recipe_ids = [item.id for item in page.items]
+    recipes = await session.exec(
+        select(Recipe).where(col(Recipe.id).in_(recipe_ids), Recipe.serving_grams > 0)
+    )
+    foods = [FoodRead.model_validate(build_recipe_food(recipe)) for recipe in recipes]
+    return Page(items=sorted(foods, key=lambda food: recipe_ids.index(food.id)), next_cursor=page.next_cursor)
