@@ -1,3 +1,16 @@
-export const recipeScreens = {};
+import { FavouriteRecipesScreen } from '../screens/recipes/FavouriteRecipesScreen';
+import { OwnRecipesScreen } from '../screens/recipes/OwnRecipesScreen';
+import { RecipeCookingScreen } from '../screens/recipes/RecipeCookingScreen';
+import { RecipeDetailScreen } from '../screens/recipes/RecipeDetailScreen';
+import { RecipeEditorScreen } from '../screens/recipes/RecipeEditorScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 
-export const recipeTabs = {};
+export const recipeScreens = {
+  RecipeDetail: RecipeDetailScreen,
+  RecipeCooking: RecipeCookingScreen,
+  RecipeEditor: RecipeEditorScreen,
+  FavouriteRecipes: FavouriteRecipesScreen,
+  OwnRecipes: OwnRecipesScreen,
+};
+
+export const recipeTabs = { Recipes: RecipesScreen };

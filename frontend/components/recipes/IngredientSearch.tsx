@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { FoodRead } from '../../api/generated';
+import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { EmptyState } from '../shared/EmptyState';
+import { FoodThumbnail } from '../shared/FoodThumbnail';
+import { Badge } from '../ui/Badge';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { SearchField } from '../ui/SearchField';
+import { ListSkeleton } from '../ui/Skeleton';
+
+export function IngredientSearch({ onSelect }: { onSelect: (food: FoodRead) => void }): ReactNode {
+  const { t } = useTranslation(['recipes', 'common']);
+  const { getName, formatNutrient } = useFormatter();
+  const { height } = useWindowDimensions();
+  const [searchText, setSearchText] = useState('');
+  const { foods, isSearching, isOffline } = useFoodSearch(searchText);
+  const emptyState = searchText.trim() === '' ? 'start' : 'noMatch';
+
+  return (
+    // The sheet keeps its full height, so the field stays in position while the results change.
+    <Column gap="sm" style={{ minHeight: height }}>
+      <SearchField
+        autoFocus
+        placeholder={t('ingredientSearch.placeholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {isOffline && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('ingredientSearch.offline')} />
+      )}
+      <Column>
+        {foods.map((food) => (
+          <ListRow
+            key={food.id}
+            title={getName(food)}
+            subtitle={
+              'kcal' in food.per100g
+                ? t('ingredientSearch.energy', { kcal: formatNutrient('kcal', food.per100g.kcal) })
+                : undefined
+            }
+            leading={<FoodThumbnail thumbnail={food.thumbnail} />}
+            trailing={
+              food.dietType !== 'vegan' && (
+                <Badge
+                  isSmall
+                  tone={food.dietType === 'unknown' ? 'warning' : 'neutral'}
+                  label={t(`common:dietTypes.${food.dietType}`)}
+                />
+              )
+            }
+            onPress={() => onSelect(food)}
+          />
+        ))}
+      </Column>
+      {foods.length === 0 && isSearching && <ListSkeleton />}
+      {foods.length === 0 && !isSearching && (
+        <EmptyState
+          illustration={emptyState === 'start' ? 'basket' : 'magnifyingGlass'}
+          title={t(`ingredientSearch.${emptyState}Title`)}
+          message={t(`ingredientSearch.${emptyState}Message`)}
+        />
+      )}
+    </Column>
+  );
+}
