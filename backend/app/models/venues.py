@@ -1,24 +1,13 @@
 from datetime import datetime
-from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
 from app.models.columns import create_enum_type, get_timestamp
-
-
-class VenueKind(StrEnum):
-    RESTAURANT = "restaurant"
-    SHOP = "shop"
-
-
-class VenueDiet(StrEnum):
-    VEGAN = "vegan"
-    VEGETARIAN = "vegetarian"
-    # Also serves meat or fish.
-    VEGAN_OPTIONS = "vegan_options"
+from app.places.classification import VenueCategory, VenueDiet, VenueKind
 
 
 class Venue(SQLModel, table=True):
@@ -26,14 +15,19 @@ class Venue(SQLModel, table=True):
     __table_args__ = (
         Index(None, "city_id", "diet"),
         Index("ix_venues_position", text("point(lng, lat)"), postgresql_using="gist"),
+        Index(None, "review_count", postgresql_where=text("review_count > 0")),
+        Index(None, "name", "id", postgresql_where=text("is_closed")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     # The element's type and id, such as "node/42". None for a venue that a moderator added.
     osm_ref: str | None = Field(default=None, unique=True)
     name: str
+    # Shown under `name`: the English name of a venue whose own is in another script.
+    alternate_name: str = ""
     search_text: str
     kind: VenueKind = Field(sa_type=create_enum_type(VenueKind))
+    category: VenueCategory = Field(sa_type=create_enum_type(VenueCategory))
     diet: VenueDiet = Field(sa_type=create_enum_type(VenueDiet))
     cuisines: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
     address_text: str = ""
@@ -72,3 +66,23 @@ class Review(SQLModel, table=True):
     is_hidden: bool = False
     created_at: datetime = Field(default_factory=get_timestamp)
     updated_at: datetime = Field(default_factory=get_timestamp)
+
+
+class VenueSuggestion(SQLModel, table=True):
+    """An entry of the moderation queue. A moderator's decision deletes it."""
+
+    __tablename__ = "venue_suggestions"
+    __table_args__ = (
+        UniqueConstraint("author_id", "venue_id"),
+        CheckConstraint("(venue_id IS NULL) <> (draft IS NULL)", name="single_subject"),
+        Index(None, "created_at", "id"),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    author_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
+    # The venue that is reported as closed down.
+    venue_id: UUID | None = Field(default=None, foreign_key="venues.id", ondelete="CASCADE", index=True)
+    # The VenueDraft of a missing venue.
+    draft: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
+    note: str
+    created_at: datetime = Field(default_factory=get_timestamp)

@@ -7,6 +7,7 @@ from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.venues import Review, Venue
+from app.schemas.reviews import MAX_STARS
 
 
 async def update_ratings(session: AsyncSession, venue_ids: Collection[UUID]) -> None:
@@ -28,3 +29,13 @@ async def update_ratings(session: AsyncSession, venue_ids: Collection[UUID]) -> 
             rating_avg=select(func.coalesce(func.avg(Review.stars), 0)).where(is_counted).scalar_subquery(),
         )
     )
+
+
+async def count_stars(session: AsyncSession, venue_id: UUID) -> list[int]:
+    statement = (
+        select(Review.stars, func.count())
+        .where(Review.venue_id == venue_id, ~col(Review.is_hidden))
+        .group_by(col(Review.stars))
+    )
+    counts = dict((await session.exec(statement)).all())
+    return [counts.get(stars, 0) for stars in range(1, MAX_STARS + 1)]

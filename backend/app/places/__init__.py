@@ -1,0 +1,1 @@
+"""Pure rules for venues: geometry, opening hours and the OpenStreetMap formats."""

@@ -1,0 +1,45 @@
+"""Groups the venues of a map region, so that the number of markers is bounded and they do not overlap."""
+
+import math
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+from uuid import UUID
+
+from app.places.geometry import Region
+
+# About how many markers fit side by side across a phone's map.
+MARKERS_PER_SIDE = 9
+
+
+@dataclass(frozen=True)
+class Cluster:
+    lat: float
+    lng: float
+    venue_count: int
+    # Any one of the cluster's venues.
+    venue_id: UUID
+
+
+def get_cell_size(span: float) -> float:
+    """A power of two keeps the grid, and so the markers, still while the map pans."""
+    return 2.0 ** math.floor(math.log2(span / MARKERS_PER_SIDE))
+
+
+def is_overlapping(first: Cluster, second: Cluster, region: Region) -> bool:
+    return (
+        abs(first.lat - second.lat) < region.lat_span / MARKERS_PER_SIDE
+        and abs(first.lng - second.lng) < region.lng_span / MARKERS_PER_SIDE
+    )
+
+
+def merge_overlapping_clusters(cells: Iterable[Cluster], region: Region) -> list[Cluster]:
+    """Add each cell to the first larger one that it overlaps, which keeps its position."""
+    clusters: list[Cluster] = []
+    for cell in sorted(cells, key=lambda cell: (-cell.venue_count, cell.venue_id)):
+        for index, cluster in enumerate(clusters):
+            if is_overlapping(cell, cluster, region):
+                clusters[index] = replace(cluster, venue_count=cluster.venue_count + cell.venue_count)
+                break
+        else:
+            clusters.append(cell)
+    return clusters
