@@ -120,8 +120,10 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("osm_ref", sa.String(), nullable=True),
         sa.Column("name", sa.String(), nullable=False),
+        sa.Column("alternate_name", sa.String(), nullable=False),
         sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("kind", sa.String(length=32), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
         sa.Column("diet", sa.String(length=32), nullable=False),
         sa.Column("cuisines", postgresql.ARRAY(sa.String()), nullable=False),
         sa.Column("address_text", sa.String(), nullable=False),
@@ -144,11 +146,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_venues_city_id_diet"), "venues", ["city_id", "diet"], unique=False)
     op.create_index(
+        op.f("ix_venues_name_id"),
+        "venues",
+        ["name", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_closed"),
+    )
+    op.create_index(
         "ix_venues_position",
         "venues",
         [sa.literal_column("point(lng, lat)")],
         unique=False,
         postgresql_using="gist",
+    )
+    op.create_index(
+        op.f("ix_venues_review_count"),
+        "venues",
+        ["review_count"],
+        unique=False,
+        postgresql_where=sa.text("review_count > 0"),
     )
     op.create_table(
         "audit_entries",
@@ -405,6 +421,30 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "effective_date", name=op.f("pk_targets")),
     )
+    op.create_table(
+        "venue_suggestions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=True),
+        sa.Column("draft", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(venue_id IS NULL) <> (draft IS NULL)", name=op.f("ck_venue_suggestions_single_subject")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_venue_suggestions_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_venue_suggestions_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venue_suggestions")),
+        sa.UniqueConstraint("author_id", "venue_id", name=op.f("uq_venue_suggestions_author_id_venue_id")),
+    )
+    op.create_index(
+        op.f("ix_venue_suggestions_created_at_id"), "venue_suggestions", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_venue_suggestions_venue_id"), "venue_suggestions", ["venue_id"], unique=False)
     op.create_table(
         "weight_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -711,6 +751,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_log_entries_food_id"), table_name="log_entries")
     op.drop_table("log_entries")
     op.drop_table("weight_entries")
+    op.drop_index(op.f("ix_venue_suggestions_venue_id"), table_name="venue_suggestions")
+    op.drop_index(op.f("ix_venue_suggestions_created_at_id"), table_name="venue_suggestions")
+    op.drop_table("venue_suggestions")
     op.drop_table("targets")
     op.drop_index(op.f("ix_suspensions_ends_at"), table_name="suspensions")
     op.drop_table("suspensions")
@@ -743,7 +786,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_target_user_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_moderator_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        op.f("ix_venues_review_count"), table_name="venues", postgresql_where=sa.text("review_count > 0")
+    )
     op.drop_index("ix_venues_position", table_name="venues", postgresql_using="gist")
+    op.drop_index(op.f("ix_venues_name_id"), table_name="venues", postgresql_where=sa.text("is_closed"))
     op.drop_index(op.f("ix_venues_city_id_diet"), table_name="venues")
     op.drop_table("venues")
     op.drop_table("users")

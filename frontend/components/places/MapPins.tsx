@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { VenueDiet, VenueSummary } from '../../api/generated';
+import { type ColorName, radii } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const MAX_DISPLAYED_COUNT = 99;
+const PIN_COLORS: Record<VenueDiet, ColorName> = {
+  vegan: 'primary',
+  vegetarian: 'low',
+  vegan_options: 'neutral',
+};
+
+export function VenuePin({ venue, isSelected }: { venue: VenueSummary; isSelected?: boolean }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const size = isSelected ? 40 : 30;
+  return (
+    <View
+      collapsable={false}
+      style={[styles.pin, { width: size, height: size, backgroundColor: colors[PIN_COLORS[venue.diet]] }]}
+    >
+      <Icon name={venue.kind === 'shop' ? 'basket' : 'restaurant'} size={size / 2} color="onPrimary" />
+    </View>
+  );
+}
+
+export function ClusterPin({ count }: { count: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View collapsable={false} style={[styles.pin, styles.cluster]}>
+      <Text variant="label" color="link" allowFontScaling={false}>
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+  },
+  cluster: { width: 38, height: 38, borderColor: colors.accent, backgroundColor: colors.card },
+}));

@@ -1,0 +1,42 @@
+import { distance } from '@turf/distance';
+import { point, type Units } from '@turf/helpers';
+import round from 'lodash/round';
+
+/** The API's limit on the size of a map region. */
+const MAX_SPAN_DEGREES = 3;
+const COORDINATE_PAIR = /^\s*(-?\d+(?:\.\d+)?)(?:\s*,\s*|\s+)(-?\d+(?:\.\d+)?)\s*$/;
+
+export const CITY_SPAN_DEGREES = 0.045;
+export const STREET_SPAN_DEGREES = 0.004;
+
+export type Position = { lat: number; lng: number };
+export type MapRegion = Position & { latSpan: number; lngSpan: number };
+
+export function calculateDistance(from: Position, to: Position, units: Units): number {
+  return distance(point([from.lng, from.lat]), point([to.lng, to.lat]), { units });
+}
+
+/** Returns a region that is square on the ground. */
+export function createRegion({ lat, lng }: Position, latSpan: number): MapRegion {
+  return { lat, lng, latSpan, lngSpan: Math.min(360, latSpan / Math.cos((lat * Math.PI) / 180)) };
+}
+
+export function isLoadableRegion({ latSpan, lngSpan }: MapRegion): boolean {
+  return [latSpan, lngSpan].every((span) => span > 0 && span <= MAX_SPAN_DEGREES);
+}
+
+export function roundPosition({ lat, lng }: Position, decimalCount: number): Position {
+  return { lat: round(lat, decimalCount), lng: round(lng, decimalCount) };
+}
+
+/** Coordinates use a decimal point in every language, as map apps write them. */
+export function formatPosition({ lat, lng }: Position): string {
+  return `${lat}, ${lng}`;
+}
+
+export function parsePosition(text: string): Position | null {
+  const match = COORDINATE_PAIR.exec(text);
+  if (!match) return null;
+  const [lat, lng] = [Number(match[1]), Number(match[2])];
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+}
