@@ -1,4 +1,3 @@
-import { useIsOnline } from '../../context/connectivity';
 import { buildReportDays, type ReportDay } from '../../domain/indicators';
 import type { DateRange } from '../../domain/reportPeriods';
 import { useLogDays } from '../log/useLogDays';
@@ -18,18 +17,17 @@ export type ReportDaysQuery = {
 /** Each day of the range, with its entries and the targets that applied on it. */
 export function useReportDays({ startDate, endDate }: DateRange): ReportDaysQuery {
   const now = { date: useToday(), hour: useCurrentHour() };
-  const isOnline = useIsOnline();
   const log = useLogDays(startDate, endDate);
   const targetHistory = useTargetHistory();
 
   const hasEntries = Object.values(log.days).some((entries) => entries.length > 0);
-  const isPartial = !log.isComplete && hasEntries && (!isOnline || log.error !== null);
+  const isPartial = !log.isComplete && hasEntries && (log.isPaused || log.error !== null);
   const isLogUsable = log.isComplete || isPartial;
   return {
     data: isLogUsable && targetHistory.data ? buildReportDays(log.days, targetHistory.data, now) : undefined,
     isPartial,
     error: log.error ?? targetHistory.error,
-    isPaused: !isOnline,
+    isPaused: log.isPaused || targetHistory.isPaused,
     refetch: () => Promise.all([log.refetch(), targetHistory.refetch()]),
   };
 }
