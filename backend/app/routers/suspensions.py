@@ -5,16 +5,15 @@ from fastapi import APIRouter, Query
 
 from app.dependencies import CurrentModerator, CurrentUser, Session
 from app.schemas.common import Page, PageQuery
-from app.schemas.members import SuspendedMember, SuspensionCreate, SuspensionRead
+from app.schemas.members import PostingStatus, SuspendedMember, SuspensionCreate
 from app.services import suspension_service
 
 router = APIRouter(tags=["suspensions"])
 
 
 @router.get("/me/suspension")
-async def get_my_suspension(user: CurrentUser, session: Session) -> SuspensionRead | None:
-    suspension = await suspension_service.find_suspension(session, user.id)
-    return None if suspension is None else SuspensionRead.model_validate(suspension)
+async def get_my_suspension(user: CurrentUser, session: Session) -> PostingStatus:
+    return PostingStatus(suspension=await suspension_service.find_suspension(session, user.id))
 
 
 @router.get("/moderation/suspensions")

@@ -25,5 +25,9 @@ class SuspensionRead(ApiModel):
     reason: str
 
 
+class PostingStatus(ApiModel):
+    suspension: SuspensionRead | None
+
+
 class SuspendedMember(MemberRead, SuspensionRead):
     pass

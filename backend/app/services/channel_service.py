@@ -84,7 +84,7 @@ async def list_channels(session: AsyncSession, viewer: User) -> list[ChannelRead
 
 
 async def list_joined_channel_ids(session: AsyncSession, user: User) -> Sequence[UUID]:
-    return (await session.scalars(select(col(ChannelMember.channel_id)).filter_by(user_id=user.id))).all()
+    return (await session.exec(select(col(ChannelMember.channel_id)).filter_by(user_id=user.id))).all()
 
 
 async def get_channel(session: AsyncSession, viewer: User, channel_id: UUID) -> ChannelRead:
@@ -101,7 +101,7 @@ async def join_city_channel(session: AsyncSession, user: User, city_id: int) -> 
         .values(id=uuid4(), kind=ChannelKind.CITY, name=city.name, name_es=city.name_es, city_id=city.id)
         .on_conflict_do_nothing()
     )
-    channel_id = (await session.scalars(select(col(Channel.id)).filter_by(city_id=city.id))).one()
+    channel_id = (await session.exec(select(col(Channel.id)).filter_by(city_id=city.id))).one()
     await channel_access_service.join_channel(session, user, channel_id)
     return await get_channel(session, user, channel_id)
 

@@ -15,7 +15,7 @@ from app.services.channel_access_service import ChannelHiddenError
 from app.services.content_visibility import create_visibility_filter
 
 # An erased message keeps its row, so that a resend cannot bring it back and its id still works as `before`.
-ERASED_MESSAGE_VALUES = {"author_id": None, "text": ""}
+ERASED_MESSAGE_VALUES = {"author_id": None, "text": "", "image_id": None}
 
 
 def build_message_read(message: Message, author: User) -> MessageRead:

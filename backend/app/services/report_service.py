@@ -68,13 +68,14 @@ async def save_case(
 ) -> UUID:
     """Create or update the item's case, and return its id."""
     values = {"state": state, "updated_at": clock.get_now()}
-    result = await session.scalars(
+    result = await session.exec(
         insert(ModerationCase)
         .values(id=uuid4(), target_type=target_type, target_id=target_id, **values)
         .on_conflict_do_update(index_elements=["target_type", "target_id"], set_=values)
         .returning(col(ModerationCase.id))
     )
-    return result.one()
+    case_id: UUID = result.scalar_one()
+    return case_id
 
 
 async def set_target_hidden(session: AsyncSession, target: Target, is_hidden: bool) -> MessageRead | None:

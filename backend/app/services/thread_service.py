@@ -18,7 +18,7 @@ from app.services.content_visibility import create_access_filter, create_visibil
 from app.services.paging import split_page
 from app.services.timestamp_paging import apply_page_query
 
-ERASED_THREAD_VALUES = {"author_id": None, "title": "", "body": "", "search_text": ""}
+ERASED_THREAD_VALUES = {"author_id": None, "title": "", "body": "", "search_text": "", "image_id": None}
 
 
 async def set_thread_content(

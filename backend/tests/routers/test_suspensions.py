@@ -24,7 +24,7 @@ async def test_suspended_member_cannot_post_or_organise(client, member):
 
 
 async def test_suspended_member_reads_the_reason_and_end(client, member):
-    suspension = await get_json(client, member, "/me/suspension")
+    suspension = (await get_json(client, member, "/me/suspension"))["suspension"]
 
     assert suspension == {"reason": "Advertising", "endsAt": "2027-01-09T12:00:00Z"}
 
@@ -40,7 +40,7 @@ async def test_moderator_lifts_a_listed_suspension(client, member, moderator):
 
     await client.delete(f"/moderation/suspensions/{member_id}", headers=moderator.headers)
 
-    assert await get_json(client, member, "/me/suspension") is None
+    assert await get_json(client, member, "/me/suspension") == {"suspension": None}
 
 
 async def test_suspension_is_in_the_audit_log(session, member):

@@ -5,6 +5,7 @@ export const community = {
     chat: 'Talk with other members',
     events: 'Meet around a table',
   },
+  goBack: 'Go back',
   forum: {
     search: 'Search the forum',
     all: 'All',
@@ -28,6 +29,8 @@ export const community = {
   thread: {
     title: 'Post',
     deleted: 'This post was deleted. Its replies remain.',
+    unavailableTitle: 'This post isn’t available',
+    unavailableMessage: 'It was deleted, or hidden after reports.',
     noRepliesTitle: 'No replies yet',
     noRepliesMessage: 'Be the first to join in.',
     replyPlaceholder: 'Write a reply',

@@ -7,6 +7,7 @@ export const community: typeof english = {
     chat: 'Habla con otros miembros',
     events: 'Nos vemos en la mesa',
   },
+  goBack: 'Volver atrás',
   forum: {
     search: 'Buscar en el foro',
     all: 'Todo',
@@ -30,6 +31,8 @@ export const community: typeof english = {
   thread: {
     title: 'Publicación',
     deleted: 'Esta publicación se eliminó. Sus respuestas se conservan.',
+    unavailableTitle: 'Esta publicación no está disponible',
+    unavailableMessage: 'Se eliminó o se ocultó tras recibir denuncias.',
     noRepliesTitle: 'Aún no hay respuestas',
     noRepliesMessage: 'Anímate a escribir la primera.',
     replyPlaceholder: 'Escribe una respuesta',
@@ -52,7 +55,7 @@ export const community: typeof english = {
   post: {
     actions: 'Opciones de la publicación de {{name}}',
     actionsTitle: 'Opciones',
-    moderator: 'Modera',
+    moderator: 'Moderación',
     edited: 'editado',
     justNow: 'Ahora mismo',
     hidden: 'Oculto',

@@ -1,0 +1,67 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { MessageListItem } from './MessageListItem';
+import { PostActionsSheet } from './PostActionsSheet';
+import type { MessageRead } from '../../api/generated';
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  type ChatMessage,
+  groupMessages,
+  isPendingMessage,
+  type MessageRow,
+} from '../../domain/chatMessages';
+import type { Conversation } from '../../hooks/community/useConversation';
+
+/** Prepended history leaves the visible rows where they are, and new messages scroll only a reader at the end. */
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+type Props = { conversation: Conversation; messages: ChatMessage[] };
+
+export function MessageList({
+  conversation: { history, queue, isLoadingOlder },
+  messages,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const [selectedMessage, setSelectedMessage] = useState<MessageRead | null>(null);
+  const lastPendingId = messages.filter(isPendingMessage).at(-1)?.id;
+
+  useEffect(() => {
+    if (lastPendingId) listRef.current?.scrollToEnd();
+  }, [lastPendingId]);
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        role="log"
+        data={groupMessages(messages)}
+        keyExtractor={(row) => row.message.id}
+        getItemType={(row) => (row.message.imageUrl === null ? 'text' : 'image')}
+        renderItem={({ item }) => <MessageListItem row={item} queue={queue} onSelect={setSelectedMessage} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={() => history.loadOlderMessages()}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {isLoadingOlder && <ActivityIndicator color={colors.accent} style={styles.spinner} />}
+      {selectedMessage && (
+        <PostActionsSheet
+          postType="message"
+          post={selectedMessage}
+          onRemoved={() => history.reloadMessages()}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.gap },
+  spinner: { position: 'absolute', top: spacing.gap, alignSelf: 'center' },
+});

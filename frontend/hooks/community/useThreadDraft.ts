@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import type { ThreadUpdate } from '../../api/generated';
+import { useAccountData } from '../../context/AccountContext';
+
+const DRAFT_KEY = 'threadDraft';
+
+export type ThreadValues = Required<ThreadUpdate>;
+
+type ThreadDraft = {
+  /** The draft that was stored when the component mounted: undefined while it loads, null if there is none. */
+  initialDraft: ThreadValues | null | undefined;
+  saveDraft: (values: ThreadValues) => void;
+  discardDraft: () => void;
+};
+
+/** The unpublished thread, which stays on the phone through restarts and sign-outs. */
+export function useThreadDraft(): ThreadDraft {
+  const storage = useAccountData().storage.essential;
+  const [initialDraft, setInitialDraft] = useState<ThreadValues | null>();
+
+  useEffect(() => {
+    void storage.readValue<ThreadValues>(DRAFT_KEY).then(setInitialDraft);
+  }, [storage]);
+
+  function saveDraft(values: ThreadValues): void {
+    const hasContent = Boolean(values.title || values.body || values.imageUrl);
+    void (hasContent ? storage.writeValue(DRAFT_KEY, values) : storage.removeValue(DRAFT_KEY));
+  }
+
+  function discardDraft(): void {
+    void storage.removeValue(DRAFT_KEY);
+    setInitialDraft(null);
+  }
+
+  return { initialDraft, saveDraft, discardDraft };
+}
