@@ -26,9 +26,11 @@ export class SessionStore {
         setSessionToken(token);
         this.store.setState({ user });
       }
-    } finally {
-      this.store.setState({ isRestored: true });
+    } catch (error) {
+      // Android cannot decrypt a token that was restored from another phone's backup.
+      console.warn('failed to restore the session', String(error));
     }
+    this.store.setState({ isRestored: true });
   }
 
   async startSession({ token, user }: AuthResult): Promise<void> {

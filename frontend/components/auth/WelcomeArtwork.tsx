@@ -61,7 +61,11 @@ export function WelcomeArtwork(): ReactNode {
           ))}
           <Image source={leafMark} style={getFrame(LEAF_DIAMETER)} />
           {FOODS.map(({ name, angle, diameter }) => (
-            <Image key={name} source={welcomePictures[name]} style={getFrame(diameter, angle, ORBIT_RADIUS)} />
+            <Image
+              key={name}
+              source={welcomePictures[name]}
+              style={getFrame(diameter, angle, ORBIT_RADIUS)}
+            />
           ))}
           {NUTRIENTS.map(({ code, angle }) => (
             <View key={code} style={[styles.labelArea, getFrame(LABEL_AREA_DIAMETER, angle, ORBIT_RADIUS)]}>

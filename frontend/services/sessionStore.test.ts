@@ -1,0 +1,100 @@
+import { SessionStore } from './sessionStore';
+import { getAccountStorage } from '../storage/accountStorage';
+import { buildUser } from '../tests/factories';
+import { stubApi } from '../tests/stubApi';
+
+const user = buildUser();
+let storedToken;
+let session;
+
+const tokenStorage = {
+  readToken: async () => storedToken,
+  writeToken: async (token) => (storedToken = token),
+  removeToken: async () => (storedToken = null),
+};
+
+async function restoreUser() {
+  const restartedSession = new SessionStore(tokenStorage);
+  await restartedSession.restoreSession();
+  return restartedSession.store.getState().user;
+}
+
+function stubRenewal(runDuringRequest = async () => {}) {
+  stubApi({ 'POST /auth/refresh': () => runDuringRequest().then(() => ({ token: 'renewed-token', user })) });
+}
+
+beforeEach(async () => {
+  session = new SessionStore(tokenStorage);
+  await session.startSession({ token: 'first-token', user });
+  await getAccountStorage(user.id).queue.writeValue('1', { sequence: 1 });
+});
+
+it('restores the user without a network', async () => {
+  expect(await restoreUser()).toEqual(user);
+});
+
+it('starts signed out when the token cannot be read', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(tokenStorage, 'readToken').mockRejectedValueOnce(new Error('decryption failed'));
+
+  expect(await restoreUser()).toBeNull();
+});
+
+it('stores a renewed token', async () => {
+  stubRenewal();
+
+  await session.renewSession();
+
+  expect(storedToken).toBe('renewed-token');
+});
+
+it('ignores a renewal that arrives after the session ended', async () => {
+  stubRenewal(() => session.endSession());
+
+  await session.renewSession();
+
+  expect(storedToken).toBeNull();
+});
+
+it('keeps a change that is newer than a renewal', async () => {
+  stubRenewal(() => session.updateUser({ ...user, isSubscriber: true }));
+
+  await session.renewSession();
+
+  expect((await restoreUser()).isSubscriber).toBe(true);
+});
+
+it('ignores an update of another account', async () => {
+  await session.updateUser(buildUser({ id: 'user-2' }));
+
+  expect(await restoreUser()).toEqual(user);
+});
+
+it('revokes the token on sign-out', async () => {
+  const handleLogout = jest.fn();
+  stubApi({ 'POST /auth/logout': handleLogout });
+
+  await session.signOut();
+
+  expect(handleLogout.mock.lastCall[0].headers.Authorization).toBe('Bearer first-token');
+});
+
+it('signs out offline', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  await session.signOut();
+
+  expect(await restoreUser()).toBeNull();
+});
+
+it('keeps queued writes when the session ends', async () => {
+  await session.endSession();
+
+  expect(await getAccountStorage(user.id).queue.readValue('1')).toEqual({ sequence: 1 });
+});
+
+it('removes the queued writes of a deleted account', async () => {
+  await session.forgetAccount(user.id);
+
+  expect(await getAccountStorage(user.id).queue.readAllValues()).toEqual({});
+});
