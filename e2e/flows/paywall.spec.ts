@@ -22,7 +22,7 @@ test('stays on the Paywall after a failure or a cancellation', async ({ page, te
   await expect(page.getByRole('alert')).toHaveText(texts.errors.purchase_failed);
 
   await configureBilling(page, { outcome: 'cancellation' });
-  await pressButton(page, 'Retry');
+  await getBuyButton(page).click();
 
   await expect(page.getByRole('alert')).toBeHidden();
   await expect(getBuyButton(page)).toBeEnabled();

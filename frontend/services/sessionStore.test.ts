@@ -64,6 +64,17 @@ it('keeps a change that is newer than a renewal', async () => {
   expect((await restoreUser()).isSubscriber).toBe(true);
 });
 
+it('applies the later of two overlapping renewals', async () => {
+  const weightsKg = [60, 62];
+  stubApi({
+    'POST /auth/refresh': () => ({ token: 'token', user: { ...user, weightKg: weightsKg.shift() } }),
+  });
+
+  await Promise.all([session.renewSession(), session.renewSession()]);
+
+  expect((await restoreUser()).weightKg).toBe(62);
+});
+
 it('ignores an update of another account', async () => {
   await session.updateUser(buildUser({ id: 'user-2' }));
 

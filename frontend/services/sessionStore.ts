@@ -13,6 +13,7 @@ type SessionState = { isRestored: boolean; user: UserRead | null };
 /** Who is signed in. The user is stored beside the token, so that the app opens offline. */
 export class SessionStore {
   readonly store = createStore<SessionState>(() => ({ isRestored: false, user: null }));
+  private renewalCount = 0;
 
   constructor(private readonly tokenStorage: TokenStorage) {}
 
@@ -42,9 +43,12 @@ export class SessionStore {
   /** Replaces the token with one that expires later, so that a regular user is never signed out. */
   async renewSession(): Promise<void> {
     const userBeforeRequest = this.store.getState().user;
+    this.renewalCount += 1;
+    const renewalNumber = this.renewalCount;
     const { data } = await renewToken();
-    // A sign-out or profile change during the request is newer than the response.
-    if (this.store.getState().user === userBeforeRequest) await this.startSession(data);
+    // A later renewal, a sign-out or a profile change during the request is newer than the response.
+    const isCurrent = renewalNumber === this.renewalCount && this.store.getState().user === userBeforeRequest;
+    if (isCurrent) await this.startSession(data);
   }
 
   /** Stores `user`, unless that account has signed out meanwhile. */

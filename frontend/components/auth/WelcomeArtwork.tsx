@@ -17,11 +17,11 @@ const ORBIT_RADIUS = 0.37;
 const LEAF_DIAMETER = 0.31;
 const LABEL_AREA_DIAMETER = 0.7;
 const FOODS = [
-  { name: 'avocado', angle: -8, diameter: 0.18 },
-  { name: 'tomato', angle: 84, diameter: 0.15 },
-  { name: 'broccoli', angle: 126, diameter: 0.2 },
-  { name: 'carrot', angle: 226, diameter: 0.19 },
-  { name: 'blueberries', angle: 264, diameter: 0.14 },
+  { name: 'avocado', angle: -6, diameter: 0.21 },
+  { name: 'tomato', angle: 84, diameter: 0.16 },
+  { name: 'broccoli', angle: 127, diameter: 0.22 },
+  { name: 'carrot', angle: 224, diameter: 0.2 },
+  { name: 'blueberries', angle: 266, diameter: 0.16 },
 ] as const;
 const NUTRIENTS = [
   { code: 'iron', angle: 46 },
@@ -61,11 +61,9 @@ export function WelcomeArtwork(): ReactNode {
           ))}
           <Image source={leafMark} style={getFrame(LEAF_DIAMETER)} />
           {FOODS.map(({ name, angle, diameter }) => (
-            <Image
-              key={name}
-              source={welcomePictures[name]}
-              style={getFrame(diameter, angle, ORBIT_RADIUS)}
-            />
+            <View key={name} style={[styles.plate, getFrame(diameter, angle, ORBIT_RADIUS)]}>
+              <Image source={welcomePictures[name]} style={styles.food} />
+            </View>
           ))}
           {NUTRIENTS.map(({ code, angle }) => (
             <View key={code} style={[styles.labelArea, getFrame(LABEL_AREA_DIAMETER, angle, ORBIT_RADIUS)]}>
@@ -87,6 +85,14 @@ const useStyles = createThemedStyles((colors) => ({
   area: { flex: 1, minHeight: 200, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   artwork: { position: 'absolute' },
   ring: { borderRadius: radii.pill, backgroundColor: colors.onPrimary, opacity: 0.055 },
+  plate: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.onPrimaryMuted,
+    boxShadow: shadows.floating,
+  },
+  food: { width: '68%', height: '68%' },
   labelArea: { alignItems: 'center', justifyContent: 'center' },
   label: {
     paddingVertical: 6,

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { CalculationSteps } from './CalculationSteps';
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import { getNutrient, MACRO_CODES } from '../../domain/nutrients';
+import { getTargetMinimum } from '../../domain/targets';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { useLatestTargets } from '../../hooks/targets/useTargets';
-import { MacroTiles } from '../shared/MacroTiles';
 import { QueryState } from '../shared/QueryState';
 import { Column, Row } from '../ui/Layout';
 import { ProgressRing } from '../ui/Progress';
@@ -14,33 +15,48 @@ import { Text } from '../ui/Text';
 
 export function TargetsSummary(): ReactNode {
   const { t } = useTranslation('profile');
-  const { formatNumber } = useFormatter();
+  const styles = useStyles();
+  const { formatNumber, formatNutrient, getName } = useFormatter();
   const query = useLatestTargets();
   return (
     <QueryState query={query}>
-      {({ kcal, proteinG, carbsG, fatG, calculation }) => (
-        <>
-          <Row justify="center">
-            <ProgressRing progress={1} size={150} thickness={12}>
-              <Text variant="title">{formatNumber(kcal)}</Text>
-              <Text variant="caption" color="secondaryText">
+      {(targets) => (
+        <Column gap="xs">
+          <Row gap="page" style={styles.summary}>
+            <ProgressRing progress={1} size={136} thickness={11}>
+              <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+                {formatNumber(targets.kcal)}
+              </Text>
+              <Text variant="caption" color="onTrack">
                 {t('targets.perDay', { amount: 'kcal' })}
               </Text>
             </ProgressRing>
+            <Column isFlexible gap="gap">
+              {MACRO_CODES.map((code) => (
+                <Row key={code} isWrapping gap="xs" justify="space-between">
+                  <Text variant="label">{getName(getNutrient(code))}</Text>
+                  <Text variant="heading" color={`${code}Text`}>
+                    {formatNutrient(code, getTargetMinimum(targets, code))}
+                  </Text>
+                </Row>
+              ))}
+            </Column>
           </Row>
-          <MacroTiles amounts={{ kcal, protein: proteinG, carbs: carbsG, fat: fatG }} />
-          <Column style={styles.calculation}>
-            <Text variant="heading" role="heading">
-              {t('calculation.title')}
-            </Text>
-            <CalculationSteps calculation={calculation} />
-          </Column>
-        </>
+          <Text variant="heading" role="heading">
+            {t('calculation.title')}
+          </Text>
+          <CalculationSteps calculation={targets.calculation} />
+        </Column>
       )}
     </QueryState>
   );
 }
 
-const styles = StyleSheet.create({
-  calculation: { marginTop: spacing.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  summary: {
+    marginBottom: spacing.page,
+    padding: spacing.page,
+    borderRadius: radii.card,
+    backgroundColor: colors.softTint,
+  },
+}));

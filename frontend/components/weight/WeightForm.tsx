@@ -30,7 +30,8 @@ export function WeightForm({ latestKg, onSaved }: Props): ReactNode {
   const form = useServerForm({
     schema: object({ weight: createNumberSchema(WEIGHT_UNITS[unitSystem]) }),
     defaultValues: { weight: formatInput(latestKg && convertFromKg(latestKg, unitSystem)) },
-    sendValues: ({ weight }) => addEntry(date, convertToKg(weight, unitSystem, latestKg)).then(onSaved),
+    sendValues: ({ weight }) => addEntry(date, convertToKg(weight, unitSystem, latestKg)),
+    onSent: onSaved,
   });
 
   return (

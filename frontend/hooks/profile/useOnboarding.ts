@@ -4,11 +4,12 @@ import { useEffect, useState } from 'react';
 import { type BodyForm, type BodyProfile, useBodyForm } from './useBodyForm';
 import { useGoalCaution } from './useGoalCaution';
 import { useProfileActions } from './useProfileActions';
-import { type ProfileChoices, type ProfileChoicesForm, useProfileChoices } from './useProfileChoices';
+import { type ProfileChoicesForm, useProfileChoices } from './useProfileChoices';
 import { useUser } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useSignOut } from '../auth/useSignOut';
+import type { Submission } from '../shared/useServerForm';
 
 const STEPS = ['dietType', 'allergens', 'body', 'activity', 'goal', 'b12', 'targets'] as const;
 
@@ -17,7 +18,7 @@ type Onboarding = {
   progress: { stepIndex: number; stepCount: number };
   bodyForm: BodyForm;
   choicesForm: ProfileChoicesForm;
-  stepForm: { submitForm: () => void; isSending: boolean; error: Error | null };
+  stepForm: Submission;
   goBack: () => void;
 };
 
@@ -47,8 +48,8 @@ export function useOnboarding(): Onboarding {
     isPending,
     error,
   } = useMutation({
-    mutationFn: (profile: BodyProfile & ProfileChoices) => saveProfile(profile),
-    onSuccess: showNextStep,
+    mutationFn: saveProfile,
+    onSuccess: () => setStepIndex(STEPS.indexOf('b12')),
   });
 
   useEffect(() => {

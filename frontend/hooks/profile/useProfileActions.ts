@@ -17,7 +17,7 @@ import { TARGETS_QUERY_KEY } from '../targets/useTargets';
 
 type ProfileActions = {
   /** Returns the updated user, which the caller stores in the session. */
-  saveProfile: (profile: Omit<ProfileUpdate, 'timeZone'>, displayName?: string) => Promise<UserRead>;
+  saveProfile: (profile: Omit<ProfileUpdate, 'timeZone'> & { displayName?: string }) => Promise<UserRead>;
   /** A failure is shown as a toast with Retry. */
   savePreferences: (preferences: UserUpdate) => void;
   refreshProfile: () => Promise<unknown>;
@@ -41,7 +41,7 @@ export function useProfileActions(): ProfileActions {
 
   return {
     savePreferences,
-    saveProfile: async (profile, displayName) => {
+    saveProfile: async ({ displayName, ...profile }) => {
       if (displayName && displayName !== user.displayName) await updateMe({ body: { displayName } });
       const timeZone = getCalendars()[0].timeZone ?? user.timeZone;
       const { data } = await updateProfile({ body: { ...profile, timeZone } });

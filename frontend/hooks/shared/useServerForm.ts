@@ -10,6 +10,8 @@ type Options<Values extends FieldValues, Schema extends AnyObjectSchema> = {
   schema: Schema;
   defaultValues: Values;
   sendValues: (values: InferType<Schema>) => Promise<unknown>;
+  /** Runs after a success, unless the user has left the form meanwhile. */
+  onSent?: (values: InferType<Schema>) => void;
   /** The field beside which each error code of the server is shown. */
   fieldsByErrorCode?: Record<string, FieldPath<Values>>;
 };
@@ -17,7 +19,10 @@ type Options<Values extends FieldValues, Schema extends AnyObjectSchema> = {
 type ServerForm<Values extends FieldValues, Output> = Pick<
   UseFormReturn<Values, unknown, Output>,
   'control' | 'getValues' | 'setFocus'
-> & {
+> &
+  Submission;
+
+export type Submission = {
   submitForm: () => void;
   isSending: boolean;
   /** A failure that belongs to no field, for an ErrorNotice. */
@@ -29,6 +34,7 @@ export function useServerForm<Values extends FieldValues, Schema extends AnyObje
   schema,
   defaultValues,
   sendValues,
+  onSent,
   fieldsByErrorCode = {},
 }: Options<Values, Schema>): ServerForm<Values, InferType<Schema>> {
   const getErrorMessage = useErrorMessage();
@@ -44,7 +50,7 @@ export function useServerForm<Values extends FieldValues, Schema extends AnyObje
   });
 
   function submitForm(): void {
-    if (!isPending) void handleSubmit((values) => mutate(values))();
+    if (!isPending) void handleSubmit((values) => mutate(values, { onSuccess: () => onSent?.(values) }))();
   }
 
   const isFieldError = getErrorCode(error) in fieldsByErrorCode;

@@ -21,10 +21,8 @@ export function ResetCodeScreen({ route }: StaticScreenProps<{ email: string }>)
     schema: object({ code: schemas.code }),
     defaultValues: { code: '' },
     fieldsByErrorCode: { invalid_code: 'code' },
-    sendValues: async ({ code }) => {
-      await verifyResetCode({ email, code });
-      navigation.navigate('ResetPassword', { email, code });
-    },
+    sendValues: ({ code }) => verifyResetCode({ email, code }),
+    onSent: ({ code }) => navigation.navigate('ResetPassword', { email, code }),
   });
 
   return (

@@ -18,10 +18,8 @@ export function ResetRequestScreen({ route }: StaticScreenProps<{ email: string 
   const form = useServerForm({
     schema: object({ email: schemas.email }),
     defaultValues: route.params,
-    sendValues: async ({ email }) => {
-      await requestResetCode(email);
-      navigation.navigate('ResetCode', { email });
-    },
+    sendValues: ({ email }) => requestResetCode(email),
+    onSent: ({ email }) => navigation.navigate('ResetCode', { email }),
   });
 
   return (

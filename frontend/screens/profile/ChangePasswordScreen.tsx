@@ -4,7 +4,6 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import type { PasswordChange } from '../../api/generated';
 import { PasswordField } from '../../components/auth/AuthFields';
 import { StepScreen } from '../../components/shared/StepScreen';
 import { SubmitButton } from '../../components/shared/SubmitButton';
@@ -20,8 +19,7 @@ export function ChangePasswordScreen(): ReactNode {
   const { password, newPassword } = useAuthSchemas();
   const { changePassword } = useAuthActions();
 
-  async function savePassword(change: PasswordChange): Promise<void> {
-    await changePassword(change);
+  function closeForm(): void {
     playSaveHaptic();
     showToast(t('changePassword.done'));
     navigation.goBack();
@@ -31,7 +29,8 @@ export function ChangePasswordScreen(): ReactNode {
     schema: object({ currentPassword: password, newPassword }),
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldsByErrorCode: { wrong_password: 'currentPassword' },
-    sendValues: savePassword,
+    sendValues: changePassword,
+    onSent: closeForm,
   });
   const { isDirty } = useFormState({ control: form.control });
   useDiscardGuard(isDirty && !form.isSending);
