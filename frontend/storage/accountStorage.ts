@@ -1,9 +1,11 @@
 import { deviceStorage, type JsonStorage } from './jsonStorage';
 
-/** One account's data on this phone, in four tiers. No other account reads it. */
+/** One account's data on this phone, in tiers. No other account reads it. */
 export type AccountStorage = {
   /** Writes that the server has not confirmed. They outlive a sign-out. */
   queue: JsonStorage;
+  /** Text that the member has not published yet. It outlives a sign-out. */
+  drafts: JsonStorage;
   /** The member's choices for this phone, such as reminder times. They outlive a sign-out. */
   settings: JsonStorage;
   /** Copies of server data that offline logging needs. */
@@ -20,6 +22,7 @@ export function getAccountStorage(userId: string): AccountStorage {
   const scope = getAccountScope(userId);
   return {
     queue: scope.createScope('queue'),
+    drafts: scope.createScope('drafts'),
     settings: scope.createScope('settings'),
     essential: scope.createScope('essential'),
     cache: scope.createScope('cache'),

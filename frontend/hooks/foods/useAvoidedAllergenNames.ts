@@ -4,7 +4,7 @@ import type { FoodRead } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
 
 /** Returns the member's allergens that `food` contains, as "soy, gluten". The text is empty if there are none. */
-export function useAvoidedAllergenNames(food: FoodRead): string {
+export function useAvoidedAllergenNames(food: Pick<FoodRead, 'allergens'>): string {
   const { t } = useTranslation();
   const { allergens } = useUser();
   return allergens
