@@ -13,7 +13,7 @@ SUGGESTION_COUNT = 3
 # A portion is a source of a nutrient if it supplies at least this share of the daily minimum.
 MIN_SOURCE_SHARE = 0.08
 # The weight of a deficit that earlier suggestions close. Above 0, so that the member gets alternatives.
-ALTERNATIVE_WEIGHT = 0.25
+ALTERNATIVE_WEIGHT = 0.1
 # Applied once for each earlier suggestion from the same aisle, and once for each that shares an allergen.
 SIMILARITY_FACTOR = 0.5
 # Applied once for each step of `search_rank`, which is higher for less familiar foods.
