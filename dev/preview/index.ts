@@ -12,6 +12,7 @@ import { fakeGoogleSignIn } from '../googleSignIn.fake';
 import { barcodeScanner } from './barcodeScanner';
 import { DateTimePicker } from './DateTimePicker';
 import { fileExchange } from './fileExchange';
+import { preventHiddenOverflowScrolling } from './hiddenOverflow';
 import { imagePicker } from './imagePicker';
 import { locationProvider } from './locationProvider';
 import { Pager } from './Pager';
@@ -41,4 +42,5 @@ const services: Services = {
   VideoPlayer,
 };
 
+preventHiddenOverflowScrolling();
 registerRootComponent(() => createElement(App, { services }));

@@ -4,9 +4,10 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
@@ -14,8 +15,8 @@ import { radii, spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 
-/** Tells inputs that they are inside a sheet, which must follow their keyboard. */
-export const IsInSheetContext = createContext(false);
+/** Tells an input about the sheet around it, which must follow its keyboard. Null outside a sheet. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
@@ -46,9 +47,11 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
   const { height } = useWindowDimensions();
   const { subscribeToBackButton } = useServices();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideMessage();
     sheetRef.current?.present();
     return subscribeToBackButton(() => sheetRef.current?.dismiss());
   }, [subscribeToBackButton]);
@@ -69,6 +72,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={() => setHasOpened(true)}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -83,7 +87,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
               {title}
             </Text>
           )}
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          <SheetStateContext value={hasOpened ? 'open' : 'opening'}>{children}</SheetStateContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
