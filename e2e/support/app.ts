@@ -65,13 +65,11 @@ export async function setApiReachable(page: Page, isReachable: boolean) {
 export async function saveScreenshot(page: Page, name: string) {
   await page.waitForTimeout(RENDER_SETTLE_TIME_MS);
   await page.waitForFunction(() =>
-    Array.from(document.images).every(
-      (image) =>
-        image.complete ||
-        !image.checkVisibility() ||
-        image.getBoundingClientRect().top > window.innerHeight ||
-        image.getBoundingClientRect().left > window.innerWidth,
-    ),
+    Array.from(document.images).every((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      const isOnScreen = bottom > 0 && right > 0 && top < window.innerHeight && left < window.innerWidth;
+      return image.complete || !isOnScreen;
+    }),
   );
   await page.screenshot({
     path: join(OUTPUT_DIRECTORY, 'screenshots', base.info().project.name, `${name}.png`),
