@@ -61,6 +61,7 @@ test('Today with meals', async ({ page, texts }) => {
     .click();
   await saveScreenshot(page, 'tracking-add-results');
   await getFoodRow(page, LENTILS).click();
+  await page.getByRole('textbox', { name: texts.foods.portion.amount }).click();
   await fillField(page, texts.foods.portion.amount, '150');
   await saveScreenshot(page, 'tracking-portion');
   await fillField(page, texts.foods.portion.amount, '6000');

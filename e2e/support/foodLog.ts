@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 
 import type { Account } from './accounts';
+import { pressButton } from './app';
 import type { CustomFoodWrite, FoodRead, LogEntryCreate, LogEntryRead } from '../../frontend/api/generated';
 
+export const LENTILS = 'Lentils, cooked';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The tests' browser and accounts are in UTC. */
@@ -43,6 +45,18 @@ export function getFoodRow(scope: Page | Locator, foodName: string) {
 
 export function getSheetButton(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** Goes from Today to the Portion sheet of LENTILS for lunch. */
+export async function openPortionSheet(page: Page) {
+  await pressButton(page, 'Add to lunch');
+  await page.getByRole('searchbox').fill('lentils');
+  await getFoodRow(page, LENTILS).click();
+}
+
+export async function logLentilsInApp(page: Page) {
+  await openPortionSheet(page);
+  await getSheetButton(page, 'Add to lunch').click();
 }
 
 export async function waitForStoredFoods(page: Page) {

@@ -1,3 +1,4 @@
+import { getIntakeAmount } from './intake';
 import { type Nutrient, type NutrientAmounts, nutrients } from './nutrients';
 import { getTargetMinimum } from './targets';
 import type { TargetsRead } from '../api/generated';
@@ -13,7 +14,7 @@ export function listTopTargetShares(amounts: NutrientAmounts, targets: TargetsRe
     .filter(({ code, group }) => code === 'fibre' || group === 'vitamin' || group === 'mineral')
     .map((nutrient) => ({
       nutrient,
-      share: amounts[nutrient.code] / getTargetMinimum(targets, nutrient.code),
+      share: getIntakeAmount(amounts, nutrient.code) / getTargetMinimum(targets, nutrient.code),
     }))
     .filter(({ share }) => Number.isFinite(share) && share >= MIN_NOTABLE_SHARE)
     .sort((first, second) => second.share - first.share)

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 // React Native's own ScrollView loses its gesture to the bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -18,6 +19,8 @@ import { Text } from '../ui/Text';
 
 const MAX_TEXT_LENGTH = 7;
 const CHARACTER_WIDTH = 27;
+/** The decimal pad has no "/" for fractions of a cup. */
+const FRACTION_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 type Props = { input: AmountInput; portions: Portion[]; error?: string; onSubmit: () => void };
 
@@ -50,10 +53,7 @@ export function AmountField({ input, portions, error, onSubmit }: Props): ReactN
             value={input.text}
             onChangeText={input.changeText}
             onSubmitEditing={onSubmit}
-            // The decimal pad has no "/" for fractions of a cup.
-            keyboardType={
-              isHouseholdMeasure(input.amount.portion) ? 'numbers-and-punctuation' : 'decimal-pad'
-            }
+            keyboardType={isHouseholdMeasure(input.amount.portion) ? FRACTION_KEYBOARD : 'decimal-pad'}
             returnKeyType="done"
             selectTextOnFocus
             autoCorrect={false}

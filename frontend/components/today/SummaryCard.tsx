@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { LogEntryRead, TargetsRead } from '../../api/generated';
 import { shadows, spacing } from '../../constants/theme';
 import type { CalendarDate } from '../../domain/dates';
+import { isValueUnknown } from '../../domain/intake';
 import { getNutrient, MACRO_CODES, sumAmounts } from '../../domain/nutrients';
 import { getTargetMinimum } from '../../domain/targets';
 import { useFormatter } from '../../hooks/shared/useFormatter';
@@ -25,9 +26,7 @@ export function SummaryCard({ date, entries, targets }: Props): ReactNode {
   const totals = sumAmounts(entries.map((entry) => entry.nutrients));
   const eatenKcal = Math.round(totals.kcal ?? 0);
   const remainingKcal = targets.kcal - eatenKcal;
-  const incompleteCodes = MACRO_CODES.filter((code) =>
-    entries.some((entry) => !entry.isSupplement && !(code in entry.nutrients)),
-  );
+  const incompleteCodes = MACRO_CODES.filter((code) => entries.some((entry) => isValueUnknown(entry, code)));
 
   return (
     <Card style={styles.card}>

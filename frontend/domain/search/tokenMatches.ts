@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import type { FoodIndex, FoodMatch, IndexedFood } from './foodIndex';
 import { listSynonymStems, stemToken } from './tokens';
 
@@ -16,6 +18,11 @@ function listTranspositions(token: string): string[] {
     { length: token.length - 1 },
     (_, index) => token.slice(0, index) + token[index + 1] + token[index] + token.slice(index + 2),
   );
+}
+
+function listSimilarStems(indexes: FoodIndex[], token: string, maxEditCount: number): string[] {
+  const matches = indexes.flatMap((index) => index.matchWord(token, { fuzzy: maxEditCount }));
+  return uniq(matches.flatMap((match) => match.stems));
 }
 
 /** Matches by stem, synonym and prefix. Only a token without such a match is treated as a typo. */
@@ -39,13 +46,11 @@ export function matchToken(indexes: FoodIndex[], token: string): TokenMatches {
   addMatches(PREFIX_PENALTY, (index) => index.matchWord(token, { prefix: true }));
   if (matches.size > 0 || token.length < MIN_LENGTH_FOR_ONE_EDIT) return matches;
 
-  addStemMatches(PENALTY_PER_EDIT, listTranspositions(token).map(stemToken));
   // Short words that differ in their first letter are usually unrelated, as in milk and silk.
-  addMatches(PENALTY_PER_EDIT, (index) =>
-    index.matchWord(token, { fuzzy: 1 }).filter(({ stems }) => stems.some((stem) => stem[0] === token[0])),
-  );
+  const oneEditStems = listSimilarStems(indexes, token, 1).filter((stem) => stem[0] === token[0]);
+  addStemMatches(PENALTY_PER_EDIT, [...oneEditStems, ...listTranspositions(token).map(stemToken)]);
   if (token.length >= MIN_LENGTH_FOR_TWO_EDITS) {
-    addMatches(2 * PENALTY_PER_EDIT, (index) => index.matchWord(token, { fuzzy: 2 }));
+    addStemMatches(2 * PENALTY_PER_EDIT, listSimilarStems(indexes, token, 2));
   }
   return matches;
 }
