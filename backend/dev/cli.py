@@ -4,7 +4,7 @@ import typer
 
 from app.cli import create_cli, run_cli
 from app.commands import run_in_transaction
-from app.migrations import migrate_database
+from app.migrations import declare_task_queue, migrate_database
 from app.services.seed_service import seed_content
 from dev.databases import create_database_if_absent, drop_database, get_database_name
 from dev.samples import seed_samples
@@ -19,6 +19,7 @@ def prepare_database(context: typer.Context) -> None:
     settings = context.obj
     create_database_if_absent(settings.database_url)
     migrate_database(settings.database_url)
+    declare_task_queue(settings)
     run_in_transaction(settings, lambda session: seed_content(session, settings))
     run_in_transaction(settings, seed_samples)
 

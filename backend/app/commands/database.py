@@ -1,7 +1,7 @@
 import typer
 
 from app.commands import run_in_transaction
-from app.migrations import migrate_database
+from app.migrations import declare_task_queue, migrate_database
 from app.services import seed_service
 
 cli = typer.Typer()
@@ -11,6 +11,7 @@ cli = typer.Typer()
 def apply_migrations(context: typer.Context) -> None:
     """Upgrade the database schema."""
     migrate_database(context.obj.database_url)
+    declare_task_queue(context.obj)
     typer.echo("The schema is up to date.")
 
 
