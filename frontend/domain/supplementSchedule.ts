@@ -22,6 +22,10 @@ export function isDailySchedule(weekdays: number[]): boolean {
   return weekdays.length === ISO_WEEKDAYS.length;
 }
 
+export function hasDose(entries: LogEntryRead[], supplement: SupplementRead): boolean {
+  return entries.some((entry) => entry.supplementId === supplement.id);
+}
+
 /** Lists the supplements that are scheduled on `date` and have no dose among that day's `entries`. */
 export function listDueSupplements(
   supplements: SupplementRead[],
@@ -30,7 +34,7 @@ export function listDueSupplements(
 ): SupplementRead[] {
   const weekday = getIsoWeekday(date);
   return supplements.filter(
-    ({ id, weekdays }) => weekdays.includes(weekday) && !entries.some((entry) => entry.supplementId === id),
+    (supplement) => supplement.weekdays.includes(weekday) && !hasDose(entries, supplement),
   );
 }
 

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import lowerFirst from 'lodash/lowerFirst';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SuggestionList } from './SuggestionList';
+import { SupplementAdvice } from './SupplementAdvice';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { CalendarDate } from '../../domain/dates';
-import { listSuggestableCodes, SUPPLEMENT_DEPENDENT_CODES } from '../../domain/deficits';
+import { listSuggestableCodes } from '../../domain/deficits';
 import type { ReportDay } from '../../domain/indicators';
 import { getNutrient, type NutrientCode } from '../../domain/nutrients';
 import { getPeriodRange } from '../../domain/reportPeriods';
@@ -15,7 +15,6 @@ import { useFoodSuggestionRequest } from '../../hooks/report/useFoodSuggestions'
 import { useReportDays } from '../../hooks/report/useReportDays';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Card } from '../ui/Card';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 type ContentProps = { day: ReportDay; focusCode: NutrientCode | null };
@@ -24,7 +23,6 @@ function SuggestionCardContent({ day, focusCode }: ContentProps): ReactNode {
   const { t } = useTranslation('report');
   const { getName } = useFormatter();
   const styles = useStyles();
-  const navigation = useNavigation();
   const request = useFoodSuggestionRequest(day, focusCode);
   const hasDeficit = Object.keys(request.deficits).length > 0;
 
@@ -40,17 +38,7 @@ function SuggestionCardContent({ day, focusCode }: ContentProps): ReactNode {
       ) : (
         <Text color="onTrack">{t('suggestions.noDeficit')}</Text>
       )}
-      {SUPPLEMENT_DEPENDENT_CODES.filter((code) => code in request.deficits).map((code) => (
-        <Notice
-          key={code}
-          tone="b12"
-          message={t(`suggestions.supplementAdvice.${code}`)}
-          action={{
-            label: t('suggestions.addSupplement'),
-            onPress: () => navigation.navigate('SupplementEditor', { kind: code }),
-          }}
-        />
-      ))}
+      <SupplementAdvice deficits={request.deficits} />
     </Card>
   );
 }

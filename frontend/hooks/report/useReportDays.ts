@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { buildReportDays, type ReportDay } from '../../domain/indicators';
 import type { DateRange } from '../../domain/reportPeriods';
 import { useLogDays } from '../log/useLogDays';
@@ -17,6 +19,7 @@ export type ReportDaysQuery = {
 /** Each day of the range, with its entries and the targets that applied on it. */
 export function useReportDays({ startDate, endDate }: DateRange): ReportDaysQuery {
   const now = { date: useToday(), hour: useCurrentHour() };
+  const queryClient = useQueryClient();
   const log = useLogDays(startDate, endDate);
   const targetHistory = useTargetHistory();
 
@@ -28,6 +31,7 @@ export function useReportDays({ startDate, endDate }: DateRange): ReportDaysQuer
     isPartial,
     error: log.error ?? targetHistory.error,
     isPaused: log.isPaused || targetHistory.isPaused,
-    refetch: () => Promise.all([log.refetch(), targetHistory.refetch()]),
+    // A screen of the report shows several ranges of the log, and the targets.
+    refetch: () => queryClient.refetchQueries({ type: 'active' }),
   };
 }

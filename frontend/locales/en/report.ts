@@ -50,6 +50,7 @@ export const report = {
     offline: 'Suggestions will appear when you’re back online.',
     addSupplement: 'Set up',
     supplementAdvice: {
+      several: 'Hard to cover without a supplement: {{names}}.',
       b12: 'Plants can’t cover B12. Rely on fortified foods or a supplement.',
       vitamin_d: 'Food rarely covers vitamin D. Without much sun, take a supplement.',
       iodine: 'Plants are unreliable for iodine. Use iodised salt or a supplement.',

@@ -53,6 +53,7 @@ export const supplements = {
     take: 'Take',
     takeNamed: 'Take {{name}}',
     takeToday: 'Take {{name}} today',
+    takenToday: 'Taken',
     taken: 'Taken · {{amount}}',
     remove: 'Remove dose of {{name}}',
     logged: '{{name}} taken',
@@ -90,8 +91,8 @@ export const supplements = {
     metDays: 'Met on {{metDayCount}} of 7 days',
     setUp: 'Set up',
     weekStatuses: {
-      sufficient: 'On track: you met your B12 target on {{metDayCount}} of 7 days.',
-      insufficient: 'You met your B12 target on {{metDayCount}} of 7 days. Aim for at least 4.',
+      sufficient: 'On track: target met on {{metDayCount}} of 7 days',
+      insufficient: 'Target met on {{metDayCount}} of 7 days. Aim for at least 4.',
       coveredBySupplement: 'Covered by your supplement',
     },
     food: 'Food {{amount}}',

@@ -57,6 +57,7 @@ export const report: typeof english = {
     offline: 'Verás las sugerencias cuando recuperes la conexión.',
     addSupplement: 'Añadir',
     supplementAdvice: {
+      several: 'Difíciles de cubrir sin suplementos: {{names}}.',
       b12: 'Las plantas no cubren la B12. Toma alimentos enriquecidos o un suplemento.',
       vitamin_d: 'La comida rara vez cubre la vitamina D. Con poco sol, toma un suplemento.',
       iodine: 'Las plantas no garantizan el yodo. Usa sal yodada o un suplemento.',

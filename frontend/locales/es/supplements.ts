@@ -57,6 +57,7 @@ export const supplements: typeof english = {
     take: 'Tomar',
     takeNamed: 'Tomar {{name}}',
     takeToday: 'Tomar {{name}} hoy',
+    takenToday: 'Tomado',
     taken: 'Dosis tomada · {{amount}}',
     remove: 'Quitar la dosis de {{name}}',
     logged: 'Dosis de {{name}} registrada',
@@ -94,9 +95,8 @@ export const supplements: typeof english = {
     metDays: 'Cubierta {{metDayCount}} de 7 días',
     setUp: 'Configurar',
     weekStatuses: {
-      sufficient: 'Vas bien: llegaste a tu objetivo de B12 en {{metDayCount}} de 7 días.',
-      insufficient:
-        'Llegaste a tu objetivo de B12 en {{metDayCount}} de 7 días. Intenta que sean al menos 4.',
+      sufficient: 'Vas bien: cubierta {{metDayCount}} de 7 días',
+      insufficient: 'Cubierta {{metDayCount}} de 7 días. Intenta que sean al menos 4.',
       coveredBySupplement: 'Cubierta por tu suplemento',
     },
     food: 'Alimentos {{amount}}',
