@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { RecipeDetailScreen } from './RecipeDetailScreen';
+import { getAccountStorage } from '../../storage/accountStorage';
+import { buildApiError, buildUser } from '../../tests/factories';
+import { renderInApp } from '../../tests/renderInApp';
+import { stubApi } from '../../tests/stubApi';
+
+const STORED_RECIPE = {
+  id: 'recipe-1',
+  title: 'Miso soup',
+  description: '',
+  status: 'approved',
+  authorName: null,
+  photoUrl: '/full.webp',
+  thumbnailUrl: '/list.webp',
+  cuisine: 'japanese',
+  dietType: 'vegan',
+  allergens: ['soy'],
+  richIn: [],
+  minutes: 10,
+  servings: 2,
+  ingredients: [],
+  steps: [],
+  perServing: {},
+};
+
+async function renderStoredRecipe(fields = {}, user = buildUser()) {
+  const storedQuery = {
+    queryKey: ['recipe', 'recipe-1'],
+    data: { ...STORED_RECIPE, ...fields },
+    updatedAt: 1,
+  };
+  await getAccountStorage(user.id).cache.createScope('query').writeValue('recipe', storedQuery);
+  await renderInApp(<RecipeDetailScreen route={{ params: { recipeId: 'recipe-1' } }} />, { user });
+}
+
+it('shows the stored copy while the server is unreachable', async () => {
+  await renderStoredRecipe();
+  expect(await screen.findByText('Miso soup')).toBeOnTheScreen();
+});
+
+it('replaces the stored copy of a recipe that was withdrawn', async () => {
+  stubApi({ 'GET /recipes/recipe-1': () => Promise.reject(buildApiError(404, 'not_found')) });
+  await renderStoredRecipe();
+  expect(await screen.findByText('This recipe isn’t available')).toBeOnTheScreen();
+});
+
+it.each([
+  [['soy'], /Contains soy, which you avoid/],
+  [null, /We don’t know the allergens/],
+])('warns a member who avoids soy when the allergens are %j', async (allergens, expectedText) => {
+  await renderStoredRecipe({ allergens }, buildUser({ allergens: ['soy'] }));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
