@@ -22,6 +22,8 @@ import {
   submitRecipe,
 } from '../support/recipes';
 
+const VEGETARIAN = { profile: { dietType: 'vegetarian' } };
+
 async function openEditor(page: Page, author: Account, title = createUniqueTitle()) {
   await openApp(page, author);
   await selectTab(page, 'Recipes');
@@ -91,7 +93,7 @@ test('acceptance check 6: a submitted recipe reaches Community only after approv
 test('acceptance check 7: halving the servings halves the grams and keeps the nutrition', async ({
   page,
 }) => {
-  await openApp(page, await createAccount());
+  await openApp(page, await createAccount(VEGETARIAN));
   await openLibraryRecipe(page);
   await expect(getVisibleText(page, '600 g')).toBeVisible();
   const kcalTile = page.getByLabel(/^\d+ kcal$/).filter({ visible: true });
@@ -106,12 +108,13 @@ test('acceptance check 7: halving the servings halves the grams and keeps the nu
 });
 
 test('the filters start from the diet and allergens of the profile', async ({ page }) => {
-  await openApp(page, await createAccount({ profile: { allergens: ['gluten'] } }));
+  await openApp(page, await createAccount({ profile: { dietType: 'vegan', allergens: ['gluten'] } }));
   await selectTab(page, 'Recipes');
   await page.getByRole('searchbox').fill(LIBRARY_RECIPE_TITLE);
   await expect(page.getByRole('checkbox', { name: 'Vegan' })).toBeChecked();
   await expect(getVisibleText(page, 'No recipes match')).toBeVisible();
 
+  await page.getByRole('checkbox', { name: 'Vegan' }).click();
   await pressButton(page, 'No gluten');
   await page.getByRole('checkbox', { name: 'Gluten' }).click();
   await pressButton(page, 'Done');
@@ -138,7 +141,7 @@ test('a deleted recipe stays in the log', async ({ page }) => {
 });
 
 test('a recipe can be favourited and reopened offline, and the favourite syncs later', async ({ page }) => {
-  const account = await createAccount();
+  const account = await createAccount(VEGETARIAN);
   await openApp(page, account);
   await openLibraryRecipe(page);
   await getVisibleText(page, '600 g').waitFor();
@@ -156,7 +159,7 @@ test('a recipe can be favourited and reopened offline, and the favourite syncs l
 });
 
 test('the cooking view shows one step at a time with the scaled amounts', async ({ page }) => {
-  await openApp(page, await createAccount());
+  await openApp(page, await createAccount(VEGETARIAN));
   await openLibraryRecipe(page);
   await pressButton(page, 'Decrease servings');
   await pressButton(page, 'Start cooking');
@@ -241,7 +244,7 @@ test('a moderator publishes and unpublishes a library recipe, and the audit log 
 });
 
 test('Add food logs a library recipe with one tap', async ({ page }) => {
-  await openApp(page, await createAccount());
+  await openApp(page, await createAccount(VEGETARIAN));
   await pressButton(page, 'Add to lunch');
   await selectTab(page, 'Library');
   await page.getByRole('searchbox').fill('normma');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { API_URL } from '../environment';
 import { createAccount, signInModerator } from '../support/accounts';
 import {
+  expect,
   fillField,
   getVisibleText,
   openApp,
@@ -26,6 +27,8 @@ const RECIPE_LIST_URL = `${API_URL}/recipes?*`;
 
 async function saveLoadedScreen(page: Page, state: string) {
   await page.getByRole('progressbar', { name: /./ }).waitFor({ state: 'hidden' });
+  // A picture that needs a token gets its <img> only after it is fetched.
+  await expect(page.locator('[data-expoimage]:visible:not(:has(img))')).toHaveCount(0);
   await saveScreenshot(page, `recipes-${state}`);
 }
 
@@ -77,7 +80,7 @@ test('loading and failing', async ({ page, texts: { common } }) => {
 test('reading, cooking and logging', async ({ page, texts }) => {
   const { recipes, common } = texts;
   await openApp(page, await createAccount());
-  await openLibraryRecipe(page, 'Rainbow bowl with carrot ginger dressing', texts);
+  await openLibraryRecipe(page, 'Crispy tofu and quinoa bowl', texts);
   await saveLoadedScreen(page, 'detail');
   await scrollToHeading(page, recipes.ingredients);
   await saveLoadedScreen(page, 'detail-ingredients');
@@ -122,7 +125,7 @@ test('writing', async ({ page, texts }) => {
   await pressButton(page, recipes.editor.addIngredient);
   await page.getByRole('searchbox').fill('yogur');
   await saveLoadedScreen(page, 'editor-search');
-  await page.getByRole('button', { name: common.close }).click({ position: { x: 8, y: 8 } });
+  await pressButton(page, common.back);
   await selectIngredient(page, 'Tofu', texts);
   await saveLoadedScreen(page, 'editor-amount');
   await pressButton(page, common.done);

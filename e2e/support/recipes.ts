@@ -6,7 +6,7 @@ import { type Account, signInModerator } from './accounts';
 import { fillField, pressButton, selectTab } from './app';
 import { en } from '../../frontend/locales/en';
 
-/** A library recipe of 4 servings, with 600 g of aubergine. */
+/** A vegetarian library recipe of 4 servings, with 600 g of aubergine. */
 export const LIBRARY_RECIPE_TITLE = 'Pasta alla Norma';
 
 export function createUniqueTitle() {
@@ -62,8 +62,8 @@ export async function openLibraryRecipe(page: Page, title = LIBRARY_RECIPE_TITLE
 
 export async function selectIngredient(page: Page, name: string, texts = en) {
   await pressButton(page, texts.recipes.editor.addIngredient);
-  await page.getByRole('dialog').getByRole('searchbox').fill(name);
-  await page.getByRole('dialog').getByRole('button').filter({ hasText: name }).first().click();
+  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('button').filter({ hasText: name }).first().click();
 }
 
 export async function addIngredient(page: Page, name: string, grams: number, texts = en) {

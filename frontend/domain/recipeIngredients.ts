@@ -28,6 +28,8 @@ const COUNTS_BY_MEASURE: Record<string, number[]> = {
   tsp: KITCHEN_FRACTIONS,
   cup: KITCHEN_FRACTIONS.slice(1),
   tbsp: HALVES.slice(1),
+  large: [1 / 4, 2 / 3, ...HALVES],
+  can: [1 / 4, 3 / 4, ...HALVES],
 };
 /** How far a household measure may be from the weight, as a share of the weight. */
 const MAX_ROUNDING_ERROR = 0.16;

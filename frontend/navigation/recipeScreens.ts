@@ -1,4 +1,5 @@
 import { FavouriteRecipesScreen } from '../screens/recipes/FavouriteRecipesScreen';
+import { IngredientSearchScreen } from '../screens/recipes/IngredientSearchScreen';
 import { OwnRecipesScreen } from '../screens/recipes/OwnRecipesScreen';
 import { RecipeCookingScreen } from '../screens/recipes/RecipeCookingScreen';
 import { RecipeDetailScreen } from '../screens/recipes/RecipeDetailScreen';
@@ -9,6 +10,7 @@ export const recipeScreens = {
   RecipeDetail: RecipeDetailScreen,
   RecipeCooking: RecipeCookingScreen,
   RecipeEditor: RecipeEditorScreen,
+  IngredientSearch: IngredientSearchScreen,
   FavouriteRecipes: FavouriteRecipesScreen,
   OwnRecipes: OwnRecipesScreen,
 };

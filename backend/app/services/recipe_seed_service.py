@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.content.covers.assets import list_artwork_paths
 from app.content.food_table import FOOD_TABLE_PATH
 from app.content.recipe_library import RECIPE_DIRECTORY, RecipeRecord, load_recipe_library
-from app.content.recipe_order import sort_for_browsing
+from app.content.recipe_order import FEATURED_RECIPES_PATH, sort_for_browsing
 from app.models.foods import Food
 from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus
 from app.services.content_version_service import update_content_version
@@ -79,6 +79,6 @@ async def store_library(session: AsyncSession, records: list[RecipeRecord]) -> N
 
 
 async def seed_recipes(session: AsyncSession) -> None:
-    paths = [*RECIPE_DIRECTORY.rglob("*.yaml"), FOOD_TABLE_PATH, *list_artwork_paths()]
+    paths = [*RECIPE_DIRECTORY.rglob("*.yaml"), FEATURED_RECIPES_PATH, FOOD_TABLE_PATH, *list_artwork_paths()]
     if await update_content_version(session, "recipes", paths):
         await store_library(session, load_recipe_library())

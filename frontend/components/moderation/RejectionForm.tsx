@@ -2,20 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import type { RecipeMutation } from '../../hooks/recipes/useRecipeMutations';
 import { useFieldSchemas } from '../../hooks/shared/useFieldSchemas';
-import { useValidatedForm } from '../../hooks/shared/useValidatedForm';
-import { ErrorNotice } from '../shared/ErrorNotice';
-import { Button } from '../ui/Button';
+import { useServerForm } from '../../hooks/shared/useServerForm';
+import { SubmitButton } from '../shared/SubmitButton';
 import { FormTextField } from '../ui/TextField';
 
-type Props = { rejection: RecipeMutation<string>; onRejected: () => void };
+type Props = { sendReason: (reason: string) => Promise<unknown>; onRejected: () => void };
 
-export function RejectionForm({ rejection, onRejected }: Props): ReactNode {
+export function RejectionForm({ sendReason, onRejected }: Props): ReactNode {
   const { t } = useTranslation('moderation');
   const { createTextSchema } = useFieldSchemas();
-  const form = useValidatedForm(object({ reason: createTextSchema({ min: 3, max: 500 }) }), { reason: '' });
-  const submitReason = form.handleSubmit(({ reason }) => rejection.mutate(reason, { onSuccess: onRejected }));
+  const form = useServerForm({
+    schema: object({ reason: createTextSchema({ min: 3, max: 500 }) }),
+    defaultValues: { reason: '' },
+    sendValues: ({ reason }) => sendReason(reason),
+    onSent: onRejected,
+  });
   return (
     <>
       <FormTextField
@@ -24,14 +26,9 @@ export function RejectionForm({ rejection, onRejected }: Props): ReactNode {
         label={t('review.reason')}
         hint={t('review.reasonHint')}
         multiline
+        autoFocus
       />
-      <ErrorNotice error={rejection.error} onRetry={submitReason} />
-      <Button
-        variant="destructive"
-        label={t('review.confirmRejection')}
-        isLoading={rejection.isPending}
-        onPress={submitReason}
-      />
+      <SubmitButton isDestructive label={t('review.confirmRejection')} form={form} />
     </>
   );
 }

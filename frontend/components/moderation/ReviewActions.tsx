@@ -67,7 +67,10 @@ export function ReviewActions({ recipe, onReload }: Props): ReactNode {
       </Row>
       {isRejecting && (
         <Sheet title={t('review.rejectTitle')} onClose={() => setIsRejecting(false)}>
-          <RejectionForm rejection={rejection} onRejected={() => closeReview(t('review.rejected'))} />
+          <RejectionForm
+            sendReason={rejection.mutateAsync}
+            onRejected={() => closeReview(t('review.rejected'))}
+          />
         </Sheet>
       )}
     </>

@@ -10,6 +10,7 @@ import type { RecipeRead } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { scaleIngredients } from '../../domain/recipeIngredients';
+import { useRecipeLabels } from '../../hooks/recipes/useRecipeLabels';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -22,6 +23,7 @@ type Props = { recipe: RecipeRead; servings: number };
 
 export function CookingView({ recipe, servings }: Props): ReactNode {
   const { t } = useTranslation('recipes');
+  const { formatServings } = useRecipeLabels();
   const navigation = useNavigation();
   const { Pager } = useServices();
   const [stepIndex, setStepIndex] = useState(0);
@@ -68,7 +70,7 @@ export function CookingView({ recipe, servings }: Props): ReactNode {
             {t('cooking.progress', { number: stepIndex + 1, stepCount })}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {t('servings', { count: servings })}
+            {formatServings(servings)}
           </Text>
         </Row>
         <ProgressBar progress={(stepIndex + 1) / stepCount} />

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IngredientForm } from './IngredientForm';
 import { IngredientRow } from './IngredientRow';
-import { IngredientSearch } from './IngredientSearch';
 import { IngredientsHeading } from './IngredientsHeading';
-import type { FoodRead, IngredientRead } from '../../api/generated';
-import { getDefaultAmount } from '../../domain/portions';
+import type { IngredientRead } from '../../api/generated';
 import { calculateServingNutrition } from '../../domain/recipeIngredients';
+import { useIngredientSelection } from '../../hooks/recipes/useIngredientSelection';
 import { MAX_INGREDIENT_COUNT, type RecipeForm } from '../../hooks/recipes/useRecipeForm';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { MacroTiles } from '../shared/MacroTiles';
@@ -21,8 +20,6 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 type Props = { control: RecipeForm['control']; error?: string };
-/** An `index` past the end of the list stands for a new ingredient. */
-type IngredientEdit = { index: number; ingredient: IngredientRead };
 
 export function IngredientFields({ control, error }: Props): ReactNode {
   const { t } = useTranslation('recipes');
@@ -32,18 +29,22 @@ export function IngredientFields({ control, error }: Props): ReactNode {
     name: 'ingredients',
   }).field;
   const { value: servings, onChange: setServings } = useController({ control, name: 'servings' }).field;
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [edit, setEdit] = useState<IngredientEdit | null>(null);
+  const { newIngredient, openSearch, clearSelection } = useIngredientSelection();
+  const [pressedIndex, setPressedIndex] = useState<number | null>(null);
+  const editedIngredient = pressedIndex === null ? newIngredient : ingredients[pressedIndex];
 
-  function selectFood(food: FoodRead): void {
-    const ingredient = { ...food, foodId: food.id, grams: getDefaultAmount(food).grams, note: null };
-    setIsSearchOpen(false);
-    setEdit({ index: ingredients.length, ingredient });
+  function closeSheet(): void {
+    setPressedIndex(null);
+    clearSelection();
   }
 
   function replaceIngredient(index: number, replacements: IngredientRead[]): void {
     setIngredients([...ingredients.slice(0, index), ...replacements, ...ingredients.slice(index + 1)]);
-    setEdit(null);
+  }
+
+  function saveIngredient(ingredient: IngredientRead): void {
+    replaceIngredient(pressedIndex ?? ingredients.length, [ingredient]);
+    closeSheet();
   }
 
   return (
@@ -54,7 +55,7 @@ export function IngredientFields({ control, error }: Props): ReactNode {
           <IngredientRow
             key={index}
             ingredient={ingredient}
-            onPress={() => setEdit({ index, ingredient })}
+            onPress={() => setPressedIndex(index)}
             action={
               <IconButton
                 icon="close"
@@ -69,26 +70,13 @@ export function IngredientFields({ control, error }: Props): ReactNode {
       </Column>
       <FieldError message={error} />
       {ingredients.length < MAX_INGREDIENT_COUNT && (
-        <Button
-          variant="tinted"
-          icon="add"
-          label={t('editor.addIngredient')}
-          onPress={() => setIsSearchOpen(true)}
-        />
+        <Button variant="tinted" icon="add" label={t('editor.addIngredient')} onPress={openSearch} />
       )}
       <Text variant="label">{t('nutrition')}</Text>
       <MacroTiles amounts={calculateServingNutrition(ingredients, servings)} />
-      {isSearchOpen && (
-        <Sheet title={t('editor.addIngredient')} onClose={() => setIsSearchOpen(false)}>
-          <IngredientSearch onSelect={selectFood} />
-        </Sheet>
-      )}
-      {edit && (
-        <Sheet title={getName(edit.ingredient)} onClose={() => setEdit(null)}>
-          <IngredientForm
-            ingredient={edit.ingredient}
-            onSubmit={(ingredient) => replaceIngredient(edit.index, [ingredient])}
-          />
+      {editedIngredient && (
+        <Sheet title={getName(editedIngredient)} onClose={closeSheet}>
+          <IngredientForm ingredient={editedIngredient} onSubmit={saveIngredient} />
         </Sheet>
       )}
     </Card>

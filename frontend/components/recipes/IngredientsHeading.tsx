@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SERVINGS_RANGE } from '../../domain/recipeIngredients';
+import { useRecipeLabels } from '../../hooks/recipes/useRecipeLabels';
 import { Row } from '../ui/Layout';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
@@ -11,6 +12,7 @@ type Props = { servings: number; onChange: (servings: number) => void };
 /** The heading of an ingredient list, with the number of servings that its weights are for. */
 export function IngredientsHeading({ servings, onChange }: Props): ReactNode {
   const { t } = useTranslation('recipes');
+  const { formatServings } = useRecipeLabels();
   return (
     <Row isWrapping gap="xs" justify="space-between">
       <Text variant="heading" role="heading">
@@ -18,7 +20,7 @@ export function IngredientsHeading({ servings, onChange }: Props): ReactNode {
       </Text>
       <Stepper
         name={t('servingsName')}
-        text={t('servings', { count: servings })}
+        text={formatServings(servings)}
         value={servings}
         {...SERVINGS_RANGE}
         onChange={onChange}

@@ -15,7 +15,9 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 export const COVER_BUTTON_SIZE = 40;
-const COVER_HEIGHT_RATIO = 0.86;
+const COVER_HEIGHT_RATIO = 0.9;
+/** Centres the dish in the part of the picture that the content does not overlap. */
+const COVER_POSITION = { top: '75%', left: '50%' };
 
 type Props = PropsWithChildren<{ recipe: RecipeSummary; actions?: ReactNode; footer?: ReactNode }>;
 
@@ -60,9 +62,14 @@ export function RecipeCoverScreen({ recipe, actions, footer, children }: Props):
       >
         {/* The list size is usually cached, so it shows while the full size loads. */}
         <View>
-          <ServerImage path={recipe.thumbnailUrl} style={{ height: coverHeight }} />
+          <ServerImage
+            path={recipe.thumbnailUrl}
+            contentPosition={COVER_POSITION}
+            style={{ height: coverHeight }}
+          />
           <ServerImage
             path={recipe.photoUrl}
+            contentPosition={COVER_POSITION}
             transition={150}
             style={[StyleSheet.absoluteFill, styles.photo]}
           />

@@ -1,10 +1,10 @@
-import intersection from 'lodash/intersection';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RecipeRead } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
+import { useAvoidedAllergenNames } from '../../hooks/foods/useAvoidedAllergenNames';
 import { useRecipeLabels } from '../../hooks/recipes/useRecipeLabels';
 import { MacroTiles } from '../shared/MacroTiles';
 import { Avatar } from '../ui/Avatar';
@@ -16,16 +16,20 @@ import { Text } from '../ui/Text';
 type Props = { recipe: RecipeRead };
 
 function AllergenWarning({ recipe }: Props): ReactNode {
-  const { t } = useTranslation('recipes');
-  const { formatAllergens } = useRecipeLabels();
+  const { t } = useTranslation(['recipes', 'foods']);
+  const allergens = useAvoidedAllergenNames(recipe.food);
   const user = useUser();
   if (recipe.allergens === null) {
     return user.allergens.length > 0 && <Notice tone="warning" message={t('detail.allergensUnknown')} />;
   }
-  const allergens = formatAllergens(intersection(recipe.allergens, user.allergens));
+
   return (
     allergens !== '' && (
-      <Notice tone="danger" icon="warning-outline" message={t('detail.allergenWarning', { allergens })} />
+      <Notice
+        tone="danger"
+        icon="warning-outline"
+        message={t('foods:portion.allergenWarning', { allergens })}
+      />
     )
   );
 }

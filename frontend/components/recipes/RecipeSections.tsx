@@ -7,10 +7,12 @@ import { RecipeOverview } from './RecipeOverview';
 import { StepSection } from './StepSection';
 import type { RecipeRead } from '../../api/generated';
 
+type Props = { recipe: RecipeRead; initialServings?: number };
+
 /** A recipe as its readers see it. A draft can lack ingredients and steps. */
-export function RecipeSections({ recipe }: { recipe: RecipeRead }): ReactNode {
+export function RecipeSections({ recipe, initialServings }: Props): ReactNode {
   const navigation = useNavigation();
-  const [chosenServings, setChosenServings] = useState<number | null>(null);
+  const [chosenServings, setChosenServings] = useState(initialServings);
   const servings = chosenServings ?? recipe.servings;
   const hasIngredients = recipe.ingredients.length > 0;
   return (

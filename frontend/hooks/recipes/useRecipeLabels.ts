@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Allergen, Cuisine, RecipeSummary } from '../../api/generated';
+import { createAmount } from '../../domain/portions';
+import { useAmountFormatter } from '../log/useAmountFormatter';
 import { useFormatter } from '../shared/useFormatter';
 
 type RecipeLabels = {
@@ -8,6 +10,8 @@ type RecipeLabels = {
   formatDuration: (totalMinutes: number) => string;
   /** "30 min · 560 kcal". */
   formatTimeAndKcal: (recipe: RecipeSummary) => string;
+  /** "1 serving" or "2¼ servings". */
+  formatServings: (count: number) => string;
   /** "soy, gluten". */
   formatAllergens: (allergens: Allergen[]) => string;
   listCuisineOptions: () => { value: Cuisine; label: string }[];
@@ -16,6 +20,7 @@ type RecipeLabels = {
 export function useRecipeLabels(): RecipeLabels {
   const { t } = useTranslation(['recipes', 'common']);
   const { formatNutrient, language } = useFormatter();
+  const { formatAmount } = useAmountFormatter();
 
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / 60);
@@ -28,6 +33,7 @@ export function useRecipeLabels(): RecipeLabels {
   return {
     formatDuration,
     formatTimeAndKcal: ({ minutes, kcal }) => `${formatDuration(minutes)} · ${formatNutrient('kcal', kcal)}`,
+    formatServings: (count) => formatAmount(createAmount(count, { name: 'serving', grams: 1 })),
     formatAllergens: (allergens) =>
       allergens.map((allergen) => t(`common:allergens.${allergen}`).toLowerCase()).join(', '),
     listCuisineOptions: () => {

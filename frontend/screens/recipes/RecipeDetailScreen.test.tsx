@@ -17,6 +17,7 @@ const STORED_RECIPE = {
   cuisine: 'japanese',
   dietType: 'vegan',
   allergens: ['soy'],
+  food: { allergens: ['soy'] },
   richIn: [],
   minutes: 10,
   servings: 2,

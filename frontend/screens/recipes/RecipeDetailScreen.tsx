@@ -10,7 +10,10 @@ import { RecipeSections } from '../../components/recipes/RecipeSections';
 import { RecipeStatusNotice } from '../../components/recipes/RecipeStatusNotice';
 import { useRecipe } from '../../hooks/recipes/useRecipes';
 
-export function RecipeDetailScreen({ route }: StaticScreenProps<{ recipeId: string }>): ReactNode {
+/** `servings` is where the stepper starts. A planned meal can have a fraction. */
+type Props = StaticScreenProps<{ recipeId: string; servings?: number }>;
+
+export function RecipeDetailScreen({ route }: Props): ReactNode {
   const query = useRecipe(route.params.recipeId);
   return (
     <RecipeQueryState query={query}>
@@ -26,7 +29,7 @@ export function RecipeDetailScreen({ route }: StaticScreenProps<{ recipeId: stri
           }
         >
           <RecipeStatusNotice recipe={recipe} />
-          <RecipeSections recipe={recipe} />
+          <RecipeSections recipe={recipe} initialServings={route.params.servings} />
         </RecipeCoverScreen>
       )}
     </RecipeQueryState>

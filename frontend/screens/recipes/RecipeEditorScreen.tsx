@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import type { RecipeOrigin } from '../../api/generated';
 import { RecipeEditor } from '../../components/recipes/RecipeEditor';
 import { RecipeQueryState } from '../../components/recipes/RecipeQueryState';
+import type { IngredientSelectionParams } from '../../hooks/recipes/useIngredientSelection';
 import { useRecipe } from '../../hooks/recipes/useRecipes';
 
 /** Edits the recipe `recipeId`, or creates one of `origin`. */
-type Props = StaticScreenProps<{ recipeId?: string; origin?: RecipeOrigin }>;
+type Props = StaticScreenProps<{ recipeId?: string; origin?: RecipeOrigin } & IngredientSelectionParams>;
 
 function ExistingRecipeEditor({ recipeId }: { recipeId: string }): ReactNode {
   const query = useRecipe(recipeId);

@@ -1,30 +1,32 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { EmptyState } from './EmptyState';
+import { FoodThumbnail } from './FoodThumbnail';
 import type { FoodRead } from '../../api/generated';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { EmptyState } from '../shared/EmptyState';
-import { FoodThumbnail } from '../shared/FoodThumbnail';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
+import { SheetStateContext } from '../ui/Sheet';
 import { ListSkeleton } from '../ui/Skeleton';
 
 export function IngredientSearch({ onSelect }: { onSelect: (food: FoodRead) => void }): ReactNode {
   const { t } = useTranslation(['recipes', 'common']);
   const { getName, formatNutrient } = useFormatter();
   const { height } = useWindowDimensions();
+  const isInSheet = useContext(SheetStateContext) !== null;
   const [searchText, setSearchText] = useState('');
   const { foods, isSearching, isOffline } = useFoodSearch(searchText);
   const emptyState = searchText.trim() === '' ? 'start' : 'noMatch';
 
   return (
-    // The sheet keeps its full height, so the field stays in position while the results change.
-    <Column gap="sm" style={{ minHeight: height }}>
+    // A sheet keeps its full height while the results change.
+    <Column gap="sm" style={isInSheet && { minHeight: height }}>
       <SearchField
         autoFocus
         placeholder={t('ingredientSearch.placeholder')}

@@ -1,0 +1,21 @@
+# The slugs of the library's first page, in order: vegan dishes, each with a different cover layout.
+- crispy-tofu-and-quinoa-bowl
+- three-bean-chilli
+- singapore-noodles
+- blueberry-almond-porridge
+- mushroom-tacos-al-pastor
+- warm-squash-and-kale-salad
+- beetroot-and-quinoa-burgers
+- avocado-and-cucumber-maki
+- pizza-ortolana
+- birmingham-vegetable-balti
+- curry-laksa
+- raggmunk-with-stirred-berries
+- spinach-soup-with-tempeh-crumbs
+- tandoori-vegetable-tray-bake
+- rasta-pasta
+- tempeh-and-tomato-toast
+- creole-jambalaya
+- vegetable-seekh-kebabs
+- buddhas-delight
+- summer-succotash
