@@ -3,6 +3,7 @@
 import asyncio
 
 from celery import Celery
+from celery.signals import worker_ready
 
 from app import tasks
 from app.database import connect_database
@@ -24,6 +25,11 @@ def register_task(
     def run_task() -> None:
         asyncio.run(run_with_resources())
 
+    def enqueue_first_run(**_signal_arguments: object) -> None:
+        integrations.task_queue.enqueue_task(task.name)
+
+    # The scheduler would wait one interval before the first run.
+    worker_ready.connect(enqueue_first_run, weak=False)
     celery_app.add_periodic_task(task.interval.total_seconds(), run_task.s(), name=task.name)
 
 

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from app.dependencies import Session, get_current_user
+from app.schemas.learn import GuideRead, GuideSummary
+from app.services import guide_service
+
+router = APIRouter(prefix="/guides", tags=["learn"], dependencies=[Depends(get_current_user)])
+
+
+@router.get("")
+async def list_guides(session: Session) -> list[GuideSummary]:
+    return await guide_service.list_guides(session)
+
+
+@router.get("/{guide_id}")
+async def get_guide(guide_id: UUID, session: Session) -> GuideRead:
+    return await guide_service.get_guide(session, guide_id)

@@ -1,0 +1,54 @@
+"""Filmed videos that moderators upload."""
+
+import asyncio
+import io
+from typing import IO
+from uuid import UUID, uuid4
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.content.learn.specifications import COVER_KEY_PREFIX
+from app.content.learn.video_inspection import inspect_video
+from app.integrations.media_storage import MediaStorage
+from app.models.accounts import User
+from app.models.audit import AuditAction
+from app.models.learn import CatalogueItem, Course, LearnItem, Lesson
+from app.services import lesson_progress_service
+from app.services.file_cleanup_service import schedule_file_deletion
+from app.services.learn_audit_service import record_change
+from app.services.learn_catalogue_service import get_item, select_items
+
+MAX_VIDEO_BYTES = 500 * 1024 * 1024
+UPLOADED_VIDEO_PREFIX = "lessons/uploaded/"
+UPLOADED_COVER_PREFIX = f"{COVER_KEY_PREFIX}still-"
+
+
+async def replace_video(
+    session: AsyncSession, storage: MediaStorage, moderator: User, lesson_id: UUID, file: IO[bytes]
+) -> Lesson:
+    """Store `file` as the lesson's video. A course without a cover gets a still from it."""
+    lesson = await get_item(session, select_items(Lesson).with_for_update(key_share=True), lesson_id)
+    details = await asyncio.to_thread(inspect_video, file)
+    video_key = f"{UPLOADED_VIDEO_PREFIX}{uuid4().hex}.mp4"
+    file.seek(0)
+    await asyncio.to_thread(storage.save_file, video_key, file)
+
+    delete_uploaded_file(session, lesson)
+    lesson.sqlmodel_update(
+        {"video_key": video_key, "seconds": details.seconds, "recipe_slugs": [], "is_bundled": False}
+    )
+    await lesson_progress_service.reset_positions(session, lesson.id)
+    course = await session.get_one(Course, lesson.course_id)
+    if course.cover_key is None:
+        course.cover_key = f"{UPLOADED_COVER_PREFIX}{uuid4().hex}.webp"
+        await asyncio.to_thread(storage.save_file, course.cover_key, io.BytesIO(details.cover))
+    record_change(session, moderator, AuditAction.EDIT, lesson)
+    return lesson
+
+
+def delete_uploaded_file(session: AsyncSession, item: LearnItem) -> None:
+    """Rendered files stay, because they belong to their RenderJob."""
+    match item:
+        case Lesson(video_key=str(key)) | CatalogueItem(cover_key=str(key)):
+            if key.startswith((UPLOADED_VIDEO_PREFIX, UPLOADED_COVER_PREFIX)):
+                schedule_file_deletion(session, [key])
