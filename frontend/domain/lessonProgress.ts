@@ -7,7 +7,7 @@ import type { CourseSummary, LessonProgressRead, LessonSummary, WatchedRange } f
 
 const DONE_SHARE = 0.9;
 /** A longer move between two reports of the player is a seek, and the seconds in it were not watched. */
-const MAX_PLAYBACK_STEP_S = 2;
+const MAX_PLAYBACK_STEP_S = 4;
 /** A lesson that was left this close to its end starts again from the beginning. */
 const END_MARGIN_S = 3;
 

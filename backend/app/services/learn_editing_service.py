@@ -47,14 +47,16 @@ async def save_course(
     lessons = await list_items(session, Lesson, course_id=course_id)
     if fields.is_published and not any(lesson.is_published for lesson in lessons):
         raise CourseHasNoLessonsError(f"course {course_id} needs a published lesson before it is published")
-    return await _save_item(session, moderator, Course(id=course_id), fields)
+    return await _save_item(session, moderator, Course(id=course_id, **dict(fields)), fields)
 
 
 async def save_lesson(
     session: AsyncSession, moderator: User, course_id: UUID, lesson_id: UUID, fields: LessonFields
 ) -> Lesson:
     await get_editable_item(session, Course, course_id)
-    lesson = await _save_item(session, moderator, Lesson(id=lesson_id, course_id=course_id), fields)
+    lesson = await _save_item(
+        session, moderator, Lesson(id=lesson_id, course_id=course_id, **dict(fields)), fields
+    )
     if lesson.course_id != course_id:
         raise NotFoundError(f"course {course_id} has no lesson {lesson_id}")
     if lesson.is_published and lesson.video_key is None:
@@ -65,7 +67,7 @@ async def save_lesson(
 async def save_guide(session: AsyncSession, moderator: User, guide_id: UUID, fields: GuideFields) -> Guide:
     if broken_links := ", ".join(await guide_service.list_broken_links(session, fields.body)):
         raise BrokenLinkError(f"body has links that do not resolve: {broken_links}", {"body": broken_links})
-    return await _save_item(session, moderator, Guide(id=guide_id), fields)
+    return await _save_item(session, moderator, Guide(id=guide_id, **dict(fields)), fields)
 
 
 async def delete_item(session: AsyncSession, moderator: User, model: type[LearnItem], item_id: UUID) -> None:

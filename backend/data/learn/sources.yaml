@@ -1,4 +1,4 @@
-# The pages against which the health figures were checked. `url` is the address of the copy that was read.
+# The pages against which the health figures were checked. Each was read as a stored excerpt from `url`.
 food-table:
   title: Sorrel’s food table, built mainly from USDA data, for the nutrients in foods
 reference-intakes:
@@ -27,6 +27,9 @@ goyal-meditation:
 heaney-spinach:
   title: "Heaney, Weaver and Recker (1988): Calcium absorbability from spinach"
   url: https://www.pubmed.gov/3354496/
+kopacz-probiotics:
+  title: "Kopacz and Phadtare (2022): Probiotics for the prevention of antibiotic-associated diarrhea"
+  url: https://pmc.ncbi.nlm.nih.gov/articles/PMC9408191
 leftovers-safety:
   title: "Get Skill Online: Food safety and hygiene, on chilling and leftovers"
   url: https://getskillonline.com/course/Food-Safety-and-Hygiene/lessons/494/read

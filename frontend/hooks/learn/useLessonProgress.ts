@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import keyBy from 'lodash/keyBy';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type LessonProgressRead, type LessonRead, listLessonProgress } from '../../api/generated';
 import { getStartingProgress, type ProgressByLessonId } from '../../domain/lessonProgress';

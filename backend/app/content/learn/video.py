@@ -90,8 +90,8 @@ def render_video(script: LessonScript, output_path: Path) -> None:
     # "faststart" puts the index first, so that playback starts before the download ends.
     with av.open(output_path, "w", format="mp4", options={"movflags": "+faststart"}) as container:
         stream = container.add_stream("libx264", rate=FRAMES_PER_SECOND, options=ENCODER_OPTIONS)
-        stream.width = stream.height = FRAME_SIZE
-        stream.pix_fmt = "yuv420p"
+        stream.cctx.width = stream.cctx.height = FRAME_SIZE
+        stream.cctx.pix_fmt = "yuv420p"
         for timestamp, image in generate_frames(script):
             frame = av.VideoFrame.from_image(image)
             frame.pts, frame.time_base = timestamp, Fraction(1, FRAMES_PER_SECOND)

@@ -32,14 +32,14 @@ def inspect_video(file: IO[bytes]) -> VideoDetails:
     """Raise UnsupportedVideoError unless `file` is a playable MP4."""
     try:
         # A fixed format keeps FFmpeg from following a playlist to other files or hosts.
-        with av.open(file, "r", format="mp4", metadata_errors="ignore") as container:
+        with av.open(file, "r", format="mp4") as container:
             return _inspect_container(container)
     except (av.FFmpegError, OSError, ValueError) as error:
         raise UnsupportedVideoError(f"file is not a readable MP4: {error}") from error
 
 
 def _inspect_container(container: av.container.InputContainer) -> VideoDetails:
-    codec = container.streams.video[0].codec_context if container.streams.video else None
+    codec = container.streams.video[0].cctx if container.streams.video else None
     if codec is None or codec.name not in SUPPORTED_CODECS:
         raise UnsupportedVideoError(f"file must have a video stream in one of {SUPPORTED_CODECS}")
     if max(codec.width, codec.height) > MAX_FRAME_SIDE:

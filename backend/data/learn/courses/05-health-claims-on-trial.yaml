@@ -78,7 +78,7 @@ lessons:
     art: icon/herb
     scenes:
       - kind: point
-        heading: Take St John’s wort
+        heading: Beware of St John’s wort
         text: Sold for low mood, it makes the body break down some medicines faster. The contraceptive pill can stop working.
         art: icon/herb
       - kind: point

@@ -56,7 +56,7 @@ lessons:
         text: Beans, potatoes, greens and bread make a good plate. Ask for them to arrive with everyone else’s main course.
         art: food/potato+green-beans+cannellini-beans-cooked
       - kind: point
-        heading: Keep allergy for allergies
+        heading: Is it an allergy?
         text: If you have one, say so first and separately. If you don’t, don’t claim one. It sets off a serious kitchen routine.
         art: icon/warning
     recap:

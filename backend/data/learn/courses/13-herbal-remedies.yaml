@@ -26,7 +26,7 @@ lessons:
           text: Ginger did not clearly reduce how often they were sick.
       - kind: point
         heading: How sure can we be?
-        text: Only moderately. The trials were few and of low quality, and a later overview rated the reviews themselves as weak.
+        text: Not very. The trials were few and of low quality, and a later overview rated the reviews themselves as weak.
         art: icon/scale
       - kind: point
         heading: More wasn’t better
