@@ -1,11 +1,11 @@
-import { CourseScreen } from '../screens/learn/CourseScreen';
 import { CourseEditorScreen } from '../screens/learn/CourseEditorScreen';
 import { CourseManagementScreen } from '../screens/learn/CourseManagementScreen';
-import { GuideScreen } from '../screens/learn/GuideScreen';
+import { CourseScreen } from '../screens/learn/CourseScreen';
 import { GuideEditorScreen } from '../screens/learn/GuideEditorScreen';
 import { GuideManagementScreen } from '../screens/learn/GuideManagementScreen';
-import { LessonScreen } from '../screens/learn/LessonScreen';
+import { GuideScreen } from '../screens/learn/GuideScreen';
 import { LessonEditorScreen } from '../screens/learn/LessonEditorScreen';
+import { LessonScreen } from '../screens/learn/LessonScreen';
 
 export const learnScreens = {
   Course: CourseScreen,

@@ -74,7 +74,7 @@ async def _upsert_items(session: AsyncSession, model: type[LearnItem], rows: lis
     upsert = statement.on_conflict_do_update(
         index_elements=["id"],
         set_={column: statement.excluded[column] for column in rows[0] if column != "position"},
-        where=col(model.is_bundled),
+        where=col(model.is_bundled).is_(True),
     )
     await session.exec(upsert, params=rows)
 

@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GuideEditor } from '../../components/learn/GuideEditor';
 import { EditorPlaceholder } from '../../components/learn/EditorLayout';
+import { GuideEditor } from '../../components/learn/GuideEditor';
 import { useEditableGuide } from '../../hooks/learn/useCatalogueEditors';
 
 /** Without `guideId` it creates a guide. */

@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LessonEditor } from '../../components/learn/LessonEditor';
 import { EditorPlaceholder } from '../../components/learn/EditorLayout';
+import { LessonEditor } from '../../components/learn/LessonEditor';
 import { useEditableLesson } from '../../hooks/learn/useLessonEditor';
 
 /** Without `lessonId` it creates a lesson. */

@@ -35,6 +35,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_content_versions")),
     )
     op.create_table(
+        "courses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("is_bundled", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("summary", sa.String(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("cover_key", sa.String(), nullable=True),
+        sa.Column("premium", sa.Boolean(), nullable=False),
+        sa.Column("sources", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+    )
+    op.create_table(
+        "guides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("is_bundled", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("summary", sa.String(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.Column("cover_key", sa.String(), nullable=True),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guides")),
+    )
+    op.create_table(
         "moderation_cases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("target_type", sa.String(length=32), nullable=False),
@@ -66,6 +95,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "render_jobs",
+        sa.Column("storage_key", sa.String(), nullable=False),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("specification", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_complete", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_render_jobs")),
+    )
+    op.create_table(
         "channels",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(length=32), nullable=False),
@@ -83,6 +120,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("topic", name=op.f("uq_channels_topic")),
     )
     op.create_index(op.f("ix_channels_is_hidden"), "channels", ["is_hidden"], unique=False)
+    op.create_table(
+        "lessons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("is_bundled", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("transcript", sa.String(), nullable=False),
+        sa.Column("recipe_slugs", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column("video_key", sa.String(), nullable=True),
+        sa.Column("seconds", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_lessons_course_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
+    )
+    op.create_index(op.f("ix_lessons_course_id_position"), "lessons", ["course_id", "position"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -335,6 +391,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_index(op.f("ix_images_owner_id"), "images", ["owner_id"], unique=False)
+    op.create_table(
+        "lesson_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("position_s", sa.Integer(), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("watched_ranges", postgresql.INT4MULTIRANGE(), nullable=False),
+        sa.Column("watched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"], ["lessons.id"], name=op.f("fk_lesson_progress_lesson_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_lesson_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "lesson_id", name=op.f("pk_lesson_progress")),
+    )
+    op.create_index(op.f("ix_lesson_progress_lesson_id"), "lesson_progress", ["lesson_id"], unique=False)
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -762,6 +835,8 @@ def downgrade() -> None:
     op.drop_table("reviews")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_lesson_progress_lesson_id"), table_name="lesson_progress")
+    op.drop_table("lesson_progress")
     op.drop_index(op.f("ix_images_owner_id"), table_name="images")
     op.drop_index(
         op.f("ix_images_created_at"), table_name="images", postgresql_where=sa.text("NOT is_attached")
@@ -794,12 +869,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_venues_city_id_diet"), table_name="venues")
     op.drop_table("venues")
     op.drop_table("users")
+    op.drop_index(op.f("ix_lessons_course_id_position"), table_name="lessons")
+    op.drop_table("lessons")
     op.drop_index(op.f("ix_channels_is_hidden"), table_name="channels")
     op.drop_table("channels")
+    op.drop_table("render_jobs")
     op.drop_table("rate_limit_counters")
     op.drop_table("obsolete_files")
     op.drop_index(op.f("ix_moderation_cases_state_updated_at_id"), table_name="moderation_cases")
     op.drop_table("moderation_cases")
+    op.drop_table("guides")
+    op.drop_table("courses")
     op.drop_table("content_versions")
     op.drop_index(op.f("ix_cities_venue_count_population"), table_name="cities")
     op.drop_table("cities")
