@@ -14,7 +14,7 @@ async def start_plan(client, account, plan_id=PREMIUM_PLAN_ID, **fields):
 
 
 async def get_enrolment(client, account):
-    return (await client.get(ENROLMENT_PATH, headers=account.headers)).json()
+    return (await client.get(ENROLMENT_PATH, headers=account.headers)).json()["enrolment"]
 
 
 def list_days(plan):

@@ -1,17 +1,20 @@
 from fastapi import APIRouter
 
 from app.dependencies import CurrentSubscriber, CurrentUser, Session
-from app.schemas.plans import EnrolmentCreate, EnrolmentRead
+from app.schemas.plans import EnrolmentCreate, EnrolmentRead, LatestEnrolment
 from app.services import plan_enrolment_service, plan_state_service
 
 router = APIRouter(prefix="/me/plan-enrolment", tags=["plans"])
 
 
 @router.get("")
-async def get_plan_enrolment(user: CurrentUser, session: Session) -> EnrolmentRead | None:
-    """Return the active enrolment, else the one that ended last."""
+async def get_plan_enrolment(user: CurrentUser, session: Session) -> LatestEnrolment:
     enrolment = await plan_state_service.find_latest_enrolment(session, user)
-    return await plan_enrolment_service.describe_enrolment(session, user, enrolment) if enrolment else None
+    if enrolment is None:
+        return LatestEnrolment(enrolment=None)
+    return LatestEnrolment(
+        enrolment=await plan_enrolment_service.describe_enrolment(session, user, enrolment)
+    )
 
 
 @router.post("", status_code=201)

@@ -35,6 +35,7 @@ class PlanMealRead(ApiModel):
     meal: Meal
     recipe_id: UUID
     servings: float
+    batch_servings: float = Field(description="The servings to cook, including the next day's leftovers")
     kcal: float
     title: str
     thumbnail_url: str
@@ -142,3 +143,7 @@ class EnrolmentRead(ApiModel):
     plan: PlanRead
     recipes: dict[str, EnrolledRecipe] = Field(description="By recipe id")
     shopping_foods: list[ShoppingFood] = Field(description="In aisle order")
+
+
+class LatestEnrolment(ApiModel):
+    enrolment: EnrolmentRead | None = Field(description="The active enrolment, else the one that ended last")

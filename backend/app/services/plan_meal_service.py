@@ -45,6 +45,10 @@ def derive_diet_type(recipes: RecipesById) -> DietType:
 def describe_meals(meals: Sequence[PlannedMeal], recipes: RecipesById) -> list[PlanMealRead]:
     """Describe the meals whose recipe is among `recipes`."""
     dinners = {(meal.day, meal.recipe_id) for meal in meals if meal.meal == Meal.DINNER}
+    leftovers = {
+        meal for meal in meals if meal.meal == Meal.LUNCH and (meal.day - 1, meal.recipe_id) in dinners
+    }
+    extra_servings = {(meal.day - 1, Meal.DINNER, meal.recipe_id): meal.servings for meal in leftovers}
     return [
         PlanMealRead(
             index=index,
@@ -52,10 +56,11 @@ def describe_meals(meals: Sequence[PlannedMeal], recipes: RecipesById) -> list[P
             meal=meal.meal,
             recipe_id=recipe.id,
             servings=meal.servings,
-            kcal=round(recipe.per_serving.get("kcal", 0) * meal.servings, 2),
+            batch_servings=meal.servings + extra_servings.get((meal.day, meal.meal, meal.recipe_id), 0),
+            kcal=round(recipe.kcal * meal.servings, 2),
             title=recipe.title,
             thumbnail_url=recipe.thumbnail_url,
-            is_leftover=(meal.day - 1, meal.recipe_id) in dinners,
+            is_leftover=meal in leftovers,
         )
         for index, meal in enumerate(meals)
         if (recipe := recipes.get(meal.recipe_id))

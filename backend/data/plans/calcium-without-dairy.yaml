@@ -9,7 +9,7 @@ description_es: >-
 goal: keep
 kcal_per_day: 1900
 premium: true
-cover: cinnamon-protein-waffles
+cover: jollof-rice-with-plantain
 days:
   # Day 1
   - breakfast: { mint-choc-chip-smoothie: 1.75 }

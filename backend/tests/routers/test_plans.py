@@ -55,3 +55,9 @@ async def test_unpublished_recipe_is_left_out(client, session, member):
     await session.commit()
     plan = await get_plan(client, member, FREE_PLAN_ID, isScaled=True)
     assert recipe_id not in {meal["recipeId"] for meal in plan["dayMeals"]}
+
+
+async def test_dinner_is_cooked_with_its_leftovers(client, member):
+    meals = (await get_plan(client, member, get_bundled_plan_id("on-a-budget")))["dayMeals"]
+    dinner, lunch = meals[2], meals[5]
+    assert dinner["batchServings"] == dinner["servings"] + lunch["servings"]

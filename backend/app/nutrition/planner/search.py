@@ -11,12 +11,12 @@ from app.nutrition.planner.recipe_table import RecipeTable
 from app.nutrition.planner.request import PlannedMeal, PlanRequest
 
 # Sampling makes the time of a step independent of the size of the library.
-SAMPLE_SIZE = 250
+SAMPLE_SIZE = 200
 MIN_SWEEP_COUNT = 8
 MAX_SWEEP_COUNT = 20
 # Early sweeps may break a bound to escape a poor start. The weight grows until no gain outweighs that.
 INITIAL_VIOLATION_WEIGHT = 20.0
-VIOLATION_WEIGHT_GROWTH = 2.0
+VIOLATION_WEIGHT_GROWTH = 2.5
 # Each search gives every recipe a random cost up to this, so that a new seed gives a different menu.
 MAX_RANDOM_COST = 2.0
 

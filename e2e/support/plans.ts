@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+
+import { type Account, createAccount, signInModerator } from './accounts';
+import { openApp, pressButton, selectTab } from './app';
+import type { EnrolmentRead, PlanSummary } from '../../frontend/api/generated';
+import type { en } from '../../frontend/locales/en';
+
+/** Creates a subscriber who has started "Your first vegan week". */
+export async function createPlanFollower() {
+  const account = await createAccount({ isSubscriber: true });
+  const plans: PlanSummary[] = (await account.api.get('/plans')).data;
+  const [plan] = plans.filter(({ title }) => title === 'Your first vegan week');
+  const enrolment: EnrolmentRead = (await account.api.post('/me/plan-enrolment', { planId: plan.id })).data;
+  return { account, enrolment };
+}
+
+export async function openPlansTab(page: Page, account: Account, texts: typeof en) {
+  await openApp(page, account);
+  await selectTab(page, texts.common.tabs.Plans);
+}
+
+/** Presses the row or card whose text includes `text`. */
+export function pressRow(page: Page, text: string | RegExp) {
+  return page.getByRole('button', { name: text }).click();
+}
+
+export async function openPlanModeration(page: Page, texts: typeof en) {
+  await openApp(page, await signInModerator());
+  await pressButton(page, texts.common.openProfile);
+  await pressRow(page, texts.moderation.title);
+  await pressRow(page, texts.plans.catalogue.title);
+}
+
+export function getSwapButtons(page: Page) {
+  return page.getByRole('button', { name: /^(Swap|Cambiar) / });
+}
+
+export async function addFirstRecipe(page: Page, mealName: string) {
+  await pressRow(page, `${mealName}: `);
+  await page.getByRole('dialog').getByRole('button', { name: 'kcal' }).first().click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}

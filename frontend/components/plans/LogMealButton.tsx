@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EnrolmentRead, PlanMealRead } from '../../api/generated';
+import type { CalendarDate } from '../../domain/dates';
+import { getPlanDayRef } from '../../domain/plans';
+import { useLogActions } from '../../hooks/log/useLogActions';
+import { useSingleFlight } from '../../hooks/log/useSingleFlight';
+import { showToast } from '../../services/feedback';
+import { Button } from '../ui/Button';
+
+type Props = { enrolment: EnrolmentRead; meal: PlanMealRead; date: CalendarDate };
+
+export function LogMealButton({ enrolment, meal, date }: Props): ReactNode {
+  const { t } = useTranslation(['plans', 'common']);
+  const { logFood, deleteEntry } = useLogActions();
+  const runWrite = useSingleFlight();
+
+  async function logMeal(): Promise<void> {
+    const { servingGrams, per100g } = enrolment.recipes[meal.recipeId];
+    const entry = await logFood({
+      date,
+      meal: meal.meal,
+      food: { id: meal.recipeId, name: meal.title, nameEs: null, thumbnail: meal.thumbnailUrl, per100g },
+      grams: servingGrams * meal.servings,
+      portion: { name: 'serving', grams: servingGrams },
+      planDayRef: getPlanDayRef(enrolment, meal),
+    });
+    showToast(t('log.added'), { label: t('common:undo'), onPress: () => runWrite(() => deleteEntry(entry)) });
+  }
+
+  return (
+    <Button
+      isCompact
+      variant="tinted"
+      label={t('log.action')}
+      accessibilityLabel={`${t('log.action')}: ${meal.title}`}
+      onPress={() => runWrite(logMeal)}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlanMealRead, PlanRead } from '../../api/generated';
+import { useMealAlternatives, useSwapMeal } from '../../hooks/plans/usePersonalPlan';
+import { usePlanTexts } from '../../hooks/plans/usePlanTexts';
+import { EmptyState } from '../shared/EmptyState';
+import { ErrorNotice } from '../shared/ErrorNotice';
+import { FoodThumbnail } from '../shared/FoodThumbnail';
+import { QueryState } from '../shared/QueryState';
+import { Badge } from '../ui/Badge';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { ListSkeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+
+type Props = { plan: PlanRead; meal: PlanMealRead; onClose: () => void };
+
+export function SwapSheet({ plan, meal, onClose }: Props): ReactNode {
+  const { t } = useTranslation('plans');
+  const { formatPortion } = usePlanTexts();
+  const query = useMealAlternatives(plan.id, meal.index);
+  const swap = useSwapMeal(plan.id, meal.index);
+  const hasLeftovers = plan.dayMeals.some((other) => other.isLeftover && other.recipeId === meal.recipeId);
+
+  function chooseRecipe(recipeId: string): void {
+    if (!swap.isPending) swap.mutate(recipeId, { onSuccess: onClose });
+  }
+
+  return (
+    <Sheet title={t('swap.title')} onClose={onClose}>
+      <Text variant="caption" color="secondaryText">
+        {t('swap.message', { title: meal.title })}
+        {hasLeftovers && ` ${t('swap.leftovers')}`}
+      </Text>
+      {swap.isError && <ErrorNotice error={swap.error} onRetry={() => chooseRecipe(swap.variables)} />}
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={6} />}>
+        {(alternatives) => (
+          <Column>
+            {alternatives.length === 0 && (
+              <EmptyState
+                illustration="magnifyingGlass"
+                title={t('swap.emptyTitle')}
+                message={t('swap.emptyMessage')}
+              />
+            )}
+            {alternatives.map(({ meal: alternative, coveredCount }) => (
+              <ListRow
+                key={alternative.recipeId}
+                title={alternative.title}
+                subtitle={
+                  swap.isPending && swap.variables === alternative.recipeId
+                    ? t('swap.pending')
+                    : formatPortion(alternative)
+                }
+                leading={<FoodThumbnail thumbnail={alternative.thumbnailUrl} size={52} />}
+                trailing={<Badge label={`${coveredCount}/${plan.coverage?.foodNutrients.length}`} />}
+                onPress={() => chooseRecipe(alternative.recipeId)}
+              />
+            ))}
+          </Column>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
