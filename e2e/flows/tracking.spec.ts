@@ -73,16 +73,16 @@ test('an entry is rescaled and moved to another meal and date', async ({ page })
     .toMatchObject([{ meal: 'dinner', nutrients: { kcal: 58 } }]);
 });
 
-test('Undo brings back a deleted entry', async ({ page }) => {
+test('Undo returns a deleted entry to its position', async ({ page }) => {
   const account = await createAccount();
-  const entry = await logFood(account, LENTILS);
+  const entries = [await logFood(account, LENTILS), await logFood(account, 'banana')];
   await openApp(page, account);
   await getFoodRow(page, LENTILS).click();
   await getSheetButton(page, 'Delete').click();
   await Promise.all([page.waitForResponse(/\/restore$/), pressButton(page, 'Undo')]);
 
-  await expect(getFoodRow(page, LENTILS)).toBeVisible();
-  expect(await listEntries(account)).toEqual([entry]);
+  await expect(getFoodRow(page, `(${LENTILS}|Banana)`)).toContainText([LENTILS, 'Banana']);
+  expect(await listEntries(account)).toEqual(entries);
 });
 
 test('Undo reverts an edit', async ({ page }) => {

@@ -8,6 +8,7 @@ import {
   openApp,
   pressButton,
   saveScreenshot,
+  selectTab,
   setApiReachable,
   test,
 } from '../support/app';
@@ -74,6 +75,9 @@ test('a first day', async ({ page, texts }) => {
   await saveScreenshot(page, 'tracking-today-empty');
   await pressButton(page, texts.foods.addTo.snack);
   await saveScreenshot(page, 'tracking-add-starters');
+  await Promise.all([page.waitForResponse(/\/recipes\?/), selectTab(page, texts.foods.search.tabs.library)]);
+  await saveScreenshot(page, 'tracking-add-library');
+  await selectTab(page, texts.foods.search.tabs.recent);
   await page.getByRole('searchbox').fill('xyzzy');
   await expect(getVisibleText(page, texts.foods.search.noResultsMessage)).toBeVisible();
   await saveScreenshot(page, 'tracking-add-no-results');
@@ -134,7 +138,7 @@ test('custom foods and barcodes', async ({ page, texts }) => {
     .getByRole('textbox', { name: texts.foods.custom.salt, exact: true })
     .evaluate((field) => field.scrollIntoView(false));
   await saveScreenshot(page, 'tracking-custom-food-label');
-  await page.getByRole('tab', { name: 'kJ' }).click();
+  await selectTab(page, 'kJ');
   await page.getByRole('checkbox', { name: texts.foods.custom.noAllergens }).click();
   await saveScreenshot(page, 'tracking-custom-food-diet');
   await pressButton(page, texts.foods.custom.save);

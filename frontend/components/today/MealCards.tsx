@@ -9,10 +9,12 @@ import type { CalendarDate } from '../../domain/dates';
 import { getMealEntries, MEALS } from '../../domain/logDays';
 import { useDelayedWrites } from '../../hooks/log/useDelayedWrites';
 import { useMealSuggestions } from '../../hooks/log/useMealSuggestions';
+import { useOrderedEntries } from '../../hooks/log/useOrderedEntries';
 
 type Props = { date: CalendarDate; entries: LogEntryRead[] };
 
 export function MealCards({ date, entries }: Props): ReactNode {
+  const orderedEntries = useOrderedEntries(entries);
   const getSuggestions = useMealSuggestions(date);
   const unsyncedIds = new Set(useDelayedWrites().map((write) => write.change.itemId));
   const [editedEntry, setEditedEntry] = useState<LogEntryRead | null>(null);
@@ -20,7 +22,7 @@ export function MealCards({ date, entries }: Props): ReactNode {
   return (
     <>
       {MEALS.map((meal) => {
-        const mealProps = { date, meal, entries: getMealEntries(entries, meal) };
+        const mealProps = { date, meal, entries: getMealEntries(orderedEntries, meal) };
         return (
           <MealCard key={meal} {...mealProps}>
             {mealProps.entries.map((entry) => (
