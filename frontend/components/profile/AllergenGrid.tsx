@@ -2,10 +2,10 @@ import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionTile } from './OptionTile';
 import type { Allergen } from '../../api/generated';
 import { allergenPictures } from '../../constants/profilePictures';
 import type { ProfileChoicesForm } from '../../hooks/profile/useProfileChoices';
+import { OptionTile } from '../shared/OptionTile';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 
@@ -22,7 +22,7 @@ export function AllergenGrid({ form: { choices, updateChoices } }: Props): React
           <OptionTile
             key={allergen}
             role="checkbox"
-            label={t(`allergens.${allergen}`)}
+            title={t(`allergens.${allergen}`)}
             picture={allergenPictures[allergen]}
             isSelected={choices.allergens.includes(allergen)}
             onPress={() => updateChoices({ allergens: xor(choices.allergens, [allergen]) })}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OptionTile } from './OptionTile';
 import { UNIT_SYSTEMS, WEIGHT_UNITS } from '../../domain/bodyMeasurements';
 import type { BodyForm } from '../../hooks/profile/useBodyForm';
+import { OptionTile } from '../shared/OptionTile';
 import { FieldError } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -26,7 +26,7 @@ function SexField({ form }: Props): ReactNode {
           <OptionTile
             key={sex}
             role="radio"
-            label={t(`sexes.${sex}`)}
+            title={t(`sexes.${sex}`)}
             isSelected={field.value === sex}
             onPress={() => field.onChange(sex)}
           />
@@ -47,6 +47,15 @@ export function BodyFields({ form }: Props): ReactNode {
     returnKeyType: 'done',
     isFlexible: true,
   } as const;
+  const weightField = (
+    <FormTextField
+      {...numberProps}
+      key="weight"
+      name="weight"
+      label={t('fields.weight')}
+      unit={WEIGHT_UNITS[unitSystem].symbol}
+    />
+  );
   return (
     <>
       <SexField form={form} />
@@ -63,21 +72,20 @@ export function BodyFields({ form }: Props): ReactNode {
         value={unitSystem}
         onChange={changeUnitSystem}
       />
-      <Row gap={isMetric ? 'gap' : 'sm'}>
+      <Row>
         <FormTextField
           {...numberProps}
           name="height"
           label={t('fields.height')}
           unit={isMetric ? 'cm' : 'ft'}
         />
-        {!isMetric && <FormTextField {...numberProps} name="inches" label={t('fields.inches')} unit="in" />}
-        <FormTextField
-          {...numberProps}
-          name="weight"
-          label={t('fields.weight')}
-          unit={WEIGHT_UNITS[unitSystem].symbol}
-        />
+        {isMetric ? (
+          weightField
+        ) : (
+          <FormTextField {...numberProps} key="inches" name="inches" label={t('fields.inches')} unit="in" />
+        )}
       </Row>
+      {!isMetric && <Row>{weightField}</Row>}
     </>
   );
 }

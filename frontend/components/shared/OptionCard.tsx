@@ -1,37 +1,20 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { OptionFrame, type OptionProps } from './OptionFrame';
 import { spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
-import { playSelectionHaptic } from '../../services/feedback';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
-type Props = {
-  title: string;
-  description: string;
-  /** A bundled image. */
-  picture?: number;
-  isSelected: boolean;
-  onPress: () => void;
-};
+type Props = Omit<OptionProps, 'role'> & { picture?: number };
 
-/** A large radio button with a picture and a line of explanation. */
-export function OptionCard({ title, description, picture, isSelected, onPress }: Props): ReactNode {
-  const styles = useStyles();
+/** A large radio button with a bundled picture and a line of explanation. */
+export function OptionCard({ picture, ...option }: Props): ReactNode {
+  const { title, description, isSelected } = option;
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={`${title}. ${description}`}
-      onPress={() => {
-        playSelectionHaptic();
-        onPress();
-      }}
-      style={[styles.card, isSelected && styles.selected]}
-    >
+    <OptionFrame role="radio" {...option} style={styles.card}>
       <Row gap="page">
         {picture !== undefined && <Image source={picture} alt="" style={styles.picture} />}
         <Column isFlexible>
@@ -44,18 +27,11 @@ export function OptionCard({ title, description, picture, isSelected, onPress }:
           color={isSelected ? 'link' : 'neutral'}
         />
       </Row>
-    </Touchable>
+    </OptionFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    padding: spacing.page,
-    borderRadius: 22,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  selected: { borderColor: colors.accent, backgroundColor: colors.softTint },
+const styles = StyleSheet.create({
+  card: { padding: spacing.page, borderRadius: 22 },
   picture: { width: 52, height: 52 },
-}));
+});

@@ -3,7 +3,7 @@ import type { paywall as english } from '../en/paywall';
 export const paywall: typeof english = {
   title: 'Sorrel Plus',
   headline: 'Que a tu plato no le falte nada',
-  summary: 'Todos los nutrientes, planes y cursos',
+  summary: 'Nutrientes, planes y cursos',
   benefits: {
     nutrients: { title: 'Cada vitamina y mineral', description: 'Barras, gráficos y mejores fuentes' },
     suggestions: { title: 'Ideas para lo que te falta', description: 'Alimentos de diario que lo cubren' },

@@ -42,7 +42,7 @@ export const profile: typeof english = {
     gain: { title: 'Ganar peso', description: '300 kcal más al día' },
   },
   lowBmi: {
-    title: 'Perder peso puede no ser seguro para ti',
+    title: 'Perder peso puede ser un riesgo',
     message:
       'Tu peso ya está por debajo del rango saludable para tu altura (un IMC menor de 18,5). Consulta antes a un profesional de la medicina o la nutrición.',
     confirm: 'Continuar de todos modos',
