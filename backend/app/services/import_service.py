@@ -47,9 +47,9 @@ async def load_stored_dates(
 ) -> dict[UUID, date]:
     """Map the id of each of the user's entries to its date."""
     if import_format == ImportFormat.SORREL_WEIGHTS:
-        statement = select(WeightEntry.id, WeightEntry.date).where(WeightEntry.user_id == user.id)
+        statement = select(col(WeightEntry.id), col(WeightEntry.date)).where(WeightEntry.user_id == user.id)
     else:
-        statement = select(LogEntry.id, LogEntry.date).where(
+        statement = select(col(LogEntry.id), col(LogEntry.date)).where(
             LogEntry.user_id == user.id, col(LogEntry.deleted_at).is_(None)
         )
     return dict((await session.exec(statement)).all())
