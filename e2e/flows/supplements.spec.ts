@@ -14,6 +14,7 @@ import {
 } from '../support/app';
 import { getDate, listEntries } from '../support/foodLog';
 import { createSupplement, logNutrients, selectDropdownOption, VITAMIN_D } from '../support/nutrients';
+import { createEmail, fillBodyFields, selectOption, submitRegistration } from '../support/onboarding';
 
 async function openProfilePage(page: Page, title: string) {
   await pressButton(page, 'Profile');
@@ -38,6 +39,24 @@ test('a due dose takes 1 action from Today and adds to the B12 from food', async
 
   await expect(getVisibleText(page, '26 of 4 µg')).toBeVisible();
   await expect.poll(() => listEntries(account)).toMatchObject([{}, { isSupplement: true }]);
+});
+
+test('a weekly B12 set up in onboarding is due today and covers the week', async ({ page, texts }) => {
+  await page.goto('/');
+  await pressButton(page, texts.auth.welcome.signUp);
+  await submitRegistration(page, createEmail());
+  await selectOption(page, 'Vegan');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
+  await fillBodyFields(page, '60');
+  for (let stepCount = 0; stepCount < 3; stepCount += 1) await pressButton(page, 'Continue');
+
+  await selectTab(page, 'Chosen days');
+  await pressButton(page, 'Save my B12');
+  await pressButton(page, 'Start tracking');
+  await pressButton(page, 'Take 2,000 µg');
+
+  await expect(getVisibleText(page, 'Covered by your supplement')).toBeVisible();
 });
 
 test('Undo makes a dose due again', async ({ page }) => {

@@ -44,6 +44,7 @@ function scrollToTop(locator: Locator) {
 test('report of a subscriber', async ({ page, texts: { common, report, today } }) => {
   const account = await createAccount({ isSubscriber: true });
   await logMonth(account);
+  await page.clock.setSystemTime(`${getDate()}T19:00:00Z`);
   await openApp(page, account);
   await page.getByRole('button', { name: today.allNutrients }).click();
   await expect(page.getByRole('img', { name: /30/ })).toBeVisible();
@@ -68,6 +69,12 @@ test('report of a subscriber', async ({ page, texts: { common, report, today } }
   await saveScreenshot(page, 'report-week');
   await page.getByRole('img', { name: /30/ }).click();
   await saveScreenshot(page, 'report-chart-selection');
+
+  await page.getByRole('img', { name: /30/ }).click();
+  await page.context().setOffline(true);
+  await pressButton(page, new RegExp(`^${report.chart.selector}:`));
+  await page.getByRole('menuitem', { name: /B12/ }).click();
+  await saveScreenshot(page, 'report-offline');
 });
 
 test('report of a free member', async ({ page, texts: { common, report, today } }) => {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radii, shadows, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { getNutrient, type NutrientCode } from '../../domain/nutrients';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { UpgradePanel } from '../shared/UpgradePanel';
@@ -13,11 +14,13 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
 const PREVIEW_CODES: NutrientCode[] = ['calcium', 'iron', 'zinc', 'vitamin_d', 'ala'];
+const PANEL_OVERLAP = 96;
 
 /** Previews the locked rows under the upgrade panel. It receives no log data, so it cannot leak a figure. */
 export function LockedNutrients(): ReactNode {
   const { t } = useTranslation('report');
   const { getName } = useFormatter();
+  const styles = useStyles();
   return (
     <View>
       <Card title={t('locked.section')} style={styles.preview}>
@@ -43,12 +46,14 @@ export function LockedNutrients(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { paddingBottom: 96 },
+const useStyles = createThemedStyles((colors) => ({
+  preview: { paddingBottom: PANEL_OVERLAP + spacing.gap },
   panel: {
-    marginTop: -104,
+    marginTop: -PANEL_OVERLAP,
     marginHorizontal: spacing.gap,
-    borderRadius: radii.card,
+    borderRadius: radii.card + 1,
+    borderWidth: 1,
+    borderColor: colors.border,
     boxShadow: shadows.floating,
   },
-});
+}));

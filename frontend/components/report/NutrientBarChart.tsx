@@ -13,6 +13,11 @@ const MAX_BAR_HEIGHT = CHART_HEIGHT - 1;
 const BAR_TO_SLOT_RATIO = 0.66;
 const UNSELECTED_OPACITY = 0.35;
 
+export function TargetLine({ width, y }: { width: number; y: number }): ReactNode {
+  const { colors } = useTheme();
+  return <Line x2={width} y1={y} y2={y} stroke={colors.secondaryText} strokeDasharray="3 3" />;
+}
+
 type Props = {
   chart: NutrientChart;
   /** The text equivalent. */
@@ -49,15 +54,7 @@ export function NutrientBarChart({ chart, label, selectedDate, onSelect }: Props
       style={styles.chart}
     >
       <Svg width={width} height={CHART_HEIGHT}>
-        {referenceAmount !== null && (
-          <Line
-            x2={width}
-            y1={getY(referenceAmount)}
-            y2={getY(referenceAmount)}
-            stroke={colors.secondaryText}
-            strokeDasharray="3 3"
-          />
-        )}
+        {referenceAmount !== null && <TargetLine width={width} y={getY(referenceAmount)} />}
         {bars.map(({ date, isLogged, indicator }, index) => (
           <Rect
             key={date}

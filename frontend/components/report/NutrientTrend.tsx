@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartLegend } from './ChartLegend';
+import { ChartTargetLabel } from './ChartTargetLabel';
 import { NutrientBarChart } from './NutrientBarChart';
 import type { CalendarDate } from '../../domain/dates';
 import { calculateIndicator, type ReportDay } from '../../domain/indicators';
@@ -26,6 +27,8 @@ export function NutrientTrend({ code, days, selector }: Props): ReactNode {
   const average = calculateIndicator(days, code);
   const selectedBar = chart.bars.find((bar) => bar.date === touchedDate);
   const { amount } = selectedBar?.indicator ?? average;
+  const isLogged = selectedBar?.isLogged ?? chart.bars.some((bar) => bar.isLogged);
+  const unitText = selectedBar ? nutrient.unit : t('perDay', { unit: nutrient.unit });
   const endDate = days[days.length - 1].date;
 
   return (
@@ -36,18 +39,16 @@ export function NutrientTrend({ code, days, selector }: Props): ReactNode {
             {selectedBar ? formatDate(selectedBar.date, 'medium') : t('chart.average')}
           </Text>
           <Text variant="caption" color="secondaryText">
-            <Text variant="title">{formatNumber(amount, code === 'kcal' ? 0 : undefined)}</Text>{' '}
-            {selectedBar ? nutrient.unit : t('perDay', { unit: nutrient.unit })}
+            <Text variant="title">
+              {isLogged ? formatNumber(amount, code === 'kcal' ? 0 : undefined) : '–'}
+            </Text>{' '}
+            {isLogged ? unitText : t('chart.nothingLogged')}
           </Text>
         </Column>
         {selector}
       </Row>
       {chart.referenceAmount !== null && (
-        <Text variant="small" color="secondaryText" align="right">
-          {t(average.min > 0 ? 'chart.target' : 'chart.limit', {
-            amount: formatNutrient(code, chart.referenceAmount),
-          })}
-        </Text>
+        <ChartTargetLabel code={code} amount={chart.referenceAmount} isMaximum={average.min === 0} />
       )}
       <NutrientBarChart
         chart={chart}

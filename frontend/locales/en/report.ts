@@ -36,6 +36,7 @@ export const report = {
   chart: {
     selector: 'Nutrient',
     average: '30-day average',
+    nothingLogged: 'nothing logged',
     target: 'Target {{amount}}',
     limit: 'Limit {{amount}}',
     label: '{{name}} over 30 days: {{amount}} a day on average',

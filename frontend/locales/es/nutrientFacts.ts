@@ -59,7 +59,7 @@ export const nutrientFacts: typeof english = {
   vitamin_k: {
     role: 'Permite que la sangre coagule y ayuda a formar hueso.',
     plantBased:
-      'Una ración de kale, espinacas o brócoli cocidos cubre un día. Si tomas warfarina o acenocumarol, mantén un consumo estable y consulta a tu médico antes de cambiarlo.',
+      'Una ración de col rizada, espinacas o brócoli cocidos cubre un día. Si tomas warfarina o acenocumarol, mantén un consumo estable y consulta a tu médico antes de cambiarlo.',
   },
   thiamin: {
     role: 'Convierte los hidratos en energía y mantiene en marcha los nervios y el corazón.',
@@ -99,7 +99,7 @@ export const nutrientFacts: typeof english = {
   calcium: {
     role: 'Forma los huesos y los dientes, y permite que funcionen los músculos y los nervios.',
     plantBased:
-      'Sin lácteos, recurre a bebidas vegetales enriquecidas, tofu cuajado con calcio, kale y pak choi. Las espinacas tienen mucho sobre el papel, pero sus oxalatos dejan absorber muy poco.',
+      'Sin lácteos, recurre a bebidas vegetales enriquecidas, tofu cuajado con calcio, col rizada y pak choi. Las espinacas tienen mucho sobre el papel, pero sus oxalatos dejan absorber muy poco.',
   },
   iron: {
     role: 'Transporta el oxígeno en la sangre y los músculos. Su falta causa cansancio y sensación de ahogo.',

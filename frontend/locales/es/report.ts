@@ -43,6 +43,7 @@ export const report: typeof english = {
   chart: {
     selector: 'Nutriente',
     average: 'Media de 30 días',
+    nothingLogged: 'sin registros',
     target: 'Objetivo {{amount}}',
     limit: 'Límite {{amount}}',
     label: '{{name}} en 30 días: {{amount}} al día de media',
