@@ -33,7 +33,7 @@ export function PlanIntroduction({ plan }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   cover: {
-    height: 240,
+    aspectRatio: 1.4,
     margin: -spacing.page,
     marginBottom: 0,
     borderTopLeftRadius: radii.card,

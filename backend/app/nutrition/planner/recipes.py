@@ -17,6 +17,11 @@ class PlannerFood(IngredientFood, Protocol):
     def aisle(self) -> Aisle: ...
 
 
+def get_food_kind(food: PlannerFood) -> str:
+    """Return "beans" for "Pinto beans, cooked"."""
+    return food.name.partition(",")[0].split()[-1].lower()
+
+
 @dataclass(frozen=True, slots=True)
 class PlannerRecipe:
     id: str
@@ -30,12 +35,12 @@ class PlannerRecipe:
 
     @property
     def protein_source(self) -> str:
-        """The ingredient that supplies the most protein, without its form: "Tofu" for "Tofu, smoked"."""
+        """The kind of the ingredient that supplies the most protein."""
         food, _ = max(self.ingredients, key=lambda item: item[0].per100g.get("protein", 0) * item[1])
-        return food.name.partition(",")[0]
+        return get_food_kind(food)
 
     @property
     def main_produce(self) -> str:
-        """The heaviest fruit or vegetable, or the heaviest ingredient of a recipe that has none."""
+        """The kind of the heaviest fruit or vegetable, or of the heaviest ingredient if there is none."""
         food, _ = max(self.ingredients, key=lambda item: (item[0].aisle == Aisle.FRUIT_VEGETABLES, item[1]))
-        return food.name.partition(",")[0]
+        return get_food_kind(food)
