@@ -37,6 +37,7 @@ export function VideoPlayer({
       onTimeUpdate={({ currentTarget: video }) => {
         if (video.readyState >= video.HAVE_CURRENT_DATA) onPositionChange(video.currentTime, !video.paused);
       }}
+      onSeeking={({ currentTarget: video }) => onPositionChange(video.currentTime, false)}
       onPause={onStop}
       onWaiting={onStall}
       onError={onError}

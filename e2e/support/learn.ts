@@ -7,6 +7,7 @@ import { en } from '../../frontend/locales/en';
 
 export const FREE_COURSE = 'Your first plant-based week';
 export const PREMIUM_COURSE = 'Iron that you absorb';
+const BERLIN_CITY_ID = 2950159;
 const RENDER_TIMEOUT_MS = 110_000;
 
 /** Returns the course once the worker has rendered its lesson at `lessonIndex`. */
@@ -22,6 +23,8 @@ export async function waitForLesson(account: Account, title: string, lessonIndex
 }
 
 export async function openLearn(page: Page, account: Account, texts = en) {
+  // Without a city, the Explore tab opens its city picker over the segments.
+  await account.api.put('/me/city', { cityId: BERLIN_CITY_ID });
   await openApp(page, account);
   await selectTab(page, texts.common.tabs.Explore);
   await selectTab(page, texts.places.explore.segments.learn);

@@ -50,6 +50,13 @@ it('does not use a player that was released while it loaded', async () => {
   expect(player.play).not.toHaveBeenCalled();
 });
 
+it('reports the target of a seek that has to wait for data', async () => {
+  await renderPlayer();
+  Object.assign(player, { currentTime: 70, playing: false });
+  player.emit('statusChange', { status: 'loading' });
+  expect(props.onPositionChange).toHaveBeenCalledWith(70, false);
+});
+
 it.each([
   ['readyToPlay', [[31.5, true]]],
   ['loading', []],

@@ -50,6 +50,8 @@ export function VideoPlayer({
     if (!isPlaying) onStop();
   });
   useEventListener(player, 'statusChange', ({ status }) => {
+    // A seek that fails produces no time update, and playback must continue from its target.
+    if (player.currentTime > 0) onPositionChange(player.currentTime, player.playing);
     if (status === 'loading') onStall();
     if (status === 'error') onError();
   });

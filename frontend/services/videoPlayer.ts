@@ -9,7 +9,7 @@ export type VideoPlayerProps = {
   label: string;
   /** Each new object is loaded into the same player and starts playing, so full screen is not left. */
   source: VideoSource;
-  /** Called at least twice a second during playback. */
+  /** Called at least twice a second during playback, and with the target of a seek. */
   onPositionChange: (positionS: number, isPlaying: boolean) => void;
   /** Called on a pause, at the end, and when the app goes to the background. */
   onStop: () => void;

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import { LEARN_CATEGORIES } from '../../domain/learnCatalogue';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Layout';
@@ -21,7 +19,7 @@ export function CategoryField<Values extends FieldValues>({ control, name }: Pro
   return (
     <Column role="radiogroup" aria-label={t('editor.category')}>
       <Text variant="label">{t('editor.category')}</Text>
-      <Row isWrapping style={styles.chips}>
+      <Row isWrapping gap="xs">
         {LEARN_CATEGORIES.map((category) => (
           <Chip
             key={category}
@@ -44,5 +42,3 @@ export function SwitchField<Values extends FieldValues>({
   const { value, onChange } = useController({ control, name }).field;
   return <SwitchRow value={value} onChange={onChange} {...texts} />;
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0, columnGap: spacing.sm } });

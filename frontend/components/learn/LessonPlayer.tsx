@@ -17,7 +17,7 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 /** The player is square, like the bundled lessons, unless that would crowd out the transcript. */
-const MAX_HEIGHT_SHARE = 0.5;
+const MAX_HEIGHT_SHARE = 0.58;
 
 type Props = {
   lesson: LessonRead;

@@ -45,7 +45,7 @@ export const learn = {
   empty: { title: 'Nothing here yet', message: 'New courses and guides will appear here.' },
   noResults: {
     title: 'Nothing matches',
-    message: 'Try one word, such as iron or tofu.',
+    message: 'Try another word or category.',
     action: 'Show everything',
   },
   locked: {

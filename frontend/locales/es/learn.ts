@@ -47,7 +47,7 @@ export const learn: typeof english = {
   empty: { title: 'Aún no hay nada', message: 'Aquí aparecerán los nuevos cursos y guías.' },
   noResults: {
     title: 'No hay resultados',
-    message: 'Prueba con una palabra en inglés, como «iron» o «tofu».',
+    message: 'Prueba con otra categoría o con una palabra en inglés.',
     action: 'Mostrar todo',
   },
   locked: {

@@ -6,6 +6,7 @@ from PIL import Image, ImageDraw, ImageFont
 
 from app.content.learn import LEARN_DIRECTORY
 from app.content.learn.style import CONTENT_WIDTH, TextStyle
+from app.content.learn.typography import join_units
 
 SUPERSAMPLING_FACTOR = 3
 
@@ -25,7 +26,7 @@ def measure_text_width(text: str, style: TextStyle) -> int:
 
 def wrap_text(text: str, style: TextStyle, width: int) -> list[str]:
     lines: list[str] = []
-    for word in text.split():
+    for word in join_units(text).split(" "):
         if lines and measure_text_width(f"{lines[-1]} {word}", style) <= width:
             lines[-1] += f" {word}"
         else:

@@ -10,6 +10,7 @@ import yaml
 from app.content.learn import LEARN_DIRECTORY
 from app.content.learn.scenes import ArtReference, ContentRecord, RecapScene, Scene, TitleScene
 from app.content.learn.specifications import CoverDesign, LessonScript
+from app.content.learn.typography import join_units
 from app.models.learn import LearnCategory
 
 SOURCES_PATH = LEARN_DIRECTORY / "sources.yaml"
@@ -70,7 +71,11 @@ def load_guides() -> list[GuideRecord]:
     guides = []
     for path in sorted(LEARN_DIRECTORY.glob(GUIDE_PATTERN)):
         _, front_matter, body = path.read_text("utf-8").split("---\n", maxsplit=2)
-        guides.append(GuideRecord.model_validate({**_parse_fields(path, front_matter), "body": body.strip()}))
+        guides.append(
+            GuideRecord.model_validate(
+                {**_parse_fields(path, front_matter), "body": join_units(body.strip())}
+            )
+        )
     return guides
 
 
