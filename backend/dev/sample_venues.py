@@ -14,6 +14,7 @@ from app import clock
 from app.models.accounts import User
 from app.models.cities import City
 from app.models.venues import Review, Venue, VenueSuggestion
+from app.places.classification import VenueCategory, VenueDiet
 from app.places.geometry import KM_PER_DEGREE
 from app.schemas.venues import VenueDraft, VenueWrite
 from app.services import city_service, venue_city_service, venue_editing_service, venue_rating_service
@@ -65,7 +66,13 @@ async def add_reviews(session: AsyncSession, venues: list[Venue], reviews: list[
 
 async def add_suggestions(session: AsyncSession, venue: Venue) -> None:
     author_id = (await session.exec(select(User.id).where(User.email == MEMBER_EMAIL))).one()
-    draft = {**VenueDraft.model_validate(venue).model_dump(), "name": "Tempeh Yard (sample)"}
+    draft = VenueDraft(
+        name="Tempeh Yard (sample)",
+        category=VenueCategory.CAFE,
+        diet=VenueDiet.VEGAN,
+        lat=venue.lat + 0.002,
+        lng=venue.lng,
+    ).model_dump()
     session.add(VenueSuggestion(author_id=author_id, draft=draft, note="It opened last month."))
     session.add(
         VenueSuggestion(author_id=author_id, venue_id=venue.id, note="The shutters have been down for weeks.")

@@ -1,11 +1,12 @@
 import type { Position } from 'frontend/domain/positions';
-import type { LocationProvider } from 'frontend/services/locationProvider';
+import { type LocationProvider, MAX_POSITION_AGE_MS } from 'frontend/services/locationProvider';
 
 function getPosition(): Promise<Position> {
   return new Promise((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
       reject,
+      { maximumAge: MAX_POSITION_AGE_MS },
     ),
   );
 }

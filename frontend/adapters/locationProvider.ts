@@ -1,8 +1,6 @@
 import * as Location from 'expo-location';
 
-import type { LocationProvider } from '../services/locationProvider';
-
-const MAX_POSITION_AGE_MS = 120_000;
+import { type LocationProvider, MAX_POSITION_AGE_MS } from '../services/locationProvider';
 
 export const locationProvider: LocationProvider = {
   hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,

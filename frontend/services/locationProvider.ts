@@ -1,6 +1,7 @@
 import { type Position, roundPosition } from '../domain/positions';
 import { deviceStorage } from '../storage/jsonStorage';
 
+export const MAX_POSITION_AGE_MS = 120_000;
 const HAS_ASKED_KEY = 'hasAskedForLocation';
 const POSITION_TIMEOUT_MS = 10_000;
 /** About 10 m, which is enough to sort venues. */
@@ -11,12 +12,11 @@ export type LocationProvider = {
   hasPermission: () => Promise<boolean>;
   /** Shows the system dialog if the system still allows it. */
   requestPermission: () => Promise<boolean>;
-  /** Rejects if location services are off. */
+  /** Returns a position up to MAX_POSITION_AGE_MS old. Rejects if location services are off. */
   getPosition: () => Promise<Position>;
 };
 
-export type LocationFailure = 'denied' | 'unavailable';
-export type LocationResult = { position?: Position; failure?: LocationFailure };
+export type LocationResult = { position?: Position; failure?: 'denied' | 'unavailable' };
 
 async function readPosition(provider: LocationProvider, hasPermission: boolean): Promise<LocationResult> {
   if (!hasPermission) return { failure: 'denied' };

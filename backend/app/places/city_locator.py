@@ -7,7 +7,7 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-from app.places.geometry import KM_PER_DEGREE, Position, convert_to_vector
+from app.places.geometry import EARTH_RADIUS_KM, KM_PER_DEGREE, Position, convert_to_vector
 
 MAX_CITY_DISTANCE_KM = 30
 # Without it, any borough would outrank its metropolis for a venue near the borough's centre.
@@ -45,12 +45,12 @@ class CityLocator:
             bisect(self._latitudes, position.lat + lat_margin),
         )
         distances = self._calculate_distances(position, band)
-        is_in_range = distances <= MAX_CITY_DISTANCE_KM
-        if not is_in_range.any():
+        [band_indexes] = (distances <= MAX_CITY_DISTANCE_KM).nonzero()
+        if band_indexes.size == 0:
             nearest_city = self._cities[self._calculate_distances(position, slice(None)).argmin()]
             return Locality(None, nearest_city.country_code, nearest_city.time_zone)
 
-        indexes, distances = np.flatnonzero(is_in_range) + band.start, distances[is_in_range]
+        indexes, distances = band_indexes + band.start, distances[band_indexes]
         nearest_city = self._cities[indexes[distances.argmin()]]
         scores = self._populations[indexes] / (distances + DISTANCE_OFFSET_KM) ** 2
         scores[self._country_codes[indexes] != nearest_city.country_code] = -1
@@ -58,6 +58,7 @@ class CityLocator:
         return Locality(city.id, nearest_city.country_code, nearest_city.time_zone)
 
     def _calculate_distances(self, position: Position, city_range: slice) -> NDArray[np.float64]:
-        offsets = self._vectors[city_range] - convert_to_vector(position)
-        distances: NDArray[np.float64] = np.linalg.norm(offsets, axis=1)
+        """The law of cosines needs only one matrix product, because all vectors have the same length."""
+        dot_products = self._vectors[city_range] @ np.array(convert_to_vector(position))
+        distances: NDArray[np.float64] = np.sqrt(2 * np.abs(EARTH_RADIUS_KM**2 - dot_products))
         return distances

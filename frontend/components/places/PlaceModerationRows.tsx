@@ -15,17 +15,20 @@ export function PlaceModerationRows(): ReactNode {
     <>
       <ListRow
         title={t('queue.title')}
+        subtitle={t('queue.hint')}
         leading={<IconTile icon="location-outline" />}
-        trailing={count ? <Badge tone="warning" label={String(count)} /> : undefined}
+        trailing={count ? <Badge isSmall tone="warning" label={String(count)} /> : undefined}
         onPress={() => navigation.navigate('VenueSuggestions')}
       />
       <ListRow
         title={t('editor.addTitle')}
+        subtitle={t('editor.addHint')}
         leading={<IconTile icon="add" />}
         onPress={() => navigation.navigate('VenueEditor', {})}
       />
       <ListRow
         title={t('closure.listTitle')}
+        subtitle={t('closure.listHint')}
         leading={<IconTile icon="storefront-outline" />}
         onPress={() => navigation.navigate('ClosedVenues')}
       />

@@ -33,6 +33,14 @@ export function PlacesSection({
   const [pickerChoice, setPickerChoice] = useState<boolean | null>(null);
   const isPickerOpen = pickerChoice ?? (!area && !isLoading && isVisible && isFocused);
 
+  // A first position can take seconds, which the user need not wait for.
+  const loadingState = (
+    <>
+      <ListSkeleton rowCount={4} />
+      <Button variant="plain" label={t('cities:pickerTitle')} onPress={() => setPickerChoice(true)} />
+    </>
+  );
+
   const prompt = (
     <Card isList>
       <EmptyState
@@ -50,7 +58,7 @@ export function PlacesSection({
       {area ? (
         <VenueBrowser area={area} onAreaPress={() => setPickerChoice(true)} />
       ) : (
-        <ScrollView contentContainerStyle={styles.page}>{isLoading ? <ListSkeleton /> : prompt}</ScrollView>
+        <ScrollView contentContainerStyle={styles.page}>{isLoading ? loadingState : prompt}</ScrollView>
       )}
       {isPickerOpen && (
         <CityPickerSheet

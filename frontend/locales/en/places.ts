@@ -61,7 +61,7 @@ export const places = {
   },
   dietDescriptions: {
     vegan: 'Everything here is plant-based',
-    vegetarian: 'No meat or fish. May use dairy and eggs',
+    vegetarian: 'No meat or fish here',
     vegan_options: 'Also serves meat or fish',
   },
   venue: {
@@ -91,7 +91,7 @@ export const places = {
     stars_other: '{{count}} stars',
     rating: '{{rating}} out of 5 stars',
     empty: 'No reviews yet',
-    emptyMessage: 'Been here? Tell other members what to try.',
+    emptyMessage: 'Been here? Tell others what to try.',
     seeAll: 'See all reviews',
     write: 'Write review',
     edit: 'Edit your review',
@@ -118,6 +118,7 @@ export const places = {
   },
   editor: {
     addTitle: 'Add a place',
+    addHint: 'To edit one, open it in Explore',
     editTitle: 'Edit place',
   },
   form: {
@@ -150,11 +151,13 @@ export const places = {
     confirmMessage:
       'It will leave the list and the map. Its reviews are kept, and you can reopen it from Moderation.',
     confirm: 'Yes, it has closed',
+    listHint: 'See them, or reopen one',
     listTitle: 'Closed places',
     empty: 'No closed places',
     emptyMessage: 'Places that close down are kept here, in case they reopen.',
   },
   queue: {
+    hint: 'New and closed places, from members',
     title: 'Place suggestions',
     empty: 'Nothing to check',
     emptyMessage: 'New and closed places that members tell us about appear here.',
@@ -238,7 +241,7 @@ export const places = {
   },
   errors: {
     venue_closed: 'This place has closed down.',
-    invalid_hours: 'Write the hours like this: Mo-Fr 09:00-18:00; Sa 10:00-14:00',
+    invalid_hours: 'Write the hours like this:\nMo-Fr 09:00-18:00; Sa 10:00-14:00',
     venue_suggestion_not_found: 'This suggestion has already been dealt with.',
   },
 };

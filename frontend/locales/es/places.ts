@@ -62,8 +62,8 @@ export const places: typeof english = {
     vegan_options: 'Opciones veganas',
   },
   dietDescriptions: {
-    vegan: 'Aquí todo es de origen vegetal',
-    vegetarian: 'Sin carne ni pescado. Puede usar lácteos y huevos',
+    vegan: 'Aquí todo es vegetal',
+    vegetarian: 'Sin carne ni pescado',
     vegan_options: 'También sirve carne o pescado',
   },
   venue: {
@@ -120,6 +120,7 @@ export const places: typeof english = {
   },
   editor: {
     addTitle: 'Añadir un lugar',
+    addHint: 'Para editar uno, ábrelo en Explorar',
     editTitle: 'Editar lugar',
   },
   form: {
@@ -152,11 +153,13 @@ export const places: typeof english = {
     confirmMessage:
       'Saldrá de la lista y del mapa. Sus reseñas se conservan y podrás reabrirlo desde Moderación.',
     confirm: 'Sí, ha cerrado',
+    listHint: 'Consúltalos o reabre alguno',
     listTitle: 'Lugares cerrados',
     empty: 'No hay lugares cerrados',
     emptyMessage: 'Los lugares que cierran se guardan aquí, por si vuelven a abrir.',
   },
   queue: {
+    hint: 'Lugares nuevos y cerrados, según los miembros',
     title: 'Sugerencias de lugares',
     empty: 'Nada que revisar',
     emptyMessage: 'Aquí aparecen los lugares nuevos o cerrados de los que avisan los miembros.',
@@ -240,7 +243,7 @@ export const places: typeof english = {
   },
   errors: {
     venue_closed: 'Este lugar ha cerrado definitivamente.',
-    invalid_hours: 'Escribe el horario así: Mo-Fr 09:00-18:00; Sa 10:00-14:00',
+    invalid_hours: 'Escribe el horario así:\nMo-Fr 09:00-18:00; Sa 10:00-14:00',
     venue_suggestion_not_found: 'Esta sugerencia ya está resuelta.',
   },
 };

@@ -14,7 +14,6 @@ import { Button } from '../../components/ui/Button';
 import { useVenueForm } from '../../hooks/places/useVenueForm';
 import { useSaveVenueMutation } from '../../hooks/places/useVenues';
 import { useDiscardGuard } from '../../hooks/shared/useDiscardGuard';
-import { showToast } from '../../services/feedback';
 
 type Props = StaticScreenProps<{
   venueId?: string;
@@ -35,7 +34,6 @@ export function VenueEditorScreen({ route }: Props): ReactNode {
   const { allowExit } = useDiscardGuard(useFormState({ control }).isDirty);
 
   function showVenue(venue: VenueSummary): void {
-    showToast(t('common:saved'));
     allowExit();
     navigation.dispatch(venueId ? StackActions.pop() : StackActions.replace('Venue', { venueId: venue.id }));
   }
