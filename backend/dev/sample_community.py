@@ -1,5 +1,6 @@
 """Seeds the invented members, threads, events and conversations of sample_community.yaml."""
 
+import io
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -9,9 +10,13 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
+from app.content.covers.render_pool import render_cover_file
+from app.integrations.media_storage import FileSystemMediaStorage
 from app.models.accounts import User
 from app.models.chat import Channel, Message
 from app.models.forum import Reply, Thread
+from app.models.images import ImageSize
+from app.models.recipes import Recipe
 from app.models.safety import ReportTargetType
 from app.schemas.chat import ReadPositionUpdate
 from app.schemas.events import EventCreate
@@ -20,12 +25,16 @@ from app.schemas.reports import ReportCreate
 from app.services import (
     channel_access_service,
     event_service,
+    image_upload_service,
     message_service,
     operator_service,
     report_service,
     thread_service,
 )
+from app.services.recipe_cover_service import COVER_SIDES, specify_recipe_cover
+from app.services.recipe_ingredient_service import load_ingredients
 from dev.sample_accounts import MEMBER_EMAIL, MODERATOR_EMAIL, SUBSCRIBER_EMAIL
+from dev.settings import DevSettings
 
 SAMPLES = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8"))
 TEST_LOGIN_EMAILS = {"sam": MEMBER_EMAIL, "maya": SUBSCRIBER_EMAIL, "noor": MODERATOR_EMAIL}
@@ -60,10 +69,22 @@ async def seed_post(session: AsyncSession, members: Members, post: Thread | Repl
         await report_service.create_report(session, members[reporter_key], request)
 
 
+async def upload_cover(session: AsyncSession, author: User, recipe_slug: str) -> str:
+    """Upload a library recipe's cover in place of a photograph, and return its URL."""
+    recipe = (await session.exec(select(Recipe).filter_by(slug=recipe_slug))).one()
+    cover = specify_recipe_cover(recipe, await load_ingredients(session, recipe))
+    file = io.BytesIO(await render_cover_file(cover, COVER_SIDES[ImageSize.FULL]))
+    storage = FileSystemMediaStorage(DevSettings().media_directory)
+    return (await image_upload_service.create_image(session, storage, author, file)).url
+
+
 async def seed_thread(session: AsyncSession, members: Members, sample: Sample) -> None:
     content = ThreadUpdate(category=sample["category"], title=sample["title"], body=sample["text"])
+    author = members[sample["author"]]
+    if "cover_slug" in sample:
+        content.image_url = await upload_cover(session, author, sample["cover_slug"])
     thread = Thread(**build_post_values(members, sample))
-    await thread_service.set_thread_content(session, members[sample["author"]], thread, content)
+    await thread_service.set_thread_content(session, author, thread, content)
     await seed_post(session, members, thread, sample)
     for reply_sample in sample.get("replies", []):
         reply = Reply(

@@ -14,6 +14,7 @@ threads:
     age: 95
     category: cooking
     title: The trick that finally got my tofu crispy
+    cover_slug: crispy-tofu-and-quinoa-bowl
     text: >-
       Tear it instead of cutting it, toss it in cornflour and salt, and then leave it alone in the pan for four
       whole minutes. The rough edges catch and go golden. I wasted years stirring.

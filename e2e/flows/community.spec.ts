@@ -138,7 +138,7 @@ test('an organiser creates, edits and cancels an event in another time zone', as
   await pressButton(page, 'Create event');
 
   await pressButton(page, 'Edit event');
-  await fillField(page, 'Places', '4');
+  await fillField(page, 'Number of guests', '4');
   await pressButton(page, 'Save');
   await pressButton(page, 'Cancel event');
   await pressButton(page, 'Yes, cancel it');

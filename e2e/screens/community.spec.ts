@@ -55,7 +55,7 @@ test('forum', async ({ page, texts }) => {
   await pressButton(page, community.forum.newPost);
   await pressButton(page, community.composer.publish);
   await saveLoadedScreenshot(page, 'composer');
-  await fillField(page, community.composer.title, 'The salad that converted my dad');
+  await fillField(page, community.composer.title, 'The bowl that converted my dad');
   await addPhoto(page, texts);
   await pressButton(page, community.composer.publish);
   await expect(getVisibleText(page, community.thread.noRepliesTitle)).toBeVisible();
@@ -75,7 +75,7 @@ test('forum', async ({ page, texts }) => {
 });
 
 test('chat', async ({ page, context, texts }) => {
-  const { common, community } = texts;
+  const { community } = texts;
   const [lena, account] = [await createAccount({ displayName: 'Lena Vogt' }), await createAccount()];
   const moderator = await signInModerator();
   const { title, chatChannelId } = await createEvent(lena, [account]);
@@ -102,7 +102,7 @@ test('chat', async ({ page, context, texts }) => {
 
   await openChannel(page, title, texts);
   await addPhoto(page, texts);
-  await fillField(page, community.chat.placeholder, 'And this salad');
+  await fillField(page, community.chat.placeholder, 'And a big bowl of this');
   await saveLoadedScreenshot(page, 'channel-attachment');
   await pressButton(page, community.post.send);
   await saveLoadedScreenshot(page, 'channel');
@@ -195,6 +195,6 @@ test('moderation', async ({ page, texts }) => {
   await pressButton(page, community.moderation.keepHidden);
   await expect(page.getByRole('tab', { name: community.moderation.states.open })).toBeVisible();
   await pressButton(page, common.back);
-  await pressButton(page, community.suspensions.title);
+  await pressButton(page, new RegExp(`^${community.suspensions.title}`));
   await saveLoadedScreenshot(page, 'suspended-members');
 });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns';
@@ -8,11 +7,9 @@ import { io } from 'socket.io-client';
 import { type Account, createAccount } from './accounts';
 import { expect, fillField, getVisibleText, pressButton, selectTab } from './app';
 import { en } from '../../frontend/locales/en';
-import { ROOT_DIRECTORY } from '../../dev/scripts/python';
 import { API_URL } from '../environment';
 
 const BERLIN_ID = 2950159;
-const PHOTO_PATH = join(ROOT_DIRECTORY, 'frontend', 'assets', 'illustrations', 'greenSalad.webp');
 
 /** Tests share a database, so each one finds its own posts by a unique suffix. */
 export function createUniqueTitle(text: string) {
@@ -83,10 +80,14 @@ export async function selectCity(page: Page, name: string) {
   await sheet.getByText(name, { exact: true }).first().click();
 }
 
+/** Uses the photo of a sample thread. */
 export async function addPhoto(page: Page, texts = en) {
+  const { api } = await createAccount();
+  const { data: threads } = await api.get('/threads', { params: { q: 'tofu crispy' } });
+  const { data: buffer } = await api.get(threads.items[0].imageUrl, { responseType: 'arraybuffer' });
   await pressButton(page, texts.images.add);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, texts.images.sources.library);
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await (await fileChooser).setFiles({ name: 'bowl.webp', mimeType: 'image/webp', buffer });
   await expect(page.getByRole('button', { name: texts.images.remove })).toBeVisible();
 }

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 import { createStore } from 'zustand/vanilla';
 
 import { type ChatSocket, getChatErrorCode, sendChatRequest } from '../api/chatSocket';
@@ -5,7 +7,9 @@ import type { MessageRead } from '../api/generated';
 import type { PendingMessage } from '../domain/chatMessages';
 import type { JsonStorage } from '../storage/jsonStorage';
 
-const STORAGE_KEY = 'messages';
+function logStorageError(error: unknown): void {
+  console.warn('failed to access the stored pending messages', error);
+}
 
 /** One channel's unconfirmed messages. They are stored on the phone, and sent one at a time, in order. */
 export class MessageQueue {
@@ -17,15 +21,12 @@ export class MessageQueue {
     private readonly storage: JsonStorage,
     private readonly onConfirmed: (message: MessageRead) => void,
   ) {
-    this.lastTask = storage
-      .readValue<PendingMessage[]>(STORAGE_KEY)
-      .then((storedMessages) =>
-        this.store.setState((messages) => [...(storedMessages ?? []), ...messages], true),
-      );
+    this.lastTask = this.loadMessages().catch(logStorageError);
   }
 
   addMessage(message: PendingMessage): Promise<void> {
-    this.saveMessages([...this.store.getState(), message]);
+    this.store.setState((messages) => [...messages, message], true);
+    this.storage.writeValue(message.id, message).catch(logStorageError);
     return this.sendMessages();
   }
 
@@ -35,7 +36,8 @@ export class MessageQueue {
   }
 
   removeMessage(messageId: string): void {
-    this.saveMessages(this.store.getState().filter(({ id }) => id !== messageId));
+    this.store.setState((messages) => messages.filter(({ id }) => id !== messageId), true);
+    this.storage.removeValue(messageId).catch(logStorageError);
   }
 
   /** Sends new messages and those that a lost connection interrupted. Refused ones wait for `retryMessage`. */
@@ -46,8 +48,13 @@ export class MessageQueue {
     return this.lastTask;
   }
 
+  private async loadMessages(): Promise<void> {
+    const storedMessages = sortBy(await this.storage.readAllValues<PendingMessage>(), 'createdAt');
+    this.store.setState((messages) => unionBy(storedMessages, messages, 'id'), true);
+  }
+
   private async sendMessage(messageId: string): Promise<void> {
-    const message = this.store.getState().find(({ id }) => id === messageId);
+    const message = this.findMessage(messageId);
     if (!message || (message.errorCode !== null && message.errorCode !== 'network')) return;
     const { id, channelId, text, imageUrl } = message;
     this.setErrorCode(id, null);
@@ -60,19 +67,17 @@ export class MessageQueue {
   }
 
   private setErrorCode(messageId: string, errorCode: string | null): void {
-    this.saveMessages(
-      this.store
-        .getState()
-        .map((message) => (message.id === messageId ? { ...message, errorCode } : message)),
+    const message = this.findMessage(messageId);
+    if (!message) return;
+    const updatedMessage = { ...message, errorCode };
+    this.store.setState(
+      (messages) => messages.map((item) => (item === message ? updatedMessage : item)),
+      true,
     );
+    this.storage.writeValue(messageId, updatedMessage).catch(logStorageError);
   }
 
-  private saveMessages(messages: PendingMessage[]): void {
-    this.store.setState(messages, true);
-    const write =
-      messages.length > 0
-        ? this.storage.writeValue(STORAGE_KEY, messages)
-        : this.storage.removeValue(STORAGE_KEY);
-    write.catch((error: unknown) => console.warn('failed to store the pending messages', error));
+  private findMessage(messageId: string): PendingMessage | undefined {
+    return this.store.getState().find(({ id }) => id === messageId);
   }
 }

@@ -37,7 +37,7 @@ class Channel(SQLModel, table=True):
 
 
 class ChannelMember(SQLModel, table=True):
-    """Grants access to a channel. An event's channel gets these rows from its organiser and RSVPs."""
+    """Grants access to a channel. Cancelling an RSVP deletes the row of the event's channel."""
 
     __tablename__ = "channel_members"
 

@@ -71,16 +71,12 @@ async def fetch_channels(
 
 async def list_channels(session: AsyncSession, viewer: User) -> list[ChannelRead]:
     """List every topic and the channels that `viewer` has joined. Moderators also get the hidden ones."""
-    is_listed = col(Channel.id).in_(
-        union(
-            select(col(Channel.id)).where(col(Channel.topic).is_not(None)),
-            select(col(ChannelMember.channel_id)).filter_by(user_id=viewer.id),
-        )
+    channel_ids = union(
+        select(Channel.id).where(col(Channel.topic).is_not(None) | col(Channel.is_hidden)),
+        select(ChannelMember.channel_id).filter_by(user_id=viewer.id),
     )
-    is_hidden = col(Channel.is_hidden)
-    return await fetch_channels(
-        session, viewer, is_listed | is_hidden if viewer.is_moderator else is_listed & ~is_hidden
-    )
+    is_readable = true() if viewer.is_moderator else ~col(Channel.is_hidden)
+    return await fetch_channels(session, viewer, col(Channel.id).in_(channel_ids) & is_readable)
 
 
 async def list_joined_channel_ids(session: AsyncSession, user: User) -> Sequence[UUID]:

@@ -6,6 +6,8 @@ from app.services import posting_service
 from tests.community_factories import (
     create_accounts,
     get_json,
+    list_item_ids,
+    post_report,
     set_post_hidden,
     upload_image,
 )
@@ -143,3 +145,15 @@ async def test_restored_message_returns_live(client, moderator, sender, receiver
     await set_post_hidden(client, moderator, "message", message["id"], False)
 
     assert await receiver.receive_event("message") == message
+
+
+async def test_case_of_a_message_shows_the_messages_before_it(
+    client, other_member, moderator, sender, receiver
+):
+    await receiver.send_message("Earlier")
+    await post_report(client, other_member, "message", (await sender.send_message("Rude"))["data"]["id"])
+
+    [case_id] = await list_item_ids(client, moderator, "/moderation/cases")
+    case = await get_json(client, moderator, f"/moderation/cases/{case_id}")
+
+    assert [post["text"] for post in (*case["context"], case["target"])] == ["Earlier", "Rude"]

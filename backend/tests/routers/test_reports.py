@@ -96,7 +96,8 @@ async def test_the_same_members_cannot_hide_a_restored_thread(
     assert await list_item_ids(client, other_member, "/threads") == [thread_id]
 
 
-async def test_hiding_a_review_corrects_the_venue_rating(client, session, member, moderator, reporters):
+@pytest.fixture
+async def review(session, member):
     venue = Venue(
         name="Green",
         search_text="green",
@@ -113,11 +114,21 @@ async def test_hiding_a_review_corrects_the_venue_rating(client, session, member
         await session.flush()
     await venue_rating_service.update_ratings(session, [venue.id])
     await session.commit()
+    return review
 
+
+async def test_hiding_a_review_corrects_the_venue_rating(client, session, reporters, review):
     await create_reports(client, reporters, "review", str(review.id))
 
-    await session.refresh(venue)
-    assert venue.review_count == 0
+    assert await session.scalar(select(Venue.review_count).filter_by(id=review.venue_id)) == 0
+
+
+async def test_case_of_a_review_names_its_venue(client, other_member, moderator, review):
+    await post_report(client, other_member, "review", str(review.id))
+
+    [case] = (await get_json(client, moderator, "/moderation/cases"))["items"]
+
+    assert (case["parentTitle"], case["target"]["text"]) == ("Green", review.text)
 
 
 async def test_member_cannot_report_their_own_post(client, member, thread_id):

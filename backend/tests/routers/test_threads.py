@@ -1,3 +1,6 @@
+import base64
+from uuid import uuid4
+
 import pytest
 
 from app.services.posting_service import POST_LIMIT
@@ -148,3 +151,14 @@ async def test_posting_is_rate_limited(client, session, member):
     await session.commit()
 
     assert (await client.post("/threads", json=THREAD, headers=member.headers)).status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("timestamp", "expected_status"), [("2027-01-01T00:00+23:00", 200), ("0001-01-01T00:00+12:00", 422)]
+)
+async def test_list_threads_handles_an_extreme_cursor(client, member, timestamp, expected_status):
+    cursor = base64.urlsafe_b64encode(f'["{timestamp}", "{uuid4()}"]'.encode()).decode()
+
+    response = await client.get("/threads", params={"cursor": cursor}, headers=member.headers)
+
+    assert response.status_code == expected_status

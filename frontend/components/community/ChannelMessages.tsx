@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MessageList } from './MessageList';
 import { spacing } from '../../constants/theme';
+import { useIsOnline } from '../../context/connectivity';
 import type { Conversation } from '../../hooks/community/useConversation';
 import { EmptyState } from '../shared/EmptyState';
 import { Column } from '../ui/Layout';
@@ -14,7 +15,19 @@ const SKELETON_BUBBLE_WIDTHS = ['55%', '75%', '40%', '65%'] as const;
 /** A channel's messages, or their loading or empty state. */
 export function ChannelMessages({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['community', 'common']);
+  const isOnline = useIsOnline();
   const { messages } = conversation;
+  if (messages === null && !isOnline) {
+    return (
+      <Column isFlexible style={styles.empty}>
+        <EmptyState
+          illustration="satelliteAntenna"
+          title={t('common:offline')}
+          message={t('common:offlineMessage')}
+        />
+      </Column>
+    );
+  }
   if (messages === null) {
     return (
       <Column

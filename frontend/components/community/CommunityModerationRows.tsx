@@ -15,12 +15,14 @@ export function CommunityModerationRows(): ReactNode {
     <>
       <ListRow
         title={t('moderation.title')}
+        subtitle={t('moderation.subtitle')}
         leading={<IconTile icon="flag-outline" />}
-        trailing={openCaseCount ? <Badge tone="warning" label={String(openCaseCount)} /> : undefined}
+        trailing={openCaseCount ? <Badge isSmall tone="warning" label={String(openCaseCount)} /> : undefined}
         onPress={() => navigation.navigate('ModerationCases')}
       />
       <ListRow
         title={t('suspensions.title')}
+        subtitle={t('suspensions.subtitle')}
         leading={<IconTile icon="hourglass-outline" />}
         onPress={() => navigation.navigate('SuspendedMembers')}
       />

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { EventCard } from './EventCard';
 import type { CityRead } from '../../api/generated';
-import { spacing } from '../../constants/theme';
 import { useMemberCityQuery } from '../../hooks/cities/useCities';
 import { useEventsQuery } from '../../hooks/community/useEvents';
 import { useFormatter } from '../../hooks/shared/useFormatter';
@@ -49,7 +47,7 @@ export function EventsSection(): ReactNode {
         header={
           <Column gap="sm">
             <Row gap="sm">
-              <Row isFlexible isWrapping style={styles.filters}>
+              <Row isFlexible isWrapping gap="sm">
                 <Chip
                   role="button"
                   label={city ? getName(city) : t('events.everywhere')}
@@ -91,7 +89,3 @@ export function EventsSection(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { columnGap: spacing.sm, rowGap: 0 },
-});

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 
 import { PostingFooter } from './PostingFooter';
@@ -16,7 +16,7 @@ import { useValidatedForm } from '../../hooks/shared/useValidatedForm';
 import { ImageField } from '../shared/ImageField';
 import { Screen } from '../shared/Screen';
 import { Chip } from '../ui/Chip';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 
@@ -85,7 +85,7 @@ export function ThreadForm({
       {notice}
       <Column>
         <Text variant="label">{t('composer.category')}</Text>
-        <Row role="radiogroup" aria-label={t('composer.category')} isWrapping style={styles.categories}>
+        <View role="radiogroup" aria-label={t('composer.category')} style={styles.categories}>
           {THREAD_CATEGORIES.map((value) => (
             <Chip
               key={value}
@@ -95,7 +95,7 @@ export function ThreadForm({
               onPress={() => setValue('category', value, { shouldDirty: true })}
             />
           ))}
-        </Row>
+        </View>
       </Column>
       <FormTextField
         control={control}
@@ -124,5 +124,5 @@ export function ThreadForm({
 }
 
 const styles = StyleSheet.create({
-  categories: { columnGap: spacing.sm, rowGap: 0 },
+  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

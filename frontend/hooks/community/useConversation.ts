@@ -45,7 +45,7 @@ export function useConversation(channelId: string): Conversation {
   const [history] = useState(() => new ChannelHistory(getChatSocket(), channelId));
   const [queue] = useState(
     () =>
-      new MessageQueue(getChatSocket(), storage.essential.createScope(`chat:${channelId}`), (message) =>
+      new MessageQueue(getChatSocket(), storage.drafts.createScope(`chat:${channelId}`), (message) =>
         history.addMessage(message),
       ),
   );

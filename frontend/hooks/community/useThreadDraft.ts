@@ -16,7 +16,7 @@ type ThreadDraft = {
 
 /** The unpublished thread, which stays on the phone through restarts and sign-outs. */
 export function useThreadDraft(): ThreadDraft {
-  const storage = useAccountData().storage.essential;
+  const storage = useAccountData().storage.drafts;
   const [initialDraft, setInitialDraft] = useState<ThreadValues | null>();
 
   useEffect(() => {

@@ -172,7 +172,7 @@ export const community = {
       placeHint: 'Every member can see this, so a public place is best.',
       date: 'Date',
       time: 'Local time',
-      capacity: 'Places',
+      capacity: 'Number of guests',
       capacityHint: 'From 2 to 500, not counting you.',
       description: 'Description (optional)',
       submit: 'Create event',
@@ -215,6 +215,7 @@ export const community = {
   },
   moderation: {
     title: 'Reported posts',
+    subtitle: 'Hide or restore what members reported',
     states: { open: 'To review', resolved: 'Decided' },
     targetTypes: { thread: 'Forum post', reply: 'Forum reply', message: 'Chat message', review: 'Review' },
     emptyTitles: { open: 'All clear', resolved: 'No decisions yet' },
@@ -237,6 +238,7 @@ export const community = {
   },
   suspensions: {
     title: 'Suspended members',
+    subtitle: 'See who can’t post, or lift a suspension',
     suspend: 'Suspend {{name}}',
     message: 'They can still read, but can’t post, chat, review or organise events.',
     dayCount_one: '{{count}} day',

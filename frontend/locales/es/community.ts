@@ -217,6 +217,7 @@ export const community: typeof english = {
   },
   moderation: {
     title: 'Denuncias',
+    subtitle: 'Oculta o restaura lo denunciado',
     states: { open: 'Por revisar', resolved: 'Resueltas' },
     targetTypes: { thread: 'Publicación', reply: 'Respuesta', message: 'Mensaje de chat', review: 'Reseña' },
     emptyTitles: { open: 'Todo en orden', resolved: 'Aún no hay decisiones' },
@@ -239,6 +240,7 @@ export const community: typeof english = {
   },
   suspensions: {
     title: 'Miembros suspendidos',
+    subtitle: 'Consulta o levanta las suspensiones',
     suspend: 'Suspender a {{name}}',
     message: 'Podrá leer, pero no publicar, chatear, escribir reseñas ni organizar eventos.',
     dayCount_one: '{{count}} día',
