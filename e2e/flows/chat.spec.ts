@@ -63,6 +63,17 @@ test('going offline disables send, and reconnecting fills the gap', async ({ pag
   await expect(getVisibleText(page, 'You missed this')).toBeVisible();
 });
 
+test('the newest message stays visible when the list shrinks', async ({ page }) => {
+  const { organiser, event } = await arrangeChannel(page);
+  await sendMessages(organiser, event.chatChannelId, [...Array(20).fill('Earlier'), 'Newest']);
+  await openChannel(page, event.title);
+  await expect(getVisibleText(page, 'Newest')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getVisibleText(page, 'Newest')).toBeInViewport();
+});
+
 test('three reports remove a message from an open chat', async ({ page }) => {
   const { organiser, event } = await arrangeChannel(page);
   const [targetId] = await sendMessages(organiser, event.chatChannelId, ['Buy my powder']);

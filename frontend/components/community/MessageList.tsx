@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, type NativeScrollEvent, StyleSheet } from 'react-native';
 
 import { MessageListItem } from './MessageListItem';
 import { PostActionsSheet } from './PostActionsSheet';
@@ -14,9 +14,11 @@ import {
   type MessageRow,
 } from '../../domain/chatMessages';
 import type { Conversation } from '../../hooks/community/useConversation';
+import { Column } from '../ui/Layout';
 
 /** Prepended history leaves the visible rows where they are, and new messages scroll only a reader at the end. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const MAX_END_DISTANCE = 100;
 
 type Props = { conversation: Conversation; messages: ChatMessage[] };
 
@@ -26,6 +28,7 @@ export function MessageList({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const isAtEndRef = useRef(true);
   const [selectedMessage, setSelectedMessage] = useState<MessageRead | null>(null);
   const lastPendingId = messages.filter(isPendingMessage).at(-1)?.id;
 
@@ -33,8 +36,17 @@ export function MessageList({
     if (lastPendingId) listRef.current?.scrollToEnd();
   }, [lastPendingId]);
 
+  function trackPosition({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    isAtEndRef.current = contentSize.height - layoutMeasurement.height - contentOffset.y < MAX_END_DISTANCE;
+  }
+
+  /** The keyboard or a notice shrinks the list, which would cover the newest message. */
+  function keepEndVisible(): void {
+    if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <>
+    <Column isFlexible onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         role="log"
@@ -43,6 +55,7 @@ export function MessageList({
         getItemType={(row) => (row.message.imageUrl === null ? 'text' : 'image')}
         renderItem={({ item }) => <MessageListItem row={item} queue={queue} onSelect={setSelectedMessage} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={(event) => trackPosition(event.nativeEvent)}
         onStartReached={() => history.loadOlderMessages()}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"
@@ -57,7 +70,7 @@ export function MessageList({
           onClose={() => setSelectedMessage(null)}
         />
       )}
-    </>
+    </Column>
   );
 }
 
