@@ -11,6 +11,7 @@ import {
   setApiReachable,
   test,
 } from '../support/app';
+import { createCustomFood } from '../support/foodLog';
 import {
   addIngredient,
   addPhoto,
@@ -19,6 +20,7 @@ import {
   LIBRARY_RECIPE_TITLE,
   openLibraryRecipe,
   openProfileRow,
+  reviewRecipe,
   submitRecipe,
 } from '../support/recipes';
 
@@ -132,6 +134,8 @@ test('a deleted recipe stays in the log', async ({ page }) => {
   await pressButton(page, /^Add to /);
 
   await pressButton(page, 'Recipe options');
+  await pressButton(page, 'Edit recipe');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await pressButton(page, 'Delete recipe');
   await pressButton(page, 'Delete');
   await expect(getVisibleText(page, 'No recipes of your own yet')).toBeVisible();
@@ -196,6 +200,24 @@ test('the editor keeps its photo and reordered steps through a failed save', asy
     steps: ['Cook.', 'Serve.'],
     imageUrl: expect.any(String),
   });
+});
+
+test('adding a custom food to an approved recipe returns it to pending', async ({ page }) => {
+  const author = await createAccount();
+  await createCustomFood(author, { name: 'Market seitan', dietType: 'vegan' });
+  const recipe = await submitRecipe(author);
+  await reviewRecipe(recipe);
+  await openApp(page, author);
+  await openProfileRow(page, 'My recipes');
+  await getTitledButton(page, recipe.title).click();
+  await pressButton(page, 'Recipe options');
+  await pressButton(page, 'Edit recipe');
+
+  await addIngredient(page, 'Market seitan', 150);
+  await pressButton(page, 'Submit for review');
+
+  await expect(getVisibleText(page, /^Pending review/)).toBeVisible();
+  await expect(getVisibleText(page, 'Market seitan')).toBeVisible();
 });
 
 test('a moderator must reload a recipe that changed, and the author sees the rejection reason', async ({
