@@ -75,7 +75,10 @@ test('a first day', async ({ page, texts }) => {
   await saveScreenshot(page, 'tracking-today-empty');
   await pressButton(page, texts.foods.addTo.snack);
   await saveScreenshot(page, 'tracking-add-starters');
-  await Promise.all([page.waitForResponse(/\/recipes\?/), selectTab(page, texts.foods.search.tabs.library)]);
+  await Promise.all([
+    page.waitForResponse(/\/recipes(\?|$)/),
+    selectTab(page, texts.foods.search.tabs.library),
+  ]);
   await saveScreenshot(page, 'tracking-add-library');
   await selectTab(page, texts.foods.search.tabs.recent);
   await page.getByRole('searchbox').fill('xyzzy');

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { FoodRead } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { isCustomFood } from '../../domain/foods';
 import type { FoodShortlists } from '../../hooks/foods/useFoodShortlists';
 import type { FoodSearch } from '../../hooks/foods/useServerFoodSearch';
 import type { EntrySlot } from '../../hooks/log/useLogActions';
@@ -54,8 +55,20 @@ export function FoodList({
         </Text>
       );
     }
+    // A brand or a description tells foods of one name apart.
+    const hasDuplicateName = hasQuery && search.foods.find((food) => food.name === item.name) !== item;
+    const detail = hasDuplicateName || isCustomFood(item) ? item.description : undefined;
     const amount = usualAmountsByFoodId.get(item.id);
-    return <FoodRow food={item} date={date} meal={meal} amount={amount} onPress={() => onSelect(item)} />;
+    return (
+      <FoodRow
+        food={item}
+        date={date}
+        meal={meal}
+        amount={amount}
+        detail={detail}
+        onPress={() => onSelect(item)}
+      />
+    );
   }
 
   function renderEmptyState(): ReactElement {

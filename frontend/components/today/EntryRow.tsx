@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { LogEntryRead } from '../../api/generated';
-import { spacing } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { isWeighedEntry } from '../../domain/foods';
 import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
@@ -66,8 +66,8 @@ export function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { marginHorizontal: -spacing.page },
-  row: { paddingHorizontal: spacing.page, backgroundColor: colors.card },
+  container: { marginHorizontal: -spacing.sm, borderRadius: radii.button },
+  row: { paddingHorizontal: spacing.sm, backgroundColor: colors.card },
   deleteAction: {
     flex: 1,
     alignItems: 'flex-end',
