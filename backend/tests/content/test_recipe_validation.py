@@ -30,13 +30,17 @@ def extend_recipe(ingredients, step):
         ({"salt": 10}, "Serve.", "sodium mg per serving above"),
         ({"nutmeg": 6}, "Add the nutmeg.", "nutmeg grams per serving above"),
         ({"paprika": 18, "turmeric": 18}, "Add the paprika and turmeric.", "spice grams per serving above"),
-        ({}, "Bake at 200°C.", "temperature not in the form"),
-        ({}, "Bake at 200°C (350°F).", "°C and °F disagree"),
+        ({}, "Bake at 200°C until set.", "temperature not in the form"),
+        ({}, "Bake at 200°C (350°F) until set.", "°C and °F disagree"),
         ({}, "Add 100 ml of the water.", "step has an amount"),
         ({}, "Add 2 tablespoons of the oil.", "step has an amount"),
         ({}, "Chill for 2 hours.", "minutes below the longest step (120)"),
         ({}, "Chill overnight.", "minutes below the longest step"),
-        ({"kidney-beans-dry": 50}, "Simmer the beans.", "no step boils the beans hard"),
+        ({"kidney-beans-dry": 50}, "Simmer the beans until soft.", "no step boils the beans hard"),
+        ({}, "Simmer for 5 minutes, then rest for 3.", "duration without a unit: for 3"),
+        ({}, "Simmer for 5 minutes, stir and cook for a further 2, until thick.", "duration without a unit"),
+        ({}, "Simmer for 5 minutes, stir and cook for 2 to 3 more.", "duration without a unit"),
+        ({}, "Cover and simmer, then serve.", "heating step without a duration or end condition"),
     ],
 )
 def test_fault_is_reported(foods_by_key, ingredients, step, expected):
@@ -52,13 +56,31 @@ def test_fault_is_reported(foods_by_key, ingredients, step, expected):
         ({"bay-leaves": 1, "green-chilli": 10}, "Add the bay leaf and chillies."),
         ({"zaatar": 3, "spring-greens": 50}, "Add the za'atar and greens."),
         ({}, "Chop until it looks like rice."),
-        ({}, "Bake at 160°C (325°F) in a 900 g loaf tin."),
+        ({}, "Bake at 160°C (325°F) in a 900 g loaf tin until set."),
+        ({}, "Simmer for 2 to 3 minutes, then for 1.5 minutes, then for 6 and a half minutes."),
+        ({}, "Cook for 2 more minutes."),
+        ({}, "Bring back to a simmer."),
         ({}, "It keeps warm for up to 2 hours."),
         ({"kidney-beans-dry": 50}, "Boil the beans hard for 10 minutes."),
     ],
 )
 def test_valid_wording_is_accepted(foods_by_key, ingredients, step):
     assert list(validate_recipe(extend_recipe(ingredients, step), foods_by_key)) == []
+
+
+@pytest.mark.parametrize(
+    ("last_step", "expected"),
+    [
+        ("Boil the rice for 11 minutes.", ["starch starts after the main dish has finished: rice"]),
+        ("Meanwhile boil the rice for 11 minutes.", []),
+    ],
+)
+def test_starch_must_cook_during_a_long_heating_step(foods_by_key, last_step, expected):
+    recipe = build_recipe(
+        ingredients=INGREDIENTS | {"white-rice-dry": 100}, steps=[*STEPS, "Simmer for 10 minutes.", last_step]
+    )
+
+    assert list(validate_recipe(recipe, foods_by_key)) == expected
 
 
 @pytest.mark.parametrize(

@@ -39,3 +39,6 @@ def validate_recipe(recipe: RecipeRecord, foods_by_key: Mapping[str, FoodRecord]
     yield from step_checks.check_temperatures(recipe)
     yield from step_checks.check_absolute_amounts(recipe)
     yield from step_checks.check_total_minutes(recipe)
+    yield from step_checks.check_duration_units(recipe)
+    yield from step_checks.check_end_conditions(recipe)
+    yield from step_checks.check_starch_order(recipe)

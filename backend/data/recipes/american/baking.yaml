@@ -177,7 +177,7 @@
     - Press the oat flour, butter and a fifth of the sugar into a springform tin and bake at 180°C (350°F) for 12 minutes.
     - Slowly beat the cream cheese with the remaining sugar, soured cream, cornflour and lemon zest, then the eggs.
     - Pour on to the base and bake at 140°C (275°F) for 60 minutes, until only the middle quivers.
-    - Cool in the switched-off oven for 1 hour and chill for 4.
+    - Cool in the switched-off oven for 1 hour and chill for 4 hours.
 - title: All-American apple pie
   description: A high double crust packed with cinnamon apples.
   cuisine: american
@@ -374,7 +374,7 @@
     oat-milk: 160
     cayenne: 0.5
     salt: 2
-    sunflower-oil: 42, absorbed in frying
+    sunflower-oil: 42, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Stir the cornmeal, flour, onion, oat milk, cayenne and salt together and leave for 10 minutes.
     - Drop small spoonfuls into the oil at 180°C (350°F).

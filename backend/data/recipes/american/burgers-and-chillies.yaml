@@ -310,7 +310,7 @@
     salt: 3
     white-rice-dry: 330
   steps:
-    - Fry the onion and red pepper in the oil over medium heat for 8 minutes, then the garlic, chilli powder and cumin for 1.
+    - Fry the onion and red pepper in the oil over medium heat for 8 minutes, then the garlic, chilli powder and cumin for 1 minute.
     - Add the tomatoes, kidney beans, black beans, pinto beans, water and salt.
     - Simmer uncovered for 30 minutes, until dark and thick.
     - Boil the rice for the last 11 minutes, drain and ladle the chilli over.
@@ -383,7 +383,7 @@
   steps:
     - Simmer the lentils and three-quarters of the onion in the water for 20 minutes.
     - Add the passata, chilli powder, cinnamon, allspice, cocoa and salt and cook for 18 minutes, then mash to a loose sauce.
-    - Boil the spaghetti for 11 minutes, until soft, and drain.
+    - Meanwhile boil the spaghetti for 11 minutes, until soft, and drain.
     - Top with the chilli, remaining raw onion and a haystack of cheddar.
 - title: White chilli
   description: Cannellini beans, green chillies and corn in a pale, limey broth.
@@ -406,7 +406,7 @@
   steps:
     - Cook the onion, poblano and jalapeño in the oil over medium heat for 8 minutes without browning.
     - Blend a quarter of the beans with the stock and add with the whole beans and ground coriander.
-    - Simmer for 12 minutes, add the sweetcorn for 3 and stir in the lime juice.
+    - Simmer for 12 minutes, add the sweetcorn for 3 minutes and stir in the lime juice.
     - Crumble the tortilla chips over each bowl.
 - title: Sweet potato and black bean chilli
   description: Soft orange chunks and quinoa in a chipotle and orange sauce.
@@ -518,6 +518,6 @@
     tortilla-chips: 170
     jalapeno: 30, sliced
   steps:
-    - Soften most of the onion in the oil for 4 minutes, then fry the tomato purée, chilli powder and cumin for 2, until rust-coloured.
+    - Soften most of the onion in the oil for 4 minutes, then fry the tomato purée, chilli powder and cumin for 2 minutes, until rust-coloured.
     - Add the lentils, water and salt and simmer for 18 minutes, until thick.
     - Put the tortilla chips in bowls, ladle the chilli over and top with the jalapeño and remaining onion.

@@ -38,7 +38,7 @@
   steps:
     - Fry the tofu in the oil over medium-high heat for 3 minutes a side, until crisp at the edges.
     - Add the maple syrup and paprika and turn for 30 seconds to lacquer.
-    - Toast the bread, spread with the mayonnaise and layer with lettuce, tomato and rashers.
+    - Toast the bread until golden, spread with the mayonnaise and layer with lettuce, tomato and rashers.
 - title: California club sandwich
   description: A triple-decker of seitan, avocado and sprouts, pinned and cut in triangles.
   cuisine: american
@@ -56,7 +56,7 @@
     cucumber: 70, sliced
     alfalfa-sprouts: 25
   steps:
-    - Toast the bread lightly and mash the avocado with the lemon juice.
+    - Toast the bread until pale gold and mash the avocado with the lemon juice.
     - Build a lower deck of mustard, seitan and tomato, add a middle slice, then the avocado, cucumber and alfalfa sprouts.
     - Close, secure with cocktail sticks and cut corner to corner.
 - title: Seitan Philly cheesesteak
@@ -122,7 +122,7 @@
   steps:
     - Soften the onion and green pepper in the oil over medium heat for 7 minutes.
     - Add the lentils, passata, ketchup, mustard and sugar and simmer for 12 minutes, until it mounds on a spoon.
-    - Toast the buns and overfill them.
+    - Toast the buns until golden and overfill them.
 - title: Carolina pulled mushroom sandwich
   description: Roasted shreds in a mustard and vinegar barbecue sauce, topped with slaw.
   cuisine: american
@@ -244,10 +244,10 @@
     baguette: 160
     horseradish: 12
   steps:
-    - Brown the onion in the oil over medium heat for 12 minutes, then add the mushrooms and thyme for 6.
+    - Brown the onion in the oil over medium heat for 12 minutes, then add the mushrooms and thyme for 6 minutes.
     - Add the wine, water and soy sauce and simmer for 5 minutes.
     - Strain the jus into cups.
-    - Toast the baguette, spread with the horseradish and fill with the mushrooms.
+    - Toast the baguette until golden, spread with the horseradish and fill with the mushrooms.
 - title: Maine-style hearts of palm roll
   description: Cold, lemony chunks in mayonnaise, stuffed into a warm buttered bun.
   cuisine: american
@@ -331,7 +331,7 @@
   steps:
     - Beat the cheddar, cream cheese and peppers to a rough spread.
     - Dip the green tomato in the buttermilk, then the cornmeal, and fry in the oil over medium-high heat for 3 minutes a side.
-    - Toast the bread, spread thickly and close round the hot slices.
+    - Toast the bread until golden, spread thickly and close round the hot slices.
 - title: Chicago-style carrot dogs
   description: Smoky braised carrots dragged through the garden, with a side of beans.
   cuisine: american

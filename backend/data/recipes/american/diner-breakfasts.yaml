@@ -59,7 +59,7 @@
   steps:
     - Boil the cashews for 10 minutes, drain and blend with the hot water, lemon juice, mustard, turmeric and black salt.
     - Sear the tofu in the oil over medium-high heat for 3 minutes a side, then wilt the spinach beside it.
-    - Toast the buns, stack with spinach and tofu and cloak in the warm sauce.
+    - Toast the buns until golden, stack with spinach and tofu and cloak in the warm sauce.
 - title: Denver omelette
   description: A well-browned diner omelette with green pepper, onion, smoky cubes and cheddar.
   cuisine: american
@@ -215,7 +215,7 @@
   steps:
     - Melt half the butter and whisk with the buttermilk and egg.
     - Fold in the flour, baking powder and bicarbonate of soda, leaving lumps, and rest for 5 minutes.
-    - Cook ladlefuls in a little more butter over medium heat for 3 minutes, until holes stay open, then flip for 1.
+    - Cook ladlefuls in a little more butter over medium heat for 3 minutes, until holes stay open, then flip for 1 minute.
     - Stack with the remaining butter and the maple syrup.
 - title: Mushroom scrapple
   description: Pennsylvania's sage and cornmeal loaf, sliced and fried with apple rings.
@@ -296,7 +296,7 @@
     ketchup: 10
     black-pepper: 0.3
   steps:
-    - Toast the cut sides of the bun in half the butter over medium heat.
+    - Toast the cut sides of the bun in half the butter over medium heat for 1 minute, until golden.
     - Spread the eggs thinly in the remaining butter and cook for 1 minute, then add the cheddar and black pepper and fold into a square.
     - Put in the bun with the ketchup and wrap in foil for 2 minutes before eating.
 - title: Cinnamon rolls
@@ -339,7 +339,7 @@
     black-pepper: 1
   steps:
     - Stir the polenta into the boiling water with the salt and let it plop over low heat for 20 minutes.
-    - Toast the cornmeal in the vegan butter over medium heat for 3 minutes, until hazelnut brown.
+    - Meanwhile toast the cornmeal in the vegan butter over medium heat for 3 minutes, until hazelnut brown.
     - Add the tomatoes, beans and black pepper and simmer for 10 minutes, until thick, then ladle over the grits.
 - title: Loco moco
   description: Hawaii's big breakfast of rice, a bean patty, onion gravy and a fried egg.
@@ -362,7 +362,7 @@
     - Boil the rice for 13 minutes, drain and keep covered.
     - Mash the beans with the breadcrumbs and a third of the onion, shape one patty per serving and fry in half the oil for 4 minutes a side. Remove.
     - Brown the remaining onion, add the cornflour mixed with the soy sauce and water and simmer for 2 minutes.
-    - Fry the eggs in the remaining oil and stack rice, patty, gravy and egg.
+    - Fry the eggs in the remaining oil for 3 minutes, until the whites set, and stack rice, patty, gravy and egg.
 - title: Bagel with tofu scallion schmear
   description: A deli bagel spread thick with whipped tofu, tomato, onion and capers.
   cuisine: american
@@ -381,5 +381,5 @@
     poppy-seeds: 4
   steps:
     - Process the tofu, lemon juice and oil for 3 minutes, until as smooth as cream, and stir in the spring onion.
-    - Split and toast the bagels.
+    - Split and toast the bagels until golden.
     - Spread generously and top with the tomato, capers and poppy seeds.

@@ -40,7 +40,7 @@
     water: 320, hot
   steps:
     - Boil the potato, carrot and cashews for 12 minutes and drain.
-    - Boil the pasta for 9 minutes, with the broccoli for the last 3.
+    - Meanwhile, boil the pasta for 9 minutes, with the broccoli for the last 3 minutes.
     - Blend the potato mixture with the nutritional yeast, mustard, garlic powder, salt and hot water until stretchy.
     - Stir into the drained pasta over low heat for 1 minute.
 - title: Okra and mushroom gumbo
@@ -67,7 +67,7 @@
     - Stir the oil and flour over medium-low heat for 20 minutes without stopping, until dark brown.
     - Add the onion, celery and green pepper and cook for 5 minutes.
     - Add the Cajun seasoning, then the stock and water a little at a time, then the mushrooms, okra and beans. Simmer for 35 minutes.
-    - Boil the rice for 11 minutes, drain and put a scoop in each bowl of gumbo.
+    - Meanwhile, boil the rice for 11 minutes, drain and put a scoop in each bowl of gumbo.
 - title: Gumbo z'herbes
   description: The Holy Thursday gumbo of many greens, thickened here with white beans.
   cuisine: american
@@ -90,10 +90,10 @@
     haricot-beans-cooked: 520
     white-rice-dry: 180
   steps:
-    - Brown the onion and garlic in the oil over medium heat for 8 minutes, add the rice flour and stir for 4, until tan.
+    - Brown the onion and garlic in the oil over medium heat for 8 minutes, add the rice flour and stir for 4 minutes, until tan.
     - Add the water, cayenne, paprika and salt, then the mustard greens, spring greens and kale.
-    - Simmer for 25 minutes, add the beans, half of them mashed, and cook for 10 more.
-    - Serve over the rice, boiled for 11 minutes.
+    - Simmer for 25 minutes, add the beans, half of them mashed, and cook for 10 minutes more.
+    - Meanwhile, boil the rice for 11 minutes, drain and serve it underneath.
 - title: Creole jambalaya
   description: Red rice with smoked tofu, peppers and celery, all from one pot.
   cuisine: american
@@ -114,7 +114,7 @@
     water: 500
     spring-onion: 40, sliced
   steps:
-    - Brown the tofu in the oil over medium-high heat for 5 minutes, then add the onion, celery and green pepper for 6.
+    - Brown the tofu in the oil over medium-high heat for 5 minutes, then add the onion, celery and green pepper for 6 minutes.
     - Stir in the Cajun seasoning, thyme, tomatoes, rice and water.
     - Cover and cook on low for 24 minutes, turning once, until the rice is tender.
     - Rest for 5 minutes and fork in the spring onion.
@@ -209,7 +209,7 @@
   steps:
     - Brown the onion in half the oil over medium heat for 6 minutes.
     - Add the paprika, rice, beans, three-quarters of the water and most of the salt. Cover and cook on low for 17 minutes.
-    - Braise the greens with the chilli flakes and remaining oil, water and salt, covered, for 18 minutes, until silky.
+    - Meanwhile, braise the greens with the chilli flakes and remaining oil, water and salt, covered, for 18 minutes, until silky.
     - Splash them with the vinegar and serve over the rice with their pot liquor.
 - title: Lowcountry mushrooms and grits
   description: Seared mushrooms and smoky tofu in lemony pan gravy on creamy corn.
@@ -252,7 +252,7 @@
     sunflower-oil: 50
     salt: 1
   steps:
-    - Boil the potato for 15 minutes, steaming the green beans above it for the last 6. Mash with the salt and a splash of the oat milk.
+    - Boil the potato for 15 minutes, steaming the green beans above it for the last 6 minutes. Mash with the salt and a splash of the oat milk.
     - Mix the flour, garlic powder and half the black pepper. Dip the seitan in a little milk and dredge it twice.
     - Fry in the oil over medium-high heat for 3 minutes a side and remove.
     - Stir the leftover flour into the pan, whisk in the remaining milk and pepper and boil for 3 minutes. Pour over everything.
@@ -278,8 +278,8 @@
   steps:
     - Soften the onion and carrot in a third of the vegan butter for 7 minutes.
     - Pulse with the chickpeas, breadcrumbs, flaxseed, soy sauce, paprika and half the ketchup and press into a lined loaf tin.
-    - Bake at 190°C (375°F) for 30 minutes, spread with the remaining ketchup and bake for 20 more. Rest for 10 minutes.
-    - Boil the potato for 15 minutes and mash with the remaining butter. Boil the peas for 3 minutes and serve both with thick slices.
+    - Bake at 190°C (375°F) for 30 minutes, spread with the remaining ketchup and bake for 20 minutes more. Rest for 10 minutes.
+    - Meanwhile, boil the potato for 15 minutes and mash with the remaining butter. Boil the peas for 3 minutes and serve both with thick slices.
 - title: Vegetable pot pie with biscuit top
   description: Tofu, carrots and peas in thyme gravy under golden drop biscuits.
   cuisine: american
@@ -323,7 +323,7 @@
   steps:
     - Brown the onion in the oil in a casserole over medium heat for 8 minutes.
     - Add the beans, treacle, mustard powder, paprika, water and salt.
-    - Cover and bake at 160°C (325°F) for 60 minutes, then uncover for 35, until crusted.
+    - Cover and bake at 160°C (325°F) for 60 minutes, then uncover for 35 minutes, until crusted.
     - Stir in the vinegar and serve with the toasted pumpernickel.
 - title: Minnesota hotdish
   description: Mince and green beans in mushroom cream under rows of crisp potato nuggets.
@@ -489,7 +489,7 @@
     - Soften the fennel and garlic in two-thirds of the oil over medium heat for 8 minutes.
     - Add the chilli flakes and wine, reduce by half, then add the tomatoes, water and nori and simmer for 12 minutes.
     - Poach the mushrooms, artichokes and beans in the broth for 8 minutes.
-    - Grill the bread with the remaining oil and stand it in the bowls.
+    - Grill the bread with the remaining oil until charred at the edges and stand it in the bowls.
 - title: Chicago deep-dish spinach pizza
   description: A tall, buttery crust filled with cheese and spinach, with the sauce on top.
   cuisine: american
@@ -510,7 +510,7 @@
     dried-oregano: 2
   steps:
     - Knead the flour, cornmeal, yeast, salt, water and most of the butter for 5 minutes and leave for 75 minutes.
-    - Simmer the tomatoes and oregano for 20 minutes, until very thick.
+    - Meanwhile, simmer the tomatoes and oregano for 20 minutes, until very thick.
     - Grease a deep cake tin with the remaining butter and press the dough up its sides. Fill with mozzarella, then spinach, then sauce.
     - Bake at 220°C (425°F) for 30 minutes, until the rim is brown, and wait 10 minutes before slicing.
 - title: Santa Maria tempeh with pinquito-style beans
@@ -557,7 +557,7 @@
     - Dredge the tofu in the flour and paprika and fry in the oil over medium-high heat for 3 minutes a side. Remove.
     - Brown the onion for 9 minutes, stir in the leftover flour and add the stock.
     - Return the tofu, cover and simmer for 10 minutes.
-    - Boil the rice for 11 minutes, with the kale for the last 4, drain and serve under the gravy.
+    - Meanwhile, boil the rice for 11 minutes, with the kale for the last 4 minutes, drain and serve under the gravy.
 - title: Navajo tacos
   description: Puffy frybread piled with chilli beans, lettuce and tomato.
   cuisine: american
@@ -573,7 +573,7 @@
     passata: 220
     chilli-powder: 7
     salt: 2
-    sunflower-oil: 48, absorbed in frying
+    sunflower-oil: 48, absorbed in frying, plus extra to fill the pan 2 cm deep
     iceberg-lettuce: 140, shredded
     tomato: 200, diced
   steps:
@@ -598,10 +598,10 @@
     soya-milk: 550
     tamari: 35
   steps:
-    - Boil the wild rice for 40 minutes, adding the green beans for the last 5, and drain.
-    - Fry the shallot in the oil over medium heat for 12 minutes, until crisp, and lift out.
+    - Boil the wild rice for 40 minutes, adding the green beans for the last 5 minutes, and drain.
+    - Meanwhile, fry the shallot in the oil over medium heat for 12 minutes, until crisp, and lift out.
     - Brown the mushrooms in the same pan, stir in the gram flour, soya milk and tamari and simmer for 5 minutes.
-    - Combine with the rice and beans and bake at 190°C (375°F) for 20 minutes, adding the shallot for the final 3.
+    - Combine with the rice and beans and bake at 190°C (375°F) for 20 minutes, adding the shallot for the final 3 minutes.
 - title: Charleston red rice with butter beans
   description: Gullah tomato rice baked until every grain is separate, with seared okra.
   cuisine: american

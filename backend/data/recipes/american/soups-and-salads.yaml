@@ -184,7 +184,7 @@
     pineapple: 120, diced
     macadamias: 16, chopped
   steps:
-    - Cook the rice in the water, covered, on low for 12 minutes and rest for 10.
+    - Cook the rice in the water, covered, on low for 12 minutes and rest for 10 minutes.
     - Turn the tofu with the tamari, sesame oil, onion and wakame and leave while the rice cooks.
     - Spoon over the rice with the cucumber and pineapple and sprinkle with the macadamias.
 - title: Corn chowder
@@ -317,7 +317,7 @@
     dill: 10, chopped
   steps:
     - Fry the tofu in the oil in a soup pot over medium-high heat for 6 minutes, until pale gold.
-    - Add the carrot, parsnip and celery for 3 minutes, then the stock and water, and simmer for 8.
+    - Add the carrot, parsnip and celery for 3 minutes, then the stock and water, and simmer for 8 minutes.
     - Add the pasta and cook for 10 minutes, until soft. Stir in the dill.
 - title: Wisconsin beer cheese soup
   description: A tangy cheddar and lager soup, topped as it is at home with popcorn.
@@ -393,7 +393,7 @@
   cuisine: american
   meal: lunch
   servings: 3
-  minutes: 30
+  minutes: 35
   cover: stew
   ingredients:
     onion: 150, diced

@@ -59,7 +59,7 @@
     salt: 1.5
     shortcrust-pastry: 320
   steps:
-    - Soften the onion in the oil over medium heat for 5 minutes, then add the sweetcorn and squash for 5.
+    - Soften the onion in the oil over medium heat for 5 minutes, then add the sweetcorn and squash for 5 minutes.
     - Stir in the cornflour slaked in the soya milk, boil until thick, add the basil and salt and cool.
     - Cut the pastry into palm-sized discs, fill, seal and join the two corners.
     - Bake at 220°C (425°F) for 20 minutes, until blistered.
@@ -108,7 +108,7 @@
     - Mash the beans with the gram flour, paprika, fennel seeds, salt and half the garlic and shape one fat sausage per serving.
     - Fry in a third of the oil over medium heat for 12 minutes, turning, until crusty and firm.
     - Stir together the parsley, oregano, vinegar and remaining garlic and oil.
-    - Toast lengths of baguette in the pan, add the sausages and soak with the chimichurri.
+    - Toast lengths of baguette in the pan for 1 minute, add the sausages and soak with the chimichurri.
 - title: Tarta pascualina
   description: An Easter spinach and ricotta pie with whole eggs baked inside.
   cuisine: argentinian
@@ -149,7 +149,7 @@
     red-wine-vinegar: 12
     sourdough-bread: 160
   steps:
-    - Dress the tomato and rocket with the oil and vinegar and toast the bread.
+    - Dress the tomato and rocket with the oil and vinegar and toast the bread until golden.
     - Dust the gouda with the flour and press on the oregano and chilli flakes.
     - Sear in a small, very hot iron pan for 2 minutes a side, until crusted and slumping.
     - Serve in the pan with the toast and salad.
@@ -195,7 +195,7 @@
   steps:
     - Mix the red pepper, onion and tomato with the vinegar and half the oil.
     - Rub the seitan with the black pepper and remaining oil and griddle over high heat for 2 minutes a side.
-    - Toast the split ciabatta and fill with the lettuce, seitan and dripping spoonfuls of the salsa.
+    - Toast the split ciabatta until golden and fill with the lettuce, seitan and dripping spoonfuls of the salsa.
 - title: Buñuelos de acelga (chard fritters)
   description: Puffy green fritters with lemon and a grated carrot salad.
   cuisine: argentinian
@@ -238,7 +238,7 @@
     dried-oregano: 1
   steps:
     - Toss the potato in half the oil and put in the oven at 210°C (410°F) for 38 minutes.
-    - Beat the eggs with the garlic and parsley. Dip in the aubergine, then coat in the breadcrumbs.
+    - Meanwhile, beat the eggs with the garlic and parsley. Dip in the aubergine, then coat in the breadcrumbs.
     - Bake on a tray slicked with the remaining oil for 25 minutes, turning once, until tender.
     - Top with the passata, mozzarella and oregano and bake for 7 minutes more. Serve with the chips.
 - title: Milanesas de soja with squash mash
@@ -354,7 +354,7 @@
     bay-leaves: 0.4
   steps:
     - Boil the potatoes in their skins for 30 minutes, then peel, mash and cool a little.
-    - Meanwhile, brown the onion, carrot and mushrooms in the oil for 10 minutes, add the passata, bay leaves and half the salt and simmer for 30.
+    - Meanwhile, brown the onion, carrot and mushrooms in the oil for 10 minutes, add the passata, bay leaves and half the salt and simmer for 30 minutes.
     - Fold the flour, nutmeg and remaining salt into the potato, roll into ropes, cut and ridge on a fork.
     - Boil in batches for 2 minutes, until they bob up, and serve under the sauce without its bay.
 - title: Fugazzeta

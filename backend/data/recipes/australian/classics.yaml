@@ -17,7 +17,7 @@
   steps:
     - Toast the hazelnuts, sesame seeds and coriander seeds over medium heat for 3 minutes and pound coarsely.
     - Crush the avocado with the feta, mint and lemon juice, keeping it chunky.
-    - Toast the bread, pile high and sprinkle with the dukkah.
+    - Toast the bread until golden, pile high and sprinkle with the dukkah.
 - title: Sydney sweetcorn fritters
   description: Brunch fritters bursting with kernels, under avocado and tomato salsa.
   cuisine: australian
@@ -113,7 +113,7 @@
     balsamic-vinegar: 28
     spinach: 120
   steps:
-    - Roast the pumpkin and onion with the oil and salt at 220°C (425°F) for 25 minutes, adding the macadamias for the last 4.
+    - Roast the pumpkin and onion with the oil and salt at 220°C (425°F) for 25 minutes, adding the macadamias for the last 4 minutes.
     - Tip the lentils and vinegar on to the hot tray and scrape up the sticky bits.
     - Fold through the spinach so that it barely wilts.
 - title: Cheesymite scrolls with tomatoes
@@ -154,7 +154,7 @@
     salt: 2
     spring-roll-wrappers: 150
   steps:
-    - Boil the barley for 30 minutes, adding the soya mince for the last 5, and drain well.
+    - Boil the barley for 30 minutes, adding the soya mince for the last 5 minutes, and drain well.
     - Fry the cabbage, carrot and celery in half the oil for 7 minutes and mix with the barley, white pepper and salt.
     - Roll in doubled wrappers to make fat cylinders and brush with the remaining oil.
     - Bake at 210°C (410°F) for 22 minutes, turning once, until hard and brown.
@@ -176,7 +176,7 @@
     chinese-cabbage: 450, shredded
     spring-onion: 60, sliced
   steps:
-    - Boil the noodles for 2 minutes, dry, toss in half the oil and bake at 210°C (410°F) for 14 minutes, with the almonds for the last 4.
+    - Boil the noodles for 2 minutes, dry, toss in half the oil and bake at 210°C (410°F) for 14 minutes, with the almonds for the last 4 minutes.
     - Boil the edamame for 4 minutes and cool.
     - Shake the soy sauce, vinegar, sugar and remaining oil and toss with the cabbage, spring onion and edamame.
     - Crush in the noodles and almonds just before eating.
@@ -244,7 +244,7 @@
     cider-vinegar: 15
   steps:
     - Simmer the split peas in the water for 55 minutes, until collapsed, and add half the salt.
-    - Fry the mushrooms and onion in the oil over high heat for 12 minutes, add the tomato purée and remaining salt and cool.
+    - Meanwhile fry the mushrooms and onion in the oil over high heat for 12 minutes, add the tomato purée and remaining salt and cool.
     - Seal the filling between rounds of the pastry in a muffin tin and bake at 200°C (400°F) for 26 minutes, until brown.
     - Upend the pies in bowls of soup and sprinkle with the vinegar.
 - title: Apricot tofu with rice
@@ -269,7 +269,7 @@
     - Dust the tofu with the cornflour and salt and fry in the oil over medium-high heat for 3 minutes a side. Remove and brown the onion for 6 minutes.
     - Add the apricots, apricot jam, onion powder and stock.
     - Return the tofu and simmer for 12 minutes, until the fruit slumps into the sauce.
-    - Boil the rice for 11 minutes, drain and serve underneath.
+    - Meanwhile boil the rice for 11 minutes, drain and serve underneath.
 - title: Aussie cabbage chow mein
   description: Nan's curried mince, cabbage and noodle skillet, which owes very little to China.
   cuisine: australian
@@ -312,8 +312,8 @@
     ketchup: 40
     olive-oil: 24
   steps:
-    - Layer the potato with the soya cream, garlic and half the salt, cover and bake at 190°C (375°F) for 35 minutes, then uncover for 20.
-    - Mash the beans with the carrot, courgette, gram flour, mixed herbs, ketchup and remaining salt and shape into plump rounds.
+    - Layer the potato with the soya cream, garlic and half the salt, cover and bake at 190°C (375°F) for 35 minutes, then uncover for 20 minutes.
+    - Meanwhile mash the beans with the carrot, courgette, gram flour, mixed herbs, ketchup and remaining salt and shape into plump rounds.
     - Cook in the oil on a hotplate over medium heat for 6 minutes a side, until well crusted, and serve with the bake.
 - title: Lamingtons
   description: Cubes of vanilla sponge dipped in chocolate icing and rolled in coconut.

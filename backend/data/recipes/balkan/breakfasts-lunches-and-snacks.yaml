@@ -15,7 +15,7 @@
   steps:
     - Beat the eggs and yogurt, set a quarter aside and add the feta to the rest.
     - Spatter each filo sheet with oil and filling, roll loosely and coil into a round tin.
-    - Whisk the reserved mixture with the sparkling water and pour over. Bake at 190°C (375°F) for 35 minutes, until puffed, and rest under a cloth for 10.
+    - Whisk the reserved mixture with the sparkling water and pour over. Bake at 190°C (375°F) for 35 minutes, until puffed, and rest under a cloth for 10 minutes.
 - title: Mekitsi with jam
   description: Soft, hand-stretched yogurt dough fried for a Bulgarian weekend breakfast.
   cuisine: balkan
@@ -27,7 +27,7 @@
     plain-flour: 260
     soya-yogurt: 200
     baking-powder: 8
-    sunflower-oil: 45, absorbed in frying
+    sunflower-oil: 45, absorbed in frying, plus extra to fill the pan 2 cm deep
     jam: 80
     icing-sugar: 8
   steps:
@@ -68,8 +68,8 @@
     sunflower-oil: 22
     salt: 2
   steps:
-    - Toast the buckwheat flour in a dry pot over medium heat for 5 minutes. Stir in the water and salt so that it clumps, cover and steam on the lowest heat for 12.
-    - Fry the onion, mushrooms and pumpkin seeds in the oil over medium-high heat for 10 minutes, until well browned.
+    - Toast the buckwheat flour in a dry pot over medium heat for 5 minutes. Stir in the water and salt so that it clumps, cover and steam on the lowest heat for 12 minutes.
+    - Meanwhile, fry the onion, mushrooms and pumpkin seeds in the oil over medium-high heat for 10 minutes, until well browned.
     - Rake the buckwheat into crumbs with a fork and tip the panful over it.
 - title: Uljevak, Bosnian poured courgette pie
   description: A stir-and-bake maize and courgette slice, eaten with cold yogurt.
@@ -172,7 +172,7 @@
     salt: 5
   steps:
     - Fry the onion, carrot and pepper in the oil over medium heat for 6 minutes and add the paprika.
-    - Add the beans and water and boil for 12 minutes, then the tomato and salt for 8.
+    - Add the beans and water and boil for 12 minutes, then the tomato and salt for 8 minutes.
     - Rub in the mint between your palms, cover and take off the heat.
 - title: Ciorbă de legume, Romanian sour soup
   description: A bright, tart vegetable soup with rice, beans and handfuls of herbs.
@@ -275,7 +275,7 @@
     olive-oil: 70
     salt: 2
   steps:
-    - Soften the onions in a third of the oil for 12 minutes, add the tomatoes, salt and pepper and cook over medium heat for 15, until no juice runs.
+    - Soften the onions in a third of the oil for 12 minutes, add the tomatoes, salt and pepper and cook over medium heat for 15 minutes, until no juice runs.
     - Ripple the filo into a round tin, sprinkling each sheet with oil and spreading filling after every third one.
     - Cut into triangles and bake at 190°C (375°F) for 38 minutes, until russet.
 - title: Sataraš with rice
@@ -294,7 +294,7 @@
     sunflower-oil: 26
     salt: 2
   steps:
-    - Fry the onion in the oil over medium heat for 5 minutes, then the peppers with it for 9.
+    - Fry the onion in the oil over medium heat for 5 minutes, then the peppers with it for 9 minutes.
     - Add the tomatoes and salt and cook uncovered for 12 minutes, stirring as little as possible.
     - Meanwhile, boil the rice for 11 minutes. Drain and top with the peppers and parsley.
 - title: Bean and lyutenitsa salad
@@ -332,7 +332,7 @@
     olive-oil: 32
     salt: 0.5
   steps:
-    - Boil the potatoes for 10 minutes, add the chard and cook for 5 more, then drain loosely.
+    - Boil the potatoes for 10 minutes, add the chard and cook for 5 minutes more, then drain loosely.
     - Warm the garlic and chickpeas in the oil over medium heat for 3 minutes.
     - Add the vegetables and salt and stir until the potato makes a creamy coating.
 - title: Salată de vinete with tomatoes
@@ -371,7 +371,7 @@
     olive-oil: 45
     sourdough-bread: 160
   steps:
-    - Fry the onion and peppers in the oil over medium heat for 12 minutes, add the tomatoes and reduce for 10.
+    - Fry the onion and peppers in the oil over medium heat for 12 minutes, add the tomatoes and reduce for 10 minutes.
     - Stir in the flour, cottage cheese and feta until creamy.
     - Bake in clay dishes at 200°C (400°F) for 15 minutes, until a skin forms, and scoop up with the bread.
 - title: Chiftele de ciuperci
@@ -413,7 +413,7 @@
     sunflower-oil: 50
     salt: 1
   steps:
-    - Simmer the potatoes for 13 minutes, drain and let them steam dry for 10.
+    - Simmer the potatoes for 13 minutes, drain and let them steam dry for 10 minutes.
     - Crush the onion with the salt in your fist, then cover with the vinegar and oil.
     - Combine with the potatoes, beans, gherkins and radishes and dot with the olives.
 - title: Ajvar
@@ -431,7 +431,7 @@
     white-vinegar: 12
     salt: 4
   steps:
-    - Roast the peppers and pricked aubergine at 240°C (475°F) for 30 minutes, until black. Cover for 15, then peel, seed and drain.
+    - Roast the peppers and pricked aubergine at 240°C (475°F) for 30 minutes, until black. Cover for 15 minutes, then peel, seed and drain.
     - Mince coarsely and cook with the oil over low heat for 40 minutes, stirring, until the spoon leaves a clean path.
     - Add the garlic, vinegar and salt, cool and keep in the fridge for up to five days.
 - title: Tikvenik
@@ -467,7 +467,7 @@
     walnuts: 65, ground
   steps:
     - Poach the apples in the water, sugar and lemon juice for 12 minutes, turning once, until tender but intact.
-    - Lift out and boil the syrup down by half. Moisten the walnuts with a little and pack into the cores.
+    - Lift out and boil the syrup for about 5 minutes, until halved. Moisten the walnuts with a little and pack into the cores.
     - Pour the rest around and chill for 1 hour.
 - title: Fritule
   description: Croatian spoon doughnuts with grated apple, raisins and citrus zest.
@@ -483,7 +483,7 @@
     raisins: 45
     lemon-zest: 3
     icing-sugar: 40
-    sunflower-oil: 55, absorbed in frying
+    sunflower-oil: 55, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Beat the flour, apple, soya yogurt, raisins, lemon zest and half the icing sugar to a dropping batter.
     - Push small blobs off a spoon into the oil at 170°C (340°F) and fry for 4 minutes, until they flip themselves and brown.

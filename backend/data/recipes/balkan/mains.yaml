@@ -37,7 +37,7 @@
     salt: 5
   steps:
     - Simmer the beans and ancho in the water with the salt for 10 minutes.
-    - Fry the leek in the oil for 6 minutes, stir in the flour and paprika for 1 and mix into the beans with the mint.
+    - Fry the leek in the oil for 6 minutes, stir in the flour and paprika for 1 minute and mix into the beans with the mint.
     - Pour into a shallow clay pan, lay the pepper rings on top and bake at 220°C (425°F) for 25 minutes, until crusted but moist below.
 - title: Posna sarma with walnuts
   description: Serbian fast-day cabbage rolls of rice, leek and walnuts, simmered on sauerkraut.
@@ -83,7 +83,7 @@
   steps:
     - Fry the onion, pepper and aubergine in the oil in a casserole over medium-high heat for 12 minutes.
     - Stir in the paprika and rice, then the tomatoes, peas, water and salt.
-    - Bake at 190°C (375°F) for 25 minutes with a lid and 12 without, until the top grains toast.
+    - Bake at 190°C (375°F) for 25 minutes with a lid and 12 minutes without, until the top grains toast.
 - title: Tempeh ćevapi in flatbread
   description: Garlicky little grilled fingers with raw onion and red pepper relish.
   cuisine: balkan
@@ -104,7 +104,7 @@
     salt: 0.5
   steps:
     - Process the tempeh, beans, gram flour, garlic, paprika and salt until sticky, and roll into thumb-length sausages.
-    - Fry in most of the oil over medium heat for 11 minutes, turning, until dark all round. Steam the pittas on top for the last 2.
+    - Fry in most of the oil over medium heat for 11 minutes, turning, until dark all round. Steam the pittas on top for the last 2 minutes.
     - Chop the peppers to a relish with the remaining oil. Stuff the bread with the ćevapi, relish and onion.
 - title: Bulgarian peppers stuffed with beans
   description: Christmas Eve peppers with a soft, minty bean filling, baked in tomato.
@@ -148,7 +148,7 @@
     salt: 5
   steps:
     - Whisk the cornmeal into the boiling water with half the salt and cook on low for 22 minutes, stirring often.
-    - Meanwhile, fry the onion, pepper and mushrooms in two thirds of the oil over high heat for 12 minutes. Add the passata and simmer for 8, then add the dill.
+    - Meanwhile, fry the onion, pepper and mushrooms in two thirds of the oil over high heat for 12 minutes. Add the passata and simmer for 8 minutes, then add the dill.
     - Beat the garlic with the remaining salt and oil. Turn the mămăligă onto a board and serve with the stew and a dab of the sauce.
 - title: Serbian potato musaka
   description: Sliced potatoes and paprika lentils baked under a yogurt and egg custard.
@@ -194,7 +194,7 @@
   steps:
     - Brown the onion, celeriac and cauliflower in the oil in a casserole over medium-high heat for 9 minutes.
     - Add the potatoes, cabbage, green beans, pinto beans, thyme, salt and water, and spread the tomato over the top.
-    - Bake at 180°C (350°F) for 35 minutes covered and 20 uncovered, until everything is soft and the juices thick.
+    - Bake at 180°C (350°F) for 35 minutes covered and 20 minutes uncovered, until everything is soft and the juices thick.
 - title: Podvarak with smoked tofu
   description: Sauerkraut and rice baked until caramelised, with smoky slices on top.
   cuisine: balkan
@@ -349,7 +349,7 @@
   steps:
     - Fry the onions in the oil over medium-high heat for 7 minutes. Lay in the courgettes and chickpeas and add the vinegar, wine, tomatoes and half the salt.
     - Simmer for 17 minutes, twisting the pot by its handles instead of stirring.
-    - Cook the polenta in the boiling water with the remaining salt for 5 minutes and top with the stew and parsley.
+    - Meanwhile, cook the polenta in the boiling water with the remaining salt for 5 minutes and top with the stew and parsley.
 - title: Kartofena yahnia with lentils
   description: Bulgarian weekday potato stew, red with paprika and finished with raw garlic.
   cuisine: balkan

@@ -35,7 +35,7 @@
   steps:
     - Moisten the cornmeal with the water and half the salt and leave for 10 minutes.
     - Spoon loosely into a cloth-lined steamer and steam for 17 minutes, until tender and fragrant.
-    - Meanwhile, fry the tofu in the oil over medium-high heat for 6 minutes, then add the onion, tomato and remaining salt for 2.
+    - Meanwhile, fry the tofu in the oil over medium-high heat for 6 minutes, then add the onion, tomato and remaining salt for 2 minutes.
     - Break the cornmeal into the pan and toss with the coriander.
 - title: Crepioca with tomato and cheese
   description: A stretchy cross between an omelette and a tapioca pancake.
@@ -102,7 +102,7 @@
     black-eyed-beans-dry: 320
     onion: 180, chopped
     salt: 4
-    palm-oil: 55, absorbed in frying
+    palm-oil: 55, absorbed in frying, plus extra to fill the pan 5 cm deep
     tomato: 300, diced
     red-chilli: 10, chopped
     coriander: 12, chopped
@@ -286,7 +286,7 @@
   steps:
     - Brown the tofu and onion in two-thirds of the oil over medium-high heat for 8 minutes, then add most of the garlic and the paprika.
     - Add the beans, bay leaves, water and salt and simmer for 25 minutes, mashing some beans until the liquid is black and thick. Remove the bay.
-    - Boil the rice for 11 minutes and drain.
+    - Meanwhile, boil the rice for 11 minutes and drain.
     - Flash-fry the greens with the remaining garlic and oil for 2 minutes and serve everything with the orange.
 - title: Plantain moqueca
   description: Ripe plantain layered with peppers and simmered in coconut milk and red palm oil.
@@ -311,7 +311,7 @@
     - Turn the plantain in the lime juice and salt.
     - Melt the palm oil in a wide pot and layer in the onion, red pepper, tomato, chickpeas and plantain.
     - Pour on the coconut milk, cover and simmer over medium heat for 18 minutes, shaking instead of stirring, until the peppers are soft.
-    - Boil and drain the rice while you wait, and strew the moqueca with the coriander.
+    - Meanwhile, boil the rice for 11 minutes and drain. Strew the moqueca with the coriander.
 - title: Mushroom bobó
   description: Seared mushrooms in a velvety Bahian cream of cassava and coconut.
   cuisine: brazilian
@@ -335,7 +335,7 @@
     - Boil the cassava for 25 minutes, drain, remove the cores and blend with the coconut milk and measured water.
     - Sear the mushrooms in the palm oil over high heat for 7 minutes, then add the onion, yellow pepper, tomato, ginger and salt for 6 minutes.
     - Stir in the cassava cream and simmer on low for 6 minutes, until it falls in ribbons.
-    - Serve with the rice, boiled for 11 minutes.
+    - Meanwhile, boil the rice for 11 minutes, drain and serve it alongside.
 - title: Baião de dois
   description: Rice and black-eyed beans cooked as one, with cubes of squeaky fried cheese.
   cuisine: brazilian
@@ -402,7 +402,7 @@
     salt: 2
   steps:
     - Dry the potato, coat in half the oil and bake at 210°C (410°F) for 20 minutes, until crisp.
-    - Boil the rice for 11 minutes and, separately, the soya chunks for 6. Drain both, squeezing the chunks.
+    - Meanwhile, boil the rice for 11 minutes and, separately, the soya chunks for 6 minutes. Drain both, squeezing the chunks.
     - Brown the chunks, mushrooms and onion in the remaining oil over high heat for 7 minutes.
     - Add the passata, ketchup, mustard and salt for 3 minutes, then the soya cream until just hot. Serve with the rice and straws.
 - title: Tutu à mineira
@@ -423,7 +423,7 @@
     banana: 300, halved lengthways
     kale: 250, shredded
   steps:
-    - Boil the rice for 11 minutes and drain. Blend the beans with the water and salt.
+    - Boil the rice for 11 minutes and drain. Meanwhile, blend the beans with the water and salt.
     - Fry the garlic in half the oil over medium heat until golden, add the purée and sprinkle in the cornmeal. Stir for 10 minutes, until a spoon leaves a track.
     - Brown the banana in the remaining oil for 1 minute a side, then wilt the kale in the same pan for 3 minutes.
     - Serve all four side by side.
@@ -449,9 +449,9 @@
     white-rice-dry: 180
   steps:
     - Roast the cauliflower with half the palm oil and half the salt at 220°C (425°F) for 25 minutes.
-    - Blend the bread, coconut milk, water, peanuts, cashews, onion, ginger, chilli and remaining salt until smooth.
+    - Meanwhile, blend the bread, coconut milk, water, peanuts, cashews, onion, ginger, chilli and remaining salt until smooth.
     - Stir with the rest of the oil over medium-low heat for 15 minutes, until thick, yellow and no longer tasting of raw onion.
-    - Boil the rice for 11 minutes and serve with the vatapá and cauliflower.
+    - Meanwhile, boil the rice for 11 minutes and serve with the vatapá and cauliflower.
 - title: Empadão de palmito
   description: A crumbly, covered pie with a creamy filling of palm hearts and peas.
   cuisine: brazilian
@@ -518,8 +518,8 @@
     parsley: 10, chopped
   steps:
     - Whisk the cornmeal into four-fifths of the cold water with half the salt and cook over low heat for 20 minutes, stirring often.
-    - Fry the okra in the oil over high heat for 7 minutes, until browned and no longer sticky.
-    - Add the onion, garlic and turmeric for 4 minutes, then the beans and remaining water and salt for 6.
+    - Meanwhile, fry the okra in the oil over high heat for 7 minutes, until browned and no longer sticky.
+    - Add the onion, garlic and turmeric for 4 minutes, then the beans and remaining water and salt for 6 minutes.
     - Spoon over the angu and sprinkle with the parsley.
 - title: Arroz carreteiro with seitan
   description: The wagoners' rice of the south, cooked in one iron pot with well-browned seitan.

@@ -59,7 +59,7 @@
   steps:
     - Fry the cabbage, sprouts and onion in half the oil over medium-high heat for 6 minutes, until squeaking.
     - Mix with the potato, salt and white pepper.
-    - Press into the pan with the remaining oil and fry for 7 minutes, fold the crust in, press again and fry for 7 more.
+    - Press into the pan with the remaining oil and fry for 7 minutes, fold the crust in, press again and fry for 7 minutes more.
     - Turn out brown side up.
 - title: Crumpets
   description: Spongy, hole-riddled griddle cakes, toasted and spread with jam.
@@ -80,7 +80,7 @@
     - Beat the flour, water, yeast and salt for 3 minutes, cover and leave for 40 minutes, until frothy. Stir in the baking powder.
     - Grease metal rings and a frying pan with a little of the vegan butter and half fill the rings.
     - Cook over medium-low heat for 8 minutes, until the tops are dry and full of holes.
-    - Toast and serve with the remaining butter and the jam.
+    - Toast until crisp on top and serve with the remaining butter and the jam.
 - title: Staffordshire oatcakes with mushrooms
   description: Floppy, yeasted oat pancakes from the Potteries, rolled round cheese and mushrooms.
   cuisine: british
@@ -288,7 +288,7 @@
     - Sweat the leek in the vegan butter, covered, over medium-low heat for 8 minutes.
     - Add the potato, beans, water and salt and simmer for 14 minutes, until soft.
     - Add the oat milk and blend only briefly, or it turns gluey.
-    - Toast the bread and serve alongside.
+    - Toast the bread until golden and serve alongside.
 - title: Scotch broth
   description: Barley, split peas and roots simmered until thick, with kale at the end.
   cuisine: british
@@ -329,7 +329,7 @@
     smoked-paprika: 3
   steps:
     - Soften the onion and celery in half the oil for 6 minutes.
-    - Add the split peas and water, boil for 10 minutes, then simmer for 50, until mushy. Add most of the salt and blend.
+    - Add the split peas and water, boil for 10 minutes, then simmer for 50 minutes, until mushy. Add most of the salt and blend.
     - Fry the tempeh in the remaining oil over high heat for 5 minutes, toss with the paprika and remaining salt and scatter on the soup.
 - title: Welsh cawl with butter beans
   description: A clear broth of big-cut roots with leeks added at the very end.
@@ -373,7 +373,7 @@
     light-coconut-milk: 200
     sultanas: 30
   steps:
-    - Fry the onion and carrot in the oil over medium heat for 5 minutes, then the curry powder and apple for 1.
+    - Fry the onion and carrot in the oil over medium heat for 5 minutes, then the curry powder and apple for 1 minute.
     - Add the lentils, rice, water and salt and simmer for 18 minutes, until the lentils dissolve.
     - Stir in the coconut milk and sultanas and heat for 2 minutes.
 - title: Smoked tofu Cullen skink
@@ -414,7 +414,7 @@
     blue-cheese: 100
     wholemeal-bread: 110
   steps:
-    - Soften the onion in the butter for 5 minutes, add the potato, broccoli stalks and water and simmer for 10.
+    - Soften the onion in the butter for 5 minutes, add the potato, broccoli stalks and water and simmer for 10 minutes.
     - Add the florets for 4 minutes, until just tender.
     - Blend with the milk and most of the blue cheese.
     - Crumble the rest on top and serve with the bread.
@@ -477,7 +477,7 @@
     plain-flour: 35
     water: 60
     breadcrumbs: 95
-    sunflower-oil: 40, absorbed in frying
+    sunflower-oil: 40, absorbed in frying, plus extra to fill the pan 5 cm deep
     wholegrain-mustard: 20
     cress: 30
   steps:

@@ -18,7 +18,7 @@
     salt: 1.5
   steps:
     - Fry the onion and carrot in a third of the oil for 7 minutes. Add the tomato purée, rosemary, lentils and stock, cover and simmer for 28 minutes, then add the peas.
-    - Boil the potato for 15 minutes, drain and mash with the salt and remaining oil.
+    - Meanwhile, boil the potato for 15 minutes, drain and mash with the salt and remaining oil.
     - Spread over the lentils in a dish, working from the edge inwards, and rough up with a fork.
     - Bake at 200°C (400°F) for 25 minutes, until the ridges are brown.
 - title: Cottage pie with a cheddar crust
@@ -66,7 +66,7 @@
   steps:
     - Cook the onion in half the oil over medium heat for 20 minutes, until deep brown. Add the flour and stock and simmer for 8 minutes.
     - Process the beans, tofu, breadcrumbs and sage and roll firmly into sausages.
-    - Boil the potato for 15 minutes, drain and mash with the soya milk and salt.
+    - Meanwhile, boil the potato for 15 minutes, drain and mash with the soya milk and salt.
     - Fry the sausages in the remaining oil for 10 minutes, turning, stick them in the mash and pour on the gravy.
 - title: Toad in the hole
   description: Lentil sausages and red onion in a billowing Yorkshire batter.
@@ -174,7 +174,7 @@
   cover: fritters
   ingredients:
     potato: 900, cut into chips
-    sunflower-oil: 70, absorbed in cooking
+    sunflower-oil: 70, plus extra to fill the pan 5 cm deep
     firm-tofu: 560, cut into fillets
     lemon-juice: 30
     salt: 3
@@ -232,8 +232,8 @@
   steps:
     - Fry the onion and mushrooms in a third of the vegan butter for 8 minutes.
     - Add the lentils, oats, sunflower seeds, allspice, black pepper and stock and stir for 5 minutes, until stiff.
-    - Bake in a covered dish at 190°C (375°F) for 25 minutes and uncovered for 15.
-    - Boil the swede for 25 minutes and the potato for 15, and mash separately with the remaining butter and the salt. Serve in three scoops.
+    - Bake in a covered dish at 190°C (375°F) for 25 minutes and uncovered for 15 minutes.
+    - Boil the swede for 25 minutes and the potato for 15 minutes, and mash separately with the remaining butter and the salt. Serve in three scoops.
 - title: Cauliflower cheese with new potatoes
   description: Roasted florets in a mustardy cheddar sauce, browned on top.
   cuisine: british
@@ -252,7 +252,7 @@
     cheddar: 170, grated
   steps:
     - Roast the cauliflower and potatoes with the oil in a large dish at 210°C (410°F) for 28 minutes.
-    - Cook the butter and flour for 1 minute, whisk in the milk and simmer for 5. Add the mustard powder and most of the cheddar.
+    - Cook the butter and flour for 1 minute, whisk in the milk and simmer for 5 minutes. Add the mustard powder and most of the cheddar.
     - Pour over, add the remaining cheese and bake for 15 minutes, until blistered.
 - title: Root vegetable stew with herb dumplings
   description: A winter pot of celeriac, carrots and lentils with fluffy parsley dumplings.
@@ -363,7 +363,7 @@
     peas: 160
     filo-pastry: 150
   steps:
-    - Fry the tofu in a third of the oil for 7 minutes, then add the leek and another third and cook, covered, for 8.
+    - Fry the tofu in a third of the oil for 7 minutes, then add the leek and another third and cook, covered, for 8 minutes.
     - Stir in the flour and soya milk and simmer until thick. Add the mustard, tarragon, salt and peas.
     - Brush the filo with the remaining oil and crumple it over the filling in a dish.
     - Bake at 190°C (375°F) for 24 minutes, until brittle and gold.
@@ -431,7 +431,7 @@
     - Fry the mushrooms and half the onion in half the oil for 10 minutes. Mash with the beans, breadcrumbs, sage and mace and shape into large balls.
     - Bake in a dish at 200°C (400°F) for 20 minutes.
     - Brown the remaining onion in the rest of the oil, add the cornflour whisked into the stock and boil. Pour round the balls and bake for 10 minutes more.
-    - Boil the potatoes for 18 minutes, with the peas for the last 4, and serve alongside.
+    - Meanwhile, boil the potatoes for 18 minutes, with the peas for the last 4 minutes, and serve alongside.
 - title: Chip shop curry with chickpeas
   description: Sweet, mild yellow curry sauce poured over a plate of oven chips.
   cuisine: british
@@ -452,7 +452,7 @@
     sultanas: 25
   steps:
     - Bake the potato in two-thirds of the oil at 220°C (425°F) for 38 minutes, until crisp.
-    - Soften the onion and apple in the remaining oil for 9 minutes and stir in the curry powder, five-spice and cornflour.
+    - Meanwhile, soften the onion and apple in the remaining oil for 9 minutes and stir in the curry powder, five-spice and cornflour.
     - Add the stock, simmer for 10 minutes and blend smooth.
     - Heat the chickpeas and sultanas in the sauce and pour over the chips.
 - title: Birmingham vegetable balti
@@ -565,7 +565,7 @@
   steps:
     - Fry the onion in half the oil over medium heat for 9 minutes and mix with the bread, lentils, sage and salt.
     - Cut the seeds from the courgette rings, stand them in the passata in a dish and pack with the stuffing.
-    - Drizzle with the remaining oil, cover and bake at 200°C (400°F) for 28 minutes, then uncover for 15, until tender and crisp on top.
+    - Drizzle with the remaining oil, cover and bake at 200°C (400°F) for 28 minutes, then uncover for 15 minutes, until tender and crisp on top.
 - title: Butter beans in parsley sauce with new potatoes
   description: An old-fashioned spring supper with sweet carrots and a very green white sauce.
   cuisine: british
@@ -584,7 +584,7 @@
     lemon-zest: 2
     salt: 1.8
   steps:
-    - Boil the potatoes for 17 minutes, adding the carrot after 8.
+    - Boil the potatoes for 17 minutes, adding the carrot after 8 minutes.
     - Whisk the cornflour into the soya milk, add the vegan butter and salt and stir over medium heat for 4 minutes, until it coats the spoon.
     - Warm the beans in it, then add the parsley and lemon zest.
     - Pour over the drained vegetables.

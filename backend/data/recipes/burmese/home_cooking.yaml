@@ -40,7 +40,7 @@
     - Toast the gram flour for 4 minutes and whisk it into the water.
     - Fry the lemongrass, ginger and mushrooms in the oil over medium-high heat for 7 minutes, adding the turmeric and paprika at the end.
     - Add the floury water, shallots and tamari and simmer for 22 minutes, stirring often.
-    - Boil the noodles for 3 minutes, drain, cover with soup and add the lime juice.
+    - Meanwhile boil the noodles for 3 minutes, drain, cover with soup and add the lime juice.
 - title: Si htamin
   description: Golden sticky rice with fried onion and crushed salted sesame.
   cuisine: burmese
@@ -59,7 +59,7 @@
   steps:
     - Soak the rice for 1 hour and drain. Fry the onion in the oil with the turmeric for 10 minutes and remove half.
     - Add the rice and water to the pan, cover and cook on very low heat for 22 minutes.
-    - Toast the sesame, crush with the salt and scatter over the rice with the reserved onion.
+    - Toast the sesame in a dry pan for 2 minutes, until golden, crush with the salt and scatter over the rice with the reserved onion.
 - title: Tohu nway (warm Shan tofu noodles)
   description: Rice noodles under a ladle of molten chickpea custard with chilli oil.
   cuisine: burmese
@@ -78,7 +78,7 @@
     coriander: 8, chopped
   steps:
     - Whisk the gram flour, turmeric and water and stir over medium heat for 10 minutes, until it flows like custard.
-    - Boil the noodles for 4 minutes and drain into bowls.
+    - Meanwhile boil the noodles for 4 minutes and drain into bowls.
     - Blanket them with the custard and top with the tamari, chilli oil, sesame and coriander.
 - title: Tohu thoke (Shan tofu salad)
   description: Cool slices of home-made chickpea tofu in tamarind and garlic oil.
@@ -121,7 +121,7 @@
     tomato: 110, sliced
   steps:
     - Steep the ginger in the lime juice and salt for 20 minutes, until it blushes.
-    - Fry the chickpeas in the oil over medium-high heat for 9 minutes, adding the peanuts and sesame for the last 3.
+    - Fry the chickpeas in the oil over medium-high heat for 9 minutes, adding the peanuts and sesame for the last 3 minutes.
     - Mix everything by hand with the cabbage and tomato.
 - title: Burmese tomato salad with rice
   description: Firm tomatoes dressed with shallot oil, peanuts and toasted gram flour.
@@ -162,7 +162,7 @@
     cucumber: 120, shredded
     tofu-puffs: 60, sliced
   steps:
-    - Boil the noodles for 4 minutes, with the tofu puffs for the last 1, and cool under the tap.
+    - Boil the noodles for 4 minutes, with the tofu puffs for the last 1 minute, and cool under the tap.
     - Toast the gram flour over medium heat for 4 minutes, then mix with the chilli oil, tamarind, soy sauce and water.
     - Work the dressing through the noodles, cabbage and cucumber with your fingers.
 - title: Samusa thoke
@@ -207,8 +207,8 @@
     roasted-peanuts: 20, crushed
   steps:
     - Scrunch the mustard greens with the vinegar and set aside.
-    - Fry the garlic and tofu in the oil for 4 minutes, add the tomato, five-spice and tamari and simmer for 10.
-    - Boil the noodles for 5 minutes and top with the sauce, pickled leaves and peanuts.
+    - Fry the garlic and tofu in the oil for 4 minutes, add the tomato, five-spice and tamari and simmer for 10 minutes.
+    - Meanwhile boil the noodles for 5 minutes and top with the sauce, pickled leaves and peanuts.
 - title: Htamin thoke (hand-mixed rice salad)
   description: Rice, potato and glass noodles squeezed together with tamarind and red oil.
   cuisine: burmese
@@ -227,7 +227,7 @@
     tamarind-paste: 20
     tamari: 18
   steps:
-    - Boil the rice for 11 minutes, adding the noodles for the last 3, then drain and rinse cool.
+    - Boil the rice for 11 minutes, adding the noodles for the last 3 minutes, then drain and rinse cool.
     - Toast the gram flour until fragrant and tip out. Warm the oil with the paprika until red.
     - Mix everything by hand with the potato, papaya, tamarind and tamari, crushing the potato as you go.
 - title: Khayan thee thoke
@@ -247,7 +247,7 @@
     lime-juice: 22
     salt: 2
   steps:
-    - Char the aubergines over a flame or under the grill for 15 minutes, then peel and shred. Boil the rice for 11.
+    - Char the aubergines over a flame or under the grill for 15 minutes, then peel and shred. Boil the rice for 11 minutes.
     - Fry the garlic in the oil over medium-low heat until crisp.
     - Mix the flesh with the garlic and its oil, the shallot, sesame, lime juice and salt, and serve warm with the rice.
 - title: Kyazan hinga
@@ -270,7 +270,7 @@
     coriander: 8
   steps:
     - Soak the wood ear for 15 minutes in a hot bowlful from the kettle, then slice.
-    - Fry the onion and garlic in the oil for 4 minutes, add the water, tamari, tofu and wood ear and simmer for 6.
+    - Fry the onion and garlic in the oil for 4 minutes, add the water, tamari, tofu and wood ear and simmer for 6 minutes.
     - Add the noodles for 4 minutes, until clear, and finish with the pepper and coriander.
 - title: Pe hin cho with gourd
   description: A light Burmese lentil soup with bottle gourd and turmeric-fried onion.
@@ -290,7 +290,7 @@
     onion: 100, sliced
     turmeric: 1.5
   steps:
-    - Simmer the lentils, water and ginger for 12 minutes, then add the gourd and salt for 8 and the noodles for 4.
+    - Simmer the lentils, water and ginger for 12 minutes, then add the gourd and salt for 8 minutes and the noodles for 4 minutes.
     - Meanwhile fry the onion in the oil with the turmeric until frizzled.
     - Pour it, oil and all, over the soup.
 - title: Ohn no khao swe with tofu
@@ -316,7 +316,7 @@
   steps:
     - Soften most of the onion with the ginger in the oil for 8 minutes, then add the paprika, turmeric and tofu.
     - Whisk the gram flour into the water, pour in with the coconut milk and soy sauce and simmer for 16 minutes.
-    - Boil the noodles for 4 minutes, ladle the broth over and top with the raw onion and lime juice.
+    - Meanwhile boil the noodles for 4 minutes, ladle the broth over and top with the raw onion and lime juice.
 - title: Burmese golden egg curry
   description: Turmeric-fried eggs in a sweet shallot and tomato sauce.
   cuisine: burmese
@@ -337,7 +337,7 @@
     jasmine-rice-dry: 125
   steps:
     - Fry the eggs in the oil and turmeric for 4 minutes, until bubbled and gold, then remove and halve.
-    - Cook the shallot in the pan for 6 minutes, add the paprika, tomato, tamarind and salt and simmer for 10. Boil the rice for 11.
+    - Cook the shallot in the pan for 6 minutes, add the paprika, tomato, tamarind and salt and simmer for 10 minutes. Meanwhile boil the rice for 11 minutes.
     - Lay the eggs and chilli in the sauce for 2 minutes and serve with the rice.
 - title: Shwe payon thee hin
   description: Pumpkin and peanuts simmered with tamarind until the oil returns.
@@ -360,7 +360,7 @@
   steps:
     - Pound the shallot and garlic and fry in the oil with the turmeric over medium-low heat for 8 minutes.
     - Add the pumpkin, peanuts, tamarind, miso and water, cover for 12 minutes, then reduce uncovered until oil glints on top.
-    - Serve with the rice, boiled for 11 minutes.
+    - Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Khayan thee hnat
   description: Aubergines braised soft in onion and paprika oil with butter beans.
   cuisine: burmese
@@ -380,8 +380,8 @@
     jasmine-rice-dry: 170
   steps:
     - Fry the onion in the oil for 10 minutes and stir in the paprika and ground shiitake.
-    - Turn the aubergine in it, add the water and tamari, cover and braise on low for 22 minutes.
-    - Add the beans and cook uncovered for 6 minutes, until sizzling again. Boil the rice for 11 minutes to serve.
+    - Turn the aubergine in it, add the water and tamari, cover and braise on low for 22 minutes. Meanwhile boil the rice for 11 minutes and drain.
+    - Add the beans and cook uncovered for 6 minutes, until sizzling again. Serve with the rice.
 - title: Burmese potato and chana dal curry
   description: Potatoes and split chickpeas with lemongrass in a mild red gravy.
   cuisine: burmese
@@ -402,8 +402,8 @@
     jasmine-rice-dry: 190
   steps:
     - Boil the chana dal for 30 minutes and drain. Meanwhile fry the onion and lemongrass in the oil until reddish.
-    - Add the paprika, potato, dal, water and salt and simmer for 22 minutes, until the potato is soft.
-    - Dust with the garam masala and serve with the rice, boiled for 11 minutes.
+    - Add the paprika, potato, dal, water and salt and simmer for 22 minutes, until the potato is soft. Meanwhile boil the rice for 11 minutes and drain.
+    - Dust with the garam masala and serve with the rice.
 - title: Chin baung kyaw with sorrel
   description: Sour leaves fried down with bamboo shoots, chilli and tofu.
   cuisine: burmese
@@ -422,7 +422,7 @@
     green-chilli: 10, slit
     salt: 2
   steps:
-    - Boil the rice for 11 minutes. Brown the tofu and onion in the oil over medium-high heat for 7.
+    - Boil the rice for 11 minutes. Meanwhile brown the tofu and onion in the oil over medium-high heat for 7 minutes.
     - Add the bamboo shoots, sorrel, spinach, chilli and salt and fry for 8 minutes, until khaki and quite dry.
     - Serve in small spoonfuls with plenty of the rice.
 - title: Thee sone hin
@@ -445,9 +445,9 @@
     salt: 3.5
     jasmine-rice-dry: 150
   steps:
-    - Fry the garlic and chillies in the oil for 1 minute, add the lentils, daikon, taro and water and simmer for 17.
+    - Fry the garlic and chillies in the oil for 1 minute, add the lentils, daikon, taro and water and simmer for 17 minutes.
     - Add the okra, tamarind and salt and cook for 8 minutes, until the taro is completely soft.
-    - Boil the rice for 11 minutes and serve in deep plates with the curry.
+    - Meanwhile boil the rice for 11 minutes and serve in deep plates with the curry.
 - title: Water spinach and mushrooms with coconut rice
   description: Flash-fried greens and smoked tofu beside rich Burmese ohn htamin.
   cuisine: burmese
@@ -541,7 +541,7 @@
     salt: 2
     water: 150, ice-cold
     bottle-gourd: 330, in fingers
-    groundnut-oil: 38
+    groundnut-oil: 38, absorbed in frying, plus extra for shallow-frying
     tamarind-paste: 20
     garlic: 4, crushed
     sugar: 8

@@ -124,7 +124,7 @@
     sunflower-oil: 22
   steps:
     - Knead the flour, baking powder and water to a soft dough and rest it for 15 minutes.
-    - Grill the tomatoes and scotch bonnet on high for 12 minutes, until charred. Skin and crush with the onion and salt.
+    - Meanwhile, grill the tomatoes and scotch bonnet on high for 12 minutes, until charred. Skin and crush with the onion and salt.
     - Fry the garlic in the oil until brown and pour it, spitting, over the tomatoes.
     - Roll one thick round of dough per serving and cook in a dry pan over medium-high heat for 2 minutes a side, until puffed.
 - title: Hearts of palm buljol
@@ -147,7 +147,7 @@
   steps:
     - Flake the hearts of palm with a fork and mix with the yellow pepper, tomato, onion and nori.
     - Heat the oil over high heat for 1 minute, until shimmering, pour it over and toss with the lime juice.
-    - Toast the bread and load it with the avocado and buljol.
+    - Toast the bread until golden and load it with the avocado and buljol.
 - title: Mangú with pickled onions and fried tofu
   description: Dominican green plantain mash with vinegary red onions and smoky fried slices.
   cuisine: caribbean
@@ -247,7 +247,7 @@
     water: 300, warm
     tamarind-paste: 35
     brown-sugar: 35
-    sunflower-oil: 50, absorbed in frying
+    sunflower-oil: 50, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Beat the gram flour, plain flour, yeast, turmeric, garlic and salt with two-thirds of the water and leave for 1 hour, until doubled.
     - Simmer the tamarind paste, sugar and remaining water for 5 minutes, until syrupy.
@@ -267,7 +267,7 @@
     nutmeg: 0.5
     water: 130
     vanilla-extract: 4
-    sunflower-oil: 40, absorbed in frying
+    sunflower-oil: 40, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Mix the flour, cornmeal, sugar and nutmeg, bind with the water and vanilla and rest for 15 minutes.
     - Roll between your palms into slim, tapering fingers.

@@ -71,7 +71,7 @@
     - Soak the beans for 8 hours and drain. Cover with the measured water and boil hard for 10 minutes.
     - Add the garlic and allspice and simmer for 60 minutes, until a bean crushes easily.
     - Add the coconut milk, carrot, spring onion, thyme, scotch bonnet and salt and cook uncovered for 30 minutes, until thick and pink.
-    - Boil the rice for 11 minutes and drain. Remove the scotch bonnet and serve.
+    - Meanwhile, boil the rice for 11 minutes and drain. Remove the scotch bonnet and serve.
 - title: Brown stew tofu
   description: Fried tofu in a glossy, dark gravy of peppers, ginger and thyme.
   cuisine: caribbean
@@ -94,7 +94,7 @@
     brown-rice-dry: 240
   steps:
     - Put the rice on to boil for 25 minutes.
-    - Toss the tofu in the cornflour and fry in the oil over medium-high heat for 9 minutes, until well browned. Lift out.
+    - Meanwhile, toss the tofu in the cornflour and fry in the oil over medium-high heat for 9 minutes, until well browned. Lift out.
     - Fry the onion, red pepper and ginger for 4 minutes, then add the soy sauce, ketchup, thyme, allspice and water.
     - Return the tofu and simmer for 12 minutes, until the gravy is sticky. Serve on the drained rice.
 - title: Vegetable rundown
@@ -145,7 +145,7 @@
     - Cover the soya chunks with boiling water for 10 minutes and wring them out.
     - Fry the curry powder in the oil over medium heat for 1 minute, until a shade darker, then add the onion, ginger, scotch bonnet and chunks for 5 minutes.
     - Add the potato, allspice, thyme, water and salt and simmer for 20 minutes, crushing a few pieces of potato into the gravy.
-    - Serve with the rice, boiled for 11 minutes and drained.
+    - Meanwhile, boil the rice for 11 minutes, drain and serve it alongside.
 - title: Channa and aloo roti
   description: Trinidadian chickpea and potato curry folded into a soft flatbread parcel.
   cuisine: caribbean
@@ -312,7 +312,7 @@
     - Fry the seitan in half the oil over high heat for 4 minutes, until the ends frizzle, and remove.
     - Soften the onion, red pepper and garlic in the remaining oil over medium heat for 8 minutes. Add the cumin and wine and boil for 2 minutes.
     - Add the passata, olives and seitan, cover and simmer for 15 minutes.
-    - Boil the rice for 11 minutes in the meantime, drain and serve alongside.
+    - Meanwhile, boil the rice for 11 minutes, drain and serve alongside.
 - title: Moros y cristianos with sweet plantain
   description: Cuban black beans and rice cooked together, with caramelised maduros.
   cuisine: caribbean
@@ -360,7 +360,7 @@
   steps:
     - Fry the potato in the oil over medium-high heat for 9 minutes, until crisp, and scoop out.
     - Soften the onion for 3 minutes, then add the soya mince, tomatoes, water, raisins, olives, cumin, cinnamon and salt.
-    - Simmer for 12 minutes, until moist but not wet, boiling the rice alongside for 11.
+    - Simmer for 12 minutes, until moist but not wet, boiling the rice alongside for 11 minutes.
     - Fold the potato back in and serve with the drained rice.
 - title: Mofongo with mushrooms in salsa criolla
   description: A garlicky dome of pounded plantain in a moat of tomato and pepper sauce.
@@ -429,7 +429,7 @@
     water: 540
     salt: 3
   steps:
-    - Brown the tofu in the oil in a heavy pot over medium-high heat for 4 minutes, then add the onion, red pepper and coriander for 4 more.
+    - Brown the tofu in the oil in a heavy pot over medium-high heat for 4 minutes, then add the onion, red pepper and coriander for 4 minutes more.
     - Stir in the paprika, tomato purée, capers, pigeon peas, rice, water and salt and boil until the surface is dry.
     - Heap into a mound, cover and cook on low for 20 minutes.
     - Raise the heat for 3 minutes to crisp the base, and share that out too.
@@ -453,9 +453,9 @@
     white-rice-dry: 240
     avocado: 160, sliced
   steps:
-    - Fry the onion and garlic in the oil over medium heat for 4 minutes, then the tomato purée and oregano for 1.
+    - Fry the onion and garlic in the oil over medium heat for 4 minutes, then the tomato purée and oregano for 1 minute.
     - Add the beans, squash, water and salt and simmer briskly for 18 minutes, pressing the squash against the pan until the sauce is creamy.
-    - Boil the rice for 11 minutes and drain.
+    - Meanwhile, boil the rice for 11 minutes and drain.
     - Plate the rice, beans and avocado in three bands, like the flag.
 - title: Yuca con mojo with black beans
   description: Tender cassava drenched in hot garlic, onion and citrus oil.
@@ -505,7 +505,7 @@
     - Blend the parsley, spring onion, garlic and oil and fry with the tomato purée and cloves over medium heat for 3 minutes.
     - Add the aubergine, chayote, cabbage, water and salt, cover and braise on low for 35 minutes.
     - Mash the vegetables in the pot, add the beans and cook uncovered for 10 minutes, until thick.
-    - Boil the rice for 11 minutes, drain and spoon the legim over it.
+    - Meanwhile, boil the rice for 11 minutes, drain and spoon the legim over it.
 - title: Mayi moulen with sòs pwa
   description: Haitian savoury cornmeal with spinach, under a smooth black bean sauce.
   cuisine: caribbean
@@ -527,7 +527,7 @@
   steps:
     - Fry the shallot and garlic in the oil over medium heat for 4 minutes and put half in a blender.
     - Add three-quarters of the water and half the salt to the pan, whisk in the cornmeal and stir on low for 20 minutes, adding the spinach at the end.
-    - Blend the beans, coconut milk, cloves and remaining water and salt with the reserved shallot, and simmer for 8 minutes, until like cream.
+    - Meanwhile, blend the beans, coconut milk, cloves and remaining water and salt with the reserved shallot, and simmer for 8 minutes, until like cream.
     - Pour the sauce over mounds of cornmeal.
 - title: Cou-cou with creole chickpeas
   description: Barbados's firm okra and cornmeal mound with a buttery tomato and onion gravy.
@@ -549,7 +549,7 @@
     chickpeas-cooked: 500
   steps:
     - Soften the onion in half the vegan butter for 5 minutes. Add the tomato, thyme, hot sauce, chickpeas and half the salt, cover and simmer for 15 minutes.
-    - Boil the okra in half the water with the remaining salt for 6 minutes. Soak the cornmeal in the rest.
+    - Meanwhile, boil the okra in half the water with the remaining salt for 6 minutes. Soak the cornmeal in the rest.
     - Beat the wet cornmeal into the okra and stir over low heat for 14 minutes, until it leaves the sides clean. Add the remaining butter.
     - Mould in a bowl, turn out and spoon the chickpeas into a hollow on top.
 - title: Trini macaroni pie with tomato salad
@@ -624,4 +624,4 @@
     - Let the sugar melt in the oil over medium heat for 2 minutes, until chestnut brown.
     - Add the lentils, pumpkin, spring onion and garlic and stir for 3 minutes.
     - Add the ketchup, water and salt and simmer for 15 minutes, until the pumpkin has vanished.
-    - Boil the rice for 10 minutes, drain and serve with the lentils and cucumber.
+    - Meanwhile, boil the rice for 10 minutes, drain and serve with the lentils and cucumber.

@@ -138,7 +138,7 @@
   steps:
     - Put the spinach, okra, pumpkin, onion, thyme, coconut milk, water and salt in a pot with the scotch bonnet on top.
     - Cover and simmer over medium-low heat for 25 minutes, until the okra seeds turn pink.
-    - Boil the rice for the same time and drain.
+    - Meanwhile, boil the rice for 25 minutes and drain.
     - Remove the scotch bonnet, whisk the callaloo to a rough purée and ladle over the rice.
 - title: Aloo pies
   description: Long, soft fried turnovers of cumin potato, split and topped with chickpeas.
@@ -185,7 +185,7 @@
     white-rice-dry: 100
   steps:
     - Cook most of the onion with the green pepper and garlic in the oil over medium heat for 8 minutes, until sweet.
-    - Add the cumin, oregano, beans, water and salt and simmer for 15 minutes. Boil the rice separately for 11 minutes.
+    - Add the cumin, oregano, beans, water and salt and simmer for 15 minutes. Meanwhile boil the rice for 11 minutes.
     - Work a masher through the soup until creamy, then add the vinegar.
     - Serve with the drained rice and remaining raw onion.
 - title: Cubano with mojo mushrooms
@@ -366,7 +366,7 @@
     black-pepper: 1
     salt: 3
   steps:
-    - Set the rice to boil for 11 minutes. Fry the onion and red pepper in the oil over medium heat for 3 minutes.
+    - Set the rice to boil for 11 minutes. Meanwhile fry the onion and red pepper in the oil over medium heat for 3 minutes.
     - Add the cabbage, still wet from washing, with the carrot, beans, thyme, black pepper and salt.
     - Cover tightly and cook for 9 minutes, stirring once, until soft with a little bite.
     - Drain the rice and serve the cabbage over it.

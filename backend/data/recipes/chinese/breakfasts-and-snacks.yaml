@@ -409,7 +409,7 @@
     dumpling-wrappers: 150
     peas: 25
   steps:
-    - Cook the rice in the water, covered, on the lowest heat for 15 minutes and rest for 10.
+    - Cook the rice in the water, covered, on the lowest heat for 15 minutes and rest for 10 minutes.
     - Fry the shiitake and bamboo shoots in the sesame oil over medium heat for 5 minutes, then mix in the soy sauce, sugar and rice.
     - Roll the rims of the wrappers thinner, cup each round a ball of filling and squeeze to form a neck. Crown with peas.
     - Steam on baking paper for 8 minutes, until the pleats are translucent.

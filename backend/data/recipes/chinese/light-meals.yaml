@@ -101,7 +101,7 @@
     sesame-seeds: 10
   steps:
     - Whack the cucumber with a rolling pin until it splits, chop roughly, toss with the salt and leave in a sieve for 10 minutes.
-    - Boil the rice for 10 minutes. In another pan simmer the tofu for 3 minutes, then drain and tear it into chunks.
+    - Meanwhile boil the rice for 10 minutes. In another pan simmer the tofu for 3 minutes, then drain and tear it into chunks.
     - Mix the garlic, vinegar, tamari, sugar and chilli oil and turn the cucumber and tofu through it.
     - Pile on the drained rice with all the juices and the sesame seeds.
 - title: Hot and sour shredded potatoes with rice
@@ -251,7 +251,7 @@
     salt: 2
   steps:
     - Put the rice on to boil for 11 minutes. Toast the pine nuts in a dry wok over low heat for 3 minutes, until golden, and tip them out.
-    - Raise the heat, add the oil and fry the carrot for 2 minutes, then the sweetcorn and peas for 4, until hot and shiny.
+    - Raise the heat, add the oil and fry the carrot for 2 minutes, then the sweetcorn and peas for 4 minutes, until hot and shiny.
     - Toss in the spring onion, salt and pine nuts and serve over the drained rice.
 - title: Spring onion broad beans with rice
   description: A Shanghai spring dish of broad beans braised in sweet onion oil until their skins split.
@@ -272,7 +272,7 @@
     - Boil the rice for 10 minutes, drain and keep it covered.
     - Soften half the spring onion in the oil over medium-low heat for 3 minutes, then turn the beans in it for 1 minute.
     - Add the water, sugar and salt, cover and simmer for 6 minutes, until the skins wrinkle and burst.
-    - Boil off the liquid, stir in the remaining spring onion and spoon on to the rice.
+    - Boil until the liquid has gone, stir in the remaining spring onion and spoon on to the rice.
 - title: Celery and smoked tofu stir-fry
   description: The everyday pairing of crunchy celery and firm, smoky tofu with a little red chilli.
   cuisine: chinese
@@ -335,7 +335,7 @@
     coriander: 10, chopped
   steps:
     - Boil the millet for 14 minutes, drain and leave covered to fluff.
-    - Steam the aubergine on a plate over high heat for 12 minutes, until a chopstick meets no resistance, adding the edamame halfway.
+    - Meanwhile steam the aubergine on a plate over high heat for 12 minutes, until a chopstick meets no resistance, adding the edamame halfway.
     - Stir the tahini, garlic, tamari and vinegar with enough of the juices from the plate to make a cream.
     - Tear the aubergine into strips, lay it on the millet with the edamame and cover with the dressing and coriander.
 - title: Yunnan grandma's potatoes
@@ -400,7 +400,7 @@
     - Knead the flour, yeast, sugar and water for 8 minutes and leave for 1 hour, until doubled.
     - Blanch the pak choi for 40 seconds, chop finely and wring dry. Fry the shiitake in the sesame oil over medium heat for 4 minutes and mix with the greens, tofu and soy sauce.
     - Roll egg-sized pieces of dough into rounds with thin edges, fill and pleat shut. Rest on squares of baking paper for 15 minutes.
-    - Steam over medium heat for 12 minutes and wait 5 more before lifting the lid, so that they do not collapse.
+    - Steam over medium heat for 12 minutes and wait 5 minutes more before lifting the lid, so that they do not collapse.
 - title: Ginger quinoa fried rice with edamame
   description: Cooked quinoa toasted in the wok with frizzled ginger, broccoli and edamame.
   cuisine: chinese

@@ -20,7 +20,7 @@
   steps:
     - Soak the soya mince for 8 minutes, squeeze dry and fry in the rapeseed oil over medium-high heat for 5 minutes, until crisp. Stir in the hoisin.
     - Divide the tahini, chilli oil, soy sauce, vinegar, garlic and Sichuan pepper between bowls.
-    - Boil the noodles for 4 minutes, adding the pak choi for the last one, and whisk a small ladle of the cooking liquid into each bowl.
+    - Boil the noodles for 4 minutes, adding the pak choi for the last minute, and whisk a small ladle of the cooking liquid into each bowl.
     - Pile in the drained noodles and greens, top with the mince and mix at the table.
 - title: Shanghai spring onion oil noodles
   description: Spring onions fried slowly to a sweet, brown tangle and tossed through glossy noodles.
@@ -133,7 +133,7 @@
   steps:
     - Simmer the split peas in the water for 8 minutes, until half of them have collapsed.
     - Fry the mushrooms in the chilli oil over medium-high heat for 5 minutes, then add the doubanjiang, ginger and garlic for 1 minute.
-    - Boil the noodles for 4 minutes, wilt the spinach in the same pan and drain both.
+    - Meanwhile boil the noodles for 4 minutes, wilt the spinach in the same pan and drain both.
     - Spoon the peas over one side of the noodles and the mushrooms over the other, and dust with the Sichuan pepper.
 - title: Singapore noodles
   description: Hong Kong's curry-yellow rice vermicelli with peppers, beansprouts and smoked tofu.
@@ -199,7 +199,7 @@
     sesame-oil: 8
   steps:
     - Soak the wood ear and shiitake in the water for 15 minutes, slice them thinly and pour the liquid into a pan, leaving any grit behind.
-    - Add both mushrooms, the bamboo shoots, tofu and soy sauce and simmer for 5 minutes, then the noodles for 3 more.
+    - Add both mushrooms, the bamboo shoots, tofu and soy sauce and simmer for 5 minutes, then the noodles for 3 minutes more.
     - Mix the cornflour with half the vinegar, stir it in and bubble until glossy.
     - Take off the heat before adding the white pepper, sesame oil and remaining vinegar, so that they stay sharp.
 - title: Mushroom wonton soup
@@ -355,10 +355,10 @@
     water: 750
     wheat-noodles-dry: 130
   steps:
-    - Fry the tofu in the oil over medium-high heat for 4 minutes, then add the potato, carrot and leek for 3 more.
+    - Fry the tofu in the oil over medium-high heat for 4 minutes, then add the potato, carrot and leek for 3 minutes more.
     - Stir in the chilli flakes and five-spice, pour the vinegar down the side of the pan and let it hiss for 30 seconds.
     - Add the soy sauce and water and simmer for 10 minutes, until the potato is tender.
-    - Boil the noodles separately for 4 minutes, drain and flood with the soup.
+    - Meanwhile boil the noodles separately for 4 minutes, drain and flood with the soup.
 - title: Chilli crisp noodles with edamame
   description: Shallot and garlic fried to a crunchy chilli oil and tossed with rice noodles and greens.
   cuisine: chinese

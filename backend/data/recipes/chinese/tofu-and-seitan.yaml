@@ -68,7 +68,7 @@
     water: 160
     sugar: 4
   steps:
-    - Soak the wood ear for 15 minutes, and meanwhile boil the rice for 11 and drain it.
+    - Soak the wood ear for 15 minutes, and meanwhile boil the rice for 11 minutes and drain it.
     - Fry the tofu in the oil over medium-high heat for 3 minutes a side, until puckered and gold. Push it up the side of the wok.
     - Fry the doubanjiang and garlic for 1 minute, then add the green pepper, bamboo shoots, torn wood ear, water and sugar.
     - Simmer everything for 5 minutes, until the sauce has mostly soaked in, and serve with the rice.
@@ -94,8 +94,8 @@
   steps:
     - Soak the shiitake in the water for 20 minutes and trim off the stalks.
     - Brown the tofu in the oil over medium-high heat for 4 minutes a side. Add the sugar, ginger and star anise and let the sugar melt.
-    - Add the rice wine, soy sauce, carrot, mushrooms and their liquid. Cover and simmer for 15 minutes, then boil uncovered for 5, until syrupy.
-    - Boil the jasmine rice for 10 minutes, drain and spoon the braise over it.
+    - Add the rice wine, soy sauce, carrot, mushrooms and their liquid. Cover and simmer for 15 minutes, then boil uncovered for 5 minutes, until syrupy.
+    - Meanwhile boil the jasmine rice for 10 minutes, drain and spoon the braise over it.
 - title: Salt and pepper tofu
   description: Dry, crunchy tofu tossed with fried garlic, chilli and onion in chip-shop style.
   cuisine: chinese
@@ -142,7 +142,7 @@
   steps:
     - Boil the rice for 11 minutes and drain.
     - Roll the tofu in the cornflour and fry in the oil over medium-high heat for 9 minutes, until crunchy. Set aside.
-    - Stir-fry the red pepper and onion for 2 minutes. Add the pineapple, ketchup, vinegar, sugar, tamari and pineapple juice and boil for 3, until the bubbles are large and slow.
+    - Stir-fry the red pepper and onion for 2 minutes. Add the pineapple, ketchup, vinegar, sugar, tamari and pineapple juice and boil for 3 minutes, until the bubbles are large and slow.
     - Turn the tofu through the sauce for a few seconds and serve with the rice.
 - title: General Tso's tofu
   description: Oven-crisped tofu in a dark, sweet and spicy garlic sauce, ringed with broccoli.
@@ -167,8 +167,8 @@
     water: 90
   steps:
     - Toss the tofu with two thirds of the oil, then the cornflour, and bake at 220°C (425°F) for 25 minutes, turning once.
-    - Boil the rice for 25 minutes and steam the broccoli for 4.
-    - Fry the garlic, ginger and chillies in the remaining oil over medium heat for 1 minute. Add the hoisin, soy sauce, vinegar, sugar and water and boil for 2.
+    - Meanwhile boil the rice for 25 minutes and steam the broccoli for 4 minutes.
+    - Fry the garlic, ginger and chillies in the remaining oil over medium heat for 1 minute. Add the hoisin, soy sauce, vinegar, sugar and water and boil for 2 minutes.
     - Stir in the tofu until sticky and serve on the drained rice with the broccoli.
 - title: Hunan tofu with black beans and chillies
   description: Peng's home-style tofu, salty and hot with fermented beans, fresh chilli and leek.
@@ -188,8 +188,8 @@
     water: 120
     soy-sauce: 8
   steps:
-    - Boil the rice for 11 minutes and drain. Fry the tofu in the oil over medium-high heat for 4 minutes a side and remove.
-    - Fry the black beans, chilli and garlic for 1 minute, until pungent, and add the leek for 2.
+    - Boil the rice for 11 minutes and drain. Meanwhile fry the tofu in the oil over medium-high heat for 4 minutes a side and remove.
+    - Fry the black beans, chilli and garlic for 1 minute, until pungent, and add the leek for 2 minutes.
     - Return the tofu with the water and soy sauce and simmer for 4 minutes, until almost dry. Serve with the rice.
 - title: Char siu tofu with pak choi
   description: Slabs of tofu roasted in a sticky five-spice barbecue glaze and sliced over rice.
@@ -213,7 +213,7 @@
     - Heat the oven to 210°C (410°F). Mix the hoisin, maple syrup, soy sauce, five-spice, paprika, garlic and sesame oil.
     - Score the tofu, coat with half the glaze and roast on a lined tray for 20 minutes.
     - Turn, brush on the rest and roast for 12 minutes more, until the corners blacken.
-    - Boil the rice for 10 minutes and the pak choi for 2. Drain and top with the sliced tofu.
+    - Meanwhile boil the rice for 10 minutes and the pak choi for 2 minutes. Drain and top with the sliced tofu.
 - title: Lion's head tofu balls with Chinese leaf
   description: Big, tender tofu and water chestnut balls braised on a mane of sweet cabbage.
   cuisine: chinese
@@ -238,7 +238,7 @@
     - Knead the tofu, water chestnuts, breadcrumbs, cornflour, ginger, spring onion and half the soy sauce until sticky. Press into satsuma-sized balls.
     - Fry in the oil over medium heat for 10 minutes, rolling gently, until brown all over.
     - Put the cabbage in a casserole with the rice wine, water and remaining soy sauce, sit the balls on top, cover and simmer for 15 minutes.
-    - Boil the white rice for 11 minutes, drain and serve with the balls and broth.
+    - Meanwhile boil the white rice for 11 minutes, drain and serve with the balls and broth.
 - title: Hakka stuffed peppers
   description: Pepper boats filled with tofu and mushroom, fried face down and glossed with black bean sauce.
   cuisine: chinese
@@ -304,7 +304,7 @@
     glass-noodles-dry: 120
     white-pepper: 1
   steps:
-    - Fry the ginger and star anise in the sesame oil in a casserole over medium heat for 1 minute, then the cabbage stalks for 4.
+    - Fry the ginger and star anise in the sesame oil in a casserole over medium heat for 1 minute, then the cabbage stalks for 4 minutes.
     - Add the water, tamari, firm tofu and tofu puffs, cover and simmer for 10 minutes.
     - Push in the noodles and cabbage leaves and cook for 5 minutes, until the noodles are swollen. Dust with the white pepper.
 - title: Sichuan water-boiled tofu in chilli broth
@@ -328,7 +328,7 @@
     sichuan-pepper: 3, crushed
   steps:
     - Boil the rice for 11 minutes and drain. Stir-fry the beansprouts in a little of the oil over high heat for 4 minutes, wilt in the lettuce and tip into a deep heatproof bowl.
-    - Fry the doubanjiang and ginger in a little more oil for 1 minute, add the water and tofu and simmer for 6. Pour over the vegetables.
+    - Fry the doubanjiang and ginger in a little more oil for 1 minute, add the water and tofu and simmer for 6 minutes. Pour over the vegetables.
     - Heap the garlic, chillies and Sichuan pepper on top. Heat the remaining oil until very hot and pour it over them. Serve with the rice.
 - title: Golden carrot and silken tofu braise
   description: The Buddhist take on crab roe tofu, with a sandy orange sauce of slow-fried carrot.
@@ -352,7 +352,7 @@
     - Boil the rice for 10 minutes and drain.
     - Fry the carrot and ginger in the oil over medium-low heat for 8 minutes, until it melts into a foaming paste.
     - Add most of the water with the tofu, peas and salt and simmer for 5 minutes.
-    - Swirl in the cornflour slaked in the remaining water, boil briefly, add the vinegar and spoon over the rice.
+    - Swirl in the cornflour slaked in the remaining water, boil for 1 minute, until thickened, add the vinegar and spoon over the rice.
 - title: Cantonese lemon tofu
   description: Crisp tofu cutlets sliced and covered in a clear, sharp lemon sauce.
   cuisine: chinese
@@ -372,7 +372,7 @@
     sugar: 30
     water: 120
   steps:
-    - Boil the rice for 10 minutes and the mangetout for 1, and drain.
+    - Boil the rice for 10 minutes and the mangetout for 1 minute, and drain.
     - Season the tofu with the salt and press into all but a spoonful of the cornflour. Fry in the oil over medium-high heat for 4 minutes a side.
     - Whisk the lemon juice, zest, sugar, water and remaining cornflour in a small pan and boil for 1 minute, until translucent.
     - Slice the cutlets, set on the rice with the mangetout and pour the sauce over.
@@ -418,7 +418,7 @@
     water: 150
     sesame-oil: 5
   steps:
-    - Boil the jasmine rice for 10 minutes and the broccoli for 2, and drain. Mix the soy sauce, rice wine, cornflour and water.
+    - Boil the jasmine rice for 10 minutes and the broccoli for 2 minutes, and drain. Mix the soy sauce, rice wine, cornflour and water.
     - Sear the seitan in the rapeseed oil over high heat for 4 minutes and add the garlic for 20 seconds.
     - Add the broccoli and sauce and toss for 1 minute, until it thickens and fills the florets. Finish with the sesame oil and serve with the rice.
 - title: Black pepper seitan with onions
@@ -440,7 +440,7 @@
     rice-wine: 36
     sugar: 5
   steps:
-    - Parboil the potato for 6 minutes, drain and fry in the oil over medium-high heat for 8, until golden.
+    - Parboil the potato for 6 minutes, drain and fry in the oil over medium-high heat for 8 minutes, until golden.
     - Add the seitan, onion and red pepper and fry on high for 5 minutes.
     - Melt the vegan butter in a gap and toast the black pepper in it for 20 seconds. Add the soy sauce, rice wine and sugar and toss until coated.
 - title: Crispy aromatic seitan pancakes
@@ -490,7 +490,7 @@
     - Brown the seitan in the oil over medium-high heat for 5 minutes. Add the doubanjiang, star anise, cumin and chillies for 1 minute.
     - Add the tomato, potato, beer and water, cover and simmer for 20 minutes, until the potato starts to thicken the sauce.
     - Stir in the green pepper and garlic and cook uncovered for 4 minutes.
-    - Boil the noodles for 5 minutes, drain on to a big platter and tip the stew over them.
+    - Meanwhile boil the noodles for 5 minutes, drain on to a big platter and tip the stew over them.
 - title: Shanghai braised wheat gluten with peanuts
   description: Kao fu, a sweet, dark braise with two kinds of mushroom that is as good cool as hot.
   cuisine: chinese
@@ -514,7 +514,7 @@
     - Soak the shiitake and wood ear in the water for 20 minutes and cut into bite-sized pieces.
     - Fry the seitan in the oil over medium heat for 7 minutes, until firm and brown.
     - Add both mushrooms with their strained liquid, the peanuts, bamboo shoots, cinnamon, soy sauce and sugar. Simmer, covered, for 22 minutes, then boil until just glazed.
-    - Boil the rice for 11 minutes and drain while the braise cools a little.
+    - While the braise cools a little, boil the rice for 11 minutes and drain. Serve them together.
 - title: Crispy chilli tempeh
   description: Thin, crunchy strips of tempeh and carrot in a sticky sweet chilli sauce.
   cuisine: chinese
@@ -555,9 +555,9 @@
     hoisin-sauce: 12
     leek: 280, sliced on a steep slant
   steps:
-    - Simmer the tempeh with the ginger for 10 minutes, drain and slice as thinly as you can. Boil the rice for 11 minutes and drain.
+    - Simmer the tempeh with the ginger for 10 minutes, drain and slice as thinly as you can. Meanwhile boil the rice for 11 minutes and drain.
     - Fry the slices in the oil over medium-high heat for 6 minutes, until browned and curling.
-    - Add the doubanjiang, black beans and hoisin and stir for 1 minute, then the leek for 3, until just tender. Serve with the rice.
+    - Add the doubanjiang, black beans and hoisin and stir for 1 minute, then the leek for 3 minutes, until just tender. Serve with the rice.
 - title: Ants climbing a tree (glass noodles with soya mince)
   description: Spicy glass noodles with savoury crumbs clinging to every strand.
   cuisine: chinese
@@ -577,7 +577,7 @@
     celery: 110, finely diced
   steps:
     - Soak the noodles and soya mince in separate bowls for 10 minutes. Drain, and squeeze the mince.
-    - Fry the mince in the oil over medium-high heat for 5 minutes, then add the doubanjiang, ginger and garlic for 1.
+    - Fry the mince in the oil over medium-high heat for 5 minutes, then add the doubanjiang, ginger and garlic for 1 minute.
     - Pour in the water and soy sauce, add the noodles and simmer for 4 minutes, lifting and turning, until the pan is dry. Stir in the celery for crunch.
 - title: Zhajiangmian (Beijing fried sauce noodles)
   description: Thick noodles with slow-fried bean sauce and a ring of crisp raw vegetables.
@@ -601,7 +601,7 @@
   steps:
     - Fry the tofu and mushrooms in the oil over medium-high heat for 8 minutes, until browned.
     - Add the spring onion, doenjang, hoisin and water and stir on low for 12 minutes, until the oil separates from the sauce.
-    - Boil the noodles and edamame for 5 minutes and drain.
+    - Meanwhile boil the noodles and edamame for 5 minutes and drain.
     - Put a ladle of sauce in the centre of each bowl of noodles and surround with the cucumber and radish.
 - title: Seitan chow fun
   description: Wide rice noodles dry-fried over fierce heat with seitan, ginger and beansprouts.
@@ -644,7 +644,7 @@
     rapeseed-oil: 26
     black-vinegar: 45
   steps:
-    - Mix the flour with a little over half the water, knead for 6 minutes and rest for 30. Toss the cabbage with the salt, leave for 15 minutes and wring out.
+    - Mix the flour with a little over half the water, knead for 6 minutes and rest for 30 minutes. Toss the cabbage with the salt, leave for 15 minutes and wring out.
     - Combine the cabbage, tofu, ginger, spring onion, soy sauce and sesame oil.
     - Roll cherry-sized pieces of dough into thin rounds, fill and pinch shut along the top.
     - Fry in rows in the rapeseed oil over medium heat for 2 minutes. Add the remaining water, cover for 7 minutes, then uncover until sizzling and crisp. Dip in the vinegar.
@@ -692,7 +692,7 @@
     rice-wine: 24
     coriander: 12
   steps:
-    - Boil the potato and lotus root for 4 minutes, with the broccoli for the last one, and drain until dry.
+    - Boil the potato and lotus root for 4 minutes, with the broccoli for the last minute, and drain until dry.
     - Fry the potato in the oil over medium-high heat for 6 minutes, until browned, and push aside.
     - Lower the heat and fry the doubanjiang, chillies, Sichuan pepper, fennel seeds and garlic for 2 minutes.
     - Add the lotus root, broccoli, tofu puffs and rice wine and toss everything on high for 3 minutes. Top with the coriander.
@@ -717,7 +717,7 @@
     spinach: 300
     rice-noodles-dry: 220
   steps:
-    - Cook the tomato and onion in the oil over medium heat for 12 minutes, until collapsed. Add the tomato puree and water and simmer for 15.
+    - Cook the tomato and onion in the oil over medium heat for 12 minutes, until collapsed. Add the tomato puree and water and simmer for 15 minutes.
     - Mix the tahini, tamari and garlic with a little broth for dipping.
     - Keep the pot bubbling and cook the tofu and enoki in it for 4 minutes and the spinach for 30 seconds, lifting them out to dip.
     - Finally boil the noodles in the broth for 5 minutes and ladle out as soup.
@@ -743,8 +743,8 @@
     glass-noodles-dry: 70
     mangetout: 120
   steps:
-    - Soak the shiitake and wood ear in the water for 20 minutes and slice. Boil the rice for 10 minutes and drain.
-    - Fry the ginger and both mushrooms in the sesame oil over medium-high heat for 2 minutes, then add the miso, cabbage and carrot for 3.
+    - Soak the shiitake and wood ear in the water for 20 minutes and slice. Meanwhile boil the rice for 10 minutes and drain.
+    - Fry the ginger and both mushrooms in the sesame oil over medium-high heat for 2 minutes, then add the miso, cabbage and carrot for 3 minutes.
     - Add the tofu puffs, water chestnuts and soaking liquid, cover and simmer for 6 minutes.
     - Stir in the noodles and mangetout and cook for 4 minutes, until the liquid is absorbed. Serve with the rice.
 - title: Egg foo young with gravy

@@ -42,7 +42,7 @@
     water: 100
   steps:
     - Boil the rice for 11 minutes and drain. Meanwhile fry the potato in half the oil over medium heat for 10 minutes, until tender, and remove.
-    - Dust the aubergine with the cornflour and fry in the remaining oil for 7 minutes, adding the green pepper for the last 2.
+    - Dust the aubergine with the cornflour and fry in the remaining oil for 7 minutes, adding the green pepper for the last 2 minutes.
     - Return the potato with the tamari, sugar, water and half the garlic and toss until glossy.
     - Stir in the remaining raw garlic and serve with the rice.
 - title: Dry-fried green beans
@@ -64,8 +64,8 @@
     tamari: 18
   steps:
     - Boil the rice for 11 minutes and drain.
-    - Fry the beans in half the oil over medium-high heat for 10 minutes, turning occasionally, until puckered and fully tender. Tip out.
-    - Crisp the tempeh in the remaining oil for 4 minutes, then add the sauerkraut, chillies, Sichuan pepper and garlic for 1.
+    - Meanwhile fry the beans in half the oil over medium-high heat for 10 minutes, turning occasionally, until puckered and fully tender. Tip out.
+    - Crisp the tempeh in the remaining oil for 4 minutes, then add the sauerkraut, chillies, Sichuan pepper and garlic for 1 minute.
     - Return the beans with the tamari, toss until dry and serve with the rice.
 - title: Dry pot cauliflower
   description: Charred, still-crunchy cauliflower with slivers of smoked tofu and fresh chilli.
@@ -86,7 +86,7 @@
     rice-wine: 20
   steps:
     - Boil the jasmine rice for 10 minutes and drain.
-    - Fry the cauliflower in two thirds of the oil over high heat for 7 minutes, until well spotted.
+    - Meanwhile fry the cauliflower in two thirds of the oil over high heat for 7 minutes, until well spotted.
     - Make a space, add the remaining oil and fry the tofu, chilli, garlic and onion for 3 minutes.
     - Splash in the soy sauce and rice wine, cover for 1 minute, toss and take the pan to the table with the rice.
 - title: Hand-torn cabbage with chilli and vinegar
@@ -130,7 +130,7 @@
   steps:
     - Toss the shiitake with the ginger, cornflour and half the soy sauce.
     - Boil the rice in the water in a heavy pot for 4 minutes, until craters appear. Spread the mushrooms and edamame on top, cover and cook on low for 12 minutes.
-    - Trickle the sesame oil round the inside edge and cook on medium for 5 minutes, until it crackles. Rest for 8.
+    - Trickle the sesame oil round the inside edge and cook on medium for 5 minutes, until it crackles. Rest for 8 minutes.
     - Blanch the Chinese broccoli for 2 minutes, lay it on top and pour on the remaining soy sauce mixed with the sugar.
 - title: Braised shiitake with pak choi
   description: A Cantonese banquet plate of whole glossy mushrooms inside a wreath of greens.
@@ -153,7 +153,7 @@
   steps:
     - Soak the shiitake in the water for 30 minutes, squeeze and snip off the stalks.
     - Fry them with the garlic in the oil over medium heat for 3 minutes. Add the soy sauce, sugar and soaking liquid, cover and simmer for 35 minutes, until velvety.
-    - Boil the jasmine rice for 10 minutes and the pak choi for 2. Drain and arrange the greens in a ring.
+    - Meanwhile boil the jasmine rice for 10 minutes and the pak choi for 2 minutes. Drain and arrange the greens in a ring.
     - Thicken the mushroom juices with the cornflour mixed into the rice wine, spoon into the centre and serve with the rice.
 - title: Chestnut and Chinese leaf braise
   description: A gentle Beijing autumn dish of melting cabbage, sweet chestnuts and butter beans.
@@ -174,7 +174,7 @@
     salt: 0.5
   steps:
     - Boil the millet for 14 minutes, drain and cover.
-    - Fry the chestnuts and ginger in the oil over medium heat for 2 minutes, then the cabbage for 4, until limp.
+    - Meanwhile fry the chestnuts and ginger in the oil over medium heat for 2 minutes, then the cabbage for 4 minutes, until limp.
     - Add the stock, beans, white pepper and salt, cover and simmer for 10 minutes.
     - Crush a few chestnuts into the juices to thicken them and serve over the millet.
 - title: Green bean braised noodles
@@ -263,9 +263,9 @@
     salt: 3
     wheat-noodles-dry: 230, thick
   steps:
-    - Fry the onion and yardlong beans in the oil over high heat for 5 minutes, then the red pepper, celery, cumin and garlic for 2.
+    - Fry the onion and yardlong beans in the oil over high heat for 5 minutes, then the red pepper, celery, cumin and garlic for 2 minutes.
     - Add the tomato, chickpeas and salt, cover and cook on medium for 10 minutes, until there is plenty of red juice.
-    - Boil the noodles for 5 minutes, rinse briefly for extra chew and ladle the topping over.
+    - Meanwhile boil the noodles for 5 minutes, rinse briefly for extra chew and ladle the topping over.
 - title: Uyghur carrot and chickpea polo
   description: Kashgar's pilaf of slowly fried carrots and dried apricots, with a raw onion salad.
   cuisine: chinese
@@ -286,9 +286,9 @@
     tomato: 260, thinly sliced
     green-chilli: 14, sliced
   steps:
-    - Fry two thirds of the onion in the oil over medium heat for 5 minutes, then the carrot and cumin for 12, until floppy.
+    - Fry two thirds of the onion in the oil over medium heat for 5 minutes, then the carrot and cumin for 12 minutes, until floppy.
     - Add the chickpeas, apricots, salt and water and bring to the boil. Level the rice on top without stirring.
-    - Cover and cook on low for 22 minutes, then rest for 8 and turn everything over.
+    - Cover and cook on low for 22 minutes, then rest for 8 minutes and turn everything over.
     - Toss the tomato, chilli and remaining onion and serve on the side.
 - title: Sticky orange cauliflower
   description: Roasted florets in a glossy orange and ginger sauce over edamame rice.
@@ -334,7 +334,7 @@
     water: 60
     sesame-seeds: 18
   steps:
-    - Boil the rice for 11 minutes, steaming the broccoli over it for the last 4.
+    - Boil the rice for 11 minutes, steaming the broccoli over it for the last 4 minutes.
     - Shake the chickpeas with the cornflour and fry in the sesame oil over medium heat for 6 minutes, until crusty.
     - Add the garlic, then the tamari, maple syrup, vinegar and water, and bubble for 2 minutes.
     - Stir in the sesame seeds and serve with the broccoli on the drained rice.
@@ -359,7 +359,7 @@
     salt: 1.4
   steps:
     - Boil the rice for 10 minutes and drain. Stir the cashews in the oil over medium-low heat for 3 minutes, until golden, and scoop out.
-    - Turn the heat to high and fry the ginger and carrot for 2 minutes, then the celery, red pepper and peas for 3.
+    - Turn the heat to high and fry the ginger and carrot for 2 minutes, then the celery, red pepper and peas for 3 minutes.
     - Add the stock mixed with the cornflour and salt, toss until it shines and return the cashews. Serve with the rice.
 - title: Xinjiang cumin mushroom skewers
   description: Night-market skewers crusted with cumin and chilli, pulled off into warm flatbread.
@@ -381,7 +381,7 @@
   steps:
     - Crush the cumin, chilli flakes and salt coarsely.
     - Concertina the mushrooms on to metal skewers with the tempeh and onion and brush with the oil.
-    - Grill on high for 8 minutes, turning, then sprinkle all over with the cumin mixture and grill for 5 more, until frizzled.
+    - Grill on high for 8 minutes, turning, then sprinkle all over with the cumin mixture and grill for 5 minutes more, until frizzled.
     - Warm the pitta underneath to catch the drips and serve with the tomato.
 - title: Steamed pumpkin with garlic and black beans
   description: Sweet squash and tofu steamed together under a salty, savoury topping.
@@ -470,7 +470,7 @@
     cornflour: 12
   steps:
     - Scramble the egg in half the oil over high heat, add the rice and fry for 5 minutes, until piping hot. Spread in a deep dish.
-    - Brown the mushrooms in the remaining oil for 4 minutes and add the asparagus and carrot for 2.
+    - Brown the mushrooms in the remaining oil for 4 minutes and add the asparagus and carrot for 2 minutes.
     - Stir in the water, soy sauce and cornflour, mixed, simmer for 2 minutes and pour over the rice.
 - title: Vegetable chop suey
   description: A crisp jumble of beansprouts, celery and bamboo with soya beans in a pale sauce.
@@ -492,8 +492,8 @@
     cornflour: 8
     water: 110
   steps:
-    - Boil the rice for 11 minutes. Stir the soy sauce, cornflour and water together.
-    - Stir-fry the onion, celery and mushrooms in the oil over high heat for 3 minutes, then the bamboo shoots, soya beans and beansprouts for 2.
+    - Boil the rice for 11 minutes. Meanwhile stir the soy sauce, cornflour and water together.
+    - Meanwhile stir-fry the onion, celery and mushrooms in the oil over high heat for 3 minutes, then the bamboo shoots, soya beans and beansprouts for 2 minutes.
     - Pour in the sauce, toss until it clears and serve at once on the drained rice.
 - title: Chinese takeaway mushroom curry
   description: Chunky onions, mushrooms and peas in that smooth, five-spiced yellow sauce.
@@ -515,8 +515,8 @@
     onion: 260, cut into squares
     peas: 360
   steps:
-    - Cook the flour in two thirds of the oil over medium-low heat for 4 minutes, then add the curry powder, five-spice and garlic powder for 1.
-    - Whisk in the stock and sugar and simmer for 10 minutes, until smooth. Boil the rice for 10 minutes and drain.
+    - Cook the flour in two thirds of the oil over medium-low heat for 4 minutes, then add the curry powder, five-spice and garlic powder for 1 minute.
+    - Whisk in the stock and sugar and simmer for 10 minutes, until smooth. Meanwhile boil the rice for 10 minutes and drain.
     - Sear the mushrooms and onion in the remaining oil over high heat for 5 minutes, leaving the onion a little crunchy.
     - Add the peas and sauce, bubble for 3 minutes and serve with the rice.
 - title: Hoisin jackfruit bao
@@ -542,7 +542,7 @@
     - Knead the flour, yeast, sugar and soya milk for 10 minutes and leave to rise for 1 hour.
     - Fry the jackfruit and onion in the oil over medium-high heat for 10 minutes, until browned. Stir in the beans, hoisin and five-spice and cool.
     - Flatten egg-sized pieces of dough, fill, gather the edges and twist shut. Prove on baking paper for 15 minutes.
-    - Steam for 12 minutes, rest under the lid for 4 and serve with the cucumber.
+    - Steam for 12 minutes, rest under the lid for 4 minutes and serve with the cucumber.
 - title: Five-spice tempeh and sweet potato tray bake
   description: Sweet potato, plums and tempeh roasted together until the fruit turns to sauce.
   cuisine: chinese
@@ -584,7 +584,7 @@
     sugar: 3
     salt: 2.6
   steps:
-    - Roast the potato in two thirds of the oil at 220°C (425°F) for 20 minutes. Add the beans, turn and roast for 18 more, until both are crisp.
+    - Roast the potato in two thirds of the oil at 220°C (425°F) for 20 minutes. Add the beans, turn and roast for 18 minutes more, until both are crisp.
     - Stir-fry the onion, red pepper, chilli and garlic in the remaining oil over high heat for 3 minutes.
     - Tip over the tray, sprinkle with the five-spice, white pepper, sugar and salt and shake well.
 - title: Ginger and spring onion lentil stir-fry
@@ -605,7 +605,7 @@
   steps:
     - Boil the rice for 10 minutes and drain.
     - Mix the ginger, spring onion and salt in a heatproof bowl. Heat the oil in a wok until shimmering and pour two thirds over them.
-    - Fry the lentils in what remains over high heat for 4 minutes, until some pop, then add the greens for 3.
+    - Fry the lentils in what remains over high heat for 4 minutes, until some pop, then add the greens for 3 minutes.
     - Stir in half the relish, pile on the rice and spoon the rest on top.
 - title: Tiger-skin peppers with fried eggs
   description: Hunan's blistered green peppers braised with crisp-edged eggs and black beans.
@@ -693,7 +693,7 @@
     water-chestnuts: 110, sliced
     salt: 2.4
   steps:
-    - Boil the rice for 10 minutes. In another pan boil the broad beans for 3 minutes, adding the asparagus and mangetout for the last one. Drain both.
+    - Boil the rice for 10 minutes. In another pan boil the broad beans for 3 minutes, adding the asparagus and mangetout for the last minute. Drain both.
     - Fry the almonds in the oil over medium heat for 2 minutes, then the garlic for 20 seconds.
     - Turn the heat to high, add the blanched vegetables, water chestnuts and salt and toss for 90 seconds. Serve with the rice.
 - title: Sichuan pepper Brussels sprouts with peanuts
@@ -715,7 +715,7 @@
     brown-sugar: 14
     roasted-peanuts: 32
   steps:
-    - Roast the sprouts, cut side down, and the chickpeas in the oil at 220°C (425°F) for 22 minutes, until dark and crisp. Boil the rice for 25 minutes.
+    - Roast the sprouts, cut side down, and the chickpeas in the oil at 220°C (425°F) for 22 minutes, until dark and crisp. Meanwhile boil the rice for 25 minutes.
     - Toast the Sichuan pepper and chilli flakes in a small pan for 30 seconds, add the vinegar, soy sauce and sugar and boil for 1 minute.
     - Toss with the sprouts, chickpeas and peanuts on the tray and serve over the drained rice.
 - title: Guizhou sour tomato and bean pot

@@ -17,7 +17,7 @@
   steps:
     - Mix the arepa flour, water and half the salt, rest for 5 minutes and pat into thin discs.
     - Cook in a smear of the oil over medium heat for 5 minutes a side, until toasted in spots.
-    - Stew the spring onion and tomato in the remaining oil for 5 minutes, then stir in the tofu, turmeric and remaining salt for 3.
+    - Stew the spring onion and tomato in the remaining oil for 5 minutes, then stir in the tofu, turmeric and remaining salt for 3 minutes.
     - Pile on to the arepas.
 - title: Calentado paisa
   description: Rice and red beans refried in tomato and onion, with avocado on top.
@@ -134,7 +134,7 @@
     salt: 4
     arepa-flour: 220
     water: 340, warm
-    sunflower-oil: 55, absorbed in frying
+    sunflower-oil: 55, absorbed in frying, plus extra to fill the pan 5 cm deep
     tomato: 140, finely chopped
     green-chilli: 10, finely chopped
     white-vinegar: 30
@@ -229,7 +229,7 @@
   steps:
     - Crack the barley with a few pulses in a blender.
     - Fry the spring onion in the oil for 3 minutes, add the barley, water and salt and simmer for 20 minutes.
-    - Add the potato for 12 minutes, then the fava beans, peas and cabbage for 8, stirring as it turns creamy.
+    - Add the potato for 12 minutes, then the fava beans, peas and cabbage for 8 minutes, stirring as it turns creamy.
     - Sprinkle each bowl with the coriander.
 - title: Papas chorreadas
   description: Skin-on potatoes and green beans drenched in a tomato, cream and cheese sauce.
@@ -248,7 +248,7 @@
     single-cream: 100
     mozzarella: 110, grated
   steps:
-    - Boil the potatoes for 18 minutes, joined by the green beans for the final 5.
+    - Boil the potatoes for 18 minutes, joined by the green beans for the final 5 minutes.
     - Meanwhile, melt the spring onion and tomato in the butter with the salt over medium heat for 9 minutes.
     - Stir in the cream and mozzarella until stringy.
     - Drain the vegetables, crack the potatoes open and pour the sauce over.
@@ -299,7 +299,7 @@
     avocado: 140
   steps:
     - Cook the tomato and spring onion in a third of the oil for 6 minutes. Add the beans, carrot, water and most of the salt and simmer for 20 minutes.
-    - Boil the rice for 11 minutes and drain.
+    - Meanwhile, boil the rice for 11 minutes and drain.
     - Fry the plantain in the remaining oil over medium heat for 2 minutes a side. Remove, then fry the tempeh with the cumin and remaining salt for 6 minutes, until like coarse crumbs.
     - Arrange everything in separate heaps with a wedge of avocado.
 - title: Sancocho valluno
@@ -349,7 +349,7 @@
   steps:
     - Boil the coconut milk over medium heat for 15 minutes, stirring, until it splits into oil and brown crumbs. Add the sugar for the last minute.
     - Add the rice, raisins, water and half the salt, cover and cook on low for 18 minutes.
-    - Fry the onion and red pepper in the oil for 6 minutes, add the tomato, beans and remaining salt and stew for 10.
+    - Fry the onion and red pepper in the oil for 6 minutes, add the tomato, beans and remaining salt and stew for 10 minutes.
     - Serve the beans beside the fluffed rice.
 - title: Arroz atollado
   description: Cali's sticky, spoonable rice with potato, mushrooms and smoked tofu.
@@ -373,7 +373,7 @@
     peas: 130
   steps:
     - Brown the tofu and mushrooms in the oil over high heat for 6 minutes.
-    - Add the spring onion, tomato, cumin and turmeric and cook to a paste.
+    - Add the spring onion, tomato, cumin and turmeric and cook for 5 minutes, until it forms a paste.
     - Add the rice, potato, water and salt and simmer uncovered for 22 minutes, stirring often.
     - Stir in the peas for 3 minutes and serve while still loose and wet.
 - title: Frijoles antioqueños with green plantain

@@ -70,7 +70,7 @@
   steps:
     - Whisk the rice flour, coconut milk, water, sugar, yeast and cardamom and leave for 1 hour, until foamy.
     - Put a little oil in each cup of a dimpled pan over medium-low heat and fill almost to the top.
-    - Cook for 4 minutes, flip with a skewer and give them 3 more.
+    - Cook for 4 minutes, flip with a skewer and give them 3 minutes more.
 - title: Githeri
   description: Kenyan maize and beans fried with tomato and topped with avocado.
   cuisine: east_african
@@ -109,7 +109,7 @@
     lime-juice: 12
   steps:
     - Fry the potato in the oil over medium-high heat for 15 minutes, until golden and tender.
-    - Beat the eggs with the salt, pour over and cook for 3 minutes, then invert and cook for 2.
+    - Beat the eggs with the salt, pour over and cook for 3 minutes, then invert and cook for 2 minutes.
     - Top with the tomato and onion tossed in the lime juice.
 - title: Mukimo
   description: Kikuyu green mash of potato, peas and leaves, studded with corn.
@@ -127,7 +127,7 @@
     spring-onion: 70, sliced
     salt: 3
   steps:
-    - Boil the potato for 16 minutes, adding the peas and spinach for the last 3. Drain and mash until evenly green.
+    - Boil the potato for 16 minutes, adding the peas and spinach for the last 3 minutes. Drain and mash until evenly green.
     - Fry the spring onion and sweetcorn in the oil with the salt for 5 minutes.
     - Beat into the mash and shape into mounds.
 - title: Kachumbari with beans and avocado
@@ -184,7 +184,7 @@
     salt: 2
     water: 150
     potato-boiled: 420, halved
-    sunflower-oil: 26
+    sunflower-oil: 26, absorbed in frying, plus extra for shallow-frying
     tamarind-paste: 25
     sugar: 8
     cayenne: 0.5
@@ -210,7 +210,7 @@
     salt: 1.5
     chapati: 130
   steps:
-    - Fry the onion and green pepper in the oil for 4 minutes, and the tomato and paprika for 4 more.
+    - Fry the onion and green pepper in the oil for 4 minutes, and the tomato and paprika for 4 minutes more.
     - Add the beans, water and salt and boil for 8 minutes, until the gravy thickens.
     - Slice the warm chapati into strips and ladle the beans over.
 - title: Sukuma wiki with ugali
@@ -230,8 +230,8 @@
     pinto-beans-cooked: 260
     salt: 3
   steps:
-    - Boil the water, add the cornmeal by handfuls and press and turn it for 8 minutes. Cover and leave on low for 6.
-    - Fry the onion and tomato in the oil for 6 minutes, add the kale, beans and salt and toss for 5, keeping it green.
+    - Boil the water, add the cornmeal by handfuls and press and turn it for 8 minutes. Cover and leave on low for 6 minutes.
+    - Fry the onion and tomato in the oil for 6 minutes, add the kale, beans and salt and toss for 5 minutes, keeping it green.
     - Turn out the ugali, cut into wedges and serve with the greens.
 - title: Maharagwe ya nazi
   description: Swahili red beans in cardamom coconut sauce with rice.
@@ -253,7 +253,7 @@
   steps:
     - Soften the onion in the oil, then cook the tomato, cardamom and turmeric with it for 5 minutes.
     - Add the beans, coconut milk and chilli and simmer over medium-low heat for 15 minutes, until blush pink and thick.
-    - Boil the rice for 11 minutes and serve under the beans.
+    - Meanwhile boil the rice for 11 minutes and serve under the beans.
 - title: Ndengu stew with chapati
   description: Kenyan green gram stew with carrot and coriander.
   cuisine: east_african
@@ -274,7 +274,7 @@
     chapati: 240
   steps:
     - Simmer the mung beans in the water for 35 minutes, until bursting.
-    - Fry the onion and carrot in the oil for 7 minutes, then the tomato, curry powder and salt for 5.
+    - Fry the onion and carrot in the oil for 7 minutes, then the tomato, curry powder and salt for 5 minutes.
     - Combine, simmer for 8 minutes, add the coriander and serve with the chapati.
 - title: Zanzibar vegetable pilau
   description: Brown, clove-scented rice with potatoes and soya chunks.
@@ -358,8 +358,8 @@
     white-rice-dry: 180
   steps:
     - Process the cavolo nero, leek and garlic to a coarse pulp.
-    - Simmer with the aubergine, water and salt for 30 minutes, then add the oil and peanut butter for 10.
-    - Serve with the rice, boiled for 11 minutes.
+    - Simmer with the aubergine, water and salt for 30 minutes, then add the oil and peanut butter for 10 minutes.
+    - Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Mchicha wa nazi
   description: Tanzanian spinach creamed with coconut and peanuts, over rice.
   cuisine: east_african
@@ -378,7 +378,7 @@
     roasted-peanuts: 45, ground
     salt: 1.5
   steps:
-    - Boil the rice for 11 minutes. Fry the onion, carrot and tomato in the oil for 6.
+    - Boil the rice for 11 minutes. Meanwhile fry the onion, carrot and tomato in the oil for 6 minutes.
     - Wilt in the spinach, then add the coconut milk, peanuts and salt and simmer for 5 minutes, until creamy.
     - Serve over the drained rice.
 - title: Somali bariis with chickpeas
@@ -463,7 +463,7 @@
     basmati-rice-dry: 150
   steps:
     - Char the sweetcorn in a dry, hot pan for 5 minutes.
-    - Blend the onion, tomato, chilli and turmeric, add to the pan and cook for 7 minutes. Add the coconut milk and salt and simmer for 10, while the rice boils.
+    - Blend the onion, tomato, chilli and turmeric, add to the pan and cook for 7 minutes. Add the coconut milk and salt and simmer for 10 minutes, while the rice boils.
     - Warm the eggs in the sauce, add the lemon juice and serve with the rice.
 - title: Kenyan minji stew
   description: Garden peas, potatoes and carrots in a simple tomato gravy with rice.
@@ -485,7 +485,7 @@
     coriander: 12, chopped
   steps:
     - Fry the spring onion, garlic and tomato purée in the oil for 3 minutes.
-    - Add the potato, carrot and stock and simmer for 14 minutes, then the peas for 6. Boil the rice for 11.
+    - Add the potato, carrot and stock and simmer for 14 minutes, then the peas for 6 minutes. Meanwhile boil the rice for 11 minutes.
     - Finish the stew with the coriander and serve with the rice.
 - title: Seitan mishkaki
   description: Tamarind and ginger skewers from Dar es Salaam, with roast sweet potato.
@@ -506,7 +506,7 @@
     green-pepper: 130, in squares
   steps:
     - Roast the sweet potato in half the oil at 220°C (425°F) for 28 minutes.
-    - Mix the tamarind, tomato purée, ginger, cumin, cayenne and remaining oil and marinate the seitan for 15 minutes.
+    - Meanwhile mix the tamarind, tomato purée, ginger, cumin, cayenne and remaining oil and marinate the seitan for 15 minutes.
     - Skewer with the green pepper and griddle over high heat for 9 minutes, turning, until sticky and charred.
 - title: Baked mandazi
   description: Pillowy coconut and cardamom triangles for teatime.

@@ -35,7 +35,7 @@
     baking-powder: 3
     coriander-seeds: 7, crushed
     sesame-seeds: 25
-    sunflower-oil: 50
+    sunflower-oil: 50, absorbed in frying, plus extra for shallow-frying
     tomato: 320, sliced
   steps:
     - Soak the fava beans for 12 hours and drain very well.
@@ -316,7 +316,7 @@
     chickpeas-cooked: 180
   steps:
     - Fry the onions in the oil over medium-high heat for 18 minutes, until brown and crisp. Lift out, keeping what is left in the pan.
-    - Boil the lentils for 14 minutes, add the rice and boil for 12 minutes more, then drain and toss with half the salt. Boil the pasta separately for 9 minutes and drain.
+    - Boil the lentils for 14 minutes, add the rice and boil for 12 minutes more, then drain and toss with half the salt. Meanwhile, boil the pasta for 9 minutes and drain.
     - Fry the garlic, cumin and cayenne in the onion pan for 1 minute. Add the vinegar, passata and remaining salt and simmer for 10 minutes.
     - Layer the lentil rice, pasta, sauce, chickpeas and onions in deep bowls.
 - title: Koshari asfar, Alexandrian lentil rice
@@ -502,7 +502,7 @@
   cuisine: egyptian
   meal: dinner
   servings: 4
-  minutes: 30
+  minutes: 35
   cover: bowl
   ingredients:
     white-rice-dry: 230

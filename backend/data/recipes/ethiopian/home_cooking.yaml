@@ -70,7 +70,7 @@
     egg: 220, beaten
     baguette: 100
   steps:
-    - Fry the onion and jalapeño in the ghee over medium-high heat for 3 minutes, then the tomato and berbere for 2.
+    - Fry the onion and jalapeño in the ghee over medium-high heat for 3 minutes, then the tomato and berbere for 2 minutes.
     - Add the eggs and stir briskly for 2 minutes, into small, firm curds. Serve with the baguette.
 - title: Addis ful with berbere
   description: Crushed fava beans with fried onion, green chilli and avocado.
@@ -129,7 +129,7 @@
     jalapeno: 20, minced
     wholemeal-pitta: 120
   steps:
-    - Whisk the gram flour, water and salt and stir over medium heat for 8 minutes, until very stiff. Spread on a plate to cool for 15.
+    - Whisk the gram flour, water and salt and stir over medium heat for 8 minutes, until very stiff. Spread on a plate to cool for 15 minutes.
     - Fluff with a fork, working in the oil, lemon juice, onion and jalapeño.
     - Scoop up with warm pitta.
 - title: Timatim fitfit
@@ -251,7 +251,7 @@
     ginger: 10, minced
     salt: 2
   steps:
-    - Boil the millet for 16 minutes. Scorch the beans in a dry pan for 4, until they lose their squeak.
+    - Boil the millet for 16 minutes. Meanwhile scorch the beans in a dry pan for 4 minutes, until they lose their squeak.
     - Add the oil, onion and carrot and fry over medium heat for 10 minutes.
     - Stir in the tomato purée, ginger and salt, cover for 10 minutes and serve on the drained millet.
 - title: Ayib be gomen with kita
@@ -292,7 +292,7 @@
     baking-powder: 5
     cider-vinegar: 25
   steps:
-    - Cook the onion in a dry pot for 8 minutes, add the oil, berbere and garlic and fry on low for 10.
+    - Cook the onion in a dry pot for 8 minutes, add the oil, berbere and garlic and fry on low for 10 minutes.
     - Add the lentils, salt and two-thirds of the water and simmer for 25 minutes, until thick.
     - Whisk the teff flour, baking powder, vinegar and remaining water. Pour thin rounds into a hot non-stick pan, cover once holes form and cook for 2 minutes without turning.
     - Spoon the lentils on to the pancakes.
@@ -314,8 +314,8 @@
     berbere: 11
     salt: 3
   steps:
-    - Simmer the teff in just under half the water, covered, for 18 minutes. Toast the gram flour in a dry pan for 4 and tip out.
-    - Fry the onion in the oil for 6 minutes, then the tomato, garlic and berbere for 3.
+    - Simmer the teff in just under half the water, covered, for 18 minutes. Toast the gram flour in a dry pan for 4 minutes and tip out.
+    - Meanwhile fry the onion in the oil for 6 minutes, then the tomato, garlic and berbere for 3 minutes.
     - Add the remaining water and salt, whisk in the flour and let it plop on low for 12 minutes. Serve over the teff.
 - title: Kik alicha
   description: Mild yellow split peas with turmeric, ginger and garlic.
@@ -337,8 +337,8 @@
     millet-dry: 220
   steps:
     - Soften the onion in the oil for 8 minutes without browning, then add the ginger, garlic and turmeric.
-    - Add the split peas and water and simmer for 50 minutes, until creamy, putting in the salt and jalapeño for the last 5.
-    - Boil the millet for 16 minutes, drain and serve under the peas.
+    - Add the split peas and water and simmer for 50 minutes, until creamy, putting in the salt and jalapeño for the last 5 minutes.
+    - Meanwhile boil the millet for 16 minutes, drain and serve under the peas.
 - title: Atakilt wat
   description: Cabbage, carrots and potatoes braised golden, with chickpeas.
   cuisine: ethiopian
@@ -381,7 +381,7 @@
     jalapeno: 20, sliced
   steps:
     - Cook the teff in three-quarters of the water, covered, for 18 minutes.
-    - Fry the onion and garlic in the oil for 5 minutes, add the spring greens, cardamom, salt and remaining water and cover for 14.
+    - Meanwhile fry the onion and garlic in the oil for 5 minutes, add the spring greens, cardamom, salt and remaining water and cover for 14 minutes.
     - Add the beans and jalapeño, cook until dry and serve on the teff.
 - title: Shimbra asa wat
   description: Little fish-shaped chickpea crackers simmered in a fiery Lenten sauce.
@@ -401,8 +401,8 @@
     brown-rice-dry: 140
   steps:
     - Knead the gram flour with a third of the oil, half the salt and just enough of the water to bind. Cut into small fish shapes and bake at 190°C (375°F) for 16 minutes.
-    - Cook the onion in the remaining oil for 15 minutes, add the berbere, tomato purée and remaining water and salt and simmer for 10.
-    - Boil the rice for 25 minutes. Give the shapes 12 minutes in the sauce, until tender.
+    - Cook the onion in the remaining oil for 15 minutes, add the berbere, tomato purée and remaining water and salt and simmer for 10 minutes.
+    - Meanwhile boil the rice for 25 minutes. Give the shapes 12 minutes in the sauce, until tender.
 - title: Ingudai tibs
   description: Sizzling mushrooms with rosemary, peppers and berbere over cracked wheat.
   cuisine: ethiopian
@@ -422,7 +422,7 @@
     salt: 2
   steps:
     - Boil the bulgur for 11 minutes and drain.
-    - Sear the mushrooms in the oil over very high heat for 6 minutes, then add the onion, green pepper and rosemary for 4.
+    - Sear the mushrooms in the oil over very high heat for 6 minutes, then add the onion, green pepper and rosemary for 4 minutes.
     - Toss with the berbere, tomato and salt for 2 minutes and serve, still spitting, on the bulgur.
 - title: Duba wat
   description: Squash and fava beans in a sweet, smoky berbere stew.
@@ -441,7 +441,7 @@
     salt: 3
     fava-beans-cooked: 280
   steps:
-    - Boil the barley for 35 minutes. Meanwhile cook the onion in the oil over medium-low heat for 12, then the berbere for 2.
+    - Boil the barley for 35 minutes. Meanwhile cook the onion in the oil over medium-low heat for 12 minutes, then the berbere for 2 minutes.
     - Add the squash, water and salt, cover and simmer for 18 minutes.
     - Add the beans for 5 minutes, shaking the pan so the squash stays whole, and serve on the drained barley.
 - title: Dinich wat with eggs
@@ -461,7 +461,7 @@
     salt: 2
     egg-boiled: 300, peeled and scored
   steps:
-    - Sweat the onion in a dry, covered pot for 18 minutes, stirring often. Add the ghee, berbere and ginger and fry for 10.
+    - Sweat the onion in a dry, covered pot for 18 minutes, stirring often. Add the ghee, berbere and ginger and fry for 10 minutes.
     - Add the potato, water and salt and simmer for 22 minutes.
     - Bury the eggs in the sauce for 8 minutes, until stained red.
 - title: Soya minchet abish
@@ -484,7 +484,7 @@
   steps:
     - Brown the onion in the oil over medium-high heat for 9 minutes and add the berbere, fenugreek and garlic.
     - Stir in the soya mince until red, add the water and salt and simmer for 15 minutes.
-    - Serve on the rice, boiled for 11 minutes.
+    - Meanwhile boil the rice for 11 minutes, drain and serve it underneath.
 - title: Tofu awaze tibs
   description: Seared tofu in a berbere and red wine paste, with fried potatoes.
   cuisine: ethiopian
@@ -504,7 +504,7 @@
     rosemary: 2
   steps:
     - Stir the berbere, wine and salt into a paste.
-    - Fry the tofu and potato in the oil over high heat for 10 minutes, until crusty, then the onion, jalapeño and rosemary for 4.
+    - Fry the tofu and potato in the oil over high heat for 10 minutes, until crusty, then the onion, jalapeño and rosemary for 4 minutes.
     - Add the paste and toss for 2 minutes, until it has cooked on to everything.
 - title: Defin misir alicha
   description: Whole lentils stewed mildly with ginger and basil, with rice.
@@ -524,7 +524,7 @@
     salt: 2.5
     basil: 8, torn
   steps:
-    - Boil the rice for 11 minutes. Soften the onion and ginger in the oil for 7, then add the turmeric.
+    - Boil the rice for 11 minutes. Meanwhile soften the onion and ginger in the oil for 7 minutes, then add the turmeric.
     - Add the lentils, water and salt and simmer for 9 minutes, until saucy.
     - Stir in the basil and spoon beside the rice.
 - title: Ethiopian pasta with berbere sugo
@@ -544,9 +544,9 @@
     salt: 1.5
     spaghetti-dry: 260
   steps:
-    - Fry the onion and carrot in the oil for 8 minutes and the berbere for 1.
+    - Fry the onion and carrot in the oil for 8 minutes and the berbere for 1 minute.
     - Add the tomatoes, lentils and salt and reduce over medium heat for 15 minutes.
-    - Boil the spaghetti for 10 minutes and toss it through the sauce until dyed red.
+    - Meanwhile boil the spaghetti for 10 minutes and toss it through the sauce until dyed red.
 - title: Beyaynetu with fermented injera
   description: A fasting-day platter of sour teff bread, red lentils, greens and beetroot.
   cuisine: ethiopian
@@ -589,7 +589,7 @@
     jalapeno: 18, chopped
     salt: 2.5
   steps:
-    - Boil the millet for 16 minutes. Brown the onion lightly in the oil and cook the tomato and cardamom with it for 4 minutes.
+    - Boil the millet for 16 minutes. Meanwhile brown the onion lightly in the oil and cook the tomato and cardamom with it for 4 minutes.
     - Add the okra, chickpeas and salt and simmer, half covered, for 14 minutes.
     - Stir in the jalapeño and serve over the drained millet.
 - title: Ethiopian bean firfir
@@ -611,7 +611,7 @@
     salt: 1.5
   steps:
     - Whisk the teff flour, sparkling water and lemon juice and cook thin pancakes, covered, in a non-stick pan for 2 minutes each.
-    - Fry the onion in the oil for 8 minutes, add the berbere, passata, beans and salt and simmer for 8.
+    - Fry the onion in the oil for 8 minutes, add the berbere, passata, beans and salt and simmer for 8 minutes.
     - Tear in the pancakes and fold just until they have absorbed the sauce.
 - title: Dabo kolo
   description: Crunchy little berbere dough nuggets for nibbling with coffee.
@@ -678,5 +678,5 @@
     salt: 1.5
   steps:
     - Boil the barley for 15 minutes, drain and dry on a cloth.
-    - Roast in a wide pan over medium heat for 18 minutes, until it crackles, adding the peanuts and sunflower seeds for the last 6.
+    - Roast in a wide pan over medium heat for 18 minutes, until it crackles, adding the peanuts and sunflower seeds for the last 6 minutes.
     - Toss with the oil, berbere and salt and cool.

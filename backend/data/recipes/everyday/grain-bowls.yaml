@@ -18,7 +18,7 @@
     red-cabbage: 100, shredded
     carrot: 80, grated
   steps:
-    - Boil the quinoa for 13 minutes, steaming the broccoli over it for the last 4, then drain and leave covered.
+    - Boil the quinoa for 13 minutes, steaming the broccoli over it for the last 4 minutes, then drain and leave covered.
     - Toss the tofu with half the tamari, then the cornflour, and fry in the oil over medium-high heat for 10 minutes, until crisp all over.
     - Whisk the tahini, lemon juice, water and remaining tamari until pourable.
     - Arrange the tofu, broccoli, cabbage and carrot on the quinoa and drizzle with the dressing.
@@ -41,7 +41,7 @@
     lemon-juice: 30
   steps:
     - Roast the sweet potato and chickpeas with the oil, cumin and salt at 210°C (410°F) for 27 minutes, until browned.
-    - Boil the rice for 25 minutes, drain and fold in the spinach to wilt.
+    - Meanwhile boil the rice for 25 minutes, drain and fold in the spinach to wilt.
     - Top the rice with everything from the tray, then the tahini and lemon juice.
 - title: Peanut tempeh and brown rice bowl
   description: Tempeh coated in a lime and peanut sauce, with crisp raw vegetables.
@@ -62,7 +62,7 @@
     red-pepper: 120, sliced
   steps:
     - Cook the rice at a steady boil for 25 minutes and drain.
-    - Whisk the peanut butter, tamari, lime juice and water.
+    - Meanwhile whisk the peanut butter, tamari, lime juice and water.
     - Brown the tempeh in the oil over medium heat for 8 minutes, then toss with half the sauce off the heat.
     - Serve on the rice with the mangetout, pepper and remaining sauce.
 - title: Lemon pepper seitan and bulgur bowl
@@ -149,7 +149,7 @@
     soya-yogurt: 90
   steps:
     - Put the rice on to boil for 25 minutes, and roast the tofu in the oil at 220°C (425°F) for 15 minutes.
-    - Mix the ketchup, paprika, tamari and half the vinegar, coat the tofu and roast for 8 minutes more, until tacky.
+    - Meanwhile mix the ketchup, paprika, tamari and half the vinegar, coat the tofu and roast for 8 minutes more, until tacky.
     - Toss the cabbage with the yogurt and remaining vinegar and serve beside the tofu on the drained rice.
 - title: Roasted cauliflower and millet bowl
   description: Spiced cauliflower and butter beans on fluffy millet with pomegranate.
@@ -170,7 +170,7 @@
     mint: 8, torn
   steps:
     - Toss the cauliflower and beans with the oil, ras el hanout and salt and roast at 220°C (425°F) for 24 minutes, until charred at the tips.
-    - Simmer the millet in the water, covered, for 15 minutes, then rest for 8 minutes and fluff.
+    - Meanwhile simmer the millet in the water, covered, for 15 minutes, then rest for 8 minutes and fluff.
     - Pile the cauliflower and beans on top with the pomegranate and mint.
 - title: Black bean, mango and lime rice bowl
   description: Warm cumin beans and zesty rice with a chunky mango relish.
@@ -230,7 +230,7 @@
     mirin: 20
   steps:
     - Boil the barley for 30 minutes, add the edamame for 4 minutes more and drain.
-    - Fry the mushrooms in the sesame oil over medium-high heat for 7 minutes, then add the pak choi for 2 minutes.
+    - Meanwhile fry the mushrooms in the sesame oil over medium-high heat for 7 minutes, then add the pak choi for 2 minutes.
     - Loosen the miso with the mirin, toss it through for 30 seconds, until shiny, and spoon over the barley.
 - title: Ginger soy mince and cucumber bowl
   description: Gingery browned mince on rice with quick-pickled cucumber.
@@ -292,7 +292,7 @@
     pecans: 45
   steps:
     - Boil the wild rice for 20 minutes, add the lentils and continue for 25 minutes, until the grains split.
-    - Roast the squash with the sage and half the oil at 200°C (400°F) for 30 minutes.
+    - Meanwhile roast the squash with the sage and half the oil at 200°C (400°F) for 30 minutes.
     - Drain the rice and lentils, season with the vinegar, salt and remaining oil, and top with the squash, apple and pecans.
 - title: Soft egg and greens quinoa bowl
   description: Jammy eggs on garlicky greens and quinoa with a spoonful of chilli oil.
@@ -351,7 +351,7 @@
     rocket: 50
   steps:
     - Roast the carrots with the cumin and half the oil at 220°C (425°F) for 25 minutes, until the ends darken.
-    - Boil the lentils and freekeh together for 22 minutes and drain.
+    - Meanwhile boil the lentils and freekeh together for 22 minutes and drain.
     - Stir the orange juice, vinegar, salt and remaining oil into the hot grains and add the carrots and rocket.
 - title: Seitan and charred broccoli bowl
   description: Blackened broccoli and garlicky seitan on brown rice with sesame.
@@ -371,7 +371,7 @@
     sesame-seeds: 10
   steps:
     - Boil the rice until tender, about 25 minutes.
-    - Press the broccoli into half the oil in a very hot pan for 3 minutes a side, until charred, and remove.
+    - Meanwhile press the broccoli into half the oil in a very hot pan for 3 minutes a side, until charred, and remove.
     - Fry the seitan in the remaining oil for 4 minutes, adding the garlic and chilli for the last minute.
     - Serve both on the drained rice with the lemon juice and sesame seeds.
 - title: Hummus bowl with warm spiced chickpeas
@@ -435,7 +435,7 @@
     basil: 10
   steps:
     - Boil the quinoa for 13 minutes and let it steam dry in the sieve.
-    - Leave the tomatoes in the oil over high heat for 5 minutes, until they blister, then add the garlic, beans, olives and salt for 3 minutes.
+    - Meanwhile leave the tomatoes in the oil over high heat for 5 minutes, until they blister, then add the garlic, beans, olives and salt for 3 minutes.
     - Spoon over the quinoa with all the juice and tear the basil on top.
 - title: Turmeric tofu and kale bowl
   description: Yogurt-marinated tofu grilled until spotted, with kale and basmati rice.
@@ -457,7 +457,7 @@
   steps:
     - Mix the yogurt, turmeric, ginger and salt, coat the tofu and leave for 10 minutes.
     - Grill on foil under a high heat for 12 minutes, turning once, until spotted brown.
-    - Boil the rice for 10 minutes, dropping in the kale for the last 3, and drain.
+    - Meanwhile boil the rice for 10 minutes, dropping in the kale for the last 3 minutes, and drain.
     - Top with the tofu, lime juice and nigella seeds.
 - title: Rainbow bowl with carrot ginger dressing
   description: Crunchy raw vegetables and adzuki beans under a vivid orange dressing.

@@ -16,7 +16,7 @@
     salt: 1.8
   steps:
     - Prick the potatoes, rub with a little of the oil and bake at 200°C (400°F) for 65 minutes, until they give when squeezed.
-    - Fry the onion in the remaining oil over medium heat for 6 minutes, add the paprika, lentils, passata, vinegar and salt and simmer for 10 minutes.
+    - Meanwhile fry the onion in the remaining oil over medium heat for 6 minutes, add the paprika, lentils, passata, vinegar and salt and simmer for 10 minutes.
     - Cut a cross in each potato, push it open and fill.
 - title: Jacket potatoes with chive tofu cream
   description: A generous, cold, sour topping melting into hot potato, with broccoli alongside.
@@ -76,7 +76,7 @@
     vegetable-stock: 80
   steps:
     - Microwave the pricked potatoes for 10 minutes, then crisp at 230°C (450°F) for 10 minutes.
-    - Fry the onion and green pepper in the oil over high heat for 5 minutes, add the seitan and black pepper for 3 minutes and moisten with the stock.
+    - Meanwhile fry the onion and green pepper in the oil over high heat for 5 minutes, add the seitan and black pepper for 3 minutes and moisten with the stock.
     - Fluff the insides of the potatoes and pile the filling in.
 - title: Twice-baked broccoli and cheddar potatoes
   description: Skins refilled with cheesy broccoli mash and baked until blistered.
@@ -172,7 +172,7 @@
     cornflour: 6
   steps:
     - Put the pricked potatoes in the oven at 200°C (400°F) for 1 hour.
-    - Brown the carrot and onion in the oil over medium heat for 8 minutes, add the soya mince, tomato puree, tamari and most of the water and simmer for 12 minutes.
+    - Meanwhile brown the carrot and onion in the oil over medium heat for 8 minutes, add the soya mince, tomato puree, tamari and most of the water and simmer for 12 minutes.
     - Slake the cornflour in the remaining water, stir it in until the gravy thickens and ladle over the split potatoes.
 - title: Jacket sweet potatoes with tempeh and kale
   description: Garlicky tempeh crumbs and kale against sweet orange flesh.

@@ -480,7 +480,7 @@
     spring-onion: 60, sliced
   steps:
     - Bring the rice, coconut milk, water, ginger and salt to a simmer, stirring so that nothing sticks.
-    - Scatter the beans and pepper on top, cover and cook on very low heat for 15 minutes, then rest for 7.
+    - Scatter the beans and pepper on top, cover and cook on very low heat for 15 minutes, then rest for 7 minutes.
     - Turn the lime juice and spring onion through it.
 - title: Paprika seitan and rice pot
   description: A family pan of red rice with browned seitan and green beans.

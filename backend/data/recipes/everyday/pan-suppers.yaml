@@ -37,7 +37,7 @@
     gherkins: 25
     soya-yogurt: 70
   steps:
-    - Boil the potato for 9 minutes and the peas with it for 3 more, then drain and crush with half the salt.
+    - Boil the potato for 9 minutes and the peas with it for 3 minutes more, then drain and crush with half the salt.
     - Score the tofu in diamonds, season with the remaining salt and fry in the oil over medium-high heat for 5 minutes a side.
     - Blitz the parsley, mint, gherkins and yogurt and spoon over the tofu on its bed of peas.
 - title: Balsamic tempeh with white bean mash
@@ -101,7 +101,7 @@
   steps:
     - Puree the tofu with the onion powder and salt, knead in the wheat gluten for 3 minutes and roll into thin cutlets.
     - Poach at the barest simmer for 25 minutes, as boiling makes them spongy, then drain and pat dry.
-    - Boil the potatoes for 15 minutes, adding the beans for the last 5.
+    - While they poach, boil the potatoes for 15 minutes, adding the beans for the last 5 minutes.
     - Fry the cutlets in the oil over medium heat for 3 minutes a side, then toss the vegetables in the pan with the lemon juice.
 - title: Chickpea cutlets with lemony broccoli
   description: Chewy, crisp-coated cutlets of mashed chickpeas and thyme.
@@ -207,7 +207,7 @@
   steps:
     - Mix the chipotle paste, orange juice, tamari and oil and marinate the tofu and mushrooms for 15 minutes.
     - Skewer them with the onion and grill on high for 14 minutes, turning and brushing with marinade.
-    - Boil the quinoa for 13 minutes, drain and serve under the skewers with the juices from the grill pan.
+    - Meanwhile, boil the quinoa for 13 minutes, drain and serve under the skewers with the juices from the grill pan.
 - title: Tempeh steaks with onion gravy
   description: Browned tempeh smothered in slow-cooked onions, with mash and peas.
   cuisine: everyday
@@ -228,7 +228,7 @@
   steps:
     - Brown the tempeh in half the oil over medium-high heat for 3 minutes a side and remove.
     - Cook the onion in the remaining oil over medium-low heat for 16 minutes, stir in the flour, water and soy sauce and simmer the tempeh in it for 8 minutes.
-    - Boil the potato for 16 minutes and mash with the soya milk, boil the peas for 3 minutes, and serve both with the gravy.
+    - Meanwhile, boil the potato for 16 minutes and mash with the soya milk, boil the peas for 3 minutes, and serve both with the gravy.
 - title: Celeriac steaks with caper lentils
   description: Pan-roasted rounds of celeriac on piquant lentils.
   cuisine: everyday
@@ -247,7 +247,7 @@
     rocket: 40
   steps:
     - Simmer the lentils for 24 minutes, until tender but whole, and drain.
-    - Brown the celeriac in the oil with the thyme over medium heat for 5 minutes a side, add the water and cover for 12 minutes, until a knife meets no resistance.
+    - Meanwhile, brown the celeriac in the oil with the thyme over medium heat for 5 minutes a side, add the water and cover for 12 minutes, until a knife meets no resistance.
     - Lift out the steaks, toss the lentils, capers and lemon juice in the pan and serve together with the rocket.
 - title: Soft polenta with mushrooms and white beans
   description: Crisp-edged oyster mushrooms and beans in a wine sauce over creamy polenta.
@@ -268,7 +268,7 @@
     nutritional-yeast: 14
   steps:
     - Fry the mushrooms in the oil over high heat for 7 minutes, until frilled with brown, then add the garlic, wine and beans and simmer for 4 minutes.
-    - Boil the water with the salt, whisk in the polenta and stir on low for 5 minutes.
+    - Meanwhile, boil the water with the salt, whisk in the polenta and stir on low for 5 minutes.
     - Beat in the nutritional yeast, pour onto plates and spoon the mushrooms into the middle.
 - title: Sweet potato and quinoa cakes
   description: Crunchy-coated orange cakes with kidney beans and an avocado salad.
@@ -411,7 +411,7 @@
     olive-oil: 10
   steps:
     - Grill the peppers skin side up on high for 12 minutes, peel off the blackest parts and blend with the almonds, garlic, vinegar and salt.
-    - Boil the bulgur for 10 minutes, and fry the tempeh in the oil over medium heat for 8 minutes, until crisp.
+    - Meanwhile, boil the bulgur for 10 minutes, and fry the tempeh in the oil over medium heat for 8 minutes, until crisp.
     - Pool the sauce beside the drained bulgur and stack the tempeh in it.
 - title: Steamed bean and seitan sausages with kale
   description: Homemade fennel and paprika sausages with kale-streaked potatoes.
@@ -433,7 +433,7 @@
   steps:
     - Mash the beans with the water, soy sauce, fennel seeds and paprika and mix in the wheat gluten to make a soft dough.
     - Shape into sausages, roll each in foil with twisted ends and steam for 40 minutes, until firm.
-    - Boil the potato for 16 minutes, with the kale for the last 4, then drain and crush with half the oil.
+    - Meanwhile, boil the potato for 16 minutes, with the kale for the last 4 minutes, then drain and crush with half the oil.
     - Unwrap the sausages and brown in the remaining oil over medium heat for 5 minutes.
 - title: Pressed oyster mushrooms with pea puree
   description: Mushroom clusters seared under a weight, on sweet peas and chewy spelt.
@@ -646,4 +646,4 @@
   steps:
     - Fry the tofu in the oil over medium-high heat for 4 minutes a side, then add the garlic and tomatoes for 1 minute.
     - Pour in the soya cream, salt and half the water and simmer for 6 minutes, until blushing and thick.
-    - Soak the couscous in the remaining water for 5 minutes and serve with the tofu and torn basil.
+    - Meanwhile, soak the couscous in the remaining water for 5 minutes and serve with the tofu and torn basil.

@@ -321,7 +321,7 @@
     basil: 8
   steps:
     - Marinate the tempeh in the vinegar and tamari for 10 minutes, and boil the edamame for 4 minutes.
-    - Brush a hot griddle with the oil and cook the tempeh for 4 minutes a side and the peaches for 2, until well marked.
+    - Brush a hot griddle with the oil and cook the tempeh for 4 minutes a side and the peaches for 2 minutes, until well marked.
     - Arrange on the rocket, basil and edamame and sprinkle with the leftover marinade.
 - title: Shaved sprout and seitan salad
   description: Raw sprouts wilted by hot, crisp seitan, with apple and white beans.
@@ -565,6 +565,6 @@
     currants: 50
     cashews: 80, toasted
   steps:
-    - Boil the rice for 25 minutes, with the peas for the last 2, then rinse until cold and drain thoroughly.
+    - Boil the rice for 25 minutes, with the peas for the last 2 minutes, then rinse until cold and drain thoroughly.
     - Shake the tamari, oil, lemon juice and garlic in a jar and stir through the rice with the pepper and currants.
     - Keep chilled for up to a day, adding the cashews as you serve.

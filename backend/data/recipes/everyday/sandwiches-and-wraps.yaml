@@ -347,7 +347,7 @@
   steps:
     - Cook the carrot and ground coriander in the oil over medium heat for 3 minutes, until just limp.
     - Add the lentils, salt and lemon juice and heat for 2 minutes.
-    - Toast and split the pittas, coat the insides with the tahini and fill.
+    - Toast the pittas until puffed, split them, coat the insides with the tahini and fill.
 - title: Crunchy peanut tofu wrap
   description: Seared tofu and raw red cabbage rolled up with a spicy peanut spread.
   cuisine: everyday

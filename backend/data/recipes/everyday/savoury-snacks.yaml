@@ -49,7 +49,7 @@
   steps:
     - Steep the lentils in the vinegar for 25 minutes, then drain and blot.
     - Toss with the oil and salt and spread in a single layer.
-    - Bake at 190°C (375°F) for 30 minutes, stirring every 10, until they rattle on the tray.
+    - Bake at 190°C (375°F) for 30 minutes, stirring every 10 minutes, until they rattle on the tray.
 - title: Black pepper tofu jerky
   description: Thin strips dried slowly until leathery, sweet and peppery.
   cuisine: everyday
@@ -527,5 +527,5 @@
     salt: 1.2
   steps:
     - Shave the parsnip and beetroot paper-thin, blot them and brush with the oil.
-    - Bake in single layers at 150°C (300°F), allowing about 25 minutes for the parsnip and 40 for the beetroot, until ruffled and dry.
+    - Bake in single layers at 150°C (300°F), allowing about 25 minutes for the parsnip and 40 minutes for the beetroot, until ruffled and dry.
     - Sprinkle with the thyme and salt and cool on a rack.

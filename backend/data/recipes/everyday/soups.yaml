@@ -57,7 +57,7 @@
     wholemeal-bread: 75, toasted
   steps:
     - Soften the leek and broccoli stalks in the oil over medium heat for 5 minutes.
-    - Add the water and salt, simmer for 5 minutes, then add the florets for 5 more, until tender but still green.
+    - Add the water and salt, simmer for 5 minutes, then add the florets for 5 minutes more, until tender but still green.
     - Blend with the tofu and nutritional yeast, reheat gently and serve with the toast.
 - title: Carrot, ginger and butter bean soup
   description: Sweet carrots and hot ginger made creamy with beans.

@@ -108,7 +108,7 @@
     cinnamon: 0.5
     hemp-seeds: 8
   steps:
-    - Toast the bread lightly, spread with the peanut butter and tile with the banana.
+    - Toast the bread until pale gold, spread with the peanut butter and tile with the banana.
     - Dust with the cinnamon and grill on high for 90 seconds, until glistening, then add the hemp seeds.
 - title: Hummus toast with carrot ribbons
   description: Thick hummus with a tangle of lemon-dressed carrot and toasted seeds.
@@ -197,7 +197,7 @@
   steps:
     - Cook the raspberries and maple syrup over medium heat for 3 minutes, until pulpy.
     - Stir in the chia and leave for 10 minutes to gel.
-    - Toast the bread, spread with the almond butter and ripple the raspberries over it.
+    - Toast the bread until golden, spread with the almond butter and ripple the raspberries over it.
 - title: Tahini toast with warm pears
   description: Pan-softened pear and cardamom on sesame-rich rye toast.
   cuisine: everyday
@@ -557,7 +557,7 @@
     demerara-sugar: 10
     cinnamon: 1.5
   steps:
-    - Grill the bread on one side, turn it and spread the soft side with the sunflower seed butter.
+    - Grill the bread on one side until golden, turn it and spread the soft side with the sunflower seed butter.
     - Overlap the apple to cover it completely and sprinkle with the sugar and cinnamon.
     - Grill under a medium heat for 4 minutes, until the sugar melts and the apple curls.
 - title: Rice cakes with smoked tofu and cucumber

@@ -276,7 +276,7 @@
     dill: 6
   steps:
     - Roast the beetroot and onion in the oil at 200°C (400°F) for 28 minutes.
-    - Add the tofu for 15 minutes, then the lentils for 5, by when the beetroot should be tender.
+    - Add the tofu for 15 minutes, then the lentils for 5 minutes, by when the beetroot should be tender.
     - Stir the horseradish into the yogurt, dollop it over and add sprigs of dill.
 - title: Sprout, chestnut and seitan tray bake
   description: A festive trayful with sage and bursting cranberries.
@@ -357,7 +357,7 @@
   steps:
     - Stir the peanut butter, soy sauce, lime juice and sugar to a paste and rub it over the tofu.
     - Bake on a lined tray at 200°C (400°F) for 12 minutes, add the beans in the oil and bake for 14 minutes, until wrinkled.
-    - Boil the rice for 10 minutes, drain and serve with the tofu, beans and chilli.
+    - Meanwhile, boil the rice for 10 minutes, drain and serve with the tofu, beans and chilli.
 - title: Roasted carrots with lentils and tahini
   description: Whole spiced carrots on warm lentils with a garlic tahini sauce.
   cuisine: everyday
@@ -522,7 +522,7 @@
   steps:
     - Chop the mushroom stalks and mash them with the tofu, tomatoes, basil, nutritional yeast and salt.
     - Oil the caps, dome the filling into them and bake at 200°C (400°F) for 24 minutes, until browned.
-    - Boil the bulgur and peas for 10 minutes, drain and moisten with the mushroom juices to serve.
+    - Meanwhile, boil the bulgur and peas for 10 minutes, drain and moisten with the mushroom juices to serve.
 - title: Peppers stuffed with soy mince and quinoa
   description: Soft roasted peppers with a cumin-spiced, tomatoey filling.
   cuisine: everyday

@@ -101,7 +101,7 @@
     rice-noodles-dry: 190, vermicelli
     lemon: 60, in wedges
   steps:
-    - Brown the tofu in the oil over high heat for 5 minutes. Add the onion, garlic, carrot, cabbage and mangetout for 3 and tip it all out.
+    - Brown the tofu in the oil over high heat for 5 minutes. Add the onion, garlic, carrot, cabbage and mangetout for 3 minutes and tip it all out.
     - Boil the water and soy sauce in the wok, add the dry noodles and turn for 5 minutes, until the liquid is gone.
     - Toss the tofu and vegetables back through and serve with the lemon.
 - title: Lumpiang sariwa (fresh vegetable crepes)
@@ -149,7 +149,7 @@
     black-eyed-beans-cooked: 240
   steps:
     - Prick the aubergines and char over a flame or under the grill for 15 minutes, until soft. Peel and chop.
-    - Boil the rice for 10 minutes and drain.
+    - Meanwhile boil the rice for 10 minutes and drain.
     - Mix the vinegar, ginger, sugar, salt and onion, then fold in the aubergine, tomato, mango and beans. Serve with the hot rice.
 - title: Tokwa't kabute (tofu and mushrooms in vinegar)
   description: Crisp tofu and chewy mushrooms doused in soy, vinegar and raw red onion.
@@ -170,7 +170,7 @@
     green-chilli: 10, sliced
   steps:
     - Boil the rice for 11 minutes and drain.
-    - Fry the tofu in the oil over medium-high heat for 8 minutes, until hard-edged. Remove, and fry the mushrooms for 6, pressing them flat.
+    - Fry the tofu in the oil over medium-high heat for 8 minutes, until hard-edged. Remove, and fry the mushrooms for 6 minutes, pressing them flat.
     - Warm the vinegar, tamari and sugar, add the onion and chilli and pour over the tofu and mushrooms. Eat with the rice.
 - title: Sopas (creamy macaroni soup)
   description: A milky rainy-day soup of soft macaroni, cabbage and carrot.
@@ -213,7 +213,7 @@
     beansprouts: 340
     soy-sauce: 22
   steps:
-    - Boil the rice for 10 minutes and drain. Brown the tofu in the oil over medium-high heat for 6 minutes.
+    - Boil the rice for 10 minutes and drain. Meanwhile brown the tofu in the oil over medium-high heat for 6 minutes.
     - Add the garlic, onion and tomato and cook for 4 minutes, squashing the tomato to a sauce.
     - Add the red pepper, beansprouts and soy sauce and toss for 3 minutes, until hot and juicy. Spoon over the rice.
 - title: Suam na mais (sweetcorn and spinach soup)
@@ -235,7 +235,7 @@
     spinach: 140
   steps:
     - Crush or pulse half the sweetcorn to a milky pulp.
-    - Fry the garlic, onion and ginger in the oil over medium heat for 4 minutes, then all the corn for 2.
+    - Fry the garlic, onion and ginger in the oil over medium heat for 4 minutes, then all the corn for 2 minutes.
     - Add the water, beans and salt and simmer for 12 minutes, stirring, until lightly thickened. Add the spinach and cover off the heat for 1 minute.
 - title: Tofu and potato adobo
   description: The national braise of vinegar, soy, bay and a whole lot of garlic.
@@ -257,10 +257,10 @@
     brown-sugar: 14
     jasmine-rice-dry: 200
   steps:
-    - Brown the tofu in the oil over medium-high heat for 9 minutes, then add the potato and garlic for 3.
+    - Brown the tofu in the oil over medium-high heat for 9 minutes, then add the potato and garlic for 3 minutes.
     - Pour in the vinegar and let it boil for 2 minutes without stirring.
     - Add the soy sauce, water, bay leaves, pepper and sugar and simmer, half covered, for 20 minutes, until the potato is soft and the sauce reduced.
-    - Boil the rice for 10 minutes, drain and spoon the adobo over.
+    - Meanwhile boil the rice for 10 minutes, drain and spoon the adobo over.
 - title: Adobong sitaw (green bean adobo)
   description: Long beans and tempeh cooked quickly in a sharp, garlicky sauce.
   cuisine: filipino
@@ -281,8 +281,8 @@
     black-pepper: 1
   steps:
     - Boil the rice for 11 minutes and drain.
-    - Fry the tempeh in the oil over medium-high heat for 5 minutes, then the onion and garlic for 2.
-    - Add the beans, tamari, vinegar, water and pepper. Cover for 5 minutes, then boil uncovered for 2, until the beans are tender. Serve with the rice.
+    - Meanwhile fry the tempeh in the oil over medium-high heat for 5 minutes, then the onion and garlic for 2 minutes.
+    - Add the beans, tamari, vinegar, water and pepper. Cover for 5 minutes, then boil uncovered for 2 minutes, until the beans are tender. Serve with the rice.
 - title: Vegetable kare-kare
   description: Aubergine, long beans and pak choi in a thick golden peanut sauce, with a salty bean relish.
   cuisine: filipino
@@ -306,7 +306,7 @@
   steps:
     - Toast the rice flour in a dry casserole over medium heat for 3 minutes and tip out. Brown the aubergine in half the oil for 8 minutes and remove.
     - Soften the onion in half the remaining oil, then whisk in the paprika, peanut butter, toasted flour and water.
-    - Simmer the yardlong beans in the sauce for 6 minutes, then the aubergine and pak choi for 4. Boil the jasmine rice for 10 minutes and drain.
+    - Simmer the yardlong beans in the sauce for 6 minutes, then the aubergine and pak choi for 4 minutes. Meanwhile boil the jasmine rice for 10 minutes and drain.
     - Fry the black beans and garlic in the last of the oil for 2 minutes and serve as a relish with the stew and rice.
 - title: Sinigang (sour tamarind stew)
   description: A mouth-puckering broth with taro, radish, okra and tofu, poured over rice.
@@ -351,8 +351,8 @@
     spinach: 260
     white-rice-dry: 190
   steps:
-    - Boil the mung beans in the water for 10 minutes, then simmer for 30, until they burst.
-    - Fry the garlic and onion in the oil over medium heat for 5 minutes, add the tomato and smoked paprika and cook to a pulp. Boil the rice for 11 minutes and drain.
+    - Boil the mung beans in the water for 10 minutes, then simmer for 30 minutes, until they burst.
+    - Fry the garlic and onion in the oil over medium heat for 5 minutes, add the tomato and smoked paprika and cook to a pulp. Meanwhile boil the rice for 11 minutes and drain.
     - Stir the tomato mixture and salt into the beans and simmer for 8 minutes. Wilt in the spinach and serve over the rice.
 - title: Ginataang kalabasa (squash in coconut milk)
   description: Squash simmered with ginger until it melts into the coconut, with long beans and pigeon peas.
@@ -375,7 +375,7 @@
     jasmine-rice-dry: 200
   steps:
     - Soften the onion, garlic and ginger in the coconut oil over medium heat for 4 minutes.
-    - Add the squash, coconut milk, water and salt and simmer for 10 minutes. Boil the rice for 10 minutes and drain.
+    - Add the squash, coconut milk, water and salt and simmer for 10 minutes. Meanwhile boil the rice for 10 minutes and drain.
     - Add the yardlong beans and pigeon peas for 7 minutes, crushing a few cubes of squash to turn the sauce gold. Serve with the rice.
 - title: Pinakbet
   description: Ilocano vegetables layered in a pot and steamed in their own juices until shrivelled.
@@ -400,7 +400,7 @@
     - Cook the onion, tomato and black beans in the oil over medium heat for 6 minutes.
     - Layer in the pumpkin, aubergine, okra, bitter gourd and tofu puffs, in that order, and add the water.
     - Cover and cook for 18 minutes, shaking the pot now and then, since stirring brings out the bitterness.
-    - Boil the rice for 11 minutes, drain and serve with the vegetables.
+    - Meanwhile boil the rice for 11 minutes, drain and serve with the vegetables.
 - title: Tofu sisig
   description: Finely chopped crisp tofu and mushrooms, sizzling with onion, chilli and citrus.
   cuisine: filipino
@@ -420,7 +420,7 @@
     lime-juice: 24
   steps:
     - Boil the rice for 10 minutes and drain.
-    - Fry the tofu in the oil in a cast-iron pan over medium-high heat for 8 minutes, until crunchy. Add the mushrooms and half the onion for 4.
+    - Fry the tofu in the oil in a cast-iron pan over medium-high heat for 8 minutes, until crunchy. Add the mushrooms and half the onion for 4 minutes.
     - Stir in the chilli, soy sauce and mayonnaise and leave on high for 1 minute to crust.
     - Add the lime juice and remaining raw onion and serve from the pan with the rice.
 - title: Kale laing
@@ -446,7 +446,7 @@
     - Simmer three quarters of the coconut milk with the water, onion, ginger, garlic, nori and salt for 6 minutes.
     - Press in the kale, cover and cook on low for 25 minutes.
     - Add the beans, chilli and remaining coconut milk and cook uncovered for 12 minutes, until nearly dry and glistening.
-    - Boil the rice for 10 minutes, drain and serve with the laing.
+    - Meanwhile boil the rice for 10 minutes, drain and serve with the laing.
 - title: Tempeh Bicol express
   description: A creamy coconut stew in which long green chillies are the main vegetable.
   cuisine: filipino
@@ -466,8 +466,8 @@
     green-beans: 180, sliced
     white-rice-dry: 160
   steps:
-    - Brown the tempeh in the oil over medium-high heat for 5 minutes, then add the onion and garlic for 3.
-    - Stir in the miso, coconut milk and water and simmer for 8 minutes. Boil the rice for 11 minutes and drain.
+    - Brown the tempeh in the oil over medium-high heat for 5 minutes, then add the onion and garlic for 3 minutes.
+    - Stir in the miso, coconut milk and water and simmer for 8 minutes. Meanwhile boil the rice for 11 minutes and drain.
     - Add the jalapenos and green beans and cook for 8 minutes, until the sauce is thick and just turning oily. Serve with the rice.
 - title: Chickpea kaldereta
   description: A fiesta tomato stew with potatoes, peppers and olives, enriched with a little peanut butter.
@@ -494,7 +494,7 @@
     - Fry the potato, carrot and onion in the oil over medium-high heat for 8 minutes, until coloured.
     - Add the passata, water, chickpeas, chilli flakes and salt, cover and simmer for 20 minutes.
     - Stir in the red pepper, olives and peanut butter and cook uncovered for 8 minutes, until thick.
-    - Boil the rice for 11 minutes, drain and serve with the stew.
+    - Meanwhile boil the rice for 11 minutes, drain and serve with the stew.
 - title: Lentil giniling
   description: Canteen-style picadillo with lentils, tiny cubes of potato, peas and raisins.
   cuisine: filipino
@@ -518,7 +518,7 @@
   steps:
     - Fry the onion, garlic, potato and carrot in the oil over medium heat for 6 minutes and stir in the tomato puree.
     - Add the lentils, raisins, tamari and water, cover and simmer for 12 minutes, until the potato is tender.
-    - Boil the rice for 10 minutes and drain. Add the peas to the lentils for 3 minutes and serve together.
+    - Meanwhile boil the rice for 10 minutes and drain. Add the peas to the lentils for 3 minutes and serve together.
 - title: Turon (caramel banana rolls)
   description: Ripe plantain in a crackling wrapper coated with burnt sugar.
   cuisine: filipino
@@ -568,7 +568,7 @@
     soy-sauce: 14
     black-pepper: 1.5
     spring-roll-wrappers: 140
-    sunflower-oil: 45
+    sunflower-oil: 45, absorbed in frying, plus extra for shallow-frying
     cider-vinegar: 40
   steps:
     - Mix the tofu, carrot, onion, soy sauce, pepper and most of the garlic.

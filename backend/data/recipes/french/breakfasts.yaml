@@ -248,7 +248,7 @@
   steps:
     - Whisk the buckwheat flour, rice milk, yeast and salt and leave for 1 hour, until frothy.
     - Cook the blueberries with the sugar over medium heat for 6 minutes, until they pop.
-    - Fry ladlefuls of batter in the oil over medium heat for 2 minutes, until pitted, then flip for 1 more. Serve with the compote.
+    - Fry ladlefuls of batter in the oil over medium heat for 2 minutes, until pitted, then flip for 1 minute more. Serve with the compote.
 - title: Gaudes, toasted cornmeal porridge
   description: A nutty-tasting porridge from Bresse, made by browning the maize first.
   cuisine: french

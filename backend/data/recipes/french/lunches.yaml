@@ -142,7 +142,7 @@
     sherry-vinegar: 8
   steps:
     - Brown the mushrooms in the oil over high heat for 8 minutes and save a few for the garnish.
-    - Add the shallot for 2 minutes, then the chestnuts, stock and oat milk, and simmer for 12.
+    - Add the shallot for 2 minutes, then the chestnuts, stock and oat milk, and simmer for 12 minutes.
     - Blend with the vinegar until it coats a spoon and float the saved slices on top.
 - title: Crème Dubarry
   description: A courtly white cauliflower soup, enriched with beans and browned hazelnuts.
@@ -201,7 +201,7 @@
     sourdough-bread: 120, stale, sliced
     salt: 1.5
   steps:
-    - Stew the garlic in the oil over low heat for 5 minutes. Stir in the flour, then the water and salt, and simmer for 15.
+    - Stew the garlic in the oil over low heat for 5 minutes. Stir in the flour, then the water and salt, and simmer for 15 minutes.
     - Trickle in the egg whites, stirring so that they set in strands.
     - Beat the yolks with the vinegar and a ladle of soup, return to the pan and stir below a simmer for 2 minutes. Pour over the bread.
 - title: Auvergne lentil soup
@@ -244,7 +244,7 @@
     red-wine-vinegar: 30
     olive-oil: 55
   steps:
-    - Boil the potatoes for 14 minutes and the green beans for 4, then refresh both.
+    - Boil the potatoes for 14 minutes and the green beans for 4 minutes, then refresh both.
     - Shake the oil, vinegar and mustard in a jar. Crush the chickpeas and capers with a third of it.
     - Line a platter with the lettuce, set out the vegetables, tomatoes, olives and chickpeas in heaps and pour on the remaining dressing.
 - title: Warm Puy lentil salad with Dijon vinaigrette
@@ -265,7 +265,7 @@
     olive-oil: 50
     salt: 2
   steps:
-    - Simmer the lentils for 22 minutes, adding the carrot for the last 6, until tender but intact.
+    - Simmer the lentils for 22 minutes, adding the carrot for the last 6 minutes, until tender but intact.
     - Meanwhile, whisk the shallot, mustard, vinegar and salt, then the oil.
     - Drain the lentils straight into the dressing and after 5 minutes add the gherkins and parsley.
 - title: Salade de chèvre chaud
@@ -449,7 +449,7 @@
     dijon-mustard: 10
   steps:
     - Fry the mushrooms in half the butter over high heat for 5 minutes. Cook the flour in the rest, whisk in the milk and simmer for 3 minutes, until stiff.
-    - Toast the bread and sandwich it with the mustard, mushrooms and half the cheese.
+    - Toast the bread until golden and sandwich it with the mustard, mushrooms and half the cheese.
     - Spread the sauce over the tops, add the remaining cheese and bake at 220°C (425°F) for 8 minutes, until browned.
 - title: Pissaladière
   description: A Niçois tart of slowly melted onions, latticed with red pepper and olives.
@@ -494,7 +494,7 @@
     - Line a tart tin with the pastry and blind-bake at 190°C (375°F) for 15 minutes.
     - Brown the smoked tofu and onion in the oil for 8 minutes and scatter in the case.
     - Blend the silken tofu, soya cream, cornflour, nutmeg and black salt and pour over.
-    - Bake for 35 minutes, until only the centre trembles, and cool for 15 to set.
+    - Bake for 35 minutes, until only the centre trembles, and cool for 15 minutes to set.
 - title: Flamiche, Picardy leek pie
   description: Puff pastry enclosing little but leeks and cream.
   cuisine: french
@@ -636,7 +636,7 @@
   steps:
     - Simmer the shallots, coriander seeds, wine, tomato purée, lemon juice, oil and salt under a lid for 8 minutes.
     - Add the mushrooms and sultanas and boil uncovered for 12 minutes, until the juices are syrupy. Cool for 25 minutes.
-    - Boil the bulgur for 10 minutes, drain and use it as a bed for the mushrooms.
+    - Meanwhile, boil the bulgur for 10 minutes, drain and use it as a bed for the mushrooms.
 - title: Lentil pâté and cornichon baguette
   description: A coarse, peppery country pâté of lentils and walnuts in crusty bread.
   cuisine: french
@@ -695,7 +695,7 @@
     white-wine-vinegar: 15
     olive-oil: 28
   steps:
-    - Boil the potatoes for 14 minutes, laying the asparagus on top for the last 3.
+    - Boil the potatoes for 14 minutes, laying the asparagus on top for the last 3 minutes.
     - Beat the oil slowly into the mustard and vinegar, then fold in the tofu, capers, gherkins and tarragon.
     - Drain the vegetables on a cloth and spoon the sauce across them in a band.
 - title: Poireaux vinaigrette with butter beans
@@ -714,6 +714,6 @@
     olive-oil: 24
     salt: 1
   steps:
-    - Steam the leeks for 12 minutes, until a knife slips in, adding the beans for the last 2. Press the leeks gently dry.
+    - Steam the leeks for 12 minutes, until a knife slips in, adding the beans for the last 2 minutes. Press the leeks gently dry.
     - Whisk the mustard, vinegar, salt and oil and work it between their layers.
     - Leave for 5 minutes, then top with the beans and hazelnuts.

@@ -19,7 +19,7 @@
   steps:
     - Sharing the oil between them, brown the aubergine, the courgettes and then the pepper with the onion over high heat, about 6 minutes each.
     - Return them all to the pot with the tomatoes, garlic, thyme and salt. Simmer uncovered for 35 minutes, until glossy and no longer watery.
-    - Boil the rice for 11 minutes, drain and serve alongside.
+    - Meanwhile, boil the rice for 11 minutes, drain and serve alongside.
 - title: Mushroom bourguignon with mash
   description: Mushrooms, carrots and whole shallots in a deep red wine sauce.
   cuisine: french
@@ -42,8 +42,8 @@
     salt: 3
   steps:
     - Sear the mushrooms in a third of the oil over high heat for 7 minutes and remove. Brown the shallots and carrots in another third.
-    - Stir in the flour and tomato purée, then the wine, stock and thyme. Simmer for 20 minutes, return the mushrooms and cook for 12 more, until glossy.
-    - Boil the potatoes for 18 minutes, mash with the oat milk, salt and remaining oil and make a well for the stew.
+    - Stir in the flour and tomato purée, then the wine, stock and thyme. Simmer for 20 minutes, return the mushrooms and cook for 12 minutes more, until glossy.
+    - Meanwhile, boil the potatoes for 18 minutes, mash with the oat milk, salt and remaining oil and make a well for the stew.
 - title: Cassoulet with smoked tofu
   description: Garlicky haricot beans baked slowly under a crust that is broken and formed again.
   cuisine: french
@@ -87,7 +87,7 @@
     salt: 5
   steps:
     - Boil the potatoes for 20 minutes and purée with the rice milk, nutmeg and half the oil and salt.
-    - Fry the shallots and mushrooms in the remaining oil over medium-high heat for 9 minutes. Add the wine, lentils and remaining salt, cook for 5 and add the parsley.
+    - Fry the shallots and mushrooms in the remaining oil over medium-high heat for 9 minutes. Add the wine, lentils and remaining salt, cook for 5 minutes and add the parsley.
     - Spread the purée over the lentils in a dish, rake with a fork and bake at 210°C (410°F) for 22 minutes, until the ridges brown.
 - title: Provençal tian on chickpeas
   description: Upright slices of courgette, aubergine and tomato roasted over garlicky chickpeas.
@@ -109,7 +109,7 @@
   steps:
     - Soften the onion and garlic in a third of the oil for 8 minutes and spread in a dish with the chickpeas.
     - Stand the courgette, aubergine and tomato on edge on top, alternating in tight rows. Season with the mixed herbs, salt and remaining oil.
-    - Bake at 180°C (350°F) for 30 minutes covered and 30 uncovered, until the tips are candied.
+    - Bake at 180°C (350°F) for 30 minutes covered and 30 minutes uncovered, until the tips are candied.
 - title: Gratin dauphinois with green salad
   description: Thin potato slices baked slowly in garlic cream until they cut like butter.
   cuisine: french
@@ -170,8 +170,8 @@
     lemon-juice: 18
     white-rice-dry: 230
   steps:
-    - Poach the carrots and leek in the stock for 10 minutes, add the mushrooms for 8 more, then strain, keeping the broth.
-    - Cook the flour in the vegan butter over low heat for 2 minutes without browning, whisk in the broth and simmer for 8. Meanwhile, boil the rice for 11 minutes.
+    - Poach the carrots and leek in the stock for 10 minutes, add the mushrooms for 8 minutes more, then strain, keeping the broth.
+    - Cook the flour in the vegan butter over low heat for 2 minutes without browning, whisk in the broth and simmer for 8 minutes. Meanwhile, boil the rice for 11 minutes.
     - Return the vegetables with the beans and soya cream, heat through and add the lemon juice. Serve on the drained rice.
 - title: Tempeh au vin
   description: Tempeh braised in red wine with prunes and mushrooms, on celeriac and potato mash.
@@ -193,9 +193,9 @@
     olive-oil: 50
     salt: 4
   steps:
-    - Sear the tempeh in half the oil over medium-high heat for 6 minutes, add the onion and mushrooms and brown for 6 more.
+    - Sear the tempeh in half the oil over medium-high heat for 6 minutes, add the onion and mushrooms and brown for 6 minutes more.
     - Add the wine, water, prunes, thyme and half the salt and simmer for 30 minutes, until the prunes melt and thicken the sauce.
-    - Boil the celeriac and potato for 18 minutes, mash with the remaining oil and salt and serve beneath.
+    - Meanwhile, boil the celeriac and potato for 18 minutes, mash with the remaining oil and salt and serve beneath.
 - title: Seitan steak au poivre with oven frites
   description: Pepper-crusted steaks in shallot cream with thin, crisp chips.
   cuisine: french
@@ -240,8 +240,8 @@
   steps:
     - Soak the soya chunks in the water and wine with the orange zest and cloves for 20 minutes. Squeeze them out, saving the marinade.
     - Brown the chunks and onion in the oil over high heat for 8 minutes.
-    - Add the marinade, carrots, tomatoes and salt, cover and simmer for 50 minutes, adding the olives for the last 10.
-    - Steam the potatoes for 20 minutes and crush them into the sauce on the plate.
+    - Add the marinade, carrots, tomatoes and salt, cover and simmer for 50 minutes, adding the olives for the last 10 minutes.
+    - Meanwhile, steam the potatoes for 20 minutes and crush them into the sauce on the plate.
 - title: Navarin of spring vegetables
   description: Glazed baby turnips, carrots and beans in a light tomato and tarragon broth.
   cuisine: french
@@ -286,7 +286,7 @@
     salt: 2
   steps:
     - Blacken the cut faces of the onion in a dry pot over high heat to colour the broth.
-    - Add the water, salt, carrots and swede and simmer for 15 minutes, then the potatoes, leeks and chickpeas for 30, until all are tender.
+    - Add the water, salt, carrots and swede and simmer for 15 minutes, then the potatoes, leeks and chickpeas for 30 minutes, until all are tender.
     - Whisk the mustard, oil, capers and parsley with a spoonful of broth. Serve the vegetables in a little of their liquid with the sauce on top.
 - title: Fennel bouillabaisse with rouille
   description: A saffron and orange broth of fennel, potato and beans with fiery garlic toasts.
@@ -310,7 +310,7 @@
     baguette: 120, sliced and toasted
     salt: 3
   steps:
-    - Colour the fennel in the oil over medium heat for 8 minutes, then add the tomatoes, orange zest and most of the garlic for 5.
+    - Colour the fennel in the oil over medium heat for 8 minutes, then add the tomatoes, orange zest and most of the garlic for 5 minutes.
     - Add the potatoes, beans, saffron, water and salt and boil hard for 18 minutes, so that the oil thickens the broth.
     - Stir the cayenne, remaining garlic and a spoonful of broth into the vegan mayonnaise. Spread on the baguette and float in the bowls.
 - title: Petits farcis niçois
@@ -336,7 +336,7 @@
     - Cut caps off the tomatoes and peppers and hollow them. Soak the soya mince in the chopped tomato pulp and a quarter of the water for 10 minutes.
     - Fry the onion and garlic in half the oil, add the mince, thyme and half the salt and cook for 6 minutes. Add the parsley and fill the vegetables.
     - Put the rice in a dish with the remaining water and salt, sit the vegetables on it with their caps on and add the remaining oil.
-    - Bake at 190°C (375°F), covered for 30 minutes and uncovered for 15, until the rice is tender.
+    - Bake at 190°C (375°F), covered for 30 minutes and uncovered for 15 minutes, until the rice is tender.
 - title: Choucroute garnie with smoked tofu
   description: Alsatian sauerkraut braised with apple and white wine, with potatoes steamed on top.
   cuisine: french
@@ -379,7 +379,7 @@
   steps:
     - Brown the seitan in the oil over high heat and remove. Cook the onions and sugar in the pot over medium heat for 15 minutes.
     - Return the seitan with the beer and mixed spice. Spread the bread with the mustard, lay it on top and simmer, covered, for 30 minutes.
-    - Boil the potatoes for 18 minutes. Stir the stew until the bread vanishes into the sauce and ladle over them.
+    - Meanwhile, boil the potatoes for 18 minutes. Stir the stew until the bread vanishes into the sauce and ladle over them.
 - title: Tofu à la moutarde
   description: Browned tofu in Burgundy's two-mustard cream sauce, with rice and green beans.
   cuisine: french
@@ -398,8 +398,8 @@
     basmati-rice-dry: 220
     rapeseed-oil: 25
   steps:
-    - Boil the rice for 10 minutes, steaming the green beans above it for the last 6.
-    - Fry the tofu in the oil over medium-high heat for 9 minutes, until craggy and gold, adding the shallot for the last 2.
+    - Boil the rice for 10 minutes, steaming the green beans above it for the last 6 minutes.
+    - Fry the tofu in the oil over medium-high heat for 9 minutes, until craggy and gold, adding the shallot for the last 2 minutes.
     - Reduce the wine around it by half, add the soya cream and stir in the Dijon and wholegrain mustards off the boil. Plate with the rice and beans.
 - title: Chickpeas basquaise
   description: Chickpeas in a mildly hot Basque sauce of peppers and white wine, over rice.
@@ -504,7 +504,7 @@
     rocket: 70
     salt: 3
   steps:
-    - Brown the shallots cut side down in the oil in an ovenproof pan for 8 minutes. Add the sugar, thyme, salt and two thirds of the vinegar and cover for 10 over low heat.
+    - Brown the shallots cut side down in the oil in an ovenproof pan for 8 minutes. Add the sugar, thyme, salt and two thirds of the vinegar and cover for 10 minutes over low heat.
     - Tuck the pastry over them, pierce it and bake at 200°C (400°F) for 28 minutes, until well browned.
     - Wait 5 minutes and invert. Serve with the lentils and rocket tossed in the remaining vinegar.
 - title: Le grand aïoli
@@ -526,7 +526,7 @@
     olive-oil: 105, mild
     salt: 4
   steps:
-    - Steam the potatoes and carrots for 12 minutes, then add the cauliflower, green beans and chickpeas for 7, until just tender.
+    - Steam the potatoes and carrots for 12 minutes, then add the cauliflower, green beans and chickpeas for 7 minutes, until just tender.
     - Blitz the soya milk, garlic, lemon juice and salt with a stick blender, trickling in the oil until it stands in peaks.
     - Group the vegetables on a platter with the aïoli in the middle.
 - title: Artichokes à la barigoule
@@ -594,7 +594,7 @@
     - Blanch the outer cabbage leaves for 4 minutes. Chop the heart and cook with the onion and carrot in two thirds of the oil for 12 minutes.
     - Mash in the lentils, chestnuts, flaxseed, allspice, stock and salt.
     - Line a round dish with the remaining oil and the best leaves. Alternate stuffing and leaves, then fold the overhang in.
-    - Cover and bake at 180°C (350°F) for 45 minutes. Rest for 10 and unmould.
+    - Cover and bake at 180°C (350°F) for 45 minutes. Rest for 10 minutes and unmould.
 - title: Gratin de courge
   description: A Provençal winter gratin of squash and rice with a garlicky almond topping.
   cuisine: french
@@ -614,7 +614,7 @@
     olive-oil: 50
     salt: 4
   steps:
-    - Stew the squash and onion with the salt in half the oil, covered, over medium-low heat for 20 minutes. Parboil the rice for 8.
+    - Stew the squash and onion with the salt in half the oil, covered, over medium-low heat for 20 minutes. Parboil the rice for 8 minutes.
     - Crush the squash and stir in the drained rice and the gram flour whisked with the almond milk.
     - Spread in a dish, top with the ground almonds, garlic, parsley and remaining oil and bake at 190°C (375°F) for 30 minutes, until set and brown.
 - title: Vol-au-vents with mushrooms and tofu
@@ -657,7 +657,7 @@
   steps:
     - Simmer the celeriac for 8 minutes, dry it and dust with the rice flour and salt.
     - Fry in half the vegan butter over medium heat for 5 minutes a side, until golden. Warm the lentils and set the steaks on them.
-    - Toast the almonds in the remaining butter, add the lemon juice and parsley and pour over while frothing.
+    - Toast the almonds in the remaining butter for 2 minutes, until golden, add the lemon juice and parsley and pour over while frothing.
 - title: Root vegetable baeckeoffe
   description: The Alsatian baker's pot of potatoes, roots and beans, sealed and baked in white wine.
   cuisine: french

@@ -44,7 +44,7 @@
   ingredients:
     gram-flour: 170
     water: 650
-    olive-oil: 50
+    olive-oil: 50, absorbed in frying, plus extra for shallow-frying
     black-pepper: 1
     salt: 3
   steps:
@@ -173,7 +173,7 @@
   steps:
     - Roll the pastry into a rectangle on the sugar and cinnamon, pressing them into both sides.
     - Fold the long edges to the middle twice over, close like a book and freeze for 15 minutes.
-    - Slice 1 cm thick, space widely and bake at 210°C (410°F) for 10 minutes. Flip and bake for 5 more, until glassy.
+    - Slice 1 cm thick, space widely and bake at 210°C (410°F) for 10 minutes. Flip and bake for 5 minutes more, until glassy.
 - title: Chambéry chocolate truffles
   description: Rough, cocoa-dusted nuggets of soft dark ganache.
   cuisine: french

@@ -433,8 +433,9 @@
     polenta-dry: 190
   steps:
     - Roast the cauliflower in half the oil at 210°C (410°F) for 24 minutes. Soften the onion in the rest over medium heat for 9 minutes.
-    - Blend the onion with the walnuts, garlic, ground coriander, turmeric, cinnamon, half the salt and a third of the water. Simmer for 6 minutes, then add the vinegar and cauliflower.
-    - Boil the remaining water and salt, whisk in the polenta and stir on low for 20 minutes, until thick. Serve with the satsivi.
+    - Meanwhile boil two thirds of the water with half the salt, whisk in the polenta and cook on low for 20 minutes, stirring often, until thick. Keep covered.
+    - Blend the onion with the walnuts, garlic, ground coriander, turmeric, cinnamon and the remaining salt and water. Simmer for 6 minutes, then add the vinegar and cauliflower.
+    - Spoon the polenta into bowls and ladle the satsivi beside it.
 - title: Tofu chakhokhbili
   description: Browned tofu stewed with lots of onion and ripe tomato, finished with herbs and raw garlic.
   cuisine: georgian
@@ -521,7 +522,7 @@
     soya-cream: 80
   steps:
     - Boil the potatoes for 16 minutes, until tender, and drain.
-    - Dust the tofu with the cornflour, paprika and half the salt. Fry in the oil over medium-high heat under a weight for 4 minutes a side, then lift out.
+    - Meanwhile, dust the tofu with the cornflour, paprika and half the salt. Fry in the oil over medium-high heat under a weight for 4 minutes a side, then lift out.
     - Cook the garlic in the pan on low for 1 minute. Add the soya milk, soya cream and remaining salt, return the tofu and simmer for 4 minutes, until thickened. Serve with the potatoes.
 - title: Elarji with tomato satsebeli
   description: Megrelian cornmeal beaten with cheese until it stretches, with a spicy tomato sauce.

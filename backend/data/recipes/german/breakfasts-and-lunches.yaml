@@ -314,7 +314,7 @@
   steps:
     - Scrunch the red cabbage with the lemon juice. Stir the garlic into the soya yogurt.
     - Fry the potato, courgette and red pepper in the oil over high heat for 8 minutes. Add the seitan and paprika and fry for 4 minutes, until crisp at the edges.
-    - Toast and open the pitta, coat the inside with the sauce and stuff with the hot filling and cabbage.
+    - Toast the pitta until puffed, open it, coat the inside with the sauce and stuff with the hot filling and cabbage.
 - title: Bavarian bread and radish salad
   description: A beer-garden salad of fried bread, radishes and lentils in sweet mustard dressing.
   cuisine: german

@@ -42,7 +42,7 @@
   steps:
     - Brown the onion and carrot in the oil over medium heat for 8 minutes and add the tomato purée.
     - Add the lentils, water and bay and simmer for 35 minutes, until thick. Season with the vinegar and half the salt.
-    - Beat the flour, semolina, soya milk and remaining salt to a stretchy batter and rest it for 15 minutes.
+    - Meanwhile, beat the flour, semolina, soya milk and remaining salt to a stretchy batter and rest it for 15 minutes.
     - Scrape thin strips off a wet board into a boiling pan, cook for 2 minutes, drain and cover with the lentils.
 - title: Seitan schnitzel with parsley potatoes
   description: Thin seitan in a crisp golden crumb, with parsley potatoes and lemon.
@@ -86,7 +86,7 @@
     smoked-tofu: 240, in thick batons
   steps:
     - Dry the potatoes, toss in half the oil and bake at 220°C (425°F) for 35 minutes, turning once.
-    - Soften the onion in a little of the oil, add most of the curry powder, the passata, apple juice, vinegar and sugar and simmer for 15 minutes, until glossy.
+    - Meanwhile, soften the onion in a little of the oil, add most of the curry powder, the passata, apple juice, vinegar and sugar and simmer for 15 minutes, until glossy.
     - Brown the tofu in the remaining oil over medium-high heat for 7 minutes and cut into chunks.
     - Smother with the sauce, dust with the last of the curry powder and serve with the chips.
 - title: Semmelknödel with mushroom ragout
@@ -133,7 +133,7 @@
     vegetable-stock: 750
     chives: 10, snipped
   steps:
-    - Knead the semolina, flour and water for 8 minutes and rest for 30. Brown the onions in the oil over medium heat for 16 minutes.
+    - Knead the semolina, flour and water for 8 minutes and rest for 30 minutes. Brown the onions in the oil over medium heat for 16 minutes.
     - Mash the spinach, tofu, breadcrumbs, nutmeg and half the onions together.
     - Roll the dough into thin, wide strips, spread with filling and fold over twice. Press into pockets with a spoon handle and cut apart.
     - Poach gently for 10 minutes and drain. Serve in the hot stock with the remaining onions and the chives.
@@ -246,7 +246,7 @@
     lemon-juice: 22
   steps:
     - Mash the tofu and beans with the breadcrumbs, shallot, flaxseed, mustard and allspice. Rest for 10 minutes and roll into firm balls.
-    - Boil the potatoes for 18 minutes, steaming the balls above them for the last 14.
+    - Boil the potatoes for 18 minutes, steaming the balls above them for the last 14 minutes.
     - Cook the flour in the vegan butter over medium heat for 1 minute, whisk in the oat milk and simmer for 5 minutes. Add the capers and lemon juice.
     - Turn the balls gently in the sauce and serve with the drained potatoes.
 - title: Grünkohl with potatoes and smoked tofu
@@ -290,7 +290,7 @@
     salt: 2.5
     balsamic-vinegar: 12
   steps:
-    - Boil the potato for 14 minutes, adding the apple for the last 5. Drain and mash with a third of the oil and half the salt.
+    - Boil the potato for 14 minutes, adding the apple for the last 5 minutes. Drain and mash with a third of the oil and half the salt.
     - Meanwhile, brown the onions in the remaining oil over medium heat for 13 minutes.
     - Add the lentils, marjoram, allspice and remaining salt and fry for 5 minutes, until they start to crisp. Splash with the vinegar and spoon over the mash.
 - title: Tempeh Sauerbraten with red cabbage
@@ -316,7 +316,7 @@
     raisins: 45
   steps:
     - Boil the wine, mixed spice and two-thirds each of the vinegar and water. Pour over the tempeh and leave for 1 hour.
-    - Simmer the red cabbage with the apple, half the salt and the remaining vinegar and water, covered, for 45 minutes. Boil the potatoes for 18 minutes and drain.
+    - Meanwhile, simmer the red cabbage with the apple, half the salt and the remaining vinegar and water, covered, for 45 minutes. Towards the end, boil the potatoes for 18 minutes and drain.
     - Dry the tempeh and brown it with the onion in the oil over medium-high heat for 9 minutes.
     - Add the marinade, pumpernickel, raisins and remaining salt and simmer for 18 minutes, until the bread thickens the gravy. Serve with the cabbage and potatoes.
 - title: Pichelsteiner, Bavarian vegetable hotpot

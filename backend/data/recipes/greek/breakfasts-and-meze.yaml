@@ -13,7 +13,7 @@
     olive-oil: 20
     wholemeal-bread: 70, toasted
   steps:
-    - Cook the tomatoes in a dry pan over high heat for 6 minutes, then add the oil and let them fry for 2.
+    - Cook the tomatoes in a dry pan over high heat for 6 minutes, then add the oil and let them fry for 2 minutes.
     - Lower the heat, pour in the eggs and stir for 2 minutes, until in soft coral curds.
     - Crumble in the feta, add the oregano and pile on the bread.
 - title: Koulouri Thessalonikis
@@ -261,7 +261,7 @@
     cornflour: 45
     dried-yeast: 5
     water: 200, lukewarm
-    sunflower-oil: 50, absorbed in frying
+    sunflower-oil: 50, absorbed in frying, plus extra to fill the pan 5 cm deep
     agave-syrup: 80
     lemon-juice: 10
     sesame-seeds: 12

@@ -17,7 +17,7 @@
     salt: 4
   steps:
     - Simmer the carrots, celery and onion in the water for 15 minutes.
-    - Add the beans, tomato purée, chilli flakes and salt and cook for 15 more.
+    - Add the beans, tomato purée, chilli flakes and salt and cook for 15 minutes more.
     - Pour in the oil and boil briskly for 8 minutes, until the broth turns thick and orange.
 - title: Fakes, lentil soup with vinegar
   description: Brown lentils with bay and oregano, sharpened at the table.
@@ -243,7 +243,7 @@
     salt: 3
   steps:
     - Simmer the split peas with a quarter of the onion in the water for 45 minutes, skimming, until mushy.
-    - Meanwhile, cook the remaining onion in half the oil over low heat for 25 minutes, then add the tomato purée and capers for 3.
+    - Meanwhile, cook the remaining onion in half the oil over low heat for 25 minutes, then add the tomato purée and capers for 3 minutes.
     - Blend the peas with the lemon juice, salt and remaining oil, and heap the onions in the centre.
 - title: Beetroot and butter beans with skordalia
   description: Vinegared beetroot beside a powerful cold garlic and potato purée.
@@ -344,7 +344,7 @@
     olive-oil: 14
     salt: 2
   steps:
-    - Boil the potatoes for 8 minutes, add the courgettes, mustard greens and kale and cook uncovered for 8 more, until the stems squash easily.
+    - Boil the potatoes for 8 minutes, add the courgettes, mustard greens and kale and cook uncovered for 8 minutes more, until the stems squash easily.
     - Whisk the tahini, lemon juice and salt with enough of the green cooking liquid to make it flow.
     - Lift the vegetables onto plates with tongs and dress with the sauce and oil.
 - title: Mushroom gyros
@@ -429,7 +429,7 @@
   steps:
     - Soften the spring onions and courgette in half the oil, add the rice and a third of the water and cook for 5 minutes. Stir in the dill.
     - Roll a little filling in each vine leaf, vein side in, and pack seam down in a pot lined with the torn leaves.
-    - Add the lemon juice and the remaining oil and water, weight with a plate and simmer for 40 minutes, until absorbed. Cool in the pot for 20.
+    - Add the lemon juice and the remaining oil and water, weight with a plate and simmer for 40 minutes, until absorbed. Cool in the pot for 20 minutes.
 - title: Prasorizo
   description: Sweet leeks and rice cooked soft together with celery and lemon.
   cuisine: greek
@@ -468,7 +468,7 @@
   steps:
     - Put the chickpeas and half the tomatoes in a small clay dish and sit the feta on them.
     - Cover with the remaining tomatoes, the pepper, chilli, oregano and oil.
-    - Bake at 210°C (410°F) under foil for 14 minutes and uncovered for 10, until the cheese is spoonable.
+    - Bake at 210°C (410°F) under foil for 14 minutes and uncovered for 10 minutes, until the cheese is spoonable.
 - title: Sesame tofu saganaki with watermelon
   description: Crusted slabs of lemony tofu with a drizzle of syrup and cold minted melon.
   cuisine: greek

@@ -22,7 +22,7 @@
     - Roast the aubergine and potato with a third of the oil and salt at 210°C (410°F) for 28 minutes.
     - Soften the onion in a little more oil, add the lentils, tomatoes, cinnamon and half the remaining salt and cook for 15 minutes, until dry.
     - Cook the flour in the rest of the oil, whisk in the soya milk and boil until very thick. Add the nutritional yeast, nutmeg and last of the salt.
-    - Layer potato, aubergine, lentils, aubergine and sauce. Bake at 190°C (375°F) for 35 minutes and rest for 20.
+    - Layer potato, aubergine, lentils, aubergine and sauce. Bake at 190°C (375°F) for 35 minutes and rest for 20 minutes.
 - title: Gigantes plaki
   description: Giant beans baked in tomato and dill until the top ones are chewy.
   cuisine: greek
@@ -41,7 +41,7 @@
     olive-oil: 70
     salt: 4
   steps:
-    - Cook the onion, carrot and garlic in half the oil over medium heat for 8 minutes, then add the tomatoes, water and salt for 8 more.
+    - Cook the onion, carrot and garlic in half the oil over medium heat for 8 minutes, then add the tomatoes, water and salt for 8 minutes more.
     - Mix with the beans and dill in a wide tin and pour the remaining oil over.
     - Bake at 180°C (350°F) for 45 minutes without stirring, until the sauce is reduced to a jam.
 - title: Gemista
@@ -66,7 +66,7 @@
     - Hollow the peppers and courgettes, keeping their tops. Chop the courgette flesh and fry with the onion in half the oil for 7 minutes.
     - Add the rice, two thirds of the tomato and half the salt and water, simmer for 5 minutes and add the mint.
     - Fill the vegetables loosely, cap them and surround with the potatoes. Pour over the remaining tomato, water, oil and salt.
-    - Bake at 180°C (350°F) for 50 minutes covered and 30 uncovered, until slumped.
+    - Bake at 180°C (350°F) for 50 minutes covered and 30 minutes uncovered, until slumped.
 - title: Briam
   description: A big tin of sliced summer vegetables roasted slowly in tomato and oil.
   cuisine: greek
@@ -301,7 +301,7 @@
   steps:
     - Brush the aubergines with a third of the oil and roast face down at 200°C (400°F) for 35 minutes.
     - Fry the onion in another third, add the soya mince, passata, water, allspice and half the salt and simmer for 15 minutes.
-    - Boil the potatoes for 14 minutes and whip with the soya milk and remaining oil and salt.
+    - Meanwhile, boil the potatoes for 14 minutes and whip with the soya milk and remaining oil and salt.
     - Press hollows in the aubergines, fill with the mince, cap with the mash and bake for 20 minutes, until tinged brown.
 - title: Black bean soutzoukakia with rice
   description: Smyrna's cumin and garlic ovals in a red wine tomato sauce.
@@ -324,7 +324,7 @@
   steps:
     - Mash the beans with the gram flour, garlic, cumin, half the salt and a splash of the wine. Mould into stubby ovals.
     - Fry in the oil over medium heat for 10 minutes, until crusted all over, and lift out.
-    - Simmer the passata, cinnamon and remaining wine and salt in the pan for 12 minutes while the rice boils for 11.
+    - Simmer the passata, cinnamon and remaining wine and salt in the pan for 12 minutes while the rice boils for 11 minutes.
     - Return the ovals for 2 minutes and serve on the drained rice.
 - title: Tempeh spetsofai
   description: Pelion's spicy pan of peppers and sausage-seasoned tempeh, with country bread.
@@ -345,7 +345,7 @@
     olive-oil: 50
     salt: 3
   steps:
-    - Fry the peppers in the oil over high heat for 5 minutes, push aside and brown the tempeh for 5.
+    - Fry the peppers in the oil over high heat for 5 minutes, push aside and brown the tempeh for 5 minutes.
     - Add the fennel seeds, chilli flakes and orange zest, then the wine, tomato and salt.
     - Cook over medium heat for 14 minutes, until the oil separates, and serve from the pan with the bread.
 - title: Lahanodolmades
@@ -478,7 +478,7 @@
   steps:
     - Toss the potatoes, mushrooms, pepper and garlic with the oregano, oil and salt and heap on crossed sheets of baking paper in a tin.
     - Add the feta and wine, gather the paper and tie it shut.
-    - Bake at 190°C (375°F) for 55 minutes, then tear open and bake for 15 more to colour.
+    - Bake at 190°C (375°F) for 55 minutes, then tear open and bake for 15 minutes more to colour.
 - title: Tofu plaki with potatoes
   description: Spetses-style tofu baked under tomato, garlic, parsley and crumbs.
   cuisine: greek
@@ -521,7 +521,7 @@
     salt: 3
   steps:
     - Boil the soya chunks for 6 minutes, rinse and squeeze hard. Boil the rice separately for 11 minutes.
-    - Fry the chunks in the oil over high heat for 6 minutes, until browned, then add the leek and pepper for 5.
+    - Fry the chunks in the oil over high heat for 6 minutes, until browned, then add the leek and pepper for 5 minutes.
     - Add the wine, water, mustard, thyme and salt and reduce for 5 minutes. Add the lemon juice and serve with the rice.
 - title: Butter bean saganaki
   description: Beans in a quick aniseed-scented tomato sauce with feta melted on top.
@@ -539,6 +539,6 @@
     feta: 80
     olive-oil: 26
   steps:
-    - Fry the garlic, aniseed and chilli flakes in the oil for a minute, add the tomatoes and cook over high heat for 6, until burst.
+    - Fry the garlic, aniseed and chilli flakes in the oil for a minute, add the tomatoes and cook over high heat for 6 minutes, until burst.
     - Stir in the beans and simmer for 4 minutes.
     - Break the feta over and grill for 4 minutes, until soft and browned at the corners.

@@ -245,7 +245,7 @@
     dried-yeast: 5
     water: 165, warm
     salt: 3
-    sunflower-oil: 50
+    sunflower-oil: 50, absorbed in frying, plus extra for shallow-frying
     garlic: 10, crushed
     soured-cream: 150
     gouda: 90, grated
@@ -426,7 +426,7 @@
   steps:
     - Toss the cabbage with the salt, leave for 15 minutes and squeeze.
     - Melt the sugar in the oil over medium heat until amber. Add the cabbage carefully and cook for 35 minutes, stirring often, until deep brown.
-    - Boil the pasta for 10 minutes, drain and toss with the cabbage and black pepper.
+    - Meanwhile, boil the pasta for 10 minutes, drain and toss with the cabbage and black pepper.
 - title: Székely káposzta with tempeh
   description: Sauerkraut and tempeh stewed with paprika and mellowed with cream, over potatoes.
   cuisine: hungarian
@@ -470,7 +470,7 @@
     sugar: 20
     celery: 60, leafy stalks
   steps:
-    - Boil the rice and soya mince together for 7 minutes and drain. Fry the onion in half the oil and mix in with the marjoram and half the salt. Fill the peppers.
+    - Boil the rice and soya mince together for 7 minutes and drain. Fry the onion in half the oil for 6 minutes, until golden, and mix in with the marjoram and half the salt. Fill the peppers.
     - Cook the flour in the remaining oil in a deep pan over medium heat for 2 minutes. Whisk in the passata, water, sugar and remaining salt and add the celery.
     - Stand the peppers in the sauce, cover and simmer on low for 45 minutes, until soft.
 - title: Pásztortarhonya, shepherd's toasted pasta

@@ -395,7 +395,7 @@
     - Toast the millet flour, gram flour and wholemeal flour over low heat for 3 minutes.
     - Mix with the onion, sesame, coriander, chilli, salt and water into a soft, tacky dough.
     - Press balls of it into thin rounds on a damp cloth and poke a few holes in each.
-    - Turn on to a medium-hot griddle, drip the oil into the holes and cook, covered, for 3 minutes, then uncovered for 2 on the other side.
+    - Turn on to a medium-hot griddle, drip the oil into the holes and cook, covered, for 3 minutes, then uncovered for 2 minutes on the other side.
 - title: Sabudana khichdi
   description: Chewy tapioca pearls with potato, crushed peanuts and green chilli.
   cuisine: indian
@@ -524,7 +524,7 @@
   steps:
     - Fry the onion in the butter over medium heat for 5 minutes, until golden, and add the chilli, tomato and cumin for 2 minutes more.
     - Beat the eggs with the salt, pour in and stir over low heat for 2 minutes, stopping while the curds are still creamy.
-    - Toast the bread, pile on the eggs and cover with coriander.
+    - Toast the bread until golden, pile on the eggs and cover with coriander.
 - title: Railway masala omelette
   description: A thin, well-browned chilli and onion omelette folded round sliced bread.
   cuisine: indian
@@ -565,7 +565,7 @@
     salt: 2
     pumpkin-seeds: 20
   steps:
-    - Fry the cumin and onion in the oil over medium heat for 3 minutes, then add the tomato, mixed vegetables and garam masala for 2 more.
+    - Fry the cumin and onion in the oil over medium heat for 3 minutes, then add the tomato, mixed vegetables and garam masala for 2 minutes more.
     - Tip in the oats, water and salt and bubble for 6 minutes, until thick and the vegetables are tender.
     - Ladle into bowls and top with the pumpkin seeds.
 - title: Namkeen dalia
@@ -628,7 +628,7 @@
   steps:
     - Mix the semolina, rice flour, yogurt, water and salt and set aside for 10 minutes.
     - Pop the mustard seeds in a third of the oil, soften the shallot and curry leaves for 3 minutes and add to the batter with the bicarbonate of soda.
-    - Share the remaining oil among the hollows of a paniyaram pan over medium heat and fill them. Cover for 4 minutes, turn with a skewer and brown for 3 more.
+    - Share the remaining oil among the hollows of a paniyaram pan over medium heat and fill them. Cover for 4 minutes, turn with a skewer and brown for 3 minutes more.
 - title: Sprouted moong usal
   description: Home-sprouted mung beans simmered with mustard seeds and topped with coconut.
   cuisine: indian
@@ -761,7 +761,7 @@
     tamarind-paste: 8
     puffed-rice: 40
   steps:
-    - Brown most of the onion in the oil over medium-high heat for 4 minutes, then add the ginger, tomato and cumin for 3.
+    - Brown most of the onion in the oil over medium-high heat for 4 minutes, then add the ginger, tomato and cumin for 3 minutes.
     - Simmer with the chickpeas, water and salt for 8 minutes, crushing a few to thicken, and stir in the tamarind.
     - Spoon over the puffed rice at the last moment and top with the remaining onion.
 - title: Doi chira

@@ -18,7 +18,7 @@
   steps:
     - Fry the turnip in the oil over medium-high heat for 8 minutes, until browned at the edges.
     - Slake the chilli, fennel and ginger in the water and pour in. Add the beans and salt and simmer for 25 minutes, until the turnip is buttery and the broth has body.
-    - Boil the rice for 12 minutes, drain and flood with the beans.
+    - Meanwhile boil the rice for 12 minutes, drain and flood with the beans.
 - title: Dhaba dal tadka with jeera rice
   description: Roadside-style yellow dal under a smoking spoonful of garlic and chilli.
   cuisine: indian
@@ -40,8 +40,8 @@
     kashmiri-chilli: 4
   steps:
     - Simmer the toor dal with the water, turmeric and salt for 40 minutes, until it whisks smooth.
-    - Brown the onion in a third of the oil, cook the tomato with it for 5 minutes and stir into the dal.
-    - Boil the rice for 10 minutes, drain and toss with the cumin crackled in another third of the oil.
+    - Towards the end, boil the rice for 10 minutes, drain and toss with the cumin crackled in a third of the oil. Keep covered.
+    - Brown the onion in another third of the oil, cook the tomato with it for 5 minutes and stir into the dal.
     - Fry the garlic in the last of the oil until golden, add the chilli off the heat and pour it hissing over the dal.
 - title: Dal makhani
   description: Black lentils and kidney beans simmered for hours with butter and cream.
@@ -67,7 +67,7 @@
     - Boil the urad dal in the water for 10 minutes, skim, then simmer for 1 hour, until it crushes to a cream.
     - Fry the ginger and garlic in half the butter, add the passata and chilli and reduce for 8 minutes.
     - Combine with the dal, beans and salt and cook on the lowest heat for 1 hour, stirring and mashing often.
-    - Boil the rice for 10 minutes. Finish the dal with the garam masala, cream and remaining butter.
+    - Meanwhile boil the rice for 10 minutes. Finish the dal with the garam masala, cream and remaining butter.
 - title: Chana masala
   description: Chickpeas in a dark, tangy onion and tomato masala with basmati.
   cuisine: indian
@@ -91,7 +91,7 @@
   steps:
     - Fry the onion in the oil over medium-high heat for 8 minutes, until properly brown. Add the ginger, garlic, coriander, garam masala and cayenne for 1 minute.
     - Add the tomatoes, chickpeas and water and simmer for 15 minutes, mashing a ladleful to thicken the sauce.
-    - Boil the rice for 10 minutes and serve with the chickpeas, soured with the lemon juice.
+    - Meanwhile boil the rice for 10 minutes and serve with the chickpeas, soured with the lemon juice.
 - title: Pindi chole
   description: Tea-blackened chickpeas fried dry with pomegranate and shreds of ginger.
   cuisine: indian
@@ -137,10 +137,10 @@
     salt: 4
     basmati-rice-dry: 260
   steps:
-    - Fry the bay and onion in the oil over medium heat for 12 minutes, then the ginger and garlic for 2.
+    - Fry the bay and onion in the oil over medium heat for 12 minutes, then the ginger and garlic for 2 minutes.
     - Add the tomato, chilli and cumin and cook for 8 minutes, until oil beads at the edge.
     - Add the beans, water and salt and simmer for 25 minutes, pressing some against the pan until the gravy is creamy.
-    - Boil the rice for 10 minutes, drain and smother with the beans.
+    - Meanwhile boil the rice for 10 minutes, drain and smother with the beans.
 - title: Sambar with rice
   description: Tamarind lentils with shallots, aubergine and freshly roasted spices.
   cuisine: indian
@@ -165,8 +165,8 @@
     white-rice-dry: 250
   steps:
     - Simmer the toor dal in two-thirds of the water for 40 minutes and mash. Toast the coriander seeds, fenugreek and chillies and grind finely.
-    - Pop the mustard seeds and curry leaves in the oil, fry the shallot for 4 minutes, then add the aubergine, carrot, tamarind, salt and remaining water. Cook for 15 minutes, until tender.
-    - Add the dal and ground spice and bubble for 6 minutes while the rice boils for 11.
+    - Meanwhile pop the mustard seeds and curry leaves in the oil, fry the shallot for 4 minutes, then add the aubergine, carrot, tamarind, salt and remaining water. Cook for 15 minutes, until tender.
+    - Add the dal and ground spice and bubble for 6 minutes while the rice boils for 11 minutes.
 - title: Cholar dal with coconut
   description: Slightly sweet Bengali chana dal with fried coconut chips and raisins.
   cuisine: indian
@@ -212,8 +212,8 @@
     mustard-oil: 22
     white-rice-dry: 220
   steps:
-    - Simmer the toor dal in the water with the turmeric for 22 minutes. Add the pumpkin, plantain, aubergine and salt and cook for 20 more.
-    - Dry-roast the cumin and chillies until smoky and crush them. Boil the rice for 11 minutes.
+    - Simmer the toor dal in the water with the turmeric for 22 minutes. Add the pumpkin, plantain, aubergine and salt and cook for 20 minutes more.
+    - Meanwhile dry-roast the cumin and chillies until smoky and crush them. Boil the rice for 11 minutes.
     - Sizzle the ginger in the oil, stir into the dal and sprinkle the roasted powder on top. Serve with the rice.
 - title: Dal baati
   description: Rajasthani baked wheat rolls, crushed with ghee under a three-lentil dal.
@@ -237,7 +237,7 @@
     kashmiri-chilli: 5
   steps:
     - Rub half the ghee into the flour, semolina and half the salt and bind stiffly with a little of the water. Shape golf balls and dent each.
-    - Simmer the chana, toor and mung dal in the remaining water and salt for 50 minutes. Bake the balls at 190°C (375°F) for 35 minutes, turning once, until cracked.
+    - Simmer the chana, toor and mung dal in the remaining water and salt for 50 minutes. Meanwhile bake the balls at 190°C (375°F) for 35 minutes, turning once, until cracked.
     - Fry the cumin, cloves, tomato and chilli in some ghee for 5 minutes and add to the dal.
     - Crush the rolls, soak with the last of the ghee and ladle on the dal.
 - title: Gujarati khatti meethi dal
@@ -263,14 +263,14 @@
     basmati-rice-dry: 250
   steps:
     - Simmer the toor dal in the water for 35 minutes and blend smooth.
-    - Add the peanuts, tomato, sugar, ginger and salt and let it roll for 15 minutes while you boil the rice for 10.
+    - Add the peanuts, tomato, sugar, ginger and salt and let it roll for 15 minutes while you boil the rice for 10 minutes.
     - Crackle the mustard seeds, cloves and fenugreek in the oil, add to the dal with the lemon juice and pour over the rice.
 - title: Vegetable dhansak with caramelised rice
   description: Parsi lentils puréed with squash and mint, beside burnt-sugar brown rice.
   cuisine: indian
   meal: dinner
   servings: 4
-  minutes: 60
+  minutes: 70
   cover: curry_rice
   ingredients:
     toor-dal-dry: 130
@@ -314,7 +314,7 @@
     - Give the chana dal a 30-minute start, simmering in the water.
     - Fry the onion and garlic in the oil for 6 minutes, add the tomato, carrot, spinach, dill, sorrel and salt and let them slump.
     - Pour in the dal with its liquid, cover and cook on low for 25 minutes, then whisk to a coarse purée.
-    - Boil the rice for 10 minutes and serve alongside.
+    - Meanwhile boil the rice for 10 minutes and serve alongside.
 - title: Chow chow kootu
   description: Mild chayote and mung dal thickened with ground coconut and cumin.
   cuisine: indian
@@ -334,7 +334,7 @@
     coconut-oil: 12
     urad-dal-dry: 10
   steps:
-    - Simmer the mung dal and chayote with the salt and most of the water for 22 minutes. Boil the rice separately for 11.
+    - Simmer the mung dal and chayote with the salt and most of the water for 22 minutes. Boil the rice separately for 11 minutes.
     - Grind the coconut, cumin and chilli with the remaining water, stir in and cook for 3 minutes.
     - Fry the urad dal in the oil until brown, scatter over for crunch and serve with the rice.
 - title: Mamidikaya pappu (green mango dal)
@@ -358,7 +358,7 @@
     curry-leaves: 3
   steps:
     - Cook the toor dal in the water for 30 minutes before adding the mango, chilli, turmeric and salt. Simmer for 12 minutes more and mash.
-    - Boil the rice for 11 minutes and drain.
+    - Meanwhile boil the rice for 11 minutes and drain.
     - Fry the mustard seeds, garlic and curry leaves in the oil until the garlic is tan, fold into the dal and spoon over the rice.
 - title: Kerala kadala curry
   description: Chickpeas in a brown gravy of roasted coconut, fennel and shallots.
@@ -380,7 +380,7 @@
     salt: 4.5
     brown-rice-dry: 220
   steps:
-    - Put the rice on to boil for 25 minutes. Stir the coconut, coriander seeds, fennel and chillies in a dry pan over medium heat for 9 minutes, until coffee brown, and blend with half the water.
+    - Put the rice on to boil for 25 minutes. Meanwhile stir the coconut, coriander seeds, fennel and chillies in a dry pan over medium heat for 9 minutes, until coffee brown, and blend with half the water.
     - Fry the shallot and curry leaves in the oil for 6 minutes.
     - Add the paste, chickpeas, salt and remaining water and simmer for 14 minutes, until dark and glossy. Serve with the drained rice.
 - title: Lobia masala
@@ -403,7 +403,7 @@
     basmati-rice-dry: 180
     coriander: 12, chopped
   steps:
-    - Fry the cumin and onion in the oil over medium-high heat for 6 minutes, then the passata, ground coriander and turmeric for 3.
+    - Fry the cumin and onion in the oil over medium-high heat for 6 minutes, then the passata, ground coriander and turmeric for 3 minutes.
     - Add the beans, water and salt and simmer for 12 minutes, until the gravy coats them. Boil the rice for 10 minutes in the meantime.
     - Shower with the fresh coriander and serve on the rice.
 - title: Dal palak
@@ -448,7 +448,7 @@
     chapati: 240
   steps:
     - Simmer the lentils with the water and bay for 30 minutes, until some burst.
-    - Meanwhile fry the onion in the oil over medium heat for 15 minutes, then stir in the garlic, tomato purée and garam masala for 2.
+    - Meanwhile fry the onion in the oil over medium heat for 15 minutes, then stir in the garlic, tomato purée and garam masala for 2 minutes.
     - Scrape into the lentils, add the salt and simmer for 8 minutes. Eat with hot chapati.
 - title: Lauki chana dal
   description: Split chickpeas stewed with bottle gourd until it turns translucent.
@@ -469,7 +469,7 @@
     tomato: 220, chopped
     chapati: 240
   steps:
-    - Simmer the chana dal, water and turmeric for 30 minutes, add the gourd and salt and continue for 22, until both are soft.
+    - Simmer the chana dal, water and turmeric for 30 minutes, add the gourd and salt and continue for 22 minutes, until both are soft.
     - Fry the cumin and chilli in the oil, add the tomato and cook over medium heat for 6 minutes to a pulp.
     - Mix into the dal without breaking the gourd and serve with the chapati.
 - title: Punjabi kadhi pakora
@@ -486,7 +486,7 @@
     turmeric: 3
     salt: 5
     onion: 200, sliced
-    mustard-oil: 45
+    mustard-oil: 45, plus extra for shallow-frying
     fenugreek-seeds: 2
     coriander-seeds: 4, crushed
     dried-chillies: 3
@@ -494,7 +494,7 @@
   steps:
     - Whisk the yogurt, a third of the gram flour, the turmeric, half the salt and nearly all the water. Stir until boiling, then simmer for 35 minutes.
     - Mix the onion with the remaining flour, salt and water. Shallow-fry spoonfuls in the oil over medium heat for 3 minutes a side.
-    - Fry the fenugreek, coriander seeds and chillies in the oil left behind and add to the sauce with the fritters.
+    - Fry the fenugreek, coriander seeds and chillies in the oil left behind for 30 seconds, until fragrant, and add to the sauce with the fritters.
     - Let them soak while the rice boils for 10 minutes.
 - title: Goan moong gathi
   description: Whole mung beans in a coconut and tamarind sauce with cashews.
@@ -542,7 +542,7 @@
   steps:
     - Fry the cardamom, cloves and cinnamon in the ghee for 30 seconds, then the chickpeas and turmeric for 3 minutes.
     - Whisk the yogurt with the rice flour, add over low heat and stir without stopping until it simmers.
-    - Add the raisins and salt and cook for 20 minutes, until the ghee resurfaces. Boil the rice for 10 minutes to go with it.
+    - Add the raisins and salt and cook for 20 minutes, until the ghee resurfaces. Meanwhile boil the rice for 10 minutes to go with it.
 - title: Garhwali chainsoo
   description: Roasted, cracked urad dal simmered into a dark, nutty mountain stew.
   cuisine: indian
@@ -563,7 +563,7 @@
   steps:
     - Roast the urad dal in a dry pan over medium heat for 5 minutes, until brown, and grind to coarse grits.
     - Fry the garlic, cumin, pepper and chillies in the oil, then stir in the grits for 2 minutes.
-    - Whisk in the water and salt and simmer for 30 minutes, scraping the base, until smooth on the tongue. Serve with the rice, boiled for 11 minutes.
+    - Whisk in the water and salt and simmer for 30 minutes, scraping the base, until smooth on the tongue. Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Kerala parippu curry
   description: Toasted mung dal with coconut milk and golden shallots, the first course of a sadya.
   cuisine: indian
@@ -583,7 +583,7 @@
     shallot: 80, thinly sliced
     curry-leaves: 3
   steps:
-    - Toast the mung dal for 3 minutes, add the water, turmeric, cumin and salt and simmer for 22 minutes. Boil the rice for 11.
+    - Toast the mung dal for 3 minutes, add the water, turmeric, cumin and salt and simmer for 22 minutes. Meanwhile boil the rice for 11 minutes.
     - Mash the dal and loosen with the coconut milk without letting it boil again.
     - Fry the shallot and curry leaves in the oil for 5 minutes, until crisp, and spoon over the dal and rice.
 - title: Maharashtrian masoor amti
@@ -607,7 +607,7 @@
     mustard-seeds: 3
   steps:
     - Simmer the lentils in the water for 15 minutes. Toast the sesame and coconut until dark and pound with the garam masala.
-    - Add this to the lentils with the tamarind, sugar and salt and boil gently for 8 minutes, while the rice boils for 11.
+    - Add this to the lentils with the tamarind, sugar and salt and boil gently for 8 minutes, while the rice boils for 11 minutes.
     - Burst the mustard seeds in the oil, stir in and serve soupy over the rice.
 - title: Dhokar dalna
   description: Fried chana dal cakes in a light Bengali ginger and cumin gravy.
@@ -631,8 +631,8 @@
   steps:
     - Soak the chana dal for 4 hours, drain and grind with the chilli, half the salt and a fifth of the water.
     - Stir the paste in a quarter of the oil over medium-low heat for 8 minutes, until it leaves the pan. Press flat, cool, cut into diamonds and brown in half the oil.
-    - Fry the bay, ginger, tomato, cumin and turmeric in the remaining oil for 6 minutes, add the remaining water and salt and simmer the cakes in it for 8.
-    - Boil the rice for 10 minutes and serve with the curry.
+    - Fry the bay, ginger, tomato, cumin and turmeric in the remaining oil for 6 minutes, add the remaining water and salt and simmer the cakes in it for 8 minutes.
+    - Meanwhile boil the rice for 10 minutes and serve with the curry.
 - title: Paruppu urundai kuzhambu
   description: Fennel-scented lentil balls poached in a Chettinad tamarind gravy.
   cuisine: indian
@@ -656,7 +656,7 @@
   steps:
     - Soak the toor dal for 2 hours, drain and grind coarsely with the fennel and half the salt. Add a third of the shallot, roll into small balls and steam for 12 minutes.
     - Fry the remaining shallot in the oil for 5 minutes, add the tomato, coriander and chilli, then the tamarind, water and remaining salt. Boil for 12 minutes.
-    - Slip in the balls and coconut milk and simmer for 8 minutes without stirring, while the rice boils for 11.
+    - Slip in the balls and coconut milk and simmer for 8 minutes without stirring, while the rice boils for 11 minutes.
 - title: Langarwali dal
   description: The gurdwara kitchen's creamy pot of urad and chana dal, with chapati.
   cuisine: indian
@@ -700,7 +700,7 @@
     basmati-rice-dry: 220
   steps:
     - Knead the gram flour and coriander seeds with half the salt and oil and enough yogurt to make a firm dough. Roll into ropes, boil for 12 minutes and slice.
-    - Fry the cumin and garlic in the remaining oil. Whisk the rest of the yogurt with the chilli, water and remaining salt, add and stir until it boils.
+    - Fry the cumin and garlic in the remaining oil for 1 minute, until golden. Whisk the rest of the yogurt with the chilli, water and remaining salt, add and stir until it boils.
     - Simmer the dumplings in the gravy for 10 minutes, as long as the rice takes to boil.
 - title: Tok dal with tomatoes and greens
   description: A cooling, sour Bengali summer dal with garlicky fried chard.
@@ -722,7 +722,7 @@
     garlic: 8, sliced
     chard: 280, shredded
   steps:
-    - Simmer the lentils in the water for 12 minutes, add the green tomato, sugar and salt and cook for 10 more. Boil the rice for 11 minutes.
+    - Simmer the lentils in the water for 12 minutes, add the green tomato, sugar and salt and cook for 10 minutes more. Meanwhile boil the rice for 11 minutes.
     - Pop the mustard seeds and chillies in half the oil and add to the dal.
     - Fry the garlic and chard in the remaining oil over high heat for 4 minutes, until dry, and serve beside the dal and rice.
 - title: Khatta moong

@@ -18,7 +18,7 @@
     sunflower-oil: 12
     curry-leaves: 2
   steps:
-    - Simmer the lentils in the water for 12 minutes, add the tomato, tamarind and salt and cook for 10 more. Boil the rice alongside for 14 minutes and drain.
+    - Simmer the lentils in the water for 12 minutes, add the tomato, tamarind and salt and cook for 10 minutes more. Boil the rice alongside for 14 minutes and drain.
     - Pound the cumin, pepper and garlic roughly and fry in the oil with the curry leaves for 1 minute.
     - Tip into the broth, take it off the heat as soon as it froths and ladle over the rice.
 - title: Mulligatawny soup
@@ -42,7 +42,7 @@
     lemon-juice: 25
   steps:
     - Sweat the onion and carrot in the oil for 8 minutes, adding the curry powder for the last minute.
-    - Add the apple, lentils, water and salt and simmer for 22 minutes, until the carrot is soft, while you boil the rice for 10.
+    - Add the apple, lentils, water and salt and simmer for 22 minutes, until the carrot is soft, while you boil the rice for 10 minutes.
     - Blend the soup with the coconut milk and lemon juice and pour it round a mound of drained rice.
 - title: Palak shorba with crisp chickpeas
   description: A velvety spinach soup warmed with cloves and topped with fried chickpeas.
@@ -63,7 +63,7 @@
     chickpeas-cooked: 220, patted dry
     ground-cumin: 2
   steps:
-    - Soften the onion and garlic in half the oil for 5 minutes, add the cloves, cashews, water and salt and simmer for 8.
+    - Soften the onion and garlic in half the oil for 5 minutes, add the cloves, cashews, water and salt and simmer for 8 minutes.
     - Meanwhile fry the chickpeas in the remaining oil over medium-high heat for 8 minutes, until they rattle, and dust with the cumin.
     - Push the spinach into the broth for 2 minutes, blend smooth and top with the chickpeas.
 - title: Kosambari
@@ -237,7 +237,7 @@
     curry-leaves: 3
   steps:
     - Soak the toor dal and chillies for 1 hour, drain and grind coarsely with the salt.
-    - Steam the paste in flat lumps for 14 minutes, with the beans beside it for the last 6. Boil the rice for 11 minutes.
+    - Steam the paste in flat lumps for 14 minutes, with the beans beside it for the last 6 minutes. Meanwhile boil the rice for 11 minutes.
     - Crumble the cooled dal finely. Pop the mustard seeds and curry leaves in the oil and fry the crumbs for 6 minutes, until lightly crisp.
     - Toss in the beans and serve on the drained rice.
 - title: Cabbage thoran with rice
@@ -280,7 +280,7 @@
     salt: 2
     desiccated-coconut: 15
   steps:
-    - Boil the chana dal for 35 minutes and the rice, separately, for 11, then drain both.
+    - Boil the chana dal for 35 minutes and the rice, separately, for 11 minutes, then drain both.
     - Fry the chillies and curry leaves in the oil until they darken, add the beetroot, water and salt and cover over medium heat for 14 minutes, until tender.
     - Boil off any liquid, stir in the dal and coconut and spoon beside the rice.
 - title: Aloo posto
@@ -368,7 +368,7 @@
     garlic: 15, smashed
     chapati: 100
   steps:
-    - Simmer the mung dal and papaya in the water for 10 minutes, then add the pumpkin, aubergine and salt for 14 more, until all are soft.
+    - Simmer the mung dal and papaya in the water for 10 minutes, then add the pumpkin, aubergine and salt for 14 minutes more, until all are soft.
     - Fry the fennel, nigella and garlic in the oil over medium heat until the garlic is well browned.
     - Tip the stew into the frying pan, crush lightly and serve with the chapati.
 - title: Oying (Arunachal vegetable stew)
@@ -388,7 +388,7 @@
     green-beans: 150, snapped
     mustard-greens: 280, torn
   steps:
-    - Boil the potato in the water with the ginger, chilli and salt for 10 minutes, and cook the rice in a separate pan for 12.
+    - Boil the potato in the water with the ginger, chilli and salt for 10 minutes, and cook the rice in a separate pan for 12 minutes.
     - Add the beans and mustard greens to the potato and simmer for 7 minutes, until tender.
     - Squash some potato against the pan to cloud the broth and ladle over the drained rice.
 - title: Manipuri vegetable eromba
@@ -409,7 +409,7 @@
     spring-onion: 30, sliced
     coriander: 10, chopped
   steps:
-    - Boil the potato and chillies for 10 minutes, add the broad beans and bamboo shoots for 5 more and drain. Boil the rice for 12 minutes.
+    - Boil the potato and chillies for 10 minutes, add the broad beans and bamboo shoots for 5 minutes more and drain. Boil the rice for 12 minutes.
     - Pound the softened chillies with the natto and salt, then mash in the vegetables, leaving some lumps.
     - Cover with the spring onion and coriander and eat with the rice.
 - title: Dai nei iong (Khasi black sesame dal)
@@ -429,7 +429,7 @@
     ginger: 15, shredded
     salt: 3.5
   steps:
-    - Simmer the lentils in the water for 18 minutes and boil the rice separately for 11.
+    - Simmer the lentils in the water for 18 minutes and boil the rice separately for 11 minutes.
     - Roast the sesame seeds until they crackle and grind to an oily powder.
     - Brown the garlic and ginger in the oil, stir in the sesame, then add the lentils and salt and simmer for 5 minutes, until creamy. Serve over the rice.
 - title: Aloo pitika with dal and rice
@@ -452,7 +452,7 @@
     coriander: 10, chopped
   steps:
     - Cook the lentils in the water with the turmeric and half the salt for 20 minutes, until thin and smooth.
-    - Boil the potato for 15 minutes and the rice for 11, and drain them.
+    - Meanwhile boil the potato for 15 minutes and the rice for 11 minutes, and drain them.
     - Mash the potato with the oil, onion, chilli, coriander and remaining salt. Roll into a ball for each plate and set beside the rice and dal.
 - title: Begun bhaja with masoor dal
   description: Thick fried aubergine rounds with nigella-scented lentils and rice.
@@ -474,7 +474,7 @@
     nigella-seeds: 2
   steps:
     - Set the lentils to simmer in the water with half the salt for 20 minutes. Score the aubergine and rub with the turmeric, cayenne, sugar and remaining salt.
-    - Fry the rounds in the oil over medium heat, covered, for 5 minutes a side, until mahogany and custardy. Boil the rice for 10 minutes.
+    - Fry the rounds in the oil over medium heat, covered, for 5 minutes a side, until mahogany and custardy. Meanwhile boil the rice for 10 minutes.
     - Sizzle the nigella in the emptied pan, swill it out with the dal and serve all three together.
 - title: Bandhakopir torkari
   description: Bengali cabbage cooked down slowly with potato, peas and ginger.
@@ -496,7 +496,7 @@
     garam-masala: 2
     chapati: 160
   steps:
-    - Fry the potato and bay in the oil over medium-high heat for 5 minutes, then add the ginger, cumin and tomato for 3.
+    - Fry the potato and bay in the oil over medium-high heat for 5 minutes, then add the ginger, cumin and tomato for 3 minutes.
     - Pile in the cabbage and salt, cover and cook on medium-low for 20 minutes in its own juice.
     - Add the peas and garam masala and fry uncovered for 5 minutes, until dry and sweet. Serve with the chapati.
 - title: Mooli bhurji with makki roti
@@ -539,7 +539,7 @@
   steps:
     - Toss the dry okra in the oil, then in the gram flour, chilli, coriander and most of the salt.
     - Spread out well and roast at 210°C (410°F) for 22 minutes, turning once, until crunchy.
-    - Boil the rice for 10 minutes. Stir the cucumber and remaining salt into the yogurt and serve both under the okra.
+    - Meanwhile boil the rice for 10 minutes. Stir the cucumber and remaining salt into the yogurt and serve both under the okra.
 - title: Besan shimla mirch
   description: Green peppers fried with fennel and coated in nutty roasted gram flour.
   cuisine: indian
@@ -579,7 +579,7 @@
     chapati: 160, torn small
     black-pepper: 1.5
   steps:
-    - Fry the fennel, onion and curry leaves in the oil over medium-high heat for 4 minutes, then the tomato and curry powder for 3.
+    - Fry the fennel, onion and curry leaves in the oil over medium-high heat for 4 minutes, then the tomato and curry powder for 3 minutes.
     - Crack in the eggs and, when half set, add the chapati.
     - Chop and turn with two spatulas for 4 minutes, until finely minced and dry, and finish with the pepper.
 - title: Mor kuzhambu with okra
@@ -626,7 +626,7 @@
     cumin-seeds: 3
   steps:
     - Simmer the tomato in the water for 8 minutes, blend with the coconut, garlic, sugar, chilli and salt and sieve.
-    - Boil the rice for 10 minutes, adding the peas for the last 3, and drain.
+    - Meanwhile boil the rice for 10 minutes, adding the peas for the last 3 minutes, and drain.
     - Brown the cumin in the oil, pour in the broth and simmer for 5 minutes before ladling over the rice.
 - title: Keerai masiyal with rice
   description: Tamil mashed spinach and mung dal with plenty of garlic.
@@ -646,7 +646,7 @@
     urad-dal-dry: 8
     dried-chillies: 2
   steps:
-    - Simmer the mung dal and garlic in the water for 20 minutes, then add the spinach and salt for 4, uncovered. Boil the rice for 11 minutes.
+    - Simmer the mung dal and garlic in the water for 20 minutes, then add the spinach and salt for 4 minutes, uncovered. Meanwhile boil the rice for 11 minutes.
     - Churn the greens with a masher until almost a purée.
     - Fry the urad dal and chillies in the oil until the dal is brown and crunchy, and pour over the greens and rice.
 - title: Goan mushroom chilli fry rolls
@@ -758,7 +758,7 @@
     coconut-oil: 20
   steps:
     - Simmer the mung dal with the water, turmeric and half the salt for 22 minutes, then whisk in the lemon juice.
-    - Parboil the plantain for 4 minutes, drain and toss with the chilli, fennel, rice flour and remaining salt.
+    - Meanwhile parboil the plantain for 4 minutes, drain and toss with the chilli, fennel, rice flour and remaining salt.
     - Fry in the oil over medium heat for 4 minutes a side, until crusty, and serve with bowls of the dal.
 - title: Chilli tofu dry with rice
   description: Crisp tofu tossed Indo-Chinese style with green chillies, onion and soy.
@@ -803,7 +803,7 @@
     salt: 2.5
   steps:
     - Boil the soya chunks for 5 minutes, cool, squeeze and halve. Boil the rice for 11 minutes.
-    - Toast the coriander seeds, chillies and pepper for 2 minutes and grind.
+    - Meanwhile toast the coriander seeds, chillies and pepper for 2 minutes and grind.
     - Brown the onion and chunks in the oil over medium-high heat for 8 minutes. Add the spice, tamarind, coconut and salt, fry for 3 minutes more and serve with the rice.
 - title: Haak with rice and fried paneer
   description: Kashmiri greens in a clear mustard-oil broth with golden paneer.
@@ -823,7 +823,7 @@
     spring-greens: 380, in large pieces
   steps:
     - Brown the paneer in the oil in a saucepan for 2 minutes a side and remove. Start the rice boiling for 12 minutes.
-    - Fry the chillies and garlic in the same oil, then carefully add the water and salt and bring to a fast boil.
+    - Fry the chillies and garlic in the same oil for 1 minute, then carefully add the water and salt and bring to a fast boil.
     - Push in the spring greens and cook uncovered for 12 minutes, until silky. Serve with their broth over the drained rice and paneer.
 - title: Pahadi aloo ke gutke with hemp chutney
   description: Kumaoni coriander-fried potatoes with a lemony toasted hemp seed relish.
@@ -889,7 +889,7 @@
   steps:
     - Blanch the broccoli for 1 minute and dry thoroughly.
     - Beat the yogurt, cream cheese, almonds, garlic, cardamom and pepper and massage deep into the florets.
-    - Roast at 240°C (475°F) for 13 minutes, until the tips char, warming the naan for the last 2.
+    - Roast at 240°C (475°F) for 13 minutes, until the tips char, warming the naan for the last 2 minutes.
 - title: Vegetable seekh kebabs
   description: Grilled skewers of minced soya, potato and mint with an onion salad.
   cuisine: indian

@@ -19,7 +19,7 @@
     single-cream: 50
   steps:
     - Blanch the spinach for 1 minute, chill under the cold tap and blend, still wet, with the chilli. Boil the rice for 10 minutes.
-    - Fry the onion in the ghee over medium heat for 7 minutes, then the garlic, ginger and garam masala for 2.
+    - Fry the onion in the ghee over medium heat for 7 minutes, then the garlic, ginger and garam masala for 2 minutes.
     - Add the purée, salt and paneer and simmer for just 4 minutes, to keep the colour. Swirl in the cream and serve with the rice.
 - title: Paneer butter masala
   description: Paneer in a satiny tomato and cashew sauce, with naan.
@@ -66,8 +66,8 @@
     basmati-rice-dry: 220
   steps:
     - Gild the paneer in the oil over medium-high heat and lift it out.
-    - Blitz the onion and ginger, fry in the same pan for 7 minutes, then add the tomatoes, coriander and garam masala for 5.
-    - Add the peas, water, salt and paneer and simmer for 8 minutes. Serve with the rice, boiled for 10 minutes.
+    - Blitz the onion and ginger, fry in the same pan for 7 minutes, then add the tomatoes, coriander and garam masala for 5 minutes. Meanwhile boil the rice for 10 minutes and drain.
+    - Add the peas, water, salt and paneer and simmer for 8 minutes. Serve with the rice.
 - title: Kadai paneer
   description: Paneer and crunchy peppers in coarsely crushed coriander and red chilli.
   cuisine: indian
@@ -140,7 +140,7 @@
   steps:
     - Coat the tofu in the yogurt with half the garam masala, paprika and salt. Grill on high for 14 minutes, turning, until charred at the tips.
     - Fry the onion in the oil for 9 minutes, add the garlic, ginger and remaining garam masala, paprika and salt, then the passata. Simmer for 12 minutes.
-    - Boil the rice for 10 minutes. Stir the soya cream and tofu into the sauce and heat through.
+    - Meanwhile boil the rice for 10 minutes. Stir the soya cream and tofu into the sauce and heat through.
 - title: Aloo gobi
   description: Dry-cooked cauliflower and potato with ginger, served with chapati and yogurt.
   cuisine: indian
@@ -160,7 +160,7 @@
     chapati: 180
     soya-yogurt: 300
   steps:
-    - Fry the cumin and potato in the oil over medium-high heat for 5 minutes, then the cauliflower for 5 more, until spotted.
+    - Fry the cumin and potato in the oil over medium-high heat for 5 minutes, then the cauliflower for 5 minutes more, until spotted.
     - Add the ginger, turmeric, coriander and salt, cover and cook on low for 15 minutes, shaking now and then.
     - Uncover and fry until the edges crisp. Serve with the chapati and yogurt.
 - title: Baingan bharta
@@ -183,7 +183,7 @@
     chapati: 210
   steps:
     - Prick the aubergines and char over a flame or under a fierce grill for 20 minutes, until collapsed. Peel and chop.
-    - Fry the onion, garlic and chilli in the oil for 5 minutes, until just translucent, and add the tomato and salt for 5 more.
+    - Fry the onion, garlic and chilli in the oil for 5 minutes, until just translucent, and add the tomato and salt for 5 minutes more.
     - Stir in the aubergine and peas and fry over medium heat for 8 minutes. Add the coriander and eat with the chapati.
 - title: Bhindi do pyaza
   description: Okra with onions added twice, once melted and once crisp, beside a simple dal.
@@ -206,8 +206,8 @@
     chapati: 150
   steps:
     - Simmer the lentils with the water, turmeric and half the salt for 20 minutes.
-    - Fry the okra and onion petals in two-thirds of the oil over medium-high heat for 9 minutes and remove.
-    - Brown the minced onion in the rest, add the tomato, coriander, cayenne and remaining salt for 4 minutes, then return the okra for 3.
+    - Meanwhile fry the okra and onion petals in two-thirds of the oil over medium-high heat for 9 minutes and remove.
+    - Brown the minced onion in the rest, add the tomato, coriander, cayenne and remaining salt for 4 minutes, then return the okra for 3 minutes.
     - Serve with the dal and chapati.
 - title: Sarson ka saag with makki roti
   description: Slow-cooked Punjabi mustard greens with maize flatbreads and a knob of butter.
@@ -253,7 +253,7 @@
   steps:
     - Boil the potatoes for 12 minutes, drain and prick right through. Fry in the oil over medium-high heat for 10 minutes, until blistered.
     - Lower the heat, add the chilli stirred into the water, then the yogurt whisked with the fennel, ginger, cloves and salt.
-    - Cover tightly and cook on low for 25 minutes, until the sauce has soaked in. Boil the rice for 10 minutes to serve.
+    - Cover tightly and cook on low for 25 minutes, until the sauce has soaked in. Meanwhile boil the rice for 10 minutes to serve.
 - title: Navratan korma
   description: Vegetables, pineapple and nuts in a mild Mughlai almond sauce.
   cuisine: indian
@@ -277,8 +277,8 @@
     basmati-rice-dry: 230
   steps:
     - Toast the cashews in the oil and remove. Soften the onion and ginger in it over medium-low heat for 10 minutes, then blend with the almonds, cardamom and oat milk.
-    - Simmer the carrot and cauliflower in this sauce with the salt, covered, for 15 minutes, stirring so it does not catch.
-    - Add the peas and pineapple for 3 minutes. Top with the cashews and serve with the rice, boiled for 10 minutes.
+    - Simmer the carrot and cauliflower in this sauce with the salt, covered, for 15 minutes, stirring so it does not catch. Meanwhile boil the rice for 10 minutes and drain.
+    - Add the peas and pineapple for 3 minutes. Top with the cashews and serve with the rice.
 - title: Vegetable jalfrezi
   description: Hot, sharp stir-fried peppers, carrot and chickpeas in a clinging tomato sauce.
   cuisine: indian
@@ -300,7 +300,7 @@
     salt: 3
     white-vinegar: 12
   steps:
-    - Boil the rice for 10 minutes. Stir-fry the cumin and carrot in the oil over high heat for 3 minutes, then the onion, red pepper and chilli for 4.
+    - Boil the rice for 10 minutes. Stir-fry the cumin and carrot in the oil over high heat for 3 minutes, then the onion, red pepper and chilli for 4 minutes.
     - Add the passata, garam masala, chickpeas and salt and toss for 5 minutes, until the sauce grips the vegetables.
     - Splash in the vinegar and serve at once with the rice.
 - title: Mushroom rogan josh
@@ -326,7 +326,7 @@
   steps:
     - Sear the mushrooms in half the oil over high heat and set aside. Brown the shallot in the rest with the cardamom and cinnamon for 9 minutes.
     - Add the chilli and fennel, then the yogurt a spoonful at a time, frying each until absorbed.
-    - Add the soya chunks, water, salt and mushrooms and simmer for 22 minutes, until red oil floats. Boil the rice for 10 minutes and serve together.
+    - Add the soya chunks, water, salt and mushrooms and simmer for 22 minutes, until red oil floats. Meanwhile boil the rice for 10 minutes and serve together.
 - title: Khumb matar
   description: Button mushrooms and peas in a quick cashew and tomato masala.
   cuisine: indian
@@ -371,8 +371,8 @@
     basmati-rice-dry: 220
     mint: 10, chopped
   steps:
-    - Brown the onion in the oil over medium-high heat for 8 minutes. Stir in the ginger, cinnamon, curry powder and dry soya mince and toast for 2.
-    - Add the tomatoes, water and salt and simmer for 12 minutes, while the rice boils for 10.
+    - Brown the onion in the oil over medium-high heat for 8 minutes. Stir in the ginger, cinnamon, curry powder and dry soya mince and toast for 2 minutes.
+    - Add the tomatoes, water and salt and simmer for 12 minutes, while the rice boils for 10 minutes.
     - Add the peas and fry until almost dry, then fold in the mint and serve on the rice.
 - title: Dhaba egg curry
   description: Blistered boiled eggs in a rustic, spicy onion gravy.
@@ -395,8 +395,8 @@
     basmati-rice-dry: 190
   steps:
     - Roll the eggs in the oil and turmeric over medium heat for 3 minutes, until blistered, and lift out.
-    - Brown the onion and garlic in the pan for 9 minutes, then fry the tomato, chilli and garam masala for 5.
-    - Add the water, salt and eggs and simmer for 8 minutes. Boil the rice for 10 minutes and serve with the curry.
+    - Brown the onion and garlic in the pan for 9 minutes, then fry the tomato, chilli and garam masala for 5 minutes.
+    - Add the water, salt and eggs and simmer for 8 minutes. Meanwhile boil the rice for 10 minutes and serve with the curry.
 - title: Aloo matar
   description: Potatoes and peas in a thin, cumin-scented tomato broth.
   cuisine: indian
@@ -432,7 +432,7 @@
     gram-flour: 160
     green-chilli: 8, minced
     salt: 4.5
-    sunflower-oil: 50
+    sunflower-oil: 50, absorbed in frying, plus extra for shallow-frying
     onion: 200, minced
     garlic: 12, crushed
     passata: 300
@@ -442,8 +442,8 @@
   steps:
     - Squeeze the gourd, mix with the gram flour, chilli and half the salt and shape into small balls.
     - Shallow-fry in the oil over medium heat for 10 minutes, turning until brown all over, and lift out.
-    - Fry the onion and garlic in the same pan for 8 minutes, add the passata, garam masala, water and remaining salt and simmer for 12.
-    - Boil the rice for 10 minutes, and give the kofta 4 minutes in the sauce.
+    - Fry the onion and garlic in the same pan for 8 minutes, add the passata, garam masala, water and remaining salt and simmer for 12 minutes.
+    - Meanwhile boil the rice for 10 minutes, and give the kofta 4 minutes in the sauce.
 - title: Khatta meetha kaddu with chickpeas
   description: Sweet and sour Uttar Pradesh pumpkin with fenugreek seeds and chapati.
   cuisine: indian
@@ -488,8 +488,8 @@
     salt: 3.5
     soya-yogurt: 150
   steps:
-    - Boil the lentils for 15 minutes, add the rice for 10 more and drain.
-    - Brown the aubergine in most of the oil over medium-high heat for 10 minutes and push aside. Crackle the fennel, nigella, mustard seeds and fenugreek in the rest.
+    - Boil the lentils for 15 minutes, add the rice for 10 minutes more and drain.
+    - Meanwhile brown the aubergine in most of the oil over medium-high heat for 10 minutes and push aside. Crackle the fennel, nigella, mustard seeds and fenugreek in the rest.
     - Add the tomato, chilli and salt, mix, cover and cook on low for 12 minutes. Fold in the yogurt off the heat and serve on the lentil rice.
 - title: Saag aloo with butter beans
   description: Golden potatoes and creamy beans wrapped in garlicky spinach.
@@ -510,7 +510,7 @@
     salt: 2
   steps:
     - Parboil the potato for 7 minutes and drain well.
-    - Fry in the oil over medium-high heat for 8 minutes, until crusty, then add the mustard seeds, garlic, chilli and turmeric for 2.
+    - Fry in the oil over medium-high heat for 8 minutes, until crusty, then add the mustard seeds, garlic, chilli and turmeric for 2 minutes.
     - Add the beans, spinach and salt and turn for 5 minutes, until the leaves cling and the pan is dry.
 - title: Tofu makhani
   description: Golden tofu in a dairy-free butter sauce of cashews and tomato.
@@ -532,7 +532,7 @@
     sugar: 6
     salt: 2.5
   steps:
-    - Boil the rice for 10 minutes. Fry the tofu in half the vegan butter over medium-high heat for 7 minutes and remove.
+    - Boil the rice for 10 minutes. Meanwhile fry the tofu in half the vegan butter over medium-high heat for 7 minutes and remove.
     - Melt the rest and cook the garlic, tomato purée, chilli and garam masala for 3 minutes, until brick red.
     - Whisk in the cashew butter, water, sugar and salt, return the tofu and simmer for 6 minutes, until velvety. Serve over the rice.
 - title: Gobi musallam
@@ -559,7 +559,7 @@
     - Boil the cauliflower for 7 minutes and drain upside down.
     - Brown the onion in the oil, add the ginger, tomato, almonds, garam masala and mace for 7 minutes, then blend with the water and salt.
     - Coat the cauliflower with half the sauce and roast at 200°C (400°F) for 30 minutes, until a skewer slides in. Simmer the rest for 8 minutes.
-    - Boil the rice for 10 minutes with the peas, and serve under wedges of cauliflower and sauce.
+    - Meanwhile boil the rice for 10 minutes with the peas, and serve under wedges of cauliflower and sauce.
 - title: Seitan chaap masala
   description: Delhi-style seared seitan in a thick, smoky, creamy gravy.
   cuisine: indian
@@ -580,7 +580,7 @@
     basmati-rice-dry: 180
   steps:
     - Smear the seitan with the yogurt and chilli and sear in half the oil over high heat for 5 minutes, until blackened in spots. Remove.
-    - Fry the onion and ginger in the remaining oil for 7 minutes, add the tomato and garam masala and cook for 6. Boil the rice for 10 minutes.
+    - Fry the onion and ginger in the remaining oil for 7 minutes, add the tomato and garam masala and cook for 6 minutes. Meanwhile boil the rice for 10 minutes.
     - Return the seitan with the soya cream, simmer for 4 minutes and serve with the rice.
 - title: Nadru yakhni
   description: Lotus root in a white Kashmiri yogurt sauce with dried mint.
@@ -603,7 +603,7 @@
   steps:
     - Boil the lotus root for 20 minutes, drain and fry in the ghee for 4 minutes.
     - Whisk the yogurt and water in a saucepan and stir constantly over medium heat until boiling. Add the fennel, ginger, cardamom, salt and lotus root and simmer for 12 minutes.
-    - Boil the rice for 10 minutes and rub the mint over the curry as you serve.
+    - Meanwhile boil the rice for 10 minutes and rub the mint over the curry as you serve.
 - title: Garhwali kafuli
   description: A mountain spinach gravy thickened with rice flour, with tofu and millet.
   cuisine: indian
@@ -646,7 +646,7 @@
     cayenne: 1.5
     lemon-juice: 25
   steps:
-    - Boil the taro for 20 minutes, until completely tender, then peel and press flat. Simmer the mung dal with the water, turmeric and half the salt for 25 minutes.
+    - Boil the taro for 20 minutes, until completely tender, then peel and press flat. Meanwhile simmer the mung dal with the water, turmeric and half the salt for 25 minutes.
     - Fry the caraway and taro in the oil over medium heat for 5 minutes a side.
     - Sprinkle with the coriander, cayenne, remaining salt and lemon juice, toss for 1 minute and serve with the dal.
 - title: Vegetable balti
@@ -694,8 +694,8 @@
     basmati-rice-dry: 170
   steps:
     - Brown the tempeh in half the oil and remove, then fry the onion in the rest over medium heat for 12 minutes.
-    - Add the garlic, cumin, coriander, cayenne, tomato and salt. Fry for 12 minutes, adding the water a splash at a time whenever it sticks.
-    - Turn the tempeh in the paste for 5 minutes and serve with the rice, boiled for 10.
+    - Add the garlic, cumin, coriander, cayenne, tomato and salt. Fry for 12 minutes, adding the water a splash at a time whenever it sticks. Meanwhile boil the rice for 10 minutes and drain.
+    - Turn the tempeh in the paste for 5 minutes and serve with the rice.
 - title: Bharwa shimla mirch
   description: Peppers baked with a spiced potato, pea and tofu stuffing.
   cuisine: indian
@@ -715,7 +715,7 @@
     lemon-juice: 20
     green-pepper: 600, small, tops and seeds removed
   steps:
-    - Fry the cumin and onion in two-thirds of the oil for 5 minutes. Add the garam masala, potato, tofu, peas and salt, cook for 4 more and add the lemon juice.
+    - Fry the cumin and onion in two-thirds of the oil for 5 minutes. Add the garam masala, potato, tofu, peas and salt, cook for 4 minutes more and add the lemon juice.
     - Pack into the peppers and rub their skins with the remaining oil.
     - Bake upright at 210°C (410°F) for 28 minutes, until wrinkled and browned on top.
 - title: Banarasi matar nimona
@@ -739,7 +739,7 @@
     basmati-rice-dry: 170
   steps:
     - Pulse the peas, coriander, ginger and chilli to a coarse paste.
-    - Fry the potato and bay in the oil over medium-high heat for 6 minutes, add the paste and garam masala and stir for 6 more, until it dries.
+    - Fry the potato and bay in the oil over medium-high heat for 6 minutes, add the paste and garam masala and stir for 6 minutes more, until it dries.
     - Add the water and salt and simmer for 10 minutes, while the rice boils. Serve ladled over it.
 - title: Gajar matar with missi roti
   description: Sweet carrots and peas with nutty gram flour and onion flatbreads.
@@ -761,7 +761,7 @@
     garam-masala: 3
   steps:
     - Knead the gram flour, wholemeal flour, onion, half the salt and the water into a firm dough and rest it.
-    - Sizzle the cumin in half the oil, add the carrot and remaining salt and cover over medium-low heat for 12 minutes. Add the peas and garam masala for 5 more.
+    - Sizzle the cumin in half the oil, add the carrot and remaining salt and cover over medium-low heat for 12 minutes. Add the peas and garam masala for 5 minutes more.
     - Roll the dough into thickish rounds and griddle for 2 minutes a side, brushing with the remaining oil.
 - title: Tandoori vegetable tray bake
   description: Cauliflower, sweet potato and chickpeas roasted in red spiced yogurt.
@@ -805,7 +805,7 @@
     salt: 3.5
     gram-flour: 150
   steps:
-    - Boil the millet for 15 minutes and drain. Fry the cumin and garlic in two-thirds of the oil, add the tomato, chilli and sugar and cook for 7 minutes.
+    - Boil the millet for 15 minutes and drain. Meanwhile fry the cumin and garlic in two-thirds of the oil, add the tomato, chilli and sugar and cook for 7 minutes.
     - Beat the gram flour with the remaining oil, half the salt and enough of the water for a stiff batter. Add the rest of the water and salt to the pan.
     - Drop in hazelnut-sized blobs, cover and simmer for 12 minutes, until cooked to the centre. Serve on the millet.
 - title: Shahi paneer
@@ -831,5 +831,5 @@
     basmati-rice-dry: 220
   steps:
     - Simmer the onion, melon seeds, almonds and ginger in the water for 12 minutes, cool slightly and blend with the yogurt.
-    - Warm the cardamom in the ghee, add the sauce, saffron, pepper and salt and stir over low heat for 10 minutes. Boil the rice meanwhile.
+    - Warm the cardamom in the ghee, add the sauce, saffron, pepper and salt and stir over low heat for 10 minutes. Meanwhile boil the rice for 11 minutes and drain.
     - Slide in the paneer for 3 minutes, until soft, and serve with the rice.

@@ -20,7 +20,7 @@
     coconut-oil: 15
     curry-leaves: 3
   steps:
-    - Boil the rice for 25 minutes. Cook the yam, plantain, carrot and beans with the water and salt, covered, for 16 minutes, until tender but unbroken.
+    - Boil the rice for 25 minutes. Meanwhile cook the yam, plantain, carrot and beans with the water and salt, covered, for 16 minutes, until tender but unbroken.
     - Crush the coconut, cumin and chilli coarsely, fold in and cook on low for 4 minutes.
     - Off the heat add the yogurt, oil and curry leaves, cover for 5 minutes and serve with the rice.
 - title: Kerala ishtu with idiyappam
@@ -64,7 +64,7 @@
     coconut-milk: 280
     curry-leaves: 3
   steps:
-    - Simmer the gourd and chilli with the water and salt for 10 minutes, until glassy. Boil the rice for 11.
+    - Simmer the gourd and chilli with the water and salt for 10 minutes, until glassy. Meanwhile boil the rice for 11 minutes.
     - Add the beans and coconut milk to the gourd and warm over low heat for 6 minutes.
     - Bruise the curry leaves in your hand, stir them in and serve with the rice.
 - title: Ulli theeyal
@@ -134,7 +134,7 @@
   steps:
     - Toast the pepper, fennel, star anise and coconut for 3 minutes and grind finely.
     - Fry the shallot and mushrooms in the oil over high heat for 8 minutes.
-    - Add the ground masala, tomato, chickpeas, water and salt and simmer for 12 minutes, until dark and thick. Boil the rice for 11 minutes to go alongside.
+    - Add the ground masala, tomato, chickpeas, water and salt and simmer for 12 minutes, until dark and thick. Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Hotel vegetable kurma
   description: The South Indian restaurant curry of vegetables in coconut, poppy seed and fennel.
   cuisine: indian
@@ -181,7 +181,7 @@
   steps:
     - Fry the fenugreek and garlic in the oil over medium-low heat for 5 minutes, until pale gold.
     - Add the tomato, coriander and chilli for 4 minutes, then the tamarind, water, salt and beans.
-    - Reduce for 18 minutes, until the garlic is soft and oil rims the pan. Serve with the rice, boiled for 11 minutes.
+    - Reduce for 18 minutes, until the garlic is soft and oil rims the pan. Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Bagara baingan
   description: Hyderabadi baby aubergines in a thick peanut, sesame and tamarind sauce.
   cuisine: indian
@@ -203,9 +203,9 @@
     salt: 5
     basmati-rice-dry: 240
   steps:
-    - Roast the peanuts for 4 minutes, adding the sesame and coconut for the last 1, and blend with half the water.
+    - Roast the peanuts for 4 minutes, adding the sesame and coconut for the last 1 minute, and blend with half the water.
     - Fry the aubergines in the oil over medium heat for 9 minutes and remove. Brown the onion in the pan with the cumin and cayenne.
-    - Add the nut paste, tamarind, salt, remaining water and aubergines, cover and simmer for 20 minutes. Boil the rice for 10 minutes to serve.
+    - Add the nut paste, tamarind, salt, remaining water and aubergines, cover and simmer for 20 minutes. Meanwhile boil the rice for 10 minutes to serve.
 - title: Mirchi ka salan with tofu
   description: Blistered mild chillies and tofu in a nutty, sour Deccan gravy.
   cuisine: indian
@@ -228,7 +228,7 @@
   steps:
     - Blister the poblano and brown the tofu in the oil over high heat for 7 minutes, adding the nigella and ginger at the end.
     - Whisk the peanut butter, tahini, tamarind, water and salt and pour in.
-    - Simmer on low for 14 minutes, until the oil separates, and serve with the rice, boiled for 10 minutes.
+    - Simmer on low for 14 minutes, until the oil separates. Meanwhile boil the rice for 10 minutes, drain and serve it alongside.
 - title: Mangalorean chana gassi
   description: Chickpeas and yam in a red, tangy Bunt coconut curry.
   cuisine: indian
@@ -251,7 +251,7 @@
   steps:
     - Simmer the yam in the water with the salt for 15 minutes, until tender.
     - Brown the garlic in the oil, add the chilli and coriander off the heat and scrape into the yam.
-    - Add the coconut milk, tamarind and chickpeas and simmer for 12 minutes, until deep orange. Boil the rice for 11 minutes and serve with it.
+    - Add the coconut milk, tamarind and chickpeas and simmer for 12 minutes, until deep orange. Meanwhile boil the rice for 11 minutes and serve with it.
 - title: Paneer ghee roast
   description: Kundapur's glossy red chilli and tamarind paste, fried in ghee round paneer.
   cuisine: indian
@@ -273,8 +273,8 @@
     white-rice-dry: 170
     cucumber: 240, sliced
   steps:
-    - Toast the coriander seeds and fennel and grind with the chilli, garlic, tamarind, yogurt and salt.
-    - Sear the paneer in the ghee and remove. Fry the paste over medium-low heat for 10 minutes, until dark and the ghee runs out. Boil the rice for 11.
+    - Toast the coriander seeds and fennel for 2 minutes, until fragrant, and grind with the chilli, garlic, tamarind, yogurt and salt.
+    - Sear the paneer in the ghee and remove. Fry the paste over medium-low heat for 10 minutes, until dark and the ghee runs out. Meanwhile boil the rice for 11 minutes.
     - Coat the paneer and curry leaves in the paste and serve with the rice and cucumber.
 - title: Pineapple menaskai
   description: Udupi's hot, sweet and sour pineapple curry with roasted sesame and peanuts.
@@ -297,7 +297,7 @@
   steps:
     - Simmer the pineapple, peanuts, tamarind and salt in two-thirds of the water for 10 minutes.
     - Dry-roast the urad dal, sesame and chillies until brown and blend with the coconut and remaining water.
-    - Stir the paste in and cook for 10 minutes, until thick, while you boil the rice for 11.
+    - Stir the paste in and cook for 10 minutes, until thick, while you boil the rice for 11 minutes.
 - title: Tofu moilee
   description: Turmeric-rubbed tofu in a gentle Keralan coconut broth with tomato and lime.
   cuisine: indian
@@ -341,7 +341,7 @@
     salt: 3.5
   steps:
     - Boil the cassava, uncovered, for 25 minutes, until completely soft, and drain. Boil the soya chunks for 5 minutes and squeeze dry.
-    - Fry the coconut, shallot, ginger and curry leaves in the oil for 6 minutes.
+    - Meanwhile fry the coconut, shallot, ginger and curry leaves in the oil for 6 minutes.
     - Add the chunks, garam masala, pepper and salt and keep turning over medium heat for 14 minutes, until nearly black. Pile on the cassava.
 - title: Kappa puzhukku with red beans
   description: Crushed cassava and adzuki beans with coconut, garlic and green chilli.
@@ -388,7 +388,7 @@
     - Soak the chana dal for 2 hours, drain and grind roughly with the fennel and half the salt.
     - Fry flat lumps of it in two-thirds of the oil over medium heat for 4 minutes a side, then break up.
     - Brown the onion and garlic in the rest, add the tomato, curry powder, water and remaining salt and boil for 8 minutes.
-    - Simmer the crumbled fritters and mint in the gravy for 10 minutes, and boil the rice to serve.
+    - Simmer the crumbled fritters and mint in the gravy for 10 minutes. Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Bassaru with millet mudde
   description: Karnataka dill and lentil broth, its strained greens and a firm millet ball.
   cuisine: indian
@@ -410,9 +410,9 @@
     onion: 110, chopped
     millet-flour: 190
   steps:
-    - Simmer the toor dal in three-quarters of the water for 28 minutes, add the spinach, dill and salt for 5, then strain, keeping the broth.
+    - Simmer the toor dal in three-quarters of the water for 28 minutes, add the spinach, dill and salt for 5 minutes, then strain, keeping the broth.
     - Blend the coconut, garlic, tamarind, pepper and a spoonful of the dal, and boil in the broth for 6 minutes.
-    - Fry the onion in the oil and toss with the strained dal and greens.
+    - Fry the onion in the oil for 5 minutes, until golden, and toss with the strained dal and greens.
     - Boil the remaining water, beat in the flour and cook, covered, on low for 6 minutes. Shape one ball per serving and pinch off pieces to dip.
 - title: Bendakaya pulusu
   description: Andhra okra and sweet potato stewed in tamarind, with mashed dal and rice.
@@ -434,8 +434,8 @@
     white-rice-dry: 150
   steps:
     - Simmer the toor dal in just over half the water for 38 minutes and mash it plain and thick.
-    - Fry the okra and onion in the oil over medium-high heat for 7 minutes. Add the sweet potato, tamarind, cayenne, salt and remaining water and simmer for 18.
-    - Boil the rice for 11 minutes and top with a spoonful of dal and plenty of the sour stew.
+    - Meanwhile fry the okra and onion in the oil over medium-high heat for 7 minutes. Add the sweet potato, tamarind, cayenne, salt and remaining water and simmer for 18 minutes.
+    - While the stew simmers, boil the rice for 11 minutes and top with a spoonful of dal and plenty of the sour stew.
 - title: Goan vegetable vindaloo
   description: Aubergine and kidney beans in a hot, garlicky vinegar masala.
   cuisine: indian
@@ -460,8 +460,8 @@
     white-rice-dry: 250
   steps:
     - Grind the chilli, garlic, cumin, cloves and cinnamon with the vinegar.
-    - Fry the onion and aubergine in the oil over medium-high heat for 12 minutes, then the paste for 3.
-    - Add the beans, water, sugar and salt and simmer for 20 minutes, until the vinegar mellows. Boil the rice for 11 minutes and serve with it.
+    - Fry the onion and aubergine in the oil over medium-high heat for 12 minutes, then the paste for 3 minutes.
+    - Add the beans, water, sugar and salt and simmer for 20 minutes, until the vinegar mellows. Meanwhile boil the rice for 11 minutes and serve with it.
 - title: Cauliflower xacuti
   description: A complex Goan curry of toasted coconut, poppy seeds and nutmeg.
   cuisine: indian
@@ -486,8 +486,8 @@
     white-rice-dry: 240
   steps:
     - Toast the coconut, poppy seeds, coriander seeds, star anise and chillies until well browned. Blend with the nutmeg and half the water.
-    - Brown the onion in the oil, add the paste, cauliflower, salt and remaining water and simmer for 14 minutes.
-    - Add the peas and tamarind for 4 minutes more. Serve with the rice, boiled for 11 minutes.
+    - Brown the onion in the oil, add the paste, cauliflower, salt and remaining water and simmer for 14 minutes. Meanwhile boil the rice for 11 minutes and drain.
+    - Add the peas and tamarind for 4 minutes more. Serve with the rice.
 - title: Tofu cafreal
   description: Slabs of tofu fried in Goa's green coriander marinade, with potato wedges.
   cuisine: indian
@@ -508,7 +508,7 @@
     extra-firm-tofu: 360, in scored slabs
   steps:
     - Roast the potato in half the oil at 220°C (425°F) for 32 minutes.
-    - Blend the coriander, chilli, garlic, cinnamon, pepper, lime juice and salt, rub into the tofu and leave for 20 minutes.
+    - Meanwhile blend the coriander, chilli, garlic, cinnamon, pepper, lime juice and salt, rub into the tofu and leave for 20 minutes.
     - Fry the slabs in the remaining oil over medium heat for 4 minutes a side, adding the spare marinade at the end to make a sauce for the wedges.
 - title: Goan caldine
   description: A mild yellow coconut curry of okra, courgette and white beans.
@@ -531,7 +531,7 @@
     salt: 3.5
     white-vinegar: 10
   steps:
-    - Boil the rice for 11 minutes. Fry the onion, okra and courgette in the oil over medium heat for 5.
+    - Boil the rice for 11 minutes. Meanwhile fry the onion, okra and courgette in the oil over medium heat for 5 minutes.
     - Stir in the turmeric and cumin, then the coconut milk, water, beans and salt, and simmer for 10 minutes, until the okra bends.
     - Season with the vinegar and pour over the rice.
 - title: Undhiyu
@@ -580,7 +580,7 @@
     water: 140, hot
   steps:
     - Grill the pricked aubergines on high for 22 minutes, turning, until black, then skin and mash.
-    - Fry the garlic and spring onion in the oil for 3 minutes, add the tomato, chilli, salt and aubergine and cook for 8.
+    - Fry the garlic and spring onion in the oil for 3 minutes, add the tomato, chilli, salt and aubergine and cook for 8 minutes.
     - Knead the flour and hot water with the heel of your hand, pat into rounds 5 mm thick and dry-griddle for 4 minutes a side.
 - title: Vegetable Kolhapuri
   description: Mixed vegetables in a fiery red paste of sesame, coconut and chilli.
@@ -606,7 +606,7 @@
   steps:
     - Roast the sesame, coconut, chillies and cloves for 3 minutes and blend with the tomato.
     - Brown the onion in the oil, add the paste and fry over medium heat for 6 minutes, until it glistens.
-    - Add the cauliflower, carrot, water and salt, cover for 12 minutes, then add the peas for 3. Serve with the chapati.
+    - Add the cauliflower, carrot, water and salt, cover for 12 minutes, then add the peas for 3 minutes. Serve with the chapati.
 - title: Sindhi kadhi
   description: Vegetables in a tangy broth of slowly roasted gram flour and tamarind.
   cuisine: indian
@@ -630,7 +630,7 @@
   steps:
     - Sizzle the fenugreek and cumin in the oil, add the gram flour and stir over low heat for 7 minutes, until golden brown.
     - Whisk in the water, turmeric and salt, add the potato and simmer for 12 minutes.
-    - Add the beans, okra and tamarind and cook for 15 minutes more. Boil the rice for 10 and ladle the kadhi over.
+    - Add the beans, okra and tamarind and cook for 15 minutes more. Meanwhile boil the rice for 10 minutes and ladle the kadhi over.
 - title: Shukto
   description: Bengal's gently bitter vegetable stew in a poppy seed and mustard sauce.
   cuisine: indian
@@ -653,8 +653,8 @@
     white-rice-dry: 160
   steps:
     - Grind the poppy seeds and mustard seeds, then blend with the ginger and soya milk.
-    - Brown the bitter gourd in the oil and lift out. Fry the sweet potato, plantain and aubergine for 5 minutes, add the water and salt and cover for 12.
-    - Add the seed milk and gourd and simmer on low for 5 minutes. Serve with the rice, boiled for 11.
+    - Brown the bitter gourd in the oil and lift out. Fry the sweet potato, plantain and aubergine for 5 minutes, add the water and salt and cover for 12 minutes. Meanwhile boil the rice for 11 minutes and drain.
+    - Add the seed milk and gourd and simmer on low for 5 minutes. Serve with the rice.
 - title: Labra with mung dal
   description: A soft Bengali jumble of pumpkin, radish and greens with fennel and nigella.
   cuisine: indian
@@ -678,7 +678,7 @@
     water: 1000
   steps:
     - Crackle the fennel, nigella and cumin in the oil, then add the pumpkin, daikon, cabbage, spinach and half the salt. Cover and cook on low for 30 minutes in their own juices.
-    - Simmer the mung dal and rice in the water with the remaining salt for 22 minutes, until soft.
+    - Meanwhile simmer the mung dal and rice in the water with the remaining salt for 22 minutes, until soft.
     - Add the ginger to the vegetables, fry until dry and slightly mashed, and serve on the dal and rice.
 - title: Shorshe tofu
   description: Tofu steamed in a sinus-clearing Bengali mustard and coconut paste.
@@ -700,7 +700,7 @@
   steps:
     - Soak the mustard seeds in the water for 15 minutes, then grind with the coconut, chilli, turmeric and salt.
     - Coat the tofu in a heatproof dish, pour the oil over and cover with foil.
-    - Steam for 15 minutes, until the paste has set, and serve with the rice, boiled for 10.
+    - Steam for 15 minutes, until the paste has set. Meanwhile boil the rice for 10 minutes, drain and serve it alongside.
 - title: Chanar dalna
   description: Fried paneer and potato in a light, onion-free Bengali cumin broth.
   cuisine: indian
@@ -722,7 +722,7 @@
     white-rice-dry: 160
   steps:
     - Lightly brown the paneer in the oil and remove, then fry the potato and bay for 5 minutes.
-    - Add the ginger, cumin and tomato and cook for 4 minutes. Add the water, sugar and salt and simmer for 10, while the rice boils.
+    - Add the ginger, cumin and tomato and cook for 4 minutes. Add the water, sugar and salt and simmer for 10 minutes, while the rice boils.
     - Return the paneer for 4 minutes, until spongy, and serve with the drained rice.
 - title: Niramish kosha with soya
   description: Soya chunks and potato slow-fried in a dark, sweet-spiced Bengali masala.
@@ -747,7 +747,7 @@
   steps:
     - Boil the soya chunks for 5 minutes, squeeze and mix with the yogurt and chilli.
     - Caramelise the sugar in the oil, then brown the potato in it. Add the ginger, tomato and chunks and fry over medium heat for 12 minutes, scraping constantly.
-    - Add the water and salt, cover for 18 minutes and finish with the garam masala. Boil the rice for 10 minutes to serve.
+    - Add the water and salt, cover for 18 minutes and finish with the garam masala. Meanwhile boil the rice for 10 minutes to serve.
 - title: Assamese bor tenga
   description: Red lentil fritters floating in a light, sour tomato and lemon broth.
   cuisine: indian
@@ -768,8 +768,8 @@
     white-rice-dry: 160
   steps:
     - Soak the lentils for 1 hour, drain and grind with the chilli and half the salt. Fry small spoonfuls in the oil for 3 minutes a side and remove.
-    - Add the fenugreek, tomato, turmeric and remaining salt to the pan and cook to a pulp, then add the water and boil for 6 minutes.
-    - Simmer the fritters in it for 5 minutes, add the lemon juice and serve with the rice, boiled for 11.
+    - Add the fenugreek, tomato, turmeric and remaining salt to the pan and cook to a pulp, then add the water and boil for 6 minutes. Meanwhile boil the rice for 11 minutes and drain.
+    - Simmer the fritters in it for 5 minutes, add the lemon juice and serve with the rice.
 - title: Odia besara
   description: Pumpkin, beans and potato in a pungent paste of mustard and garlic.
   cuisine: indian
@@ -792,7 +792,7 @@
   steps:
     - Grind the mustard seeds, garlic and chillies with a little of the water until smooth.
     - Fry the pumpkin and potato in the oil for 5 minutes. Add the remaining water first, then the paste, turmeric and salt, since frying would make it bitter.
-    - Simmer for 10 minutes, add the broad beans for 6 and serve with the rice, boiled for 11.
+    - Simmer for 10 minutes, then add the broad beans for 6 minutes. Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Naga beans with bamboo shoot
   description: An oil-free kidney bean stew with smashed ginger, chilli and tingling pepper.
   cuisine: indian
@@ -812,7 +812,7 @@
     garlic: 15
     sichuan-pepper: 1.5
   steps:
-    - Boil the beans, bamboo shoots, tomato, chilli, water and salt over medium heat for 18 minutes, until thick. Cook the rice separately for 11.
+    - Boil the beans, bamboo shoots, tomato, chilli, water and salt over medium heat for 18 minutes, until thick. Cook the rice separately for 11 minutes.
     - Smash the ginger, garlic and Sichuan pepper in a mortar.
     - Stir into the beans for the last 3 minutes, so that they stay sharp, and serve over the rice.
 - title: Gobi Manchurian
@@ -837,7 +837,7 @@
     rice-vinegar: 15
   steps:
     - Whisk the gram flour, cornflour and half the water and coat the cauliflower. Drizzle with two-thirds of the oil and bake on a lined tray at 230°C (450°F) for 28 minutes.
-    - Boil the rice for 11 minutes. Stir-fry the garlic, chilli and spring onion in the remaining oil, add the tamari, ketchup, vinegar and remaining water and boil until syrupy.
+    - Meanwhile boil the rice for 11 minutes. Stir-fry the garlic, chilli and spring onion in the remaining oil, add the tamari, ketchup, vinegar and remaining water and boil until syrupy.
     - Toss the florets through and serve at once on the rice.
 - title: Green egg curry with cashews
   description: Halved eggs in a smooth cashew, coconut and green chilli sauce.
@@ -884,5 +884,5 @@
     basmati-rice-dry: 220
   steps:
     - Simmer the toor dal with the water, turmeric and half the salt for 40 minutes and purée.
-    - Fry the onion and aubergine in the oil over medium heat for 14 minutes. Add the passata, chilli, sugar, vinegar and remaining salt and reduce for 15, until it holds on a spoon.
-    - Boil the rice for 10 minutes and layer rice, dal and relish on each plate.
+    - Meanwhile fry the onion and aubergine in the oil over medium heat for 14 minutes. Add the passata, chilli, sugar, vinegar and remaining salt and reduce for 15 minutes, until it holds on a spoon.
+    - While the relish reduces, boil the rice for 10 minutes and layer rice, dal and relish on each plate.

@@ -132,7 +132,7 @@
     groundnut-oil: 25
     cashews: 30
   steps:
-    - Simmer the toor dal in the water for 25 minutes, add the rice, carrot and beans and cook for 20 more, until everything is soft.
+    - Simmer the toor dal in the water for 25 minutes, add the rice, carrot and beans and cook for 20 minutes more, until everything is soft.
     - Toast the coriander seeds, chillies and coconut until the coconut is tan, and grind with the cinnamon.
     - Stir the powder, tamarind and salt into the pot and bubble gently for 8 minutes; it should pour slowly from a ladle.
     - Brown the cashews in the oil and tip both over the top.
@@ -180,7 +180,7 @@
   steps:
     - Roast the mung dal in a dry pot over medium heat for 6 minutes, until reddish, then rinse it.
     - Brown the cauliflower and potato in the oil for 7 minutes and lift out. Fry the bay, ginger and turmeric in what remains for 1 minute.
-    - Add the dal, rice, water and salt, simmer for 10 minutes, return the vegetables and cook for 15 more, until tender.
+    - Add the dal, rice, water and salt, simmer for 10 minutes, return the vegetables and cook for 15 minutes more, until tender.
     - Stir in the sugar and garam masala and leave covered for 5 minutes.
 - title: Rajasthani millet khichdi
   description: A desert-winter pot of millet and whole mung beans with ghee and yogurt.
@@ -272,7 +272,7 @@
   steps:
     - Heat the oil until shimmering and fry the potato and cauliflower for 7 minutes, until patched with brown.
     - Add the onion and cardamom for 4 minutes, followed by the turmeric and cayenne.
-    - Stir in the rice, peas, water and salt. Boil until craters appear, then cover and cook on the lowest heat for 12 minutes and rest for 5.
+    - Stir in the rice, peas, water and salt. Boil until craters appear, then cover and cook on the lowest heat for 12 minutes and rest for 5 minutes.
 - title: Soya chunk pulao
   description: Minty basmati with chewy soya chunks that drink up the spices.
   cuisine: indian
@@ -295,7 +295,7 @@
   steps:
     - Boil the soya chunks for 4 minutes, rinse cold and wring out. Meanwhile brown the onion in the oil over medium-high heat.
     - Add the chunks, ginger, garlic, garam masala and carrot and fry for 3 minutes.
-    - Add the mint, rice, water and salt, cover and cook on low for 12 minutes, until absorbed; stand for 5 before serving.
+    - Add the mint, rice, water and salt, cover and cook on low for 12 minutes, until absorbed; stand for 5 minutes before serving.
 - title: Pudina rice with chickpeas
   description: Green rice fried in a fresh paste of mint, coconut and chilli.
   cuisine: indian
@@ -451,7 +451,7 @@
     raisins: 30
   steps:
     - Knead the gram flour, fennel, chilli, half the salt, a third of the oil and the water into a stiff dough and roll into finger-thick ropes.
-    - Boil the ropes for 12 minutes, until they float and blister, then slice into coins. Boil the rice separately for 10 minutes and drain.
+    - Boil the ropes for 12 minutes, until they float and blister, then slice into coins. Meanwhile boil the rice for 10 minutes and drain.
     - Fry the onion and coins in the remaining oil over medium-high heat for 8 minutes, until golden.
     - Add the turmeric, garam masala, raisins, remaining salt and rice and toss well.
 - title: Hyderabadi vegetable dum biryani
@@ -480,8 +480,8 @@
   steps:
     - Fry the onion in the ghee in a heavy pot over medium heat for 18 minutes, until brown, and lift out half.
     - Off the heat, mix in the yogurt, ginger, garlic, garam masala, chilli, salt, cauliflower, carrot and beans and leave for 15 minutes.
-    - Boil the rice for 6 minutes, drain and pile over the vegetables. Top with the mint, reserved onion and the saffron steeped in the milk.
-    - Seal with foil and a lid, cook on medium for 5 minutes and very low for 22, then rest for 10 before digging through the layers.
+    - Meanwhile boil the rice for 6 minutes, drain and pile over the vegetables. Top with the mint, reserved onion and the saffron steeped in the milk.
+    - Seal with foil and a lid, cook on medium for 5 minutes and very low for 22 minutes, then rest for 10 minutes before digging through the layers.
 - title: Qabooli (chana dal biryani)
   description: A Deccan biryani of nutty split chickpeas layered with rice, herbs and lemon.
   cuisine: indian
@@ -557,5 +557,5 @@
   steps:
     - Brown the onion in the ghee over medium heat for 12 minutes, add the potato and eggs and turn until gilded. Lift out the eggs.
     - Add the yogurt, cardamom, mace, pepper, water and salt and simmer, covered, for 18 minutes, until the potato is nearly done.
-    - Boil the rice for 7 minutes and drain. Return the eggs, bury them in the rice and sprinkle with the saffron crushed into the rose water.
+    - Meanwhile boil the rice for 7 minutes and drain. Return the eggs, bury them in the rice and sprinkle with the saffron crushed into the rose water.
     - Steam under a tight lid on the lowest heat for 20 minutes.

@@ -35,7 +35,7 @@
     cumin-seeds: 3
     cayenne: 1
     water: 30
-    sunflower-oil: 40
+    sunflower-oil: 40, absorbed in frying, plus extra for shallow-frying
   steps:
     - Scrunch the onion with the salt and leave for 10 minutes to draw its juice.
     - Work in the gram flour, rice flour, cumin, cayenne and water so the strands are just stuck together.
@@ -54,7 +54,7 @@
     salt: 3.5
     onion: 90, minced
     dill: 15, chopped
-    groundnut-oil: 45
+    groundnut-oil: 45, absorbed in frying, plus extra for shallow-frying
   steps:
     - Soak the chana dal for 2 hours and drain very well. Pulse with the fennel, chillies and salt, leaving some whole.
     - Add the onion and dill and flatten into biscuit-sized discs.
@@ -137,7 +137,7 @@
     salt: 3.5
   steps:
     - Toast the flattened rice in a wide pan over low heat for 7 minutes, until a flake shatters, and tip out.
-    - Fry the peanuts and cashews in the oil for 3 minutes, then the raisins, curry leaves and turmeric for 1.
+    - Fry the peanuts and cashews in the oil for 3 minutes, then the raisins, curry leaves and turmeric for 1 minute.
     - Toss with the rice, sugar and salt and cool fully before storing.
 - title: Chana jor garam
   description: Flattened, roasted chickpeas tossed with onion and lime.
@@ -266,7 +266,7 @@
     cardamom: 0.5, ground
     water: 110
     plantain: 340, very ripe, sliced lengthways
-    coconut-oil: 32
+    coconut-oil: 32, absorbed in frying, plus extra for shallow-frying
   steps:
     - Whisk the plain flour, rice flour, sugar, cardamom and water to a coating batter.
     - Dip the plantain and shallow-fry in the oil over medium heat for 3 minutes a side, until golden and soft within. Drain on a rack.
@@ -408,7 +408,7 @@
     cashews: 30, chopped
   steps:
     - Boil the carrot and milk in a wide pan over medium heat for 35 minutes, stirring, until the milk has vanished.
-    - Add the sugar and cook off the liquid it releases.
+    - Add the sugar and cook until the liquid it releases has gone.
     - Add the ghee, cardamom and cashews and fry for 10 minutes, until dark orange and shining.
 - title: Besan ladoo
   description: Melting balls of slowly roasted gram flour and cardamom.
@@ -506,7 +506,7 @@
   steps:
     - Roast the mung dal until golden, then simmer in the water for 25 minutes and half mash.
     - Add the sugar and boil for 5 minutes, then the coconut milk and ginger, heating only until it steams.
-    - Fry the cashews in the oil and float them on top.
+    - Fry the cashews in the oil for 2 minutes, until golden, and float them on top.
 - title: Pineapple kesari
   description: Soft saffron semolina pudding studded with pineapple.
   cuisine: indian
@@ -522,7 +522,7 @@
     saffron: 0.1
     sugar: 100
   steps:
-    - Fry the semolina in the oil over low heat for 6 minutes. In another pan boil the pineapple with the water and saffron for 5.
+    - Fry the semolina in the oil over low heat for 6 minutes. In another pan boil the pineapple with the water and saffron for 5 minutes.
     - Pour the liquid carefully into the semolina and stir until absorbed.
     - Add the sugar, cook for 4 minutes, until it leaves the sides, and press into cups to unmould.
 - title: Kesar shrikhand
@@ -576,7 +576,7 @@
     dried-figs: 90, minced
     poppy-seeds: 18
   steps:
-    - Toast the almonds and pistachios in the oil for 3 minutes, add the dates and figs and mash over low heat for 5, until they form a mass.
+    - Toast the almonds and pistachios in the oil for 3 minutes, add the dates and figs and mash over low heat for 5 minutes, until they form a mass.
     - Shape into a log, roll in the poppy seeds and wrap tightly.
     - Chill for 1 hour and cut into coins.
 - title: Ukadiche modak
@@ -649,7 +649,7 @@
     gram-flour: 75
     turmeric: 1
     water: 85
-    rapeseed-oil: 28
+    rapeseed-oil: 28, absorbed in frying, plus extra for shallow-frying
   steps:
     - Pound the mint, chilli and black salt and smear over the dried tofu.
     - Whisk the gram flour, turmeric and water into a thick batter and dip each finger.

@@ -23,7 +23,7 @@
     - Boil the potato, cauliflower and peas for 15 minutes, until collapsing, and drain.
     - Soften most of the onion and the green pepper in two-thirds of the vegan butter, then cook the tomato, garam masala, chilli and salt with them over medium heat for 7 minutes.
     - Add the boiled vegetables and water and mash in the pan as it bubbles for 8 minutes.
-    - Fry the buns in the remaining butter. Top the bhaji with the raw onion and lemon juice.
+    - Fry the buns in the remaining butter for 1 minute a side, until golden. Top the bhaji with the raw onion and lemon juice.
 - title: Vada pav
   description: A battered potato fritter in a soft roll with dry garlic and coconut chutney.
   cuisine: indian
@@ -32,7 +32,7 @@
   minutes: 35
   cover: burger
   ingredients:
-    sunflower-oil: 50
+    sunflower-oil: 50, plus extra for shallow-frying
     mustard-seeds: 3
     green-chilli: 10, minced
     turmeric: 2
@@ -305,7 +305,7 @@
     chapati: 150
     mint: 8
   steps:
-    - Brown two-thirds of the onion in half the oil over medium-high heat for 8 minutes, adding the cashews and gram flour for the last 2.
+    - Brown two-thirds of the onion in half the oil over medium-high heat for 8 minutes, adding the cashews and gram flour for the last 2 minutes.
     - Process with the beans, cardamom, garam masala, rose water and salt until completely smooth.
     - Pat into small rounds and fry in the remaining oil on medium for 3 minutes a side, turning carefully.
     - Serve on warm chapati with the mint and raw onion rings.
@@ -329,7 +329,7 @@
     dill: 15, chopped
     burger-bun: 180
   steps:
-    - Fry the onion in the oil over medium-high heat for 7 minutes, then the garlic, chilli, tomato purée and garam masala for 2.
+    - Fry the onion in the oil over medium-high heat for 7 minutes, then the garlic, chilli, tomato purée and garam masala for 2 minutes.
     - Add the dry soya mince, water and salt and simmer for 10 minutes, until swollen and just juicy.
     - Stir in the dill and serve with the buns, toasted on their cut sides.
 - title: Tandoori tofu tikka
@@ -374,7 +374,7 @@
     pomegranate-seeds: 60
     coriander: 10, chopped
   steps:
-    - Roast the sweet potato in the oil at 220°C (425°F) for 20 minutes, add the chickpeas and give it 8 more, until the edges are dark.
+    - Roast the sweet potato in the oil at 220°C (425°F) for 20 minutes, add the chickpeas and give it 8 minutes more, until the edges are dark.
     - Shake in a bowl while hot with the cumin, chilli, black salt and lime juice.
     - Finish with the pomegranate and coriander.
 - title: Goan ros omelette
@@ -495,7 +495,7 @@
     - Soak the rice, chana dal and toor dal for 4 hours, drain and grind with the yogurt to the texture of wet semolina.
     - Mix in the gourd, ginger, turmeric, salt and baking powder and spread 3 cm deep in a lined tin.
     - Crackle the mustard seeds and sesame in the oil and spoon over the surface.
-    - Bake at 190°C (375°F) for 45 minutes, until deeply browned, and cool for 10 before cutting.
+    - Bake at 190°C (375°F) for 45 minutes, until deeply browned, and cool for 10 minutes before cutting.
 - title: Gobi paratha
   description: Wholemeal flatbreads stuffed with gingery grated cauliflower.
   cuisine: indian
@@ -545,7 +545,7 @@
   cuisine: indian
   meal: lunch
   servings: 4
-  minutes: 60
+  minutes: 70
   cover: stew
   ingredients:
     chana-dal-dry: 260
@@ -601,7 +601,7 @@
     garlic: 4, crushed
     coriander: 8, chopped
   steps:
-    - Toast one side of the bread under a hot grill.
+    - Toast one side of the bread under a hot grill for 1 minute, until golden.
     - Squeeze the paneer, cheddar, green pepper, chilli, garlic and coriander together and press over the untoasted side, right to the crusts.
     - Grill for 4 minutes, until bubbling and freckled, and cut into fingers.
 - title: Kolkata beetroot chop
@@ -612,7 +612,7 @@
   minutes: 45
   cover: fritters
   ingredients:
-    sunflower-oil: 40
+    sunflower-oil: 40, plus extra for shallow-frying
     peanuts: 40
     fennel-seeds: 3, crushed
     beetroot: 300, grated

@@ -13,7 +13,7 @@
     salt: 1.5
     coconut-milk: 200
   steps:
-    - Boil the beans hard in the water with the ginger for 10 minutes, then cover and simmer for 35, until split and soft.
+    - Boil the beans hard in the water with the ginger for 10 minutes, then cover and simmer for 35 minutes, until split and soft.
     - Only now add the palm sugar and salt, and cook for 5 minutes more.
     - Remove the ginger, stir in half the coconut milk and pour the rest over the bowls.
 - title: Bubur Manado (pumpkin and sweetcorn porridge)
@@ -58,7 +58,7 @@
     rapeseed-oil: 24
     cucumber: 220, sliced
   steps:
-    - Bring the rice, coconut milk, lemongrass, bay leaves, half the salt and most of the water to a simmer. Cover, cook on low for 14 minutes and rest for 8.
+    - Bring the rice, coconut milk, lemongrass, bay leaves, half the salt and most of the water to a simmer. Cover, cook on low for 14 minutes and rest for 8 minutes.
     - Mix the remaining water and salt with the coriander and garlic and dip the tempeh in it.
     - Fry the slices in the oil over medium-high heat for 3 minutes a side, until crisp.
     - Pick the aromatics out of the rice and serve with the tempeh and cucumber.
@@ -80,7 +80,7 @@
     white-pepper: 0.8
     white-rice-cooked: 200
   steps:
-    - Fry the tempeh and shallot in the coconut oil over medium-high heat for 4 minutes, then the cabbage and carrot for 3.
+    - Fry the tempeh and shallot in the coconut oil over medium-high heat for 4 minutes, then the cabbage and carrot for 3 minutes.
     - Pour in the egg with the salt and white pepper and stir for 1 minute, until it sets in small flecks.
     - Serve over the rice, reheated until steaming hot.
 - title: Gado-gado
@@ -104,7 +104,7 @@
     water: 150, hot
     cucumber: 150, sliced
   steps:
-    - Boil the potatoes for 15 minutes, adding the green beans for the last 4 and the cabbage and beansprouts for the last 2. Drain well.
+    - Boil the potatoes for 15 minutes, adding the green beans for the last 4 minutes and the cabbage and beansprouts for the last 2 minutes. Drain well.
     - Fry the tofu in the oil over medium-high heat for 7 minutes, until golden.
     - Blend the peanuts, chilli, tamarind, kecap manis and water to a thick, slightly coarse sauce.
     - Arrange the vegetables, tofu and cucumber on plates and pour the sauce over.
@@ -220,7 +220,7 @@
     lime: 30, in wedges
   steps:
     - Boil the noodles for 3 minutes, drain and mix with the kecap manis and sambal.
-    - Fry the tempeh in the oil over medium-high heat for 4 minutes, then the shallot and garlic for 2 and the cabbage and pak choi for 2 more.
+    - Fry the tempeh in the oil over medium-high heat for 4 minutes, then the shallot and garlic for 2 minutes and the cabbage and pak choi for 2 minutes more.
     - Add the noodles and toss on high for 2 minutes, until they catch slightly. Squeeze the lime over.
 - title: Soto with tofu and turmeric broth
   description: A clear yellow lemongrass soup poured over glass noodles, cabbage and fried potato.
@@ -244,9 +244,9 @@
     white-cabbage: 160, finely shredded
     lime-juice: 30
   steps:
-    - Blend the shallot, garlic, ginger and turmeric and fry in a third of the oil over medium heat for 4 minutes. Add the lemongrass, water and salt and simmer for 20.
-    - Meanwhile fry the potato in the remaining oil for 8 minutes, until crisp, and then the tofu for 6.
-    - Boil the noodles for 3 minutes and put in bowls with the cabbage and tofu.
+    - Blend the shallot, garlic, ginger and turmeric and fry in a third of the oil over medium heat for 4 minutes. Add the lemongrass, water and salt and simmer for 20 minutes.
+    - Meanwhile fry the potato in the remaining oil for 8 minutes, until crisp, and then the tofu for 6 minutes.
+    - Meanwhile boil the noodles for 3 minutes and put in bowls with the cabbage and tofu.
     - Pour on the boiling broth and finish with the potato and lime juice.
 - title: Sayur asem (tamarind vegetable soup)
   description: A refreshing sour soup of sweetcorn, chayote and boiled peanuts, spooned over rice.
@@ -270,7 +270,7 @@
     white-rice-dry: 190
   steps:
     - Pound the shallot, chilli and salt and boil in the water with the galangal and peanuts for 15 minutes.
-    - Add the sweetcorn and chayote for 10 minutes, then the yardlong beans for 5. Meanwhile boil the rice for 11 minutes and drain.
+    - Add the sweetcorn and chayote for 10 minutes, then the yardlong beans for 5 minutes. Meanwhile boil the rice for 11 minutes and drain.
     - Stir the tamarind and palm sugar into the soup, remove the galangal and serve with the rice.
 - title: Sayur bening (clear spinach soup) with tempeh
   description: The lightest Javanese soup, with spinach and sweetcorn, beside salty fried tempeh and rice.
@@ -291,7 +291,7 @@
     tempeh: 160, sliced
     coconut-oil: 14
   steps:
-    - Boil the rice for 11 minutes and drain. Simmer the water, shallot, ginger, sweetcorn and two thirds of the salt for 7 minutes.
+    - Boil the rice for 11 minutes and drain. Meanwhile simmer the water, shallot, ginger, sweetcorn and two thirds of the salt for 7 minutes.
     - Rub the tempeh with the remaining salt and fry in the coconut oil over medium-high heat for 3 minutes a side.
     - Add the spinach and tomato to the soup for 1 minute and serve straight away with the tempeh and rice.
 - title: Tahu gejrot (tofu in sweet and sour dressing)
@@ -312,7 +312,7 @@
     green-chilli: 12
     cucumber: 180, diced
   steps:
-    - Boil the rice for 10 minutes and drain. Simmer the water, palm sugar, tamarind and tamari for 3 minutes.
+    - Boil the rice for 10 minutes and drain. Meanwhile simmer the water, palm sugar, tamarind and tamari for 3 minutes.
     - Toast the tofu puffs in a dry pan over medium heat for 4 minutes and snip into pieces.
     - Crush the shallot and chilli roughly, stir into the sauce and pour over the tofu. Eat with the cucumber and rice.
 - title: Tempeh penyet (smashed tempeh with sambal)
@@ -359,7 +359,7 @@
   steps:
     - Fry the shallot and garlic in the coconut oil over medium heat for 5 minutes and add the nutmeg and cloves.
     - Add the beans, carrot, stock and water and simmer for 18 minutes, mashing a ladleful of beans to thicken it.
-    - Boil the rice for 11 minutes and drain. Stir the celery into the soup and pour it over the rice.
+    - Meanwhile boil the rice for 11 minutes and drain. Stir the celery into the soup and pour it over the rice.
 - title: Jackfruit and kidney bean rendang
   description: Coconut and spice paste cooked right down until it fries the jackfruit dark and rich.
   cuisine: indonesian
@@ -385,7 +385,7 @@
     - Toast the desiccated coconut over medium-low heat for 5 minutes, until deep brown, and pound until oily.
     - Blend the shallot, garlic, chilli, galangal, lemongrass and coriander with the coconut milk. Simmer in a wide pan with the jackfruit, lime leaves and salt for 35 minutes.
     - Add the beans and toasted coconut and cook on low for 25 minutes, scraping often, until dry and dark.
-    - Boil the rice for 10 minutes, drain and serve with the rendang.
+    - Meanwhile boil the rice for 10 minutes, drain and serve with the rendang.
 - title: Tempeh satay with peanut sauce
   description: Charred, sweet-soy skewers with warm peanut sauce, raw shallot and rice.
   cuisine: indonesian
@@ -407,7 +407,7 @@
     shallot: 40, thinly sliced
     cucumber: 220, diced
   steps:
-    - Steam the tempeh for 8 minutes, toss with the coriander, oil and two thirds of the kecap manis and leave for 15. Boil the rice for 10 minutes and drain.
+    - Steam the tempeh for 8 minutes, toss with the coriander, oil and two thirds of the kecap manis and leave for 15 minutes. Meanwhile boil the rice for 10 minutes and drain.
     - Simmer the peanut butter, sambal, garlic, water and remaining kecap manis for 3 minutes and add the lime juice.
     - Skewer the tempeh and grill on high for 8 minutes, turning, until charred at the corners.
     - Cover with the sauce and shallot and serve with the rice and cucumber.
@@ -430,7 +430,7 @@
     water: 50
   steps:
     - Boil the rice for 11 minutes and drain.
-    - Fry the tempeh in the oil over medium-high heat for 6 minutes, until golden. Add the beans, shallot, chilli and galangal for 4.
+    - Meanwhile fry the tempeh in the oil over medium-high heat for 6 minutes, until golden. Add the beans, shallot, chilli and galangal for 4 minutes.
     - Pour in the kecap manis and water and stir for 2 minutes, until sticky and dry. Serve with the rice.
 - title: Sayur lodeh (vegetables in coconut milk)
   description: A mild, soupy Javanese stew of chayote, aubergine, long beans and tempeh.
@@ -455,7 +455,7 @@
     white-rice-dry: 220
   steps:
     - Grind the shallot, garlic and coriander and fry in the coconut oil with the galangal over medium heat for 3 minutes.
-    - Add the water, chayote, tempeh and salt and simmer for 8 minutes, then the aubergine and beans for 8.
+    - Add the water, chayote, tempeh and salt and simmer for 8 minutes, then the aubergine and beans for 8 minutes.
     - Meanwhile boil the rice for 11 minutes and drain.
     - Pour the coconut milk into the stew and stir gently for 4 minutes so that it does not split. Ladle over the rice.
 - title: Terong balado (aubergine in chilli sambal)
@@ -478,8 +478,8 @@
     jasmine-rice-dry: 110
   steps:
     - Roast the aubergine and chickpeas in half the oil at 220°C (425°F) for 24 minutes, until the wedges are soft and brown.
-    - Pulse the chilli, red pepper, shallot and tomato coarsely. Fry in the remaining oil with the lime leaves and salt over medium heat for 12 minutes, until the oil separates.
-    - Boil the rice for 10 minutes and drain. Turn the aubergine and chickpeas in the sambal and serve with it.
+    - Meanwhile pulse the chilli, red pepper, shallot and tomato coarsely. Fry in the remaining oil with the lime leaves and salt over medium heat for 12 minutes, until the oil separates.
+    - While the sambal cooks, boil the rice for 10 minutes and drain. Turn the aubergine and chickpeas in the sambal and serve with it.
 - title: Gulai telur (Padang egg curry)
   description: Boiled eggs and potatoes in a golden, gently sour coconut gravy.
   cuisine: indonesian
@@ -503,7 +503,7 @@
     white-rice-dry: 150
   steps:
     - Blend the shallot, ginger, chilli and turmeric and fry in the oil with the lemongrass over medium heat for 4 minutes.
-    - Add the coconut milk, water, potato and salt and simmer for 12 minutes. Boil the rice for 11 minutes and drain.
+    - Add the coconut milk, water, potato and salt and simmer for 12 minutes. Meanwhile boil the rice for 11 minutes and drain.
     - Slit the eggs lightly, add them to the curry with the tamarind and cook for 8 minutes, until stained yellow. Serve with the rice.
 - title: Opor tahu (white tofu curry)
   description: The pale, chilli-free Eid curry, creamy with coconut, coriander and ground nuts.
@@ -530,7 +530,7 @@
     - Grind the shallot, garlic, macadamias, coriander and cumin and fry in the oil over medium-low heat for 6 minutes without browning.
     - Add the lemongrass, coconut milk, water, tofu, mushrooms and salt.
     - Simmer uncovered for 22 minutes, until the sauce is like thin cream and the tofu has swollen.
-    - Boil the rice for 10 minutes, drain and serve with plenty of sauce.
+    - Meanwhile boil the rice for 10 minutes, drain and serve with plenty of sauce.
 - title: Tempeh bacem (Javanese braised tempeh)
   description: Tempeh simmered dry in coconut water and palm sugar, then seared to a dark caramel.
   cuisine: indonesian
@@ -601,7 +601,7 @@
     cucumber: 240, sliced
     tomato: 240, sliced
   steps:
-    - Bring the rice, coconut milk, water, turmeric, lime leaves and half the salt to a simmer, stirring. Cover, cook on low for 15 minutes and rest for 10.
+    - Bring the rice, coconut milk, water, turmeric, lime leaves and half the salt to a simmer, stirring. Cover, cook on low for 15 minutes and rest for 10 minutes.
     - Fry the tempeh and peanuts in the oil over medium heat for 10 minutes, until crunchy. Add the palm sugar, tamarind and remaining salt and stir until coated.
     - Press the rice into a cone or bowl, turn out and surround with the tempeh, cucumber and tomato.
 - title: Sambal goreng kentang (spicy potatoes)
@@ -624,7 +624,7 @@
     salt: 4
     white-rice-dry: 120
   steps:
-    - Roast the potato in two thirds of the oil at 220°C (425°F) for 30 minutes, until crisp. Boil the rice for 11 minutes and drain.
+    - Roast the potato in two thirds of the oil at 220°C (425°F) for 30 minutes, until crisp. Meanwhile boil the rice for 11 minutes and drain.
     - Blend the chilli, shallot, garlic and galangal and fry in the remaining oil over medium heat for 6 minutes.
     - Add the coconut milk, broad beans, palm sugar and salt and simmer for 5 minutes.
     - Fold in the potato until the sauce is absorbed and serve with the rice.
@@ -650,7 +650,7 @@
   steps:
     - Blend the shallot, garlic, chilli, ginger and turmeric with the water. Bring to the boil with the coconut milk and salt, stirring, and simmer for 5 minutes.
     - Add the kale and pigeon peas and cook for 18 minutes, until the leaves are dark and completely tender.
-    - Boil the rice for 11 minutes, drain and flood with the curry.
+    - Meanwhile boil the rice for 11 minutes, drain and flood with the curry.
 - title: Tongseng jamur (sweet spiced mushroom stew)
   description: Solo's peppery sweet soy and coconut stew, with cabbage and tomato added at the last moment.
   cuisine: indonesian
@@ -697,7 +697,7 @@
     water: 500
     white-rice-dry: 130
   steps:
-    - Fry the tofu in the oil over medium-high heat for 7 minutes. Add the shallot, nutmeg, cloves and cinnamon and cook for 3.
+    - Fry the tofu in the oil over medium-high heat for 7 minutes. Add the shallot, nutmeg, cloves and cinnamon and cook for 3 minutes.
     - Add the potato, tomato, kecap manis and water and simmer for 22 minutes, until the potato is tender and brown at the edges.
     - Meanwhile boil the rice for 11 minutes, then drain and serve with the stew.
 - title: Balinese tempeh with sambal matah
@@ -720,7 +720,7 @@
     tempeh: 240, sliced
     turmeric: 1.5
   steps:
-    - Boil the rice for 10 minutes and the beans for 4, and drain.
+    - Boil the rice for 10 minutes and the beans for 4 minutes, and drain.
     - Scrunch the shallot, lemongrass, chilli and lime leaves with half the salt. Heat half the coconut oil, pour it over and add the lime juice.
     - Rub the tempeh with the turmeric and remaining salt and fry in the rest of the oil over medium-high heat for 3 minutes a side.
     - Pile the relish on the tempeh and serve with the rice and beans.
@@ -743,7 +743,7 @@
     water: 60, hot
     celery: 30, finely sliced
   steps:
-    - Boil the rice for 11 minutes and the beansprouts for 1, and drain.
+    - Boil the rice for 11 minutes and the beansprouts for 1 minute, and drain.
     - Beat the eggs, fold in the tofu and fry one thick omelette per serving in the oil over medium-high heat for 3 minutes a side, until crisp.
     - Whisk the peanut butter, kecap manis, garlic and water.
     - Set the omelettes on the rice and top with the sprouts, sauce and celery.
@@ -769,8 +769,8 @@
     lime-juice: 16
   steps:
     - Fry the shallot, garlic, galangal and chilli in the coconut oil over medium heat for 5 minutes, until golden.
-    - Add the beans, lemongrass, water and salt and simmer for 15 minutes, until the broth is black, then the chard for 3.
-    - Boil the rice for 11 minutes and drain. Remove the lemongrass, add the lime juice and serve side by side.
+    - Add the beans, lemongrass, water and salt and simmer for 15 minutes, until the broth is black, then the chard for 3 minutes.
+    - Meanwhile boil the rice for 11 minutes and drain. Remove the lemongrass, add the lime juice and serve side by side.
 - title: Tempeh mendoan
   description: Thin sheets of tempeh in spring onion batter, fried briefly so that they stay soft.
   cuisine: indonesian
@@ -785,7 +785,7 @@
     water: 120
     spring-onion: 30, finely sliced
     tempeh: 200, cut into wide thin sheets
-    sunflower-oil: 32
+    sunflower-oil: 32, absorbed in frying, plus extra for shallow-frying
     kecap-manis: 28
     green-chilli: 8, sliced
   steps:
@@ -809,7 +809,7 @@
     white-cabbage: 160, shredded
     carrot: 100, shredded
     beansprouts: 80
-    sunflower-oil: 45
+    sunflower-oil: 45, absorbed in frying, plus extra for shallow-frying
   steps:
     - Mix the plain flour, rice flour, garlic, white pepper, salt and water to a thick batter.
     - Fold in the cabbage, carrot and beansprouts just before cooking.

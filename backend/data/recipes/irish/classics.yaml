@@ -185,7 +185,7 @@
     nori: 2, crumbled
   steps:
     - Sweat the onion and potato in the oil, covered, over low heat for 8 minutes.
-    - Add the stock and simmer for 10 minutes, then the soya milk, sorrel and spinach for 2. Blend at once to keep the colour.
+    - Add the stock and simmer for 10 minutes, then the soya milk, sorrel and spinach for 2 minutes. Blend at once to keep the colour.
     - Toast the sunflower seeds for 3 minutes, mix with the nori and sprinkle on top.
 - title: Irish stew with barley
   description: A pale, thyme-scented stew of potatoes, carrots and soya chunks.
@@ -206,7 +206,7 @@
     potato: 850, halved
     parsley: 15, chopped
   steps:
-    - Scald the soya chunks for 5 minutes, squeeze and brown with the onion in the oil over medium-high heat for 7.
+    - Scald the soya chunks for 5 minutes, squeeze and brown with the onion in the oil over medium-high heat for 7 minutes.
     - Add the barley, carrot, thyme, stock and water and simmer for 15 minutes.
     - Lay the potato on top, cover and cook on low for 32 minutes, until floury at the edges.
     - Finish with the parsley.
@@ -227,7 +227,7 @@
     tempeh: 240, thinly sliced
     smoked-paprika: 2
   steps:
-    - Boil the potato for 15 minutes, adding the kale for the last 4, and drain well.
+    - Boil the potato for 15 minutes, adding the kale for the last 4 minutes, and drain well.
     - Simmer the spring onion in the soya milk for 3 minutes and mash in with most of the salt.
     - Fry the tempeh in a third of the vegan butter for 3 minutes a side and dust with the paprika and remaining salt.
     - Mound the colcannon, put the remaining butter in a hollow and add the rashers.
@@ -276,7 +276,7 @@
   steps:
     - Brown the mushrooms and carrot in half the vegan butter over high heat for 9 minutes, then stir in the tomato purée and flour.
     - Add the beer, water, lentils, prunes and half the salt and simmer for 28 minutes, until the bitterness mellows.
-    - Boil the potato for 15 minutes. Warm the spring onion in the oat milk and mash in with the remaining butter and salt.
+    - Meanwhile boil the potato for 15 minutes. Warm the spring onion in the oat milk and mash in with the remaining butter and salt.
     - Ladle the stew over the champ.
 - title: Glazed tofu with cabbage and mustard sauce
   description: The traditional bacon-and-cabbage dinner, with a clove-studded block of smoked tofu.
@@ -295,7 +295,7 @@
     soya-cream: 130
   steps:
     - Spread the tofu with the sugar and half the mustard, stud with the cloves and roast at 200°C (400°F) for 25 minutes, until lacquered.
-    - Boil the potatoes for 18 minutes, adding the cabbage for the last 7.
+    - Meanwhile boil the potatoes for 18 minutes, adding the cabbage for the last 7 minutes.
     - Warm the soya cream with the remaining mustard.
     - Pull out the cloves, carve and serve with the drained vegetables and sauce.
 - title: Donegal shore pie

@@ -117,8 +117,8 @@
   steps:
     - Toss the aubergine in half the oil and roast at 200°C (400°F) for 25 minutes, until brown.
     - Meanwhile, soften the onion in most of the remaining oil, add the soya mince, passata, water, peas and salt and simmer for 20 minutes.
-    - Boil the pasta for 6 minutes, drain and mix with the sauce and aubergine.
-    - Grease a deep tin with the last of the oil, line with half the breadcrumbs, press in the pasta and top with the rest. Bake for 30 minutes and let it firm up for 10.
+    - Meanwhile, boil the pasta for 6 minutes, drain and mix with the sauce and aubergine.
+    - Grease a deep tin with the last of the oil, line with half the breadcrumbs, press in the pasta and top with the rest. Bake for 30 minutes and let it firm up for 10 minutes.
 - title: Ricotta and spinach ravioli with sage butter
   description: Homemade egg pasta pillows with a soft green filling and browned butter.
   cuisine: italian
@@ -204,7 +204,7 @@
     basil: 15
   steps:
     - Heat the oven to 240°C (475°F). Sizzle the garlic in the oil in an ovenproof pan, add the passata and simmer for 12 minutes.
-    - Boil the gnocchi for 2 minutes, until they float, and fold into the sauce with the basil and half the mozzarella.
+    - Meanwhile, boil the gnocchi for 2 minutes, until they float, and fold into the sauce with the basil and half the mozzarella.
     - Top with the remaining mozzarella and bake for 8 minutes, until blistered.
 - title: Potato gnocchi with peas and basil
   description: Light homemade gnocchi in a sweet, half-blended pea sauce.
@@ -331,7 +331,7 @@
     olive-oil: 45
     salt: 4
   steps:
-    - Whisk the gram flour, water and half the salt. Fry thin pancakes in half the oil over medium heat, 2 minutes on the first side and 1 on the second.
+    - Whisk the gram flour, water and half the salt. Fry thin pancakes in half the oil over medium heat, 2 minutes on the first side and 1 minute on the second.
     - Whisk the cornflour into the cold soya milk, add the nutritional yeast, nutmeg and remaining oil and salt and boil for 2 minutes, until thick.
     - Mash the beans with the spinach and a third of the sauce, and roll up in the pancakes.
     - Lay in a dish, coat with the remaining sauce, spot with the passata and bake at 200°C (400°F) for 20 minutes.
@@ -353,5 +353,5 @@
     balsamic-vinegar: 12
   steps:
     - Fry the unboiled gnocchi in half the oil over medium-high heat for 7 minutes, until crusted on both sides, and tip out.
-    - Brown the mushrooms in the remaining oil for 6 minutes, then add the garlic, sage and beans for 2 more.
+    - Brown the mushrooms in the remaining oil for 6 minutes, then add the garlic, sage and beans for 2 minutes more.
     - Wilt in the spinach, return the gnocchi and sprinkle with the vinegar.

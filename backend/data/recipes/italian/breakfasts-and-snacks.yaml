@@ -32,7 +32,7 @@
     vegetarian-hard-cheese: 20, grated
     black-pepper: 0.5
   steps:
-    - Blanch the asparagus for 3 minutes, then roll it and the potato in half the butter over medium-high heat for 4, until lightly coloured.
+    - Blanch the asparagus for 3 minutes, then roll it and the potato in half the butter over medium-high heat for 4 minutes, until lightly coloured.
     - Move to plates and sprinkle with the cheese.
     - Fry the eggs in the remaining butter for 3 minutes, until lacy, slide them over the tips and add the pepper.
 - title: Ricotta and fig toast with honey
@@ -69,7 +69,7 @@
     fennel-seeds: 0.5
   steps:
     - Cover the plums with the orange juice, fennel seeds and half the sugar and stew over medium heat for 8 minutes, until slumped.
-    - Bring the soya milk and remaining sugar to a simmer, whisk in the polenta and stir for 5 minutes, until it plops.
+    - Meanwhile bring the soya milk and remaining sugar to a simmer, whisk in the polenta and stir for 5 minutes, until it plops.
     - Pour into bowls and sink the plums and their syrup in the middle.
 - title: Friselle with tomato and white beans
   description: Twice-baked bread, moistened with tomato juice as Puglian field workers ate it at dawn.
@@ -143,7 +143,7 @@
   steps:
     - Roast the hazelnuts at 180°C (350°F) for 9 minutes and rub off their skins in a cloth.
     - Process while warm for 6 minutes, until runny, then blend in the cocoa, icing sugar and oat milk.
-    - Toast the ciabatta, spread generously and fan the pear on top.
+    - Toast the ciabatta until golden, spread generously and fan the pear on top.
 - title: Cuccìa, Sicilian wheat berry pudding
   description: Saint Lucy's Day grains in a cinnamon milk cream with orange and chocolate.
   cuisine: italian
@@ -565,7 +565,7 @@
   steps:
     - Fry the onion, mushrooms and sage in the oil over medium-high heat for 10 minutes, until very dark.
     - Add the wine, lentils and capers, cook until dry and pulse to a coarse paste.
-    - Toast the baguette and spread while the pâté is warm.
+    - Toast the baguette until golden and spread while the pâté is warm.
 - title: Pinzimonio
   description: Crisp raw vegetables with little cups of peppery oil and lemon for dipping.
   cuisine: italian

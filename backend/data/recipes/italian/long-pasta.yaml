@@ -57,7 +57,7 @@
   steps:
     - Sizzle the garlic, chilli flakes and nori in the oil over medium heat for 1 minute.
     - Add the olives, capers and tomatoes and bubble for 12 minutes, until a spoon leaves a trail.
-    - Boil the spaghetti for 9 minutes, drain and turn it through the sauce with the parsley until every strand is red.
+    - Meanwhile, boil the spaghetti for 9 minutes, drain and turn it through the sauce with the parsley until every strand is red.
 - title: Spaghetti with lentil bolognese
   description: A slow-simmered ragù of brown lentils, red wine and finely chopped vegetables.
   cuisine: italian
@@ -82,7 +82,7 @@
     - Cook the onion, carrot and celery in the oil over medium heat for 10 minutes, until turning gold.
     - Fry the tomato purée with them for a minute, then add the wine and let it boil away.
     - Add the lentils, water and bay and simmer for 15 minutes. Pour in the passata, add the salt and cook for 20 minutes more, until thick and tender.
-    - Boil the spaghetti for 10 minutes and drain. Discard the bay, toss the pasta with half the ragù and spoon the rest on top.
+    - Meanwhile, boil the spaghetti for 10 minutes and drain. Discard the bay, toss the pasta with half the ragù and spoon the rest on top.
 - title: Smoked tofu carbonara
   description: Crisp smoky cubes and plenty of pepper in a silky sauce made without eggs.
   cuisine: italian
@@ -139,7 +139,7 @@
     salt: 1.5
   steps:
     - Fry the courgettes in the oil in batches over medium-high heat, 6 minutes a batch, until freckled brown. Add the garlic for the last minute.
-    - Boil the spaghetti for 9 minutes. Blend a third of the courgettes with the salt and a ladle of the cooking liquid.
+    - Meanwhile, boil the spaghetti for 9 minutes. Blend a third of the courgettes with the salt and a ladle of the cooking liquid.
     - Drain the pasta and toss it with the purée and remaining courgettes. Off the heat, work in the cheese and basil until the sauce clings.
 - title: Spaghetti all'assassina
   description: Bari's scorched spaghetti, cooked from raw in a frying pan with fiery tomato broth.
@@ -158,7 +158,7 @@
     chilli-flakes: 2
     salt: 2
   steps:
-    - Simmer the water, tomato purée, salt and half the passata to make a broth.
+    - Simmer the water, tomato purée, salt and half the passata for 5 minutes to make a broth.
     - In a frying pan wide enough for the spaghetti, fry the garlic and chilli flakes in the oil for a minute. Add the remaining passata and lay in the raw pasta.
     - Leave over medium-high heat for 4 minutes, until the underside chars, then turn it with a spatula.
     - Add the broth a ladle at a time, letting each dry out and the pasta catch again, for about 20 minutes, until chewy with crisp patches.
@@ -244,7 +244,7 @@
   steps:
     - Fry the tempeh in the oil over medium-high heat for 7 minutes, until deep gold. Toss with the paprika and soy sauce and scoop out.
     - Pour the wine into the pan, scrape up the crust, then add the tomatoes and chilli flakes and simmer for 15 minutes.
-    - Boil the spaghetti for 9 minutes and drain. Mix with the sauce and nutritional yeast, adding the tempeh last so that it stays crisp.
+    - Meanwhile, boil the spaghetti for 9 minutes and drain. Mix with the sauce and nutritional yeast, adding the tempeh last so that it stays crisp.
 - title: Linguine ai funghi
   description: Hard-seared mushrooms with garlic, thyme and a buttery wine glaze.
   cuisine: italian
@@ -290,7 +290,7 @@
     - Stir the breadcrumbs in a little of the oil over medium heat for 3 minutes, until brown, and tip them out.
     - Soften the fennel and onion in the remaining oil with the salt for 12 minutes.
     - Add the raisins, pine nuts, saffron and water, cover and stew for 10 minutes, until jammy.
-    - Boil the spaghetti for 9 minutes, drain and toss with the sauce and dill. Pass the crumbs at the table.
+    - Meanwhile, boil the spaghetti for 9 minutes, drain and toss with the sauce and dill. Pass the crumbs at the table.
 - title: Spaghetti with cavolo nero sauce
   description: Tuscan kale blended with garlic and white beans into a vivid green sauce.
   cuisine: italian
@@ -371,7 +371,7 @@
     salt: 4
   steps:
     - Grind the pistachios coarsely and keep back a handful. Blend the rest with the basil, lemon zest, garlic, oil, water and salt.
-    - Boil the pasta for 10 minutes, dropping in the peas for the last 3.
+    - Boil the pasta for 10 minutes, dropping in the peas for the last 3 minutes.
     - Drain loosely, stir in the pesto until creamy and sprinkle with the reserved pistachios.
 - title: Venetian wholemeal spaghetti with melted onions
   description: Bigoli in salsa, with miso and capers seasoning a heap of slow-cooked onions.
@@ -391,7 +391,7 @@
     black-pepper: 1
   steps:
     - Cover the onions, oil and wine and cook over low heat for 35 minutes, stirring now and then, until collapsed and blond.
-    - Boil the pasta for 10 minutes. Slacken the miso with a ladle from the pot and mash it into the onions with the capers.
+    - Meanwhile, boil the pasta for 10 minutes. Slacken the miso with a ladle from the pot and mash it into the onions with the capers.
     - Drain the pasta and wind it through the sauce with the parsley and pepper.
 - title: Lagane e ceci, pasta ribbons with chickpeas
   description: Wide homemade semolina ribbons from Basilicata with rosemary chickpeas and paprika oil.
@@ -437,7 +437,7 @@
     - Heat the oven to 200°C (400°F). Mash the beans with the breadcrumbs, flaxseed, tomato purée, oregano and half the garlic and salt.
     - Squeeze into walnut-sized balls, roll in half the oil and bake for 20 minutes, until crusty.
     - Sizzle the remaining garlic in the rest of the oil, add the passata and remaining salt and simmer for 15 minutes.
-    - Boil the spaghetti for 10 minutes. Turn the polpette in the sauce just to coat them and pile on the drained pasta.
+    - Meanwhile, boil the spaghetti for 10 minutes. Turn the polpette in the sauce just to coat them and pile on the drained pasta.
 - title: Linguine with artichokes and mint
   description: Browned artichoke hearts with the Roman seasoning of mint, garlic and white wine.
   cuisine: italian

@@ -18,7 +18,7 @@
     - Brush the aubergine with most of the oil and roast at 220°C (425°F) for 25 minutes, turning once, until floppy and tanned.
     - Fry the garlic in the remaining oil, add the passata and reduce for 15 minutes.
     - Build layers of sauce, aubergine, basil and mozzarella, and cover the last with the hard cheese.
-    - Bake at 190°C (375°F) for 30 minutes. Let it settle for 15 and eat with the ciabatta.
+    - Bake at 190°C (375°F) for 30 minutes. Let it settle for 15 minutes and eat with the ciabatta.
 - title: Fagioli all'uccelletto with roast potatoes
   description: Tuscan white beans stewed with sage and tomato beside crunchy potatoes.
   cuisine: italian
@@ -37,7 +37,7 @@
     salt: 4
   steps:
     - Coat the potatoes in half the oil and salt and roast at 220°C (425°F) for 30 minutes, until they rattle.
-    - Infuse the remaining oil with the garlic and sage over low heat for 3 minutes, then roll the beans in it.
+    - Meanwhile, infuse the remaining oil with the garlic and sage over low heat for 3 minutes, then roll the beans in it.
     - Add the tomatoes, pepper and remaining salt and let them blip for 20 minutes, until creamy. Spoon beside the potatoes.
 - title: Soft polenta with mushroom ragù
   description: Dark, winey mushrooms and lentils pooled on buttery polenta.
@@ -61,7 +61,7 @@
   steps:
     - Sear the mushrooms in the oil over high heat for 8 minutes, adding the garlic and rosemary once they brown.
     - Add the wine, passata, lentils and half the salt and simmer for 12 minutes, until rich.
-    - Boil the water with the remaining salt, whisk in the polenta and stir for 5 minutes. Beat in the vegan butter, pour onto plates and top with the ragù.
+    - Meanwhile, boil the water with the remaining salt, whisk in the polenta and stir for 5 minutes. Beat in the vegan butter, pour onto plates and top with the ragù.
 - title: Umbrian lentils with garlic toast
   description: Small lentils braised with celery, sage and tomato, ladled over grilled bread.
   cuisine: italian
@@ -82,8 +82,8 @@
     salt: 3
   steps:
     - Chop most of the garlic and soften with the celery, carrot and sage in half the oil over medium heat for 7 minutes.
-    - Add the lentils and water and simmer for 20 minutes, then the passata and salt for 12 more, until tender but whole.
-    - Grill the bread, scrape it with the remaining garlic, bury it in lentils and pour on the rest of the oil.
+    - Add the lentils and water and simmer for 20 minutes, then the passata and salt for 12 minutes more, until tender but whole.
+    - Grill the bread until charred at the edges, scrape it with the remaining garlic, bury it in lentils and pour on the rest of the oil.
 - title: Ciambotta, southern summer vegetable stew
   description: Potatoes, peppers, aubergine and borlotti beans cooked down in their own juices.
   cuisine: italian
@@ -189,7 +189,7 @@
     water: 950
     salt: 3
   steps:
-    - Brown the tempeh on both faces in the oil over medium-high heat, about 7 minutes, then add the onion, carrot and rosemary for 5.
+    - Brown the tempeh on both faces in the oil over medium-high heat, about 7 minutes, then add the onion, carrot and rosemary for 5 minutes.
     - Pour in the wine and tomatoes, add the olives and braise, half covered, for 25 minutes, until the sauce darkens.
     - Stream the polenta into the boiling water with the salt, stir for 5 minutes, until thick, and spoon the braise over it.
 - title: Tofu milanese with rocket and tomatoes
@@ -205,7 +205,7 @@
     water: 65
     breadcrumbs: 85
     nutritional-yeast: 10
-    olive-oil: 35
+    olive-oil: 35, absorbed in frying, plus extra for shallow-frying
     rocket: 60
     cherry-tomatoes: 200, quartered
     lemon-juice: 20
@@ -231,7 +231,7 @@
     green-beans: 160
     salt: 0.5
   steps:
-    - Boil the potatoes for 12 minutes, with the green beans for the last 5.
+    - Boil the potatoes for 12 minutes, with the green beans for the last 5 minutes.
     - Sear the seitan in the oil over high heat for a minute a side and lift out. Add the garlic, tomatoes, oregano and salt and cook over medium heat for 8 minutes, until saucy.
     - Slide the steaks back under the sauce for 3 minutes and serve with the vegetables.
 - title: Peposo, black pepper and red wine stew
@@ -274,7 +274,7 @@
     olive-oil: 40
     salt: 2
   steps:
-    - Colour the seitan in the oil over medium-high heat for 5 minutes. Add the onion, carrot and rosemary and cook for 5 more.
+    - Colour the seitan in the oil over medium-high heat for 5 minutes. Add the onion, carrot and rosemary and cook for 5 minutes more.
     - Deglaze with the wine, add the potatoes, water and salt and simmer under a lid for 22 minutes.
     - Add the peas and cook uncovered for 6 minutes, shaking the pot until the gravy thickens.
 - title: Polpette di melanzane
@@ -384,7 +384,7 @@
     olive-oil: 60
   steps:
     - Bake the pepper halves at 200°C (400°F) for 15 minutes, until beginning to soften.
-    - Fry the aubergine in two thirds of the oil over medium-high heat for 9 minutes. Add the garlic, tomatoes, olives and capers for 4, then the bread and chickpeas.
+    - Fry the aubergine in two thirds of the oil over medium-high heat for 9 minutes. Add the garlic, tomatoes, olives and capers for 4 minutes, then the bread and chickpeas.
     - Mound into the peppers, moisten with the remaining oil and bake for 25 minutes, until the tops are crunchy.
 - title: Polpettone genovese, green bean and potato bake
   description: A flat Ligurian bake scented with marjoram and scored with a fork.
@@ -446,7 +446,7 @@
     caraway-seeds: 1
   steps:
     - Cook the onion and potato in the oil in a non-stick pan over medium heat for 15 minutes, turning, until soft.
-    - Stir in the gouda until it melts, flatten and leave for 7 minutes to form a crust. Invert with a plate and brown the other side for 5.
+    - Stir in the gouda until it melts, flatten and leave for 7 minutes to form a crust. Invert with a plate and brown the other side for 5 minutes.
     - Scrunch the cabbage with the vinegar and caraway and serve with hot wedges.
 - title: Spinach canederli
   description: South Tyrolean bread dumplings, green with spinach and glossed with chive butter.
@@ -555,7 +555,7 @@
     olive-oil: 45
     salt: 5
   steps:
-    - Boil the potato for 12 minutes, with the courgettes for the last 4. Hollow out the courgettes and chop their flesh.
+    - Boil the potato for 12 minutes, with the courgettes for the last 4 minutes. Hollow out the courgettes and chop their flesh.
     - Fry the flesh and onion in half the oil over medium-high heat for 8 minutes, until dry, and mash with the potato, lentils, marjoram and salt.
     - Fill the boats and top with the sunflower seeds, nutritional yeast and remaining oil. Bake at 200°C (400°F) for 25 minutes, until toasted.
 - title: Polenta pasticciata
@@ -578,7 +578,7 @@
     salt: 4
   steps:
     - Whisk the polenta into the boiling water with half the salt, cook for 5 minutes and pour onto a tray to set for 30 minutes.
-    - Soften the leek, carrot and sage in half the oil, add the tomatoes, beans and remaining salt and simmer for 20 minutes, mashing lightly.
+    - Meanwhile, soften the leek, carrot and sage in half the oil, add the tomatoes, beans and remaining salt and simmer for 20 minutes, mashing lightly.
     - Layer slices of polenta with the ragù, finishing with polenta, the nutritional yeast and remaining oil.
     - Bake at 210°C (410°F) for 25 minutes, until the edges sizzle.
 - title: Sicilian breadcrumbed spiedini

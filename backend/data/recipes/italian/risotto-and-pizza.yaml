@@ -81,7 +81,7 @@
     pumpkin-seeds: 40
     black-pepper: 1
   steps:
-    - Roast the squash with the sage and half the oil at 220°C (425°F) for 30 minutes, adding the pumpkin seeds for the last 4.
+    - Roast the squash with the sage and half the oil at 220°C (425°F) for 30 minutes, adding the pumpkin seeds for the last 4 minutes.
     - Meanwhile, heat the stock with the water. Cook the onion in the remaining oil for 6 minutes and stir in the rice until hot to the touch.
     - Add the liquid by the ladle over medium heat for 18 minutes, until the grains have only a slight bite.
     - Mash in half the squash, season with the pepper and spoon the rest, with the seeds, on top.
@@ -106,7 +106,7 @@
   steps:
     - Snap off the asparagus ends, simmer them in the water and salt for 10 minutes and discard them. Slice the spears, leaving the tips whole.
     - Soften the shallot in the oil over medium heat, add the rice and let it drink the wine.
-    - Stir in the broth gradually for 18 minutes, adding the sliced asparagus after 10 and the tips after 14.
+    - Stir in the broth gradually for 18 minutes, adding the sliced asparagus after 10 minutes and the tips after 14 minutes.
     - Finish off the heat with the cashew butter, lemon zest and lemon juice, beating until creamy.
 - title: Red wine and radicchio risotto
   description: A bittersweet, garnet-coloured risotto from Treviso.
@@ -236,7 +236,7 @@
     nutritional-yeast: 15
   steps:
     - Pulse the spelt briefly in a blender to crack some grains. Soften the onion in half the oil over medium heat for 5 minutes.
-    - Add the spelt, stock and water and simmer for 30 minutes, then stir in the kale and nutritional yeast for 7 more, until tender.
+    - Add the spelt, stock and water and simmer for 30 minutes, then stir in the kale and nutritional yeast for 7 minutes more, until tender.
     - Fry the chestnuts and rosemary in the remaining oil for 3 minutes, until crisp at the edges, and spoon over.
 - title: Green risotto with spinach and almonds
   description: A last-minute purée of spinach and parsley keeps this risotto emerald bright.
@@ -301,7 +301,7 @@
   steps:
     - Mix the garlic, parsley, salt and oil. Spread the onion in a deep dish and add half the potato, courgette and tomato, spooning on the seasoned oil as you go.
     - Level the rice over them and repeat the vegetables, finishing with potato. Pour the water down the side.
-    - Cover and bake at 190°C (375°F) for 35 minutes, then uncovered for 25, until crusty and dry. Stand for 10 minutes.
+    - Cover and bake at 190°C (375°F) for 35 minutes, then uncovered for 25 minutes, until crusty and dry. Stand for 10 minutes.
 - title: Pizza margherita
   description: A puffy-rimmed base with crushed tomato, mozzarella and basil.
   cuisine: italian
@@ -321,7 +321,7 @@
   steps:
     - Knead the flour, water, yeast and salt for 10 minutes and leave to double, about 90 minutes. Shape one ball per serving and prove for 30 minutes more.
     - Heat a heavy tray at the top of the oven at 250°C (480°F). Press each ball out from the centre, sparing the rim.
-    - Spread with the tomatoes, slide onto the tray and bake for 4 minutes. Add the mozzarella and bake for 4 more, until the crust spots brown.
+    - Spread with the tomatoes, slide onto the tray and bake for 4 minutes. Add the mozzarella and bake for 4 minutes more, until the crust spots brown.
     - Finish with the basil and oil.
 - title: Pizza marinara
   description: The oldest Neapolitan pizza needs only tomato, slivered garlic and oregano.
@@ -481,7 +481,7 @@
     salt: 6
   steps:
     - Beat the flour, semolina, water, yeast and salt for 5 minutes and leave the sticky dough for 90 minutes.
-    - Stew the onions in a third of the oil over low heat for 20 minutes, add the tomatoes and capers and reduce for 20 more. Cool.
+    - Meanwhile, stew the onions in a third of the oil over low heat for 20 minutes, add the tomatoes and capers and reduce for 20 minutes more. Cool.
     - Spread the dough in a tin with half the remaining oil and prove for 40 minutes.
     - Spoon on the sauce, then the breadcrumbs rubbed with the oregano and last of the oil. Bake at 220°C (425°F) for 27 minutes, until the base is fried gold.
 - title: Calzone with tofu ricotta and broccoli

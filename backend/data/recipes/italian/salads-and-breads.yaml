@@ -95,7 +95,7 @@
     red-wine-vinegar: 20
     salt: 4
   steps:
-    - Boil the spelt for 28 minutes, until chewy-tender, with the green beans for the last 5. Rinse cool.
+    - Boil the spelt for 28 minutes, until chewy-tender, with the green beans for the last 5 minutes. Rinse cool.
     - Blend the basil, oil, vinegar and salt to a thin green dressing.
     - Stir it through the grain with the cannellini and tomatoes, and add the rocket when ready to eat.
 - title: Fagioli e cipolla, bean and red onion salad
@@ -179,9 +179,9 @@
     sourdough-bread: 240, sliced
   steps:
     - Roast the aubergine in two thirds of the oil at 220°C (425°F) for 25 minutes, until bronzed.
-    - Soften the onion and celery in the remaining oil for 8 minutes, add the passata, olives and capers and simmer for 10.
+    - Meanwhile, soften the onion and celery in the remaining oil for 8 minutes, add the passata, olives and capers and simmer for 10 minutes.
     - Add the vinegar, sugar and aubergine and cook for 4 minutes, until the sharp smell fades. Cool for 20 minutes.
-    - Toast the bread and load it with the caponata and almonds.
+    - Toast the bread until golden and load it with the caponata and almonds.
 - title: Farinata with red onion and rosemary
   description: Genoa's baked chickpea pancake, crisp on top and custardy inside.
   cuisine: italian
@@ -258,7 +258,7 @@
     lemon-juice: 10
     salt: 1
   steps:
-    - Boil the cavolo nero for 10 minutes, until soft, adding the beans for the last 2.
+    - Boil the cavolo nero for 10 minutes, until soft, adding the beans for the last 2 minutes.
     - Char the bread on a griddle, rub with the garlic and touch one side briefly to the liquid in the pot.
     - Drain the greens and beans, season with the salt and lemon juice, pile on the toast and soak with the oil.
 - title: Frittata di zucchine
@@ -298,7 +298,7 @@
   steps:
     - Boil the spaghetti for 8 minutes, drain and cool it by stirring in the passata.
     - Mix in the eggs beaten with the cheese, pepper and salt.
-    - Press into the hot oil in a frying pan and cook over medium heat for 8 minutes. Turn out, slide back and fry for 6 more, until firm in the centre.
+    - Press into the hot oil in a frying pan and cook over medium heat for 8 minutes. Turn out, slide back and fry for 6 minutes more, until firm in the centre.
 - title: Chickpea frittata with artichokes
   description: An eggless farifrittata with artichoke hearts, peas and parsley.
   cuisine: italian
@@ -338,7 +338,7 @@
     - Steam the chard for 5 minutes and wring dry. Mix with the ricotta, hard cheese, marjoram and a quarter of the eggs, beaten.
     - Line a springform tin with two thirds of the filo, brushing each sheet with oil, and spoon in the filling.
     - Make deep hollows and crack in the remaining eggs. Cover with the rest of the oiled filo and roll in the edges.
-    - Bake at 180°C (350°F) for 50 minutes, until crisp and amber, and cool for 15.
+    - Bake at 180°C (350°F) for 50 minutes, until crisp and amber, and cool for 15 minutes.
 - title: Erbazzone
   description: A flat, thin-crusted pie of greens and spring onions from Reggio Emilia.
   cuisine: italian
@@ -462,7 +462,7 @@
     olive-oil: 45
     salt: 4
   steps:
-    - Whisk the flour with just enough of the water to make a thin batter. Simmer the rice, saffron and salt in the rest for 17 minutes, until dry, then spread out and chill for 30.
+    - Whisk the flour with just enough of the water to make a thin batter. Simmer the rice, saffron and salt in the rest for 17 minutes, until dry, then spread out and chill for 30 minutes.
     - Cook the lentils, peas and passata over medium heat for 10 minutes, until stiff.
     - Cup some rice in a wet palm, add a spoonful of ragù and close into a ball. Dip in the batter, then in the breadcrumbs rubbed with the oil.
     - Bake at 220°C (425°F) for 25 minutes, turning once, until deep gold.
@@ -609,7 +609,7 @@
     salt: 5
   steps:
     - Knead the semolina, water, yeast and half the oil and salt for 10 minutes, then rest for 1 hour.
-    - Soften the onion in the remaining oil, add the passata and remaining salt and reduce for 20 minutes, until spreadable.
+    - Meanwhile, soften the onion in the remaining oil, add the passata and remaining salt and reduce for 20 minutes, until spreadable.
     - Roll the dough almost transparent. Spread with sauce and basil, fold the sides in, spread again and keep folding into a flat loaf.
     - Bake at 220°C (425°F) for 35 minutes, until blackened in spots, and slice warm.
 - title: Insalata di rinforzo
@@ -650,7 +650,7 @@
     salt: 5
   steps:
     - Stir the polenta and half the salt into the boiling water for 5 minutes. Smooth 1.5 cm thick on a board and leave for 30 minutes.
-    - Melt the leeks and thyme in two thirds of the oil over low heat for 15 minutes, then add the wine, lentils and remaining salt for 5.
+    - Meanwhile, melt the leeks and thyme in two thirds of the oil over low heat for 15 minutes, then add the wine, lentils and remaining salt for 5 minutes.
     - Cut the polenta into squares, brush with the remaining oil and grill on high for 6 minutes a side, until crusty. Top with the lentils.
 - title: Pasta alla checca
   description: Hot pasta tossed with cold marinated tomatoes for the hottest Roman days.
@@ -689,6 +689,6 @@
     olive-oil: 28
     salt: 0.5
   steps:
-    - Brown the potatoes in the oil over medium-high heat for 7 minutes, then add the artichokes and garlic for 3.
+    - Brown the potatoes in the oil over medium-high heat for 7 minutes, then add the artichokes and garlic for 3 minutes.
     - Add the wine, water, chickpeas and salt, cover and cook over low heat for 12 minutes, until tender.
     - Uncover, let the juices reduce to a glaze and add the parsley.

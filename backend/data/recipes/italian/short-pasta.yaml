@@ -16,7 +16,7 @@
   steps:
     - Let the chillies and garlic fizz in the oil over medium-low heat for 3 minutes, until the oil turns orange.
     - Add the tomatoes and salt, raise the heat and cook briskly for 15 minutes, squashing them as they thicken.
-    - Boil the pasta for 10 minutes, drain and give it a last minute in the sauce with the parsley.
+    - Meanwhile, boil the pasta for 10 minutes, drain and give it a last minute in the sauce with the parsley.
 - title: Pasta alla Norma
   description: Catania's rigatoni with fried aubergine, tomato and a snowfall of salty cheese.
   cuisine: italian
@@ -36,7 +36,7 @@
   steps:
     - Fry the aubergine in most of the oil over medium-high heat for 14 minutes, until brown outside and creamy within.
     - In another pan, colour the garlic in the remaining oil, add the passata and salt and simmer for 12 minutes.
-    - Boil the pasta for 11 minutes, drain and mix with the sauce, basil and half the aubergine. Top with the rest and the feta.
+    - Meanwhile, boil the pasta for 11 minutes, drain and mix with the sauce, basil and half the aubergine. Top with the rest and the feta.
 - title: Orecchiette with broccoli and chilli crumbs
   description: Puglian pasta ears that scoop up soft, garlicky greens and fried breadcrumbs.
   cuisine: italian
@@ -185,7 +185,7 @@
   steps:
     - Fry the tempeh in the oil over medium-high heat for 8 minutes, until well browned. Add the fennel seeds, chilli flakes and garlic for a minute.
     - Splash in the wine, add the tomatoes and salt and simmer for 15 minutes.
-    - Boil the pasta for 11 minutes, with the kale for the final 4, then drain both and fold into the ragù.
+    - Meanwhile, boil the pasta for 11 minutes, with the kale for the final 4 minutes, then drain both and fold into the ragù.
 - title: Gluten-free fusilli with roasted pepper cream
   description: Jarred peppers and sunflower seeds blend into a sweet, sunset-coloured sauce.
   cuisine: italian
@@ -205,9 +205,9 @@
     rocket: 50
     salt: 1
   steps:
-    - Cook the onion and garlic in the oil over medium heat for 6 minutes. Add the sunflower seeds, peppers and water and simmer, covered, for 10 minutes.
+    - Cook the onion and garlic in the oil over medium heat for 6 minutes. Add the sunflower seeds, peppers and water and simmer, covered, for 10 minutes. Meanwhile boil the pasta for 8 minutes and drain.
     - Blend with the nutritional yeast and salt for a full 2 minutes, until no grit remains.
-    - Boil the pasta for 8 minutes, drain and fold gently into the sauce. Heap the rocket on top.
+    - Fold the pasta gently into the sauce. Heap the rocket on top.
 - title: Pasta with pumpkin and rosemary
   description: Small pasta cooked right in the pan with pumpkin that melts around it.
   cuisine: italian
@@ -250,7 +250,7 @@
     - Brown the mushrooms in the oil in a heavy pot over high heat for 8 minutes.
     - Bury them under the onions, carrot, celery, bay and salt. Cover and cook over low heat for 1 hour.
     - Uncover and cook for 35 minutes, adding the wine in splashes whenever it sticks, until chestnut brown. Remove the bay.
-    - Boil the pasta for 10 minutes, drain and stir it into the pot.
+    - Meanwhile, boil the pasta for 10 minutes, drain and stir it into the pot.
 - title: Penne with radicchio, blue cheese and walnuts
   description: Bitter red leaves wilted into a melting blue cheese sauce.
   cuisine: italian
@@ -309,7 +309,7 @@
     garlic: 10, sliced
     salt: 4
   steps:
-    - Knead the buckwheat flour, plain flour, water and salt for 5 minutes and rest for 20. Roll 3 mm thick and cut into finger-length ribbons.
+    - Knead the buckwheat flour, plain flour, water and salt for 5 minutes and rest for 20 minutes. Roll 3 mm thick and cut into finger-length ribbons.
     - Boil the potato and cabbage for 6 minutes, add the ribbons and simmer for 8 minutes more.
     - Scoop into a hot dish in layers with the cheese.
     - Fry the garlic in the butter over medium heat until nut brown, about 3 minutes, and pour it over without stirring.
@@ -332,9 +332,9 @@
     basil: 15
     salt: 3
   steps:
-    - Sauté the aubergine and pepper in the oil over high heat for 6 minutes, then the courgette and garlic with them for 4.
+    - Sauté the aubergine and pepper in the oil over high heat for 6 minutes, then the courgette and garlic with them for 4 minutes.
     - Add the tomatoes, chickpeas and salt, cover and cook over medium heat for 8 minutes, until juicy.
-    - Boil the pasta for 8 minutes, until barely tender, and shake it through the vegetables with the basil.
+    - Meanwhile, boil the pasta for 8 minutes, until barely tender, and shake it through the vegetables with the basil.
 - title: Cavatelli with rocket and potatoes
   description: A Foggia farmhouse dish of pasta, potato and wilted rocket in garlicky tomato oil.
   cuisine: italian
@@ -351,7 +351,7 @@
     olive-oil: 50
     salt: 4
   steps:
-    - Boil the potatoes for 4 minutes, add the pasta and cook for 10 more, pushing in the rocket for the last 2.
+    - Boil the potatoes for 4 minutes, add the pasta and cook for 10 minutes more, pushing in the rocket for the last 2 minutes.
     - Meanwhile, fry the garlic in the oil over medium heat until blond, add the tomatoes and salt and cook for 7 minutes, until slumped.
     - Drain the pot and stir everything together until the potato edges blur into the sauce.
 - title: Pasta with broad beans and ricotta
@@ -415,4 +415,4 @@
   steps:
     - Cut off the asparagus tips and slice the stalks. Sear the tips in a little of the oil over high heat for 3 minutes and set aside.
     - Soften the leek and stalks in the remaining oil over medium heat for 4 minutes. Add the stock, beans and salt, simmer for 6 minutes and blend.
-    - Boil the pasta for 9 minutes, drain and coat in the green cream. Finish with the tips and lemon zest.
+    - Meanwhile, boil the pasta for 9 minutes, drain and coat in the green cream. Finish with the tips and lemon zest.

@@ -63,7 +63,7 @@
     olive-oil: 35
     salt: 5
   steps:
-    - Fry the onion, celery and rosemary in the oil over medium heat for 5 minutes. Add the beans, passata, water and salt and boil for 10.
+    - Fry the onion, celery and rosemary in the oil over medium heat for 5 minutes. Add the beans, passata, water and salt and boil for 10 minutes.
     - Plunge in a stick blender for a few seconds, leaving most beans whole.
     - Add the pasta and simmer for 10 minutes, stirring along the base, until just cooked.
 - title: Pasta e ceci
@@ -104,7 +104,7 @@
     salt: 2
   steps:
     - Let the garlic turn blond in half the oil, add the tomatoes and salt and cook over medium heat for 15 minutes.
-    - Add the bread and water, simmer for 5 minutes and leave covered off the heat for 10.
+    - Add the bread and water, simmer for 5 minutes and leave covered off the heat for 10 minutes.
     - Whisk until no lumps remain, then stir in the basil and remaining oil. Serve warm.
 - title: Pasta e lenticchie
   description: Brown lentils and little pasta in one Neapolitan pot with cherry tomatoes.
@@ -144,7 +144,7 @@
     black-pepper: 1
     salt: 4
   steps:
-    - Soften the onion in the oil over medium heat for 6 minutes, then stir in the peas and salt for 3.
+    - Soften the onion in the oil over medium heat for 6 minutes, then stir in the peas and salt for 3 minutes.
     - Add the pasta and water and cook at a lively simmer for 12 minutes, until only a starchy cream is left.
     - Mix in the nutritional yeast and pepper, squashing a few peas as you go.
 - title: Zuppa di farro
@@ -209,7 +209,7 @@
     salt: 4
   steps:
     - Soften the onion, fennel and fennel seeds in half the oil over medium heat for 6 minutes.
-    - Add the beans and water, boil for 10 minutes, then simmer for 50, crushing with a spoon until they form a rough cream.
+    - Add the beans and water, boil for 10 minutes, then simmer for 50 minutes, crushing with a spoon until they form a rough cream.
     - Season with the salt and pepper and top with the fronds and remaining oil.
 - title: Jota, Trieste bean and sauerkraut soup
   description: A tangy, smoky winter soup from Italy's north-eastern corner.
@@ -270,7 +270,7 @@
     olive-oil: 40
     salt: 4
   steps:
-    - Fry the celery, garlic, rosemary and chilli flakes in the oil over medium heat for 4 minutes, then toast the chestnuts in it for 2.
+    - Fry the celery, garlic, rosemary and chilli flakes in the oil over medium heat for 4 minutes, then toast the chestnuts in it for 2 minutes.
     - Add the tomato purée, chickpeas, water and salt and simmer for 18 minutes.
     - Work a potato masher through the pot a few times, until the broth has body.
 - title: Stracciatella soup with spinach and orzo
@@ -351,7 +351,7 @@
     chives: 10, snipped
     salt: 4
   steps:
-    - Brown the tofu in the oil over medium heat for 5 minutes, then add the leek, carrot and celeriac for 5 more.
+    - Brown the tofu in the oil over medium heat for 5 minutes, then add the leek, carrot and celeriac for 5 minutes more.
     - Add the barley, water and salt and simmer for 25 minutes.
     - Add the potato and continue for 20 minutes, until the soup is silky. Shower with the chives.
 - title: Roman pasta and broccoli soup

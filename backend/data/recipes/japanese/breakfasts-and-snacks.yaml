@@ -110,7 +110,7 @@
     banana: 100, sliced
     sesame-seeds: 4, black
   steps:
-    - Toast the bread lightly. Stir most of the kinako with the soya milk and maple syrup to a spreadable paste.
+    - Toast the bread until pale gold. Stir most of the kinako with the soya milk and maple syrup to a spreadable paste.
     - Spread it on, overlap the banana on top and grill for 2 minutes, until the fruit softens.
     - Dust with the remaining kinako and the sesame seeds.
 - title: Ogura toast with sweet adzuki beans
@@ -309,7 +309,7 @@
     salt: 0.5
   steps:
     - Blend the beans with half the water and rub through a sieve.
-    - Boil the agar in the remaining water for 2 minutes, add the sugar, salt and bean puree and simmer for 3.
+    - Boil the agar in the remaining water for 2 minutes, add the sugar, salt and bean puree and simmer for 3 minutes.
     - Stir off the heat for 8 minutes, so that the beans do not settle, then pour into a small tin. Chill for 2 hours and cut into blocks.
 - title: Cucumber and wakame sunomono
   description: Wafer-thin cucumber, seaweed and edamame in sweet rice vinegar.

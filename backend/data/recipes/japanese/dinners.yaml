@@ -22,7 +22,7 @@
     - Cook the onion in a third of the oil over medium heat for 12 minutes, until golden. Add the potato, carrot, apple and water and simmer for 15 minutes.
     - In a small pan stir the flour in the remaining oil over medium-low heat for 8 minutes, until biscuit brown, then add the curry powder for 30 seconds.
     - Loosen the roux with a ladle of broth and stir it into the pot with the soy sauce, ketchup and chickpeas. Simmer for 10 minutes, until thick.
-    - Boil the rice for 12 minutes, drain and ladle the curry alongside.
+    - Meanwhile boil the rice for 12 minutes, drain and ladle the curry alongside.
 - title: Aubergine katsu curry
   description: Oven-crisp panko aubergine with a smooth carrot curry sauce, rice and edamame.
   cuisine: japanese
@@ -47,8 +47,8 @@
   steps:
     - Heat the oven to 210°C (410°F). Whisk the gram flour with a fifth of the water, and rub two thirds of the oil into the breadcrumbs.
     - Dip the aubergine in batter, then crumbs, and bake for 30 minutes, turning once, until brown outside and soft within.
-    - Soften the onion, carrot and ginger in the remaining oil over medium heat for 7 minutes. Add the curry powder, coconut milk, soy sauce and remaining water, simmer for 15 minutes and blend.
-    - Boil the rice for 11 minutes, with the edamame for the last 4. Drain and serve with the sliced katsu and sauce.
+    - Meanwhile soften the onion, carrot and ginger in the remaining oil over medium heat for 7 minutes. Add the curry powder, coconut milk, soy sauce and remaining water, simmer for 15 minutes and blend.
+    - While the sauce simmers, boil the rice for 11 minutes, with the edamame for the last 4 minutes. Drain and serve with the sliced katsu and sauce.
 - title: Teriyaki tofu with broccoli
   description: Crisp-edged tofu lacquered in a three-ingredient glaze, with rice and broccoli.
   cuisine: japanese
@@ -67,7 +67,7 @@
     sugar: 8
     sesame-seeds: 6
   steps:
-    - Boil the rice for 12 minutes, steaming the broccoli above it for the last 4, and drain.
+    - Boil the rice for 12 minutes, steaming the broccoli above it for the last 4 minutes, and drain.
     - Dust the tofu in the cornflour and fry in the oil over medium-high heat for 4 minutes a side, until crusty.
     - Add the tamari, mirin and sugar and spoon over the tofu for 1 minute, until syrupy.
     - Lay on the rice with the broccoli and sesame seeds.
@@ -89,7 +89,7 @@
     sesame-seeds: 8
   steps:
     - Score the aubergine flesh in deep diamonds, brush with the oil and roast cut side down at 210°C (410°F) for 25 minutes, until collapsing.
-    - Boil the rice for 25 minutes, adding the edamame for the final 4, and drain.
+    - Meanwhile boil the rice for 25 minutes, adding the edamame for the final 4 minutes, and drain.
     - Mix the miso, mirin and sugar, spread over the cut faces and grill for 3 minutes, until charred in spots.
     - Sprinkle with the sesame seeds and serve on the rice.
 - title: Agedashi tofu with grated daikon
@@ -139,7 +139,7 @@
   steps:
     - Brown the tofu in the sesame oil in a wok over high heat for 6 minutes. Add the garlic, ginger and beansprouts and toss for 1 minute.
     - Pour in the water, add the sweetcorn and simmer for 4 minutes. Whisk the miso into the soya milk, add and heat without boiling.
-    - Boil the noodles for 3 minutes and drain into warm bowls.
+    - Meanwhile boil the noodles for 3 minutes and drain into warm bowls.
     - Ladle on the broth, pile the vegetables in the centre and finish with the vegan butter and spring onion.
 - title: Shoyu ramen with shiitake and egg
   description: Clear soy broth deepened with charred leek, topped with a jammy egg and bamboo shoots.
@@ -188,7 +188,7 @@
   steps:
     - Fry the tempeh in half the chilli oil over medium-high heat for 5 minutes, then add the doubanjiang and garlic for 1 minute, until red and fragrant.
     - Heat the soya milk and water until steaming. Mix the tahini, soy sauce and vinegar in the serving bowls and whisk the hot liquid in.
-    - Boil the noodles and pak choi for 3 minutes, drain and lower into the broth.
+    - Meanwhile boil the noodles and pak choi for 3 minutes, drain and lower into the broth.
     - Spoon on the tempeh and the remaining chilli oil.
 - title: Curry udon
   description: Fat noodles in a glossy curry broth with sweet onion and tofu puffs.
@@ -233,7 +233,7 @@
     black-pepper: 1
   steps:
     - Boil the udon and edamame for 8 minutes, rinse and drain well.
-    - Sear the mushrooms in the oil over high heat for 5 minutes, then add the onion and greens for 3.
+    - Sear the mushrooms in the oil over high heat for 5 minutes, then add the onion and greens for 3 minutes.
     - Add the noodles and beans and leave for 1 minute to blister. Toss with the soy sauce, mirin and pepper until absorbed.
 - title: Hoto (pumpkin and flat noodle stew)
   description: Yamanashi's winter pot, where hand-cut noodles and squash thicken a miso broth.
@@ -277,7 +277,7 @@
     glass-noodles-dry: 70
     watercress: 100
   steps:
-    - Boil the rice for 12 minutes and drain. Soak the noodles for 5 minutes.
+    - Boil the rice for 12 minutes and drain. Meanwhile soak the noodles for 5 minutes.
     - Brown the tofu and leek in the oil in a wide pan over medium-high heat for 7 minutes. Sprinkle on the sugar and let it melt.
     - Add the soy sauce, rice wine and water, and tuck in the cabbage, enoki and noodles in separate heaps. Cover and simmer for 7 minutes.
     - Wilt the watercress on top and serve from the pan with the rice.
@@ -371,7 +371,7 @@
     glass-noodles-dry: 70
     mangetout: 100
   steps:
-    - Brown the seitan in the oil over medium-high heat for 3 minutes, then turn the onion, potato and carrot in the pan for 3 more.
+    - Brown the seitan in the oil over medium-high heat for 3 minutes, then turn the onion, potato and carrot in the pan for 3 minutes more.
     - Add the water, mirin, sugar and soy sauce, press a round of baking paper on the surface and simmer for 16 minutes.
     - Push the noodles into the liquid, add the mangetout and cook for 4 minutes, until the potato is soft.
     - Rest off the heat for 10 minutes so that the broth soaks in.
@@ -421,7 +421,7 @@
     green-beans: 240
   steps:
     - Fry the mushrooms in a third of the oil over medium-high heat for 6 minutes, until dry. Knead with the tofu, breadcrumbs, cornflour and nutmeg and shape into thick ovals.
-    - Boil the rice for 11 minutes and the green beans for 4, and drain both.
+    - Boil the rice for 11 minutes and the green beans for 4 minutes, and drain both.
     - Fry the patties in the remaining oil over medium heat for 5 minutes a side, until firm and brown, and lift on to plates.
     - Simmer the onion, soy sauce, mirin and vinegar in the pan for 5 minutes, until mellow, and spoon over. Serve with the rice and beans.
 - title: Kabocha korokke (pumpkin croquettes)
@@ -465,7 +465,7 @@
     edamame: 90, thawed
     plain-flour: 60
     sparkling-water: 75, ice-cold
-    sunflower-oil: 40
+    sunflower-oil: 40, absorbed in frying, plus extra for shallow-frying
   steps:
     - Boil the rice for 12 minutes and drain. Bubble the soy sauce and mirin for 2 minutes, until slightly thickened.
     - Toss the onion, sweet potato, carrot and edamame in the flour, then stir in the sparkling water with a few strokes.
@@ -490,7 +490,7 @@
     nori: 3, torn
     sichuan-pepper: 0.5, ground
   steps:
-    - Steam the whole aubergines for 10 minutes, until soft. Boil the rice for 12 minutes, with the edamame for the last 4, and drain.
+    - Steam the whole aubergines for 10 minutes, until soft. Boil the rice for 12 minutes, with the edamame for the last 4 minutes, and drain.
     - Slit each aubergine, open it like a book, rake the flesh with a fork and dust with the cornflour.
     - Fry in the oil over medium-high heat for 3 minutes a side. Add the tamari, mirin and sugar and baste until dark and sticky.
     - Cover the rice with the nori, lay the aubergine over it and dust with the Sichuan pepper.
@@ -514,10 +514,10 @@
     cocoa-powder: 3
     white-rice-dry: 260
   steps:
-    - Brown the onion in the vegan butter over medium heat for 10 minutes, then add the mushrooms and cook for 6.
+    - Brown the onion in the vegan butter over medium heat for 10 minutes, then add the mushrooms and cook for 6 minutes.
     - Stir in the flour for 1 minute, pour in the wine and boil until halved.
     - Add the passata, water, lentils, soy sauce and cocoa and simmer for 15 minutes, until glossy and mahogany.
-    - Boil the rice for 11 minutes, drain and serve with the gravy on the other half of the plate.
+    - Meanwhile boil the rice for 11 minutes, drain and serve with the gravy on the other half of the plate.
 - title: Japanese cream stew
   description: Potato, carrot and broccoli in a mild milky sauce, a winter favourite with children.
   cuisine: japanese
@@ -540,7 +540,7 @@
     white-rice-dry: 160
   steps:
     - Soften the onion in the butter over medium-low heat for 5 minutes, stir in the flour and gradually add the stock.
-    - Add the potato, carrot and bay leaves, cover and simmer on low for 16 minutes, stirring often. Boil the rice for 11 minutes and drain.
+    - Add the potato, carrot and bay leaves, cover and simmer on low for 16 minutes, stirring often. Meanwhile boil the rice for 11 minutes and drain.
     - Pour the milk into the stew, add the broccoli and beans and cook gently for 6 minutes, until everything is tender.
     - Remove the bay, stir in the miso and serve with the rice.
 - title: Sapporo soup curry
@@ -567,8 +567,8 @@
     white-rice-dry: 240
   steps:
     - Roast the squash, aubergine, red pepper and lotus root in two thirds of the oil at 220°C (425°F) for 28 minutes, until well browned.
-    - Fry the onion in the remaining oil over medium heat for 10 minutes. Add the ginger, curry powder, basil and tomato puree for 1 minute.
-    - Add the lentils, water and salt, simmer for 20 minutes and blend to a thin broth. Boil the rice for 11 minutes and drain.
+    - Meanwhile fry the onion in the remaining oil over medium heat for 10 minutes. Add the ginger, curry powder, basil and tomato puree for 1 minute.
+    - Add the lentils, water and salt, simmer for 20 minutes and blend to a thin broth. Meanwhile boil the rice for 11 minutes and drain.
     - Stand the vegetables in bowls of broth and dip spoonfuls of rice in as you eat.
 - title: Japanese dry curry with lentils
   description: A sauceless, finely chopped curry with green pepper and raisins, spread over rice.
@@ -591,7 +591,7 @@
     salt: 1.5
   steps:
     - Boil the rice for 12 minutes, drain and keep warm.
-    - Fry the onion, carrot and green pepper in the oil over medium-high heat for 7 minutes, then the ginger and curry powder for 1.
+    - Meanwhile fry the onion, carrot and green pepper in the oil over medium-high heat for 7 minutes, then the ginger and curry powder for 1 minute.
     - Add the lentils, tomato juice, raisins and salt and cook for 8 minutes, until a spoon leaves a dry track. Spread over the rice.
 - title: Tofu karaage with cabbage and rice
   description: Craggy nuggets marinated in ginger and garlic, fried crisp and doused with lemon.
@@ -608,7 +608,7 @@
     garlic: 8, grated
     white-rice-dry: 110
     cornflour: 45
-    sunflower-oil: 32
+    sunflower-oil: 32, absorbed in frying, plus extra for shallow-frying
     white-cabbage: 160, shaved
     lemon: 40, in wedges
   steps:
@@ -704,7 +704,7 @@
     egg: 100, beaten
     soy-sauce: 14
   steps:
-    - Rub the bitter gourd with the salt, leave for 10 minutes and squeeze. Boil the rice for 11 minutes and drain.
+    - Rub the bitter gourd with the salt, leave for 10 minutes and squeeze. Meanwhile boil the rice for 11 minutes and drain.
     - Fry the tofu in the sesame oil over medium-high heat for 6 minutes, until brown on several sides. Add the gourd and onion for 3 minutes.
     - Pour in the egg, let it half set and fold through until cooked. Season with the soy sauce and serve with the rice.
 - title: Japanese cabbage rolls in broth
@@ -772,7 +772,7 @@
   steps:
     - Boil the rice for 12 minutes and drain. Reduce the mirin, soy sauce and sugar over medium heat for 3 minutes to a thin syrup.
     - Thread the seitan, leek and shiitake alternately on metal skewers and brush with the oil.
-    - Grill on high for 8 minutes, turning, then brush with glaze and grill for 3 more, brushing every minute, until lacquered.
+    - Grill on high for 8 minutes, turning, then brush with glaze and grill for 3 minutes more, brushing every minute, until lacquered.
     - Serve across the rice with the cucumber.
 - title: Itokoni (simmered squash and adzuki beans)
   description: The winter solstice dish of sweet squash and red beans, with brown rice and greens.

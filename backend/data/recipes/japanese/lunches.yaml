@@ -39,7 +39,7 @@
   steps:
     - Heat the water, kombu and shiitake on low for 15 minutes without boiling, then strain.
     - Scald the tofu puffs and squeeze out the grease. Simmer them with a ladle of the broth, the sugar and half the soy sauce for 8 minutes, until nearly dry.
-    - Boil the udon for 9 minutes and rinse. Season the remaining broth with the mirin and the rest of the soy sauce and bring to the boil.
+    - Meanwhile boil the udon for 9 minutes and rinse. Season the remaining broth with the mirin and the rest of the soy sauce and bring to the boil.
     - Pour it over the noodles and top with the tofu and spring onion.
 - title: Vegetable yakisoba
   description: Festival-stall fried noodles with cabbage, a fruity brown sauce and pickled ginger.
@@ -126,7 +126,7 @@
     tamari: 18
     wasabi: 4
   steps:
-    - Bring the rice and water to the boil, cover, cook on low for 12 minutes and rest for 10. Slice in the vinegar and sugar with a spatula and fan until barely warm.
+    - Bring the rice and water to the boil, cover, cook on low for 12 minutes and rest for 10 minutes. Slice in the vinegar and sugar with a spatula and fan until barely warm.
     - Spread the rice over the nori with wet fingers, leaving the far edge bare. Add a streak of wasabi and a line of avocado and cucumber.
     - Roll firmly in a mat and cut with a wet knife.
     - Boil the edamame for 4 minutes and serve alongside, with the tamari for dipping.
@@ -148,7 +148,7 @@
     sesame-seeds: 15, toasted
     pickled-ginger: 20, chopped
   steps:
-    - Cook the rice in half the water, covered, on low heat for 12 minutes and let it stand for 10.
+    - Cook the rice in half the water, covered, on low heat for 12 minutes and let it stand for 10 minutes.
     - Slit each tofu puff to make a pocket. Simmer with the remaining water, tamari, mirin and sugar for 15 minutes, until little liquid is left, and cool in the pan.
     - Fold the vinegar, sesame seeds and pickled ginger into the rice.
     - Press the pouches lightly, fill with small ovals of rice and set them opening down.
@@ -173,9 +173,9 @@
     egg: 200, beaten
     rapeseed-oil: 8
   steps:
-    - Cook the rice in the water under a tight lid on low heat for 13 minutes. Rest for 10, then season with the vinegar and sugar.
+    - Cook the rice in the water under a tight lid on low heat for 13 minutes. Rest for 10 minutes, then season with the vinegar and sugar.
     - Simmer the shiitake and carrot in the soy sauce and mirin, covered, for 6 minutes and fold through the rice.
-    - Boil the lotus root for 4 minutes and the mangetout for 1. Fry the egg in the oil in thin sheets until just set, then cut into threads.
+    - Boil the lotus root for 4 minutes and the mangetout for 1 minute. Fry the egg in the oil in thin sheets until just set, then cut into threads.
     - Spread the rice in a wide dish and scatter with the egg, lotus root and mangetout.
 - title: Tofu onigirazu (rice sandwiches)
   description: Nori-wrapped parcels of rice, glazed tofu and red cabbage that travel well.
@@ -213,7 +213,7 @@
     nori: 5
     salt: 1.5
   steps:
-    - Simmer the rice in the water, covered, on the lowest heat for 12 minutes, then leave for 15, until cool enough to hold.
+    - Simmer the rice in the water, covered, on the lowest heat for 12 minutes, then leave for 15 minutes, until cool enough to hold.
     - Crush the chickpeas to flakes and mix with the mayonnaise, spring onion, lemon juice and a little crumbled nori.
     - Wet your palms and rub them with the salt. Cup a handful of rice, bury some filling in it and press into a triangle.
     - Wrap each in a strip of the remaining nori just before eating.
@@ -277,8 +277,8 @@
     frozen-sweetcorn: 140
   steps:
     - Boil the rice for 12 minutes, drain and cover.
-    - Simmer the soya mince with the water, ginger, tamari and mirin for 8 minutes, until dry. Add the sesame oil and fry for 2 minutes to fine crumbs.
-    - Boil the green beans for 3 minutes and scoop out, then the sweetcorn for 2.
+    - Meanwhile simmer the soya mince with the water, ginger, tamari and mirin for 8 minutes, until dry. Add the sesame oil and fry for 2 minutes to fine crumbs.
+    - Boil the green beans for 3 minutes and scoop out, then the sweetcorn for 2 minutes.
     - Level the rice in bowls and cover with a band each of beans, mince and sweetcorn.
 - title: Kenchinjiru (temple vegetable soup)
   description: Root vegetables and hand-torn tofu fried in sesame oil, then simmered in a clear broth.
@@ -299,7 +299,7 @@
     tamari: 45
     brown-rice-cooked: 480
   steps:
-    - Fry the daikon, carrot, taro and shiitake in the sesame oil over medium heat for 5 minutes, then add the tofu for 2.
+    - Fry the daikon, carrot, taro and shiitake in the sesame oil over medium heat for 5 minutes, then add the tofu for 2 minutes.
     - Pour in the water, add the kombu and bring to a simmer. Remove the kombu, skim and cook for 18 minutes, until the taro is completely soft.
     - Season with the tamari. Reheat the rice until piping hot and serve it in separate bowls.
 - title: Hiyajiru (chilled miso soup over rice)
@@ -429,7 +429,7 @@
     nori: 3, shredded
   steps:
     - Boil the spaghetti for 9 minutes, until al dente.
-    - Meanwhile brown the shiitake and oyster mushrooms in the oil over high heat for 5 minutes. Add the enoki and garlic and cook for 3 more.
+    - Meanwhile brown the shiitake and oyster mushrooms in the oil over high heat for 5 minutes. Add the enoki and garlic and cook for 3 minutes more.
     - Lift the pasta, still dripping, into the pan with the vegan butter and soy sauce and toss to a shiny sauce. Pile the nori on top.
 - title: Spaghetti Napolitan
   description: The retro coffee-shop plate of soft spaghetti fried with ketchup, green pepper and smoked tofu.
@@ -533,8 +533,8 @@
     sesame-seeds: 32, black, toasted
     salt: 4
   steps:
-    - Boil the beans hard in the water for 10 minutes, then simmer, covered, for 40, until tender but whole. Drain, saving the red liquid.
-    - Put the rice in a pan with enough of the liquid to just cover and spread the beans on top. Cover, cook on low for 15 minutes and rest for 10.
+    - Boil the beans hard in the water for 10 minutes, then simmer, covered, for 40 minutes, until tender but whole. Drain, saving the red liquid.
+    - Put the rice in a pan with enough of the liquid to just cover and spread the beans on top. Cover, cook on low for 15 minutes and rest for 10 minutes.
     - Wilt the mustard greens in the sesame oil over high heat for 3 minutes.
     - Crush the sesame seeds lightly with the salt and sprinkle over both rice and greens.
 - title: Mame gohan (pea rice) with glazed carrots
@@ -555,8 +555,8 @@
     mirin: 30
     pumpkin-seeds: 25
   steps:
-    - Bring the rice, water, kombu and two thirds of the salt to the boil, cover and cook on low for 12 minutes. Rest for 10.
-    - Fry the carrots in the sesame oil over medium heat for 4 minutes. Add the mirin and remaining salt, cover and cook on low for 6, until tender and shiny.
+    - Bring the rice, water, kombu and two thirds of the salt to the boil, cover and cook on low for 12 minutes. Rest for 10 minutes.
+    - Meanwhile fry the carrots in the sesame oil over medium heat for 4 minutes. Add the mirin and remaining salt, cover and cook on low for 6 minutes, until tender and shiny.
     - Boil the peas for 3 minutes. Remove the kombu, fold the peas into the rice and serve with the carrots and pumpkin seeds.
 - title: Ninjin shirishiri (Okinawan carrot and egg)
   description: A heap of grated carrot fried until sweet and bound with a little egg.
@@ -616,7 +616,7 @@
     kale: 140, torn
     sesame-seeds: 12
   steps:
-    - Roast the sweet potato in half the oil at 210°C (410°F) for 22 minutes. Boil the rice for 25 minutes and drain.
+    - Roast the sweet potato in half the oil at 210°C (410°F) for 22 minutes. Meanwhile boil the rice for 25 minutes and drain.
     - Mix the miso, maple syrup and vinegar and turn the sweet potato and beans through it on one half of the tray.
     - Rub the kale with the remaining oil, spread on the other half and roast for 7 minutes, until its edges are crisp.
     - Arrange on the rice and add the sesame seeds.
@@ -683,5 +683,5 @@
     nori: 3, snipped
   steps:
     - Mix the tamari, sesame oil and wasabi and marinate the beetroot in it for 20 minutes.
-    - Meanwhile cook the rice in the water, covered, on low for 12 minutes, rest for 8 and fold in the vinegar. Boil the edamame for 4 minutes.
+    - Meanwhile cook the rice in the water, covered, on low for 12 minutes, rest for 8 minutes and fold in the vinegar. Boil the edamame for 4 minutes.
     - Top the rice with the beetroot, edamame, avocado, radishes and nori, and trickle over the pink marinade.

@@ -17,7 +17,7 @@
   steps:
     - Mix the eggs with the cabbage, carrot and spring onion.
     - Fry in half the butter over medium heat, nudged into bread-sized squares, for 3 minutes a side.
-    - Toast the bread in the remaining butter. Fill with the omelettes, sprinkle on the sugar, add the ketchup and close.
+    - Toast the bread in the remaining butter for 1 minute a side. Fill with the omelettes, sprinkle on the sugar, add the ketchup and close.
 - title: Hobakjuk (pumpkin porridge)
   description: Velvety golden squash porridge dotted with red beans.
   cuisine: korean
@@ -56,7 +56,7 @@
     nori: 2, crumbled
   steps:
     - Soften the carrot, courgette and onion in the sesame oil over medium heat for 3 minutes and stir in the rice.
-    - Add the water and simmer for 15 minutes, stirring more often as it thickens, with the peas for the last 3.
+    - Add the water and simmer for 15 minutes, stirring more often as it thickens, with the peas for the last 3 minutes.
     - Season with the salt at the very end and top with the nori.
 - title: Jatjuk (pine nut porridge)
   description: An ivory porridge of just rice and pine nuts, smooth as cream.
@@ -204,7 +204,7 @@
     nori: 14
     sesame-seeds: 10
     salt: 0.8
-    sunflower-oil: 26
+    sunflower-oil: 26, absorbed in frying, plus extra to fill the pan 2 cm deep
   steps:
     - Wet each sheet of rice paper, smooth it on to a sheet of nori and sprinkle with the sesame seeds and salt.
     - Snip into squares and dry in the oven at 100°C (210°F) for 25 minutes, until stiff.
@@ -281,7 +281,7 @@
     smoked-tofu: 200, cut into long strips
     nori: 12
   steps:
-    - Steep the daikon in the vinegar and sugar. Cook the rice in the water, covered, on low for 12 minutes, rest for 10 and season with the salt and a third of the sesame oil.
+    - Steep the daikon in the vinegar and sugar. Cook the rice in the water, covered, on low for 12 minutes, rest for 10 minutes and season with the salt and a third of the sesame oil.
     - Blanch the spinach for 30 seconds and wring dry. Fry the carrot, then the tofu, in another third of the oil over medium heat for 3 minutes each.
     - Spread the rice thinly on the nori, lay the drained daikon, spinach, carrot and tofu across and roll tightly.
     - Polish the rolls with the remaining oil and slice.
@@ -302,7 +302,7 @@
     spring-onion: 30, sliced
     nori: 3, shredded
   steps:
-    - Fry the tofu in the rapeseed oil over high heat for 4 minutes, add the kimchi and cook for 3, until its edges darken.
+    - Fry the tofu in the rapeseed oil over high heat for 4 minutes, add the kimchi and cook for 3 minutes, until its edges darken.
     - Work in the gochujang and rice and fry for 3 minutes, until red and piping hot.
     - Trickle the sesame oil round the edge, press flat and leave for 2 minutes to crust. Top with the spring onion and nori.
 - title: Bibim guksu (spicy cold noodles)
@@ -519,7 +519,7 @@
     sushi-rice-dry: 120
   steps:
     - Stir the wakame, shiitake and garlic in the sesame oil over medium heat for 4 minutes.
-    - Add the water and tamari, cover and simmer for 20 minutes, until the broth looks milky, adding the tofu for the last 5.
+    - Add the water and tamari, cover and simmer for 20 minutes, until the broth looks milky, adding the tofu for the last 5 minutes.
     - Meanwhile boil the rice for 12 minutes. Drain and serve it to tip into the soup.
 - title: Muguk (Korean radish soup)
   description: Sweet, translucent squares of radish in a peppery broth, with black bean rice.
@@ -542,7 +542,7 @@
   steps:
     - Fry the daikon in the sesame oil over medium heat for 5 minutes, then stir in the gochugaru and garlic.
     - Add the water, kombu and salt and simmer for 15 minutes, until the radish is see-through. Swap the kombu for the leek and cook for 3 minutes more.
-    - Boil the rice for 11 minutes, adding the beans for the last 2, then drain and serve beside the soup.
+    - Meanwhile boil the rice for 11 minutes, adding the beans for the last 2 minutes, then drain and serve beside the soup.
 - title: Gamjaguk (Korean potato soup)
   description: A plain, soothing soup of potato and tofu, enriched with ground toasted sesame.
   cuisine: korean
@@ -625,7 +625,7 @@
     sesame-seeds: 8
   steps:
     - Put the rice and water in a heavy pan and heap the beansprouts on top.
-    - Cover, bring to the boil and cook on low for 15 minutes, then rest for 8 without lifting the lid.
+    - Cover, bring to the boil and cook on low for 15 minutes, then rest for 8 minutes without lifting the lid.
     - Mix the chives, tamari, gochugaru, sesame oil and sesame seeds. Toss the rice and sprouts together and stir in the sauce to taste.
 - title: Boribap (barley rice with seasoned greens)
   description: A country bowl of bouncy barley, doenjang-dressed chard and spicy radish salad.
@@ -669,7 +669,7 @@
     brown-rice-cooked: 220
   steps:
     - Poach the tofu in one piece for 5 minutes, drain and slice.
-    - Fry the mushrooms and onion in the sesame oil over medium-high heat for 3 minutes. Add the kimchi and sugar and cook for 5, until soft and glossy.
+    - Fry the mushrooms and onion in the sesame oil over medium-high heat for 3 minutes. Add the kimchi and sugar and cook for 5 minutes, until soft and glossy.
     - Ring the kimchi with the tofu and sprinkle with the sesame seeds. Serve with the rice, reheated until piping hot.
 - title: Mayak eggs on rice
   description: Jammy eggs soaked overnight in sweet soy with chillies, garlic and sesame.

@@ -21,7 +21,7 @@
   steps:
     - Boil the rice for 12 minutes, drain and cover.
     - Blanch the beansprouts for 2 minutes and the spinach for 30 seconds. Squeeze each and dress with the garlic and a little of the sesame oil.
-    - Using the remaining oil over medium-high heat, fry the carrot for 2 minutes, the shiitake for 4 and the tofu for 6, in turn. Season the last two with the soy sauce.
+    - Using the remaining oil over medium-high heat, fry the carrot for 2 minutes, the shiitake for 4 minutes and the tofu for 6 minutes, in turn. Season the last two with the soy sauce.
     - Arrange in wedges on the rice. Mix the gochujang, vinegar and sugar and put a spoonful in the middle.
 - title: Japchae
   description: Bouncy sweet potato noodles tossed with vegetables, sesame and sweetened soy.
@@ -69,7 +69,7 @@
     silken-tofu: 500
   steps:
     - Boil the rice for 11 minutes and drain.
-    - Fry the spring onion in the sesame oil over medium-low heat for 2 minutes, then the gochugaru and garlic for 1, until the oil is red but not scorched.
+    - Fry the spring onion in the sesame oil over medium-low heat for 2 minutes, then the gochugaru and garlic for 1 minute, until the oil is red but not scorched.
     - Add the courgette, mushrooms, tamari, water and kombu, boil for 6 minutes and fish out the kombu.
     - Add the tofu in big spoonfuls, boil for 4 minutes without stirring and serve with the rice.
 - title: Kimchi jjigae
@@ -114,7 +114,7 @@
     green-chilli: 12, sliced
   steps:
     - Put the rice on to boil for 25 minutes.
-    - Fry the doenjang in the sesame oil over low heat for 2 minutes, whisk in the water and add the potato and onion. Boil for 8 minutes.
+    - Meanwhile fry the doenjang in the sesame oil over low heat for 2 minutes, whisk in the water and add the potato and onion. Boil for 8 minutes.
     - Add the courgette, garlic, tofu and chilli and cook for 7 minutes, until the potato is soft and the broth has body. Serve with the drained rice.
 - title: Budae jjigae (army stew)
   description: A rowdy shared pot of kimchi, baked beans, smoked tofu and ramen noodles.
@@ -160,8 +160,8 @@
     sugar: 6
     water: 140
   steps:
-    - Boil the rice for 11 minutes and the broccoli for 3, and drain them.
-    - Fry the tofu in the oil over medium-high heat for 4 minutes a side, then tuck the onion underneath.
+    - Boil the rice for 11 minutes and the broccoli for 3 minutes, and drain them.
+    - Meanwhile fry the tofu in the oil over medium-high heat for 4 minutes a side, then tuck the onion underneath.
     - Mix the tamari, gochugaru, garlic, sugar and water, pour over and simmer for 7 minutes, basting, until only a red slick remains.
     - Serve with the rice and broccoli.
 - title: Dubu gangjeong (sweet crisp tofu)
@@ -234,7 +234,7 @@
   steps:
     - Fry the onion, potato and cabbage in the oil over medium-high heat for 8 minutes, until browning.
     - Blend the beans, doenjang, soy sauce, sugar, cornflour and water, pour into the pan and simmer for 12 minutes, stirring, until the potato is tender.
-    - Boil the noodles for 5 minutes and drain. Bury them in the sauce and top with the cucumber.
+    - Meanwhile boil the noodles for 5 minutes and drain. Bury them in the sauce and top with the cucumber.
 - title: Vegetable jjamppong (spicy noodle soup)
   description: Wok-scorched cabbage and mushrooms give this fiery red soup its smoky taste.
   cuisine: korean
@@ -258,7 +258,7 @@
   steps:
     - Fry the leek and ginger in the oil over high heat for 1 minute. Add the cabbage, carrot and mushrooms and let them char for 5 minutes.
     - Lower the heat, stir in the gochugaru and soy sauce for 1 minute, then add the water, wakame and tofu puffs. Boil for 10 minutes.
-    - Cook the noodles in another pan for 4 minutes, drain and cover with the soup.
+    - Meanwhile cook the noodles in another pan for 4 minutes, drain and cover with the soup.
 - title: Kalguksu (knife-cut noodle soup)
   description: Soft home-made noodles cooked right in the broth with potato and courgette.
   cuisine: korean
@@ -281,7 +281,7 @@
     - Set a little flour aside for dusting and knead the rest with about half its weight of the water. Rest for 30 minutes.
     - Meanwhile simmer the kombu and shiitake in the remaining water for 15 minutes, then remove the kombu.
     - Roll the dough thin, dust well, fold loosely and slice into noodles.
-    - Boil the potato, garlic and salt in the broth for 5 minutes. Shake in the noodles and courgette and cook for 6, until the soup thickens. Finish with the spring onion and sesame oil.
+    - Boil the potato, garlic and salt in the broth for 5 minutes. Shake in the noodles and courgette and cook for 6 minutes, until the soup thickens. Finish with the spring onion and sesame oil.
 - title: Kimchi sujebi (hand-torn noodle soup)
   description: Ragged flakes of dough stretched thin and dropped into a sour, spicy broth.
   cuisine: korean
@@ -323,7 +323,7 @@
     rice-vinegar: 40
     gochugaru: 3
   steps:
-    - Boil the noodles for 5 minutes, with the beansprouts for the last 2, then drain and chop.
+    - Boil the noodles for 5 minutes, with the beansprouts for the last 2 minutes, then drain and chop.
     - Wring the tofu and kimchi in a cloth until crumbly. Mix with the noodles, sprouts, chives, garlic and sesame oil.
     - Fill the wrappers generously, seal into half-moons with a wet finger and join the tips to make rounds.
     - Steam on baking paper for 9 minutes, until the red shows through. Dip in the vinegar sprinkled with the gochugaru.
@@ -350,7 +350,7 @@
     sesame-oil: 16
   steps:
     - Boil the rice for 25 minutes and drain.
-    - Line a wide pan with the cabbage and arrange the shiitake, oyster mushrooms, enoki, tofu and red pepper on it like spokes.
+    - Meanwhile line a wide pan with the cabbage and arrange the shiitake, oyster mushrooms, enoki, tofu and red pepper on it like spokes.
     - Add the garlic, tamari, stock and water and simmer over medium heat for 12 minutes, until the mushrooms sink into the broth.
     - Lay the watercress in the middle, add the sesame oil and serve with the rice.
 - title: Tempeh dakgalbi with sweet potato
@@ -444,7 +444,7 @@
     garlic: 12, grated
   steps:
     - Heat the oven to 220°C (425°F). Steep the daikon in the vinegar.
-    - Whisk the gram flour, cornflour, water and oil, coat the cauliflower and bake on a lined tray for 30 minutes, turning once, until crisp. Boil the rice for 11 minutes and drain.
+    - Whisk the gram flour, cornflour, water and oil, coat the cauliflower and bake on a lined tray for 30 minutes, turning once, until crisp. Meanwhile boil the rice for 11 minutes and drain.
     - Simmer the gochujang, ketchup, maple syrup and garlic with a splash of the pickling vinegar for 2 minutes.
     - Toss the florets in the sauce and serve immediately with the rice and daikon.
 - title: Mushroom tangsuyuk (Korean sweet and sour)
@@ -459,7 +459,7 @@
     cornflour: 65
     water: 260
     shiitake-mushrooms: 300, halved
-    sunflower-oil: 34
+    sunflower-oil: 34, absorbed in frying, plus extra for shallow-frying
     carrot: 60, thinly sliced
     apple: 90, sliced
     peas: 100
@@ -491,7 +491,7 @@
     pine-nuts: 14
   steps:
     - Boil the rice cakes for 2 minutes, drain and toss with half the tamari and a little of the sesame oil.
-    - Fry the tofu and shiitake in the remaining oil over medium-high heat for 6 minutes, then the yellow pepper and courgette for 2.
+    - Fry the tofu and shiitake in the remaining oil over medium-high heat for 6 minutes, then the yellow pepper and courgette for 2 minutes.
     - Add the rice cakes, sugar, water and remaining tamari and stir for 3 minutes, until glazed. Scatter with the pine nuts.
 - title: Gaji bokkeum (Korean aubergine stir-fry)
   description: Aubergine seared dry, then tossed in spring onion oil and chilli, over soya bean rice.
@@ -512,7 +512,7 @@
     sugar: 5
     sesame-seeds: 8
   steps:
-    - Boil the rice for 11 minutes, adding the soya beans for the last 2, and drain.
+    - Boil the rice for 11 minutes, adding the soya beans for the last 2 minutes, and drain.
     - Cook the aubergine in a dry wok over medium-high heat for 5 minutes, until browned and wilting.
     - Push aside, add the oil, spring onion and garlic and fry for 1 minute.
     - Toss with the soy sauce, gochugaru and sugar for 3 minutes, until silky. Add the sesame seeds and spoon over the rice.
@@ -534,8 +534,8 @@
     tamari: 10
     red-chilli: 6, sliced
   steps:
-    - Boil the rice for 12 minutes and drain. Blend the soya beans with the water to a coarse puree.
-    - Fry the kimchi, mushrooms and garlic in the sesame oil over medium heat for 6 minutes.
+    - Boil the rice for 12 minutes and drain. Meanwhile blend the soya beans with the water to a coarse puree.
+    - Meanwhile fry the kimchi, mushrooms and garlic in the sesame oil over medium heat for 6 minutes.
     - Pour in the puree and let it blip on low for 10 minutes, stirring only enough to stop it catching.
     - Season with the tamari, top with the chilli and serve with the rice.
 - title: Black bean tteokgalbi patties
@@ -585,7 +585,7 @@
     sesame-seeds: 24, ground
   steps:
     - Rinse the sticky rice, sushi rice and millet. Put in a heavy pan with the adzuki beans, black beans, chestnuts, water and half the salt.
-    - Bring to the boil, cover, cook on low for 18 minutes and rest for 10.
+    - Bring to the boil, cover, cook on low for 18 minutes and rest for 10 minutes.
     - Cook the daikon with half the sesame oil and half the garlic, covered, over medium-low heat for 8 minutes, until limp.
     - Boil the greens for 3 minutes, squeeze and rub with the remaining oil and garlic. Season both vegetables with the sesame seeds and remaining salt and serve on the rice.
 - title: Spicy soya bulgogi with cabbage
@@ -610,7 +610,7 @@
   steps:
     - Boil the soya chunks for 6 minutes, rinse, squeeze hard and slice in half.
     - Massage with the gochujang, gochugaru, apple, garlic, ginger and soy sauce and leave while the rice boils for 11 minutes.
-    - Fry in the oil over medium-high heat for 4 minutes, add the cabbage and onion and cook for 5, until the marinade chars in places. Serve with the drained rice.
+    - Fry in the oil over medium-high heat for 4 minutes, add the cabbage and onion and cook for 5 minutes, until the marinade chars in places. Serve with the drained rice.
 - title: Hobak jjigae (courgette and bean stew)
   description: A Jeolla-style summer stew with thick strips of courgette and butter beans in chilli broth.
   cuisine: korean
@@ -631,5 +631,5 @@
     salt: 3
   steps:
     - Boil the rice for 11 minutes and drain.
-    - Fry the onion and shiitake in the sesame oil over medium heat for 5 minutes, then stir in the gochugaru and garlic for 30 seconds.
+    - Meanwhile fry the onion and shiitake in the sesame oil over medium heat for 5 minutes, then stir in the gochugaru and garlic for 30 seconds.
     - Add the water, courgette, beans and salt and simmer for 12 minutes, until the courgette is very tender and has sweetened the broth. Ladle over the rice.

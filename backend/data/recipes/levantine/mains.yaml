@@ -65,7 +65,7 @@
     pitta: 200
   steps:
     - Roast the aubergine in two-thirds of the oil at 220°C (425°F) for 25 minutes, until golden.
-    - Soften the onion and garlic in the remaining oil over medium heat for 8 minutes. Add the tomatoes, chickpeas, water and salt and simmer for 10 minutes.
+    - Meanwhile, soften the onion and garlic in the remaining oil over medium heat for 8 minutes. Add the tomatoes, chickpeas, water and salt and simmer for 10 minutes.
     - Push the aubergine under the sauce, add the dried mint and cook on low for 20 minutes without stirring.
     - Let it cool to warm before serving with the pitta.
 - title: Mushroom musakhan with sumac onions
@@ -134,7 +134,7 @@
   steps:
     - Fry the okra and shallots in the oil over high heat for 6 minutes, until blistered. Add the garlic and coriander for 1 minute.
     - Add the tomatoes, pomegranate molasses, butter beans and salt. Cover and simmer for 16 minutes, shaking the pan rather than stirring so that the pods stay whole.
-    - Boil the rice for 12 minutes while the okra softens, drain and serve underneath.
+    - While the okra softens, boil the rice for 12 minutes, drain and serve underneath.
 - title: Baked pumpkin kibbeh
   description: A diamond-cut tray of pumpkin and bulgur with a layer of spinach, chickpeas and walnuts inside.
   cuisine: levantine
@@ -323,7 +323,7 @@
   steps:
     - Whisk the soya yogurt, garlic, lemon juice, tomato purée, paprika, oregano, oil and salt. Turn the tofu in it and leave for 30 minutes.
     - Thread onto skewers with the green pepper and grill on high for 14 minutes, turning and basting, until blackened at the corners.
-    - Boil the rice for 10 minutes, drain and lay the skewers on top.
+    - Meanwhile, boil the rice for 10 minutes, drain and lay the skewers on top.
 - title: Lentil kafta baked in tahini
   description: Parsley-flecked lentil patties and sliced potato bubbling in a lemony sesame sauce.
   cuisine: levantine
@@ -368,7 +368,7 @@
     lemon-juice: 55
   steps:
     - Soak the soya mince in half the stock for 5 minutes. Put the rice on to boil for 12 minutes, then drain it.
-    - Brown the onion and mince in the oil over medium-high heat for 7 minutes, then stir in the garlic, coriander and allspice.
+    - Meanwhile, brown the onion and mince in the oil over medium-high heat for 7 minutes, then stir in the garlic, coriander and allspice.
     - Add the remaining stock and the spinach by the handful and simmer for 6 minutes, until dark and soft.
     - Add the lemon juice and ladle over the rice.
 - title: Bazella w riz, pea and carrot stew
@@ -461,7 +461,7 @@
     flaked-almonds: 45, toasted
   steps:
     - Brush the cauliflower with two-thirds of the ghee, dust with the baharat and roast at 210°C (410°F) for 30 minutes, until tender at the core.
-    - Cook the rice with the turmeric, remaining ghee, two-thirds of the water and half the salt, covered, on low for 15 minutes.
+    - Meanwhile, cook the rice with the turmeric, remaining ghee, two-thirds of the water and half the salt, covered, on low for 15 minutes.
     - Whisk the yogurt, cornflour, cardamom and the remaining water and salt. Bring to a simmer over medium heat, stirring constantly, and cook for 5 minutes.
     - Set the cauliflower on the rice, drench with the sauce and scatter with the almonds.
 - title: Sheikh el mahshi with lentils
@@ -487,7 +487,7 @@
     - Rub the aubergines with two-thirds of the oil and roast at 210°C (410°F) for 25 minutes, until soft.
     - Fry the onion and pine nuts in the remaining oil over medium heat for 7 minutes. Add the lentils, cinnamon, pomegranate molasses and half the salt.
     - Slit the aubergines and fill them. Mix the passata, water and remaining salt, pour it around and bake for 25 minutes, until reduced.
-    - Boil the rice for 10 minutes, drain and serve with the aubergines and their sauce.
+    - Meanwhile, boil the rice for 10 minutes, drain and serve with the aubergines and their sauce.
 - title: Sumaghiyyeh, Gazan sumac and chard stew
   description: Chard and chickpeas in a tart sumac infusion thickened with tahini and spiked with dill.
   cuisine: levantine

@@ -60,7 +60,7 @@
     ground-coriander: 5
     salt: 3
     baking-powder: 3
-    sunflower-oil: 45
+    sunflower-oil: 45, absorbed in frying, plus extra for shallow-frying
     tahini: 50
     lemon-juice: 30
     water: 45
@@ -160,7 +160,7 @@
     sumac: 5
   steps:
     - Cook the lentils in the water at a steady simmer for 25 minutes, until tender.
-    - Brown the onion in the oil over medium heat for 12 minutes, adding the garlic and coriander for the last minute.
+    - Meanwhile, brown the onion in the oil over medium heat for 12 minutes, adding the garlic and coriander for the last minute.
     - Drop the noodles and salt into the lentils and boil for 5 minutes, until soft.
     - Stir in the spinach and the onion mixture, and dust each bowl with sumac.
 - title: Fatayer sabanekh, spinach and sumac pies

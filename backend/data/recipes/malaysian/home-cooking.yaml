@@ -20,8 +20,8 @@
     palm-sugar: 18
     cucumber: 200, sliced
   steps:
-    - Simmer the rice, coconut milk, water, ginger and salt, covered, on low for 13 minutes and rest for 10.
-    - Fry the peanuts in the oil over medium heat for 3 minutes and scoop out. Fry the tempeh and onion in the same pan for 9 minutes.
+    - Simmer the rice, coconut milk, water, ginger and salt, covered, on low for 13 minutes and rest for 10 minutes.
+    - Meanwhile fry the peanuts in the oil over medium heat for 3 minutes and scoop out. Fry the tempeh and onion in the same pan for 9 minutes.
     - Add the sambal, tamarind and palm sugar and cook for 4 minutes, until dark and jammy.
     - Serve domes of rice with the sambal, peanuts and cucumber.
 - title: Pumpkin kaya toast
@@ -81,7 +81,7 @@
     lime: 30, in wedges
   steps:
     - Boil the noodles for 3 minutes and drain.
-    - Fry the potato and tofu in the oil over high heat for 6 minutes, until crusty. Add the curry powder, tomato and greens for 2.
+    - Fry the potato and tofu in the oil over high heat for 6 minutes, until crusty. Add the curry powder, tomato and greens for 2 minutes.
     - Add the noodles, ketchup, kecap manis and sambal and chop and toss for 3 minutes, until slightly charred. Serve with the lime.
 - title: Bihun goreng (fried rice vermicelli)
   description: Lunchbox vermicelli fried with a simple chilli paste, greens and tofu puffs.
@@ -103,7 +103,7 @@
     tamari: 22
   steps:
     - Soak the noodles and chillies separately for 10 minutes. Blend the chillies with the shallot, garlic and half the water.
-    - Fry the paste in the oil over medium heat for 5 minutes, until it splits. Add the carrot, Chinese broccoli and tofu puffs for 2.
+    - Fry the paste in the oil over medium heat for 5 minutes, until it splits. Add the carrot, Chinese broccoli and tofu puffs for 2 minutes.
     - Add the drained noodles, tamari and remaining water and toss on high for 4 minutes, until tender and dry.
 - title: Nasi ulam (herb rice salad)
   description: Cool rice tossed green with finely sliced herbs, toasted coconut and mung beans.
@@ -149,7 +149,7 @@
   steps:
     - Fry the tempeh in the oil over medium-high heat for 6 minutes, until brittle. Lift out and toss with the nori and a pinch of the salt.
     - Pound the chilli, shallot and garlic with the remaining salt and fry in the same wok for 2 minutes.
-    - Add the rice and toss on high for 4 minutes, until piping hot, then the water spinach for 1. Scatter with the tempeh.
+    - Add the rice and toss on high for 4 minutes, until piping hot, then the water spinach for 1 minute. Scatter with the tempeh.
 - title: Pasembur (salad with sweet potato sauce)
   description: Penang's shredded cucumber and jicama with fried tofu under a warm, spicy-sweet gravy.
   cuisine: malaysian
@@ -214,7 +214,7 @@
   steps:
     - Beat the eggs with the onion, lentils and curry powder.
     - Pour into the oil in a wide pan over medium heat and at once press the baguette on top, cut side down.
-    - Cook for 3 minutes, until the egg is set and stuck fast, then flip and toast the crust for 1.
+    - Cook for 3 minutes, until the egg is set and stuck fast, then flip and toast the crust for 1 minute.
     - Add the lettuce, mayonnaise and sweet chilli sauce, close and slice.
 - title: Mee siam (tamarind noodles)
   description: Tangy, orange-red Nyonya vermicelli with fermented soya, chives and tofu.
@@ -238,7 +238,7 @@
   steps:
     - Soak the noodles for 10 minutes. Brown the tofu in the oil over medium-high heat for 5 minutes and remove.
     - Blend the onion, chilli and doenjang and fry on medium for 4 minutes. Add the tamarind, sugar and water.
-    - Toss in the drained noodles for 3 minutes, until they have drunk the sauce, then the beansprouts, chives and tofu for 2.
+    - Toss in the drained noodles for 3 minutes, until they have drunk the sauce, then the beansprouts, chives and tofu for 2 minutes.
 - title: ABC soup with butter beans
   description: The clear potato, carrot and tomato soup of Malaysian childhoods, with lots of white pepper.
   cuisine: malaysian
@@ -285,8 +285,8 @@
     mint: 14
   steps:
     - Blend the shallot, garlic, lemongrass, chilli and curry powder with the oil and fry over medium-low heat for 9 minutes, until darkened.
-    - Add the stock, water and aubergine and simmer for 10 minutes, then the coconut milk and tofu puffs for 5.
-    - Boil the noodles for 4 minutes, with the beansprouts for the last one, and drain into bowls.
+    - Add the stock, water and aubergine and simmer for 10 minutes, then the coconut milk and tofu puffs for 5 minutes.
+    - Meanwhile boil the noodles for 4 minutes, with the beansprouts for the last minute, and drain into bowls.
     - Ladle on the laksa and top with the mint.
 - title: Assam laksa with jackfruit
   description: Penang's sour, coconut-free noodle soup, with flaked jackfruit, pineapple and mint.
@@ -313,7 +313,7 @@
   steps:
     - Slice a quarter of the onion for the top. Blend the rest with the chilli, lemongrass and nori and fry in the oil over medium heat for 5 minutes.
     - Add the water, tamarind, sugar, salt, jackfruit and chickpeas and simmer for 22 minutes, until cloudy and thick with flakes.
-    - Boil the noodles for 8 minutes and drain. Cover with the soup, pineapple, mint and sliced onion.
+    - Meanwhile boil the noodles for 8 minutes and drain. Cover with the soup, pineapple, mint and sliced onion.
 - title: Char kway teow
   description: Flat rice noodles seared a plate at a time with chilli, smoked tofu and chives.
   cuisine: malaysian
@@ -358,9 +358,9 @@
     green-chilli: 12, sliced
     lime: 45, in wedges
   steps:
-    - Fry the shallot and galangal in the oil over medium heat for 5 minutes, then the curry powder and doenjang for 1.
+    - Fry the shallot and galangal in the oil over medium heat for 5 minutes, then the curry powder and doenjang for 1 minute.
     - Add the sweet potato, water and peanuts, simmer for 15 minutes and blend to a pouring gravy.
-    - Boil the noodles for 4 minutes, adding the beansprouts at the end, and drain.
+    - Meanwhile boil the noodles for 4 minutes, adding the beansprouts at the end, and drain.
     - Cover with the gravy and top with the egg, chilli and lime.
 - title: Chilli pan mee
   description: Kuala Lumpur's dry noodles with mushroom mince, toasted chilli and a poached egg to stir in.
@@ -380,9 +380,9 @@
     spinach: 120
     egg: 100
   steps:
-    - Fry the shallot and garlic in two thirds of the oil over medium-low heat for 6 minutes. Add the chilli flakes for 2, until dark and dry, and scrape out.
+    - Fry the shallot and garlic in two thirds of the oil over medium-low heat for 6 minutes. Add the chilli flakes for 2 minutes, until dark and dry, and scrape out.
     - Brown the mushrooms in the remaining oil on high for 6 minutes and add the soy sauce.
-    - Boil the noodles for 4 minutes, wilt the spinach with them and lift into bowls. Poach the eggs in the same pan for 3 minutes.
+    - Meanwhile boil the noodles for 4 minutes, wilt the spinach with them and lift into bowls. Poach the eggs in the same pan for 3 minutes.
     - Top the noodles with the mushrooms, egg and chilli and mix hard.
 - title: Kuala Lumpur Hokkien mee
   description: Fat noodles braised almost black with cabbage and crunchy nuggets of seitan.
@@ -403,7 +403,7 @@
     white-pepper: 1
   steps:
     - Boil the udon for 7 minutes and drain. Fry the seitan in the oil over medium-high heat for 6 minutes, until crunchy, and scoop out.
-    - Fry the garlic and cabbage on high for 2 minutes. Add the noodles, soy sauce, treacle, water and white pepper and cover for 3.
+    - Fry the garlic and cabbage on high for 2 minutes. Add the noodles, soy sauce, treacle, water and white pepper and cover for 3 minutes.
     - Uncover and toss until the sauce is a sticky black coat, then stir the seitan back in.
 - title: Tofu masak merah (spicy tomato tofu)
   description: Turmeric-fried tofu in the sweet, spiced red sauce served at Malay weddings.
@@ -429,8 +429,8 @@
   steps:
     - Rub the tofu with the turmeric and half the salt, fry in the oil over medium-high heat for 8 minutes and remove.
     - Blend the onion, ginger and chilli and fry with the star anise and cinnamon on medium for 6 minutes.
-    - Add the passata, palm sugar and remaining salt and reduce for 8 minutes. Stir in the tofu and peas for 4.
-    - Boil the rice for 10 minutes, drain and serve alongside.
+    - Add the passata, palm sugar and remaining salt and reduce for 8 minutes. Stir in the tofu and peas for 4 minutes.
+    - Meanwhile boil the rice for 10 minutes, drain and serve alongside.
 - title: Masak lemak labu (pumpkin in turmeric coconut)
   description: A bright yellow Negeri Sembilan curry with no frying, hot with small green chillies.
   cuisine: malaysian
@@ -452,7 +452,7 @@
     jasmine-rice-dry: 160
   steps:
     - Blend the chilli, shallot and turmeric with the water and simmer with the lemongrass, pumpkin and salt for 12 minutes.
-    - Boil the rice for 10 minutes and drain.
+    - Meanwhile boil the rice for 10 minutes and drain.
     - Add the coconut milk and beans to the pumpkin and keep it moving with a ladle on low heat for 6 minutes.
     - Wilt in the spinach and serve with the rice.
 - title: Dalca (Malaysian lentil and vegetable curry)
@@ -477,10 +477,10 @@
     rapeseed-oil: 24
     basmati-rice-dry: 210
   steps:
-    - Boil the dal in the water for 10 minutes, skim and simmer for 20 more, until soft.
+    - Boil the dal in the water for 10 minutes, skim and simmer for 20 minutes more, until soft.
     - Add the carrot, aubergine, curry powder and salt and cook for 15 minutes, then stir in the coconut milk and tamarind.
     - Fry the onion, star anise and curry leaves in the oil over medium heat for 8 minutes, until brown, and tip into the pot.
-    - Boil the rice for 10 minutes, drain and serve with the dalca.
+    - Meanwhile boil the rice for 10 minutes, drain and serve with the dalca.
 - title: Roti jala with potato curry
   description: Lacy turmeric net pancakes rolled up for mopping a potato and pea curry.
   cuisine: malaysian
@@ -501,7 +501,7 @@
     egg: 100
     turmeric: 2
   steps:
-    - Fry the onion in two thirds of the oil over medium heat for 7 minutes and add the curry powder. Add the potato and half each of the water, coconut milk and salt and simmer for 20 minutes, with the peas for the last 4.
+    - Fry the onion in two thirds of the oil over medium heat for 7 minutes and add the curry powder. Add the potato and half each of the water, coconut milk and salt and simmer for 20 minutes, with the peas for the last 4 minutes.
     - Blend the flour, egg and turmeric with the remaining water, coconut milk and salt and strain into a squeezy bottle.
     - Scribble loops into a pan wiped with the remaining oil and cook on medium for 1 minute, on one side only.
     - Fold in the sides, roll up and serve with the curry.
@@ -554,7 +554,7 @@
   steps:
     - Blend the shallot, chilli, lemongrass, galangal and turmeric and fry in the oil over medium-low heat for 10 minutes, until sweet-smelling.
     - Add the chickpeas, cauliflower, coconut milk, water and salt and simmer uncovered for 16 minutes, until the sauce clings.
-    - Boil the rice for 10 minutes and drain. Stir the lime juice and lime leaves into the curry and serve.
+    - Meanwhile boil the rice for 10 minutes and drain. Stir the lime juice and lime leaves into the curry and serve.
 - title: Apam balik (peanut turnover pancake)
   description: A thick, honeycombed market pancake folded over peanuts, sugar and sweetcorn.
   cuisine: malaysian
@@ -589,7 +589,7 @@
     coconut-milk: 190
     salt: 0.8
   steps:
-    - Boil the pearls in a large pan for 10 minutes, cover and leave for 10 more, until clear. Rinse, pack into cups and chill for 2 hours.
+    - Boil the pearls in a large pan for 10 minutes, cover and leave for 10 minutes more, until clear. Rinse, pack into cups and chill for 2 hours.
     - Melt the palm sugar in the water over medium heat for 4 minutes and cool.
     - Turn out the puddings and pour on the coconut milk, stirred with the salt, and then the syrup.
 - title: Cekodok pisang (banana fritter balls)
@@ -603,7 +603,7 @@
     banana: 300, overripe
     self-raising-flour: 95
     salt: 0.5
-    sunflower-oil: 30
+    sunflower-oil: 30, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Mash the bananas and fold in the flour and salt to make a batter that drops reluctantly.
     - Heat the oil in a small pan to 170°C (340°F) and drop in small spoonfuls.

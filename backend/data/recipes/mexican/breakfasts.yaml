@@ -85,7 +85,7 @@
   steps:
     - Mix the tomato, onion, jalapeño, coriander and lime juice and leave the juices to run.
     - Mash the beans with the water in a small pan over medium heat for 3 minutes, until spreadable.
-    - Toast the cut sides of the baguette, spread thickly with beans and cover with the gouda.
+    - Toast the cut sides of the baguette until golden, spread thickly with beans and cover with the gouda.
     - Grill on high for 3 minutes, until bubbling, and spoon the salsa over the top.
 - title: Tex-Mex tofu migas
   description: Crisp tortilla strips scrambled with tofu, tomato and green chilli, as served in Austin.

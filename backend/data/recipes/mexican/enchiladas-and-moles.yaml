@@ -197,7 +197,7 @@
     - Soak the soya chunks and ancho chillies in separate bowls of boiling water for 10 minutes, then drain and squeeze the chunks.
     - Blend the chillies with the tomato, onion and a little of the measured water.
     - Brown the chunks in the oil over medium-high heat for 5 minutes, add the purée and fry for 3 minutes.
-    - Add the remaining water, salt and potato and simmer for 10 minutes, then the sweetcorn, green beans and courgette for 10 more, until all are tender.
+    - Add the remaining water, salt and potato and simmer for 10 minutes, then the sweetcorn, green beans and courgette for 10 minutes more, until all are tender.
     - Brighten with the lime juice at the table.
 - title: Pipián rojo with roast squash
   description: Caramelised squash and chickpeas on a rust-red sauce of toasted seeds.
@@ -221,7 +221,7 @@
     corn-tortilla: 200
   steps:
     - Roast the squash and chickpeas with the oil and half the salt at 210°C (410°F) for 30 minutes, until browned at the edges.
-    - Toast the sesame and pumpkin seeds in a saucepan over medium heat for 4 minutes, adding the ancho chillies for the last 30 seconds.
+    - Meanwhile, toast the sesame and pumpkin seeds in a saucepan over medium heat for 4 minutes, adding the ancho chillies for the last 30 seconds.
     - Add the tomatoes, garlic, allspice, water and remaining salt, simmer for 15 minutes and blend until silky.
     - Spread the sauce over plates, arrange the squash and chickpeas on it and mop up with warm tortillas.
 - title: Tofu encacahuatado (in peanut mole)
@@ -244,7 +244,7 @@
     water: 300
     salt: 3
   steps:
-    - Fry the tofu in the oil over medium-high heat for 4 minutes a side and lift out. Put the rice on to boil for 11 minutes.
+    - Fry the tofu in the oil over medium-high heat for 4 minutes a side and lift out. Meanwhile, put the rice on to boil for 11 minutes.
     - In the tofu pan, fry the onion, garlic and peanuts for 5 minutes, until the nuts are golden.
     - Blend them with the tomatoes, chipotle paste, cinnamon, water and salt.
     - Simmer the sauce and tofu over low heat for 10 minutes, stirring so that it does not catch, and spoon beside the drained rice.
@@ -345,7 +345,7 @@
     white-rice-dry: 200
   steps:
     - Blacken the poblanos under a hot grill for 10 minutes, cover until cool and peel. Slit, remove the seeds, fill with the mozzarella and roll in the flour.
-    - Blend the tomatoes, onion, water and salt and simmer for 15 minutes. Boil the rice for 11 minutes and drain.
+    - Blend the tomatoes, onion, water and salt and simmer for 15 minutes. Meanwhile, boil the rice for 11 minutes and drain.
     - Whisk the egg whites to stiff peaks and fold in the yolks.
     - Coat the poblanos in this foam and fry in the oil over medium heat for 3 minutes a side, basting until puffed and golden.
     - Sit them in the tomato broth with the rice alongside.
@@ -422,7 +422,7 @@
   steps:
     - Fry the onion and green pepper in half the oil in an ovenproof pan over medium heat for 7 minutes.
     - Add the chilli powder, tomatoes, beans, olives and sweetcorn and simmer for 10 minutes.
-    - Whisk the cornmeal into the water and salt and stir over medium heat for 6 minutes, until thick. Beat in the nutritional yeast and remaining oil.
+    - Meanwhile whisk the cornmeal into the water and salt and stir over medium heat for 6 minutes, until thick. Beat in the nutritional yeast and remaining oil.
     - Spread over the beans and bake at 200°C (400°F) for 25 minutes, until the crust is set and sauce bubbles up the sides.
 - title: Pastel azteca (layered tortilla bake)
   description: Tortillas layered like lasagne with poblano, corn, tomato sauce and cheese.
@@ -515,6 +515,6 @@
     spring-onion: 40, sliced
   steps:
     - Rub the peppers with the oil and roast cut side up at 200°C (400°F) for 18 minutes, until starting to sag.
-    - Boil the rice for 10 minutes, adding the sweetcorn for the last 2, and drain.
+    - Meanwhile, boil the rice for 10 minutes, adding the sweetcorn for the last 2 minutes, and drain.
     - Mix with the beans, salsa and cumin, mound into the peppers and cover with the cheddar.
     - Bake for 15 minutes more, until the cheese is browned, and scatter with the spring onion.

@@ -166,7 +166,7 @@
     romaine-lettuce: 140, shredded
   steps:
     - Boil the rice for 10 minutes, drain and fork through the coriander and lime juice.
-    - Brown the tofu in the oil over high heat for 4 minutes a side, then chop it to rubble in the pan.
+    - Meanwhile, brown the tofu in the oil over high heat for 4 minutes a side, then chop it to rubble in the pan.
     - Blend the poblano, tomato, chipotle paste and salt, add to the tofu and simmer for 10 minutes, until absorbed.
     - Heat the beans and sweetcorn for 3 minutes and arrange in bowls with the rice, sofritas and lettuce.
 - title: Seitan asada with charred spring onions
@@ -234,7 +234,7 @@
     pinto-beans-cooked: 480
   steps:
     - Start the rice boiling, and drain it after 11 minutes.
-    - Fry the onion and jalapeño in the oil over medium-high heat for 3 minutes, then the courgette and sweetcorn for 4.
+    - Fry the onion and jalapeño in the oil over medium-high heat for 3 minutes, then the courgette and sweetcorn for 4 minutes.
     - Add the tomato, oregano, salt and beans, cover and cook over low heat for 9 minutes, until juicy and the courgette is just soft.
     - Spoon over the rice with all the juices.
 - title: Chickpea albóndigas in chipotle broth
@@ -282,7 +282,7 @@
     white-rice-dry: 180
   steps:
     - Boil the cauliflower for 5 minutes, drain very well and chop.
-    - Blend the tomato, garlic, chilli and stock and simmer for 15 minutes. Boil the rice for 11 minutes and drain.
+    - Blend the tomato, garlic, chilli and stock and simmer for 15 minutes. Meanwhile, boil the rice for 11 minutes and drain.
     - Whisk the eggs until tripled in volume and fold in the flour, queso fresco and cauliflower.
     - Fry heaped spoonfuls in the oil over medium heat for 3 minutes a side, until set and golden.
     - Slip them into the broth for 1 minute and serve with the rice.
@@ -352,8 +352,8 @@
     queso-fresco: 80
     pumpkin-seeds: 30
   steps:
-    - Char the poblanos under a high grill for 10 minutes, steam in a covered bowl for 5 and strip off skins and seeds.
-    - Boil the spaghetti for 9 minutes and drain.
+    - Char the poblanos under a high grill for 10 minutes, steam in a covered bowl for 5 minutes and strip off skins and seeds.
+    - Meanwhile, boil the spaghetti for 9 minutes and drain.
     - Blend the poblanos with the cream cheese, milk, coriander, garlic and salt and simmer over low heat for 3 minutes.
     - Toss the pasta in the sauce until coated and top with crumbled queso fresco and the pumpkin seeds.
 - title: Arroz rojo with frijoles de la olla
@@ -493,7 +493,7 @@
     - Fry the chard stalks and onion in the oil over medium heat for 6 minutes, then the garlic and chilli for 1 minute.
     - Add the tomato, chickpeas and salt and bubble for 7 minutes.
     - Pack in the leaves, cover and cook for 4 minutes, until silky.
-    - Toast the tortillas and serve them with the stew.
+    - Toast the tortillas in a dry pan for 30 seconds a side and serve them with the stew.
 - title: Discada norteña
   description: A ranch fry-up of soya mince, smoked tofu and peppers finished with beer.
   cuisine: mexican

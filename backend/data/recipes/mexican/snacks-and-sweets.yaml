@@ -269,7 +269,7 @@
     - Brush the baguette with the vegan butter and toast at 180°C (350°F) for 10 minutes.
     - Simmer the sugar, water, cinnamon and cloves for 10 minutes and strain.
     - Layer the bread with the banana, raisins and peanuts, ladling syrup slowly over each layer.
-    - Cover and bake for 20 minutes, then uncover for 10, until sticky on top.
+    - Cover and bake for 20 minutes, then uncover for 10 minutes, until sticky on top.
 - title: Seven-layer dip
   description: Beans, avocado, soured cream and salsa stacked in a dish for digging into.
   cuisine: mexican

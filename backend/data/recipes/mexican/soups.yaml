@@ -161,7 +161,7 @@
     lime-zest: 2
   steps:
     - Toss the tofu and tortilla strips with two-thirds of the oil, keep them at opposite ends of a tray and bake at 200°C (400°F) for 15 minutes, until golden.
-    - Soften the onion, green pepper and tomato in the remaining oil over medium heat for 6 minutes.
+    - Meanwhile, soften the onion, green pepper and tomato in the remaining oil over medium heat for 6 minutes.
     - Add the allspice, oregano, stock and water and simmer for 10 minutes.
     - Take off the heat before adding the lime juice and zest, then serve over the tofu with the strips on top.
 - title: Sopa de milpa (cornfield soup)

@@ -38,7 +38,7 @@
     salt: 3
     beer: 180, cold
     cauliflower: 550, in small florets
-    sunflower-oil: 50
+    sunflower-oil: 50, absorbed in frying, plus extra for shallow-frying
     corn-tortilla: 300
   steps:
     - Toss the cabbage with the lime juice, and stir the mayonnaise and chipotle paste together.
@@ -85,7 +85,7 @@
     corn-tortilla: 150
   steps:
     - Grill the poblanos on high for 10 minutes, turning until blackened. Cover for 5 minutes, then peel, deseed and cut into strips.
-    - Meanwhile, soften the onion in the butter over medium heat for 7 minutes and add the sweetcorn for 3 more.
+    - Meanwhile, soften the onion in the butter over medium heat for 7 minutes and add the sweetcorn for 3 minutes more.
     - Stir in the strips, soured cream and salt and warm through without boiling.
     - Spoon into heated tortillas and crumble the queso fresco over.
 - title: Tacos de canasta (steamed basket tacos)
@@ -288,7 +288,7 @@
   steps:
     - Whisk the gram flour, water and garlic powder. Dip the tofu in this, then press into the breadcrumbs.
     - Fry in the oil over medium heat for 4 minutes a side, until evenly browned.
-    - Split the baguette, toast it in the pan and crush the avocado on to the base.
+    - Split the baguette, toast it in the pan for 1 minute and crush the avocado on to the base.
     - Layer in the cutlets, tomato and pickled jalapeños and squash shut.
 - title: Pambazos (chilli-dipped potato rolls)
   description: Soft rolls painted with red chilli sauce, griddled and filled with spicy potato.

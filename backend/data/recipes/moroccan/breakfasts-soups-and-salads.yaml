@@ -54,7 +54,7 @@
   steps:
     - Roast the almonds at 180°C (350°F) for 11 minutes, until tan in the middle.
     - Process while warm for 5 minutes, until they form a paste, then blend in the walnut oil, agave syrup and salt.
-    - Toast the bread, spoon the amlou over and serve with the orange.
+    - Toast the bread until golden, spoon the amlou over and serve with the orange.
 - title: Bissara, split pea breakfast soup
   description: A thick, smooth market soup under a pool of olive oil, cumin and paprika.
   cuisine: moroccan
@@ -403,5 +403,5 @@
     coriander: 25, chopped
   steps:
     - Warm the garlic, paprika and cumin in the oil over medium heat for 1 minute. Add the broad beans, salt and half the water, cover and simmer for 12 minutes.
-    - Soak the couscous in the remaining water for 5 minutes and fluff it.
+    - Meanwhile, soak the couscous in the remaining water for 5 minutes and fluff it.
     - Add the preserved lemon and coriander to the beans, boil until the sauce is oily and spoon over the couscous.

@@ -46,7 +46,7 @@
     almonds: 40, toasted
   steps:
     - Cook the onions in the oil, covered, over medium-low heat for 20 minutes. Add the raisins, cinnamon and sugar and cook uncovered for 18 minutes, until amber.
-    - Simmer the chickpeas with the ras el hanout, water and salt for 10 minutes.
+    - Meanwhile, simmer the chickpeas with the ras el hanout, water and salt for 10 minutes.
     - Strain enough of their broth over the couscous to cover it, leave for 7 minutes and fork through.
     - Top with the chickpeas, remaining broth, onions and almonds.
 - title: Berber vegetable tagine
@@ -283,7 +283,7 @@
     cinnamon: 3
   steps:
     - Fry the onions in two-thirds of the oil over medium heat for 9 minutes. Add the ginger, saffron, chickpeas, water and salt and simmer for 13 minutes, until thick.
-    - Boil the spaghetti with the sultanas for 5 minutes, until just tender. Drain and toss with the remaining oil.
+    - Meanwhile, boil the spaghetti with the sultanas for 5 minutes, until just tender. Drain and toss with the remaining oil.
     - Spread a third on a platter, add the chickpeas and bury them under the rest. Run lines of ground almonds and cinnamon down the mound.
 - title: Cauliflower mqualli tagine
   description: Browned cauliflower and chickpeas simmered with turmeric, ginger and olives.
@@ -352,7 +352,7 @@
   steps:
     - Put the seitan, mushrooms, garlic, preserved lemon, cumin, saffron, oil and half the water in a small casserole and shake to mix.
     - Seal with baking paper and the lid and bake at 160°C (325°F) for 95 minutes, until the garlic has melted.
-    - Boil the remaining water, pour over the couscous and cover for 6 minutes. Crush the garlic into the juices and serve together.
+    - Meanwhile, boil the remaining water, pour over the couscous and cover for 6 minutes. Crush the garlic into the juices and serve together.
 - title: Belboula, barley with turnips and broad beans
   description: A rustic Atlas dish of barley moistened with a peppery broth of turnips and their greens.
   cuisine: moroccan
@@ -442,7 +442,7 @@
   steps:
     - Cut a deep lattice in the aubergine flesh. Mix the garlic, cumin, smoked paprika, oil, salt and half the lemon juice and work it into the cuts.
     - Roast at 200°C (400°F) for 38 minutes, until soft to the skin.
-    - Cover the couscous with the water for 6 minutes, then fork in the chickpeas, almonds, coriander and remaining lemon juice. Pile onto the aubergines.
+    - Meanwhile, cover the couscous with the water for 6 minutes, then fork in the chickpeas, almonds, coriander and remaining lemon juice. Pile onto the aubergines.
 - title: Orange slices with cinnamon
   description: Cold rounds of orange with cinnamon, mint and slivers of date.
   cuisine: moroccan

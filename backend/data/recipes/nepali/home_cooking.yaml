@@ -143,7 +143,7 @@
     turmeric: 1
     flattened-rice: 40
   steps:
-    - Toast and grind the sesame and mix with the potato, cucumber, peas, lemon juice and salt.
+    - Toast the sesame for 3 minutes, until golden, then grind it and mix with the potato, cucumber, peas, lemon juice and salt.
     - Crisp the flattened rice in the same pan and tip out. Heat the oil, blacken the fenugreek, add the chilli and turmeric and pour over the salad.
     - Toss and eat with the rice.
 - title: Bhatmas sadeko
@@ -276,7 +276,7 @@
   steps:
     - Simmer the lentils in the water with half the turmeric and salt for 25 minutes.
     - Brown the cauliflower and potato in two-thirds of the oil, add the ginger, tomato and remaining turmeric and salt and cover on low for 18 minutes.
-    - Boil the rice for 11 minutes. Fry the garlic and chillies in the last of the oil, add to the dal and serve everything on one plate.
+    - Meanwhile boil the rice for 11 minutes. Fry the garlic and chillies in the last of the oil for 1 minute, until golden, add to the dal and serve everything on one plate.
 - title: Aloo tama bodi
   description: A sour, soupy curry of potato, bamboo shoots and black-eyed beans.
   cuisine: nepali
@@ -298,7 +298,7 @@
     white-rice-dry: 150
   steps:
     - Fry the bamboo shoots and potato in the oil over medium-high heat for 7 minutes, until lightly browned.
-    - Add the cumin, turmeric, cayenne, beans, water and salt and boil gently for 16 minutes. Cook the rice separately for 11.
+    - Add the cumin, turmeric, cayenne, beans, water and salt and boil gently for 16 minutes. Meanwhile cook the rice for 11 minutes.
     - Make the broth properly sour with the lemon juice and serve with the rice.
 - title: Kwati
   description: The Newari festival soup of many beans, with caraway and ginger.
@@ -367,7 +367,7 @@
     lemon-juice: 25
   steps:
     - Scald the soya mince for 8 minutes, squeeze and mix with the onion, coriander, garam masala, two-thirds of the oil and half the salt. Pleat into the wrappers.
-    - Fry the sesame, Sichuan pepper and tomato in the remaining oil for 8 minutes. Blend with the water and remaining salt, simmer for 5 and add the lemon juice.
+    - Fry the sesame, Sichuan pepper and tomato in the remaining oil for 8 minutes. Blend with the water and remaining salt, simmer for 5 minutes and add the lemon juice.
     - Steam the dumplings for 10 minutes and sit them in bowls of the broth.
 - title: Syakpa (Sherpa stew)
   description: A trekking-lodge pot of potato, radish and hand-torn noodles.
@@ -410,7 +410,7 @@
     sichuan-pepper: 0.8
   steps:
     - Simmer the urad dal, water, ginger and salt, in cast iron if you have it, for 55 minutes, whisking now and then until velvety.
-    - Boil the rice for 10 minutes.
+    - Meanwhile boil the rice for 10 minutes.
     - Fry the chives and Sichuan pepper in the ghee until the herbs turn dark, plunge into the dal and serve over the rice.
 - title: Pharsi ko tarkari with soya beans
   description: Hill-village pumpkin curry with blackened fenugreek, over rice.
@@ -432,7 +432,7 @@
     white-rice-dry: 170
   steps:
     - Let the fenugreek turn almost black in the oil, then add the pumpkin and fry over medium-high heat for 5 minutes.
-    - Add the ginger, chilli, soya beans, water and salt and cover for 14 minutes, until half collapsed. Boil the rice for 11.
+    - Add the ginger, chilli, soya beans, water and salt and cover for 14 minutes, until half collapsed. Meanwhile boil the rice for 11 minutes.
     - Season the pumpkin with the Sichuan pepper and serve on the rice.
 - title: Aloo bodi tareko with tofu
   description: Long beans, potato and tofu fried dry with cumin and garlic.
@@ -473,9 +473,9 @@
     salt: 2.5
     cornmeal: 130
   steps:
-    - Fry the onion and mushrooms in the oil over high heat for 7 minutes. Add the ginger, tomato and coriander for 3.
+    - Fry the onion and mushrooms in the oil over high heat for 7 minutes. Add the ginger, tomato and coriander for 3 minutes.
     - Add the peas, salt and a third of the water and simmer for 10 minutes.
-    - Whisk the cornmeal into the remaining water at a boil and stir for 10 minutes, until stiff. Serve with the curry poured round.
+    - Meanwhile whisk the cornmeal into the remaining water at a boil and stir for 10 minutes, until stiff. Serve with the curry poured round.
 - title: Chukauni with rice
   description: Palpa's potato and yogurt salad, stained gold with hot spiced oil.
   cuisine: nepali
@@ -539,7 +539,7 @@
     dark-soy-sauce: 10
     hot-sauce: 8
   steps:
-    - Boil the soya chunks for 5 minutes, squeeze and slice. Boil the noodles for 3 and drain.
+    - Boil the soya chunks for 5 minutes, squeeze and slice. Boil the noodles for 3 minutes and drain.
     - Fry the soya in the oil over high heat until brown, then the onion, cabbage, carrot and cumin for 3 minutes.
     - Add the noodles and soy sauce, toss until they begin to stick and serve dashed with the hot sauce.
 - title: Mula ko tarkari with split peas
@@ -562,7 +562,7 @@
     salt: 3.5
   steps:
     - Boil the millet for 16 minutes and drain.
-    - Fry the cumin and daikon in the oil over medium-high heat for 7 minutes, to drive off its sharpness.
+    - Meanwhile fry the cumin and daikon in the oil over medium-high heat for 7 minutes, to drive off its sharpness.
     - Add the turmeric, tomato, chilli, split peas, water and salt and simmer for 15 minutes, until translucent. Serve on the millet.
 - title: Sel roti
   description: Sweet rice-flour rings with banana and cardamom, made for Tihar.
@@ -577,7 +577,7 @@
     sugar: 65
     cardamom: 1, ground
     water: 200
-    sunflower-oil: 60
+    sunflower-oil: 60, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Beat the rice flour, banana, sugar, cardamom and water for 5 minutes into a thick, pourable batter. Rest for 1 hour.
     - Heat the oil to 175°C (350°F) in a small pan and pipe in a ring of batter.

@@ -319,7 +319,7 @@
   steps:
     - Boil the kale for 7 minutes, squeeze into a ball and chop finely.
     - Melt the vegan butter over medium heat, stir in the flour and whisk in the oat milk. Add the kale, beans and salt and simmer for 6 minutes, until thick.
-    - Toast the rye bread, heap the kale on it and dust with the cinnamon.
+    - Toast the rye bread until golden, heap the kale on it and dust with the cinnamon.
 - title: Raggmunk with stirred berries
   description: Thin Swedish potato pancakes with crisp edges, raw sugared berries and fried smoked tofu.
   cuisine: nordic

@@ -200,7 +200,7 @@
     onion: 160, in rings
   steps:
     - Boil the potatoes for 15 minutes and drain.
-    - Simmer the beans with the water, golden syrup, treacle, vinegar and salt for 14 minutes, crushing a few, until thick and shiny.
+    - Meanwhile, simmer the beans with the water, golden syrup, treacle, vinegar and salt for 14 minutes, crushing a few, until thick and shiny.
     - Fry the onion in the oil over medium-high heat for 10 minutes, until brown, and serve on the beans with the potatoes.
 - title: Smoked tofu korv stroganoff with rice
   description: Sweden's weeknight favourite of smoky strips in a mild tomato and mustard cream.
@@ -221,7 +221,7 @@
     parsley: 12, chopped
   steps:
     - Boil the rice for 12 minutes, then drain and cover it.
-    - Fry the tofu and onion in the oil over medium-high heat for 7 minutes, add the tomato purée and stir for 1 minute.
+    - Meanwhile, fry the tofu and onion in the oil over medium-high heat for 7 minutes, add the tomato purée and stir for 1 minute.
     - Add the soya cream, oat milk and mustard and simmer for 6 minutes, until orange and thick. Serve over the rice with the parsley.
 - title: Boller i karry with chickpea dumplings
   description: Soft chickpea balls in Denmark's gentle apple and curry sauce, over rice.
@@ -242,7 +242,7 @@
     rice-milk: 520
   steps:
     - Process the chickpeas with a quarter of the onion, two-thirds of the gram flour and half the salt. Roll into balls and steam for 14 minutes, until firm.
-    - Boil the rice for 12 minutes and drain.
+    - Meanwhile, boil the rice for 12 minutes and drain.
     - Fry the curry powder, apple and remaining onion in the oil over medium heat for 7 minutes. Stir in the remaining flour and salt, then the rice milk, and simmer for 8 minutes.
     - Warm the balls in the sauce and serve on the rice.
 - title: Lanttulaatikko, swede bake with lentils

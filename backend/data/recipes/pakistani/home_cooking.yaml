@@ -15,7 +15,7 @@
     egg: 220, beaten
     chapati: 100
   steps:
-    - Fry the cumin and spring onion in the ghee for 2 minutes, then cook the tomato, chilli flakes and salt over medium heat for 5, until thick.
+    - Fry the cumin and spring onion in the ghee for 2 minutes, then cook the tomato, chilli flakes and salt over medium heat for 5 minutes, until thick.
     - Pour in the eggs and fold slowly on low for 3 minutes, into large curds. Serve with the warmed chapati.
 - title: Lahori chikar cholay
   description: Peppery breakfast chickpeas in a sauce thickened with melted lentils.
@@ -75,7 +75,7 @@
     dates: 55, chopped
     pistachios: 18, chopped
   steps:
-    - Toast the bulgur in a dry saucepan for 3 minutes, add the water and cardamom and simmer for 8.
+    - Toast the bulgur in a dry saucepan for 3 minutes, add the water and cardamom and simmer for 8 minutes.
     - Add the soya milk and dates and stir over low heat for 10 minutes, until the fruit melts in.
     - Spoon out and sprinkle with the pistachios.
 - title: Karachi bun kebab
@@ -100,7 +100,7 @@
   steps:
     - Boil the chana dal for 40 minutes, drain well and mash with the potato, garam masala, chilli flakes and salt. Form one patty per serving.
     - Whisk the eggs to a foam, dunk the patties and fry in the oil over medium heat for 2 minutes a side.
-    - Toast the buns in the pan, spread thinly with tamarind and fill with patty, onion and cucumber.
+    - Toast the buns in the pan for 1 minute, spread thinly with tamarind and fill with patty, onion and cucumber.
 - title: Bean chapli kebab
   description: Wide, crusty Peshawari patties with crushed coriander, tomato and pomegranate.
   cuisine: pakistani
@@ -156,7 +156,7 @@
     baking-powder: 3
     salt: 2
     water: 240
-    sunflower-oil: 32
+    sunflower-oil: 32, absorbed in frying, plus extra for shallow-frying
     plain-yogurt: 480
     garlic: 4, crushed
     cumin-seeds: 4, toasted and crushed
@@ -186,7 +186,7 @@
   steps:
     - Fry the onion in the oil over medium heat for 13 minutes, until dark brown, adding the cumin, cloves and cinnamon near the end.
     - Add the water, chickpeas and salt and boil for 3 minutes to colour the broth.
-    - Add the rice, cover with a cloth-wrapped lid and cook on low for 14 minutes. Rest for 5.
+    - Add the rice, cover with a cloth-wrapped lid and cook on low for 14 minutes. Rest for 5 minutes.
 - title: Mooli paratha
   description: Winter flatbreads stuffed with peppery white radish.
   cuisine: pakistani
@@ -247,7 +247,7 @@
     coriander: 8, chopped
   steps:
     - Simmer the lentils in the water with half the salt for 18 minutes.
-    - Fry the cumin and chilli flakes in the oil, coat the potato in it with the remaining salt and cover over medium-low heat for 12 minutes.
+    - Meanwhile fry the cumin and chilli flakes in the oil, coat the potato in it with the remaining salt and cover over medium-low heat for 12 minutes.
     - Lay the tomato on top for 4 minutes more, then slide on to the lentils and add the coriander.
 - title: Shami kebab with soya and lentils
   description: Soft, finely spiced patties of chana dal and soya mince with a tomato salad.
@@ -295,8 +295,8 @@
     mint: 18
     lemon: 40, thinly sliced
   steps:
-    - Brown the onion in the oil for 12 minutes. Add the tomato, garam masala, cayenne, potato, prunes, yogurt and salt, cover and cook on medium-low for 20.
-    - Boil the rice for 7 minutes and drain.
+    - Brown the onion in the oil for 12 minutes. Add the tomato, garam masala, cayenne, potato, prunes, yogurt and salt, cover and cook on medium-low for 20 minutes.
+    - Meanwhile boil the rice for 7 minutes and drain.
     - Lay the peas, mint and lemon over the masala, mound the rice on top and steam, tightly covered, on low for 18 minutes. Mix only lightly.
 - title: Peshawari tofu karahi
   description: Tofu seared in a wok with nothing but tomatoes, ginger, chillies and black pepper.
@@ -362,7 +362,7 @@
     cucumber: 220, diced
     lemon-juice: 20
   steps:
-    - Simmer the mung dal and lentils with the water, garlic, cayenne and salt for 24 minutes. Boil the rice for 10.
+    - Simmer the mung dal and lentils with the water, garlic, cayenne and salt for 24 minutes. Meanwhile boil the rice for 10 minutes.
     - Fry two-thirds of the onion in the oil until deep brown, add the cumin and pour over the daal.
     - Toss the cucumber with the raw onion and lemon juice and serve beside the daal and rice.
 - title: Mushroom haleem
@@ -430,7 +430,7 @@
     chapati: 160
   steps:
     - Boil the chana dal for 35 minutes and drain. Blanch the gourd for 3 minutes and squeeze it to temper the bitterness.
-    - Fry the gourd in the oil over medium-high heat for 8 minutes, add the onion for 6, then the tomato, fennel, cayenne and salt.
+    - Meanwhile fry the gourd in the oil over medium-high heat for 8 minutes, add the onion for 6 minutes, then the tomato, fennel, cayenne and salt.
     - Fold in the dal, cover on low for 10 minutes and serve with the chapati.
 - title: Shaljam ka bharta
   description: Punjabi turnips mashed with ginger, peas and a touch of sugar.
@@ -475,9 +475,9 @@
     green-chilli: 10, sliced
     lemon-juice: 25
   steps:
-    - Brown the onion and seitan in the oil for 12 minutes. Add the fennel, ginger, mace, Kashmiri chilli, salt and most of the water and simmer for 20.
+    - Brown the onion and seitan in the oil for 12 minutes. Add the fennel, ginger, mace, Kashmiri chilli, salt and most of the water and simmer for 20 minutes.
     - Toast the flour, whisk with the remaining water and stir in. Cook on low for 15 minutes, until red oil pools on top.
-    - Boil the rice for 10 minutes and finish the stew with the green chilli and lemon juice.
+    - Meanwhile boil the rice for 10 minutes and finish the stew with the green chilli and lemon juice.
 - title: Aloo anday ka salan
   description: Eggs and potatoes in a thin, red weeknight curry over rice.
   cuisine: pakistani
@@ -499,8 +499,8 @@
     basmati-rice-dry: 160
   steps:
     - Fry the onion in the oil until golden, then add the yogurt, tomato purée, coriander and cayenne and stir for 4 minutes, until it splits.
-    - Add the potato, water and salt and simmer for 18 minutes, adding the eggs for the last 4.
-    - Boil the rice for 10 minutes and serve with plenty of the broth.
+    - Add the potato, water and salt and simmer for 18 minutes, adding the eggs for the last 4 minutes.
+    - Meanwhile boil the rice for 10 minutes and serve with plenty of the broth.
 - title: Kabuli pulao with chickpeas
   description: Frontier-style rice topped with glazed carrots, raisins and almonds.
   cuisine: pakistani
@@ -634,7 +634,7 @@
     salt: 2
     spinach: 180
   steps:
-    - Boil the rice for 10 minutes. Fry the garlic, tomato purée, garam masala and chilli flakes in the oil for 2, until the oil reddens.
+    - Boil the rice for 10 minutes. Fry the garlic, tomato purée, garam masala and chilli flakes in the oil for 2 minutes, until the oil reddens.
     - Add the beans, water and salt and boil briskly for 8 minutes.
     - Collapse the spinach into the broth and ladle over the drained rice.
 - title: Sabzi kata-kat
@@ -681,7 +681,7 @@
   steps:
     - Soften the onion and cumin in the oil for 4 minutes.
     - Add the courgette, mung dal, turmeric, chilli flakes, water and salt, cover and cook over medium-low heat for 22 minutes, until the dal is tender and the pan almost dry.
-    - Serve with the rice, boiled for 10 minutes and drained.
+    - Meanwhile boil the rice for 10 minutes, drain and serve it alongside.
 - title: Fruit chaat
   description: Guava, banana and apple in orange juice with pepper and black salt.
   cuisine: pakistani

@@ -220,7 +220,7 @@
     black-salt: 2
     romaine-lettuce: 200
   steps:
-    - Boil the potato and carrot for 10 minutes, adding the peas for the last 2. Drain and spread out to cool for 10 minutes.
+    - Boil the potato and carrot for 10 minutes, adding the peas for the last 2 minutes. Drain and spread out to cool for 10 minutes.
     - Crush the chickpeas into flakes with a fork, then lightly crush in the vegetables.
     - Fold in the gherkins, vegan mayonnaise, lemon juice and black salt. Smooth into a dome and serve with the lettuce for scooping.
 - title: Sambuseh, southern Iranian potato parcels

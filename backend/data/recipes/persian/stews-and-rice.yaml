@@ -23,7 +23,7 @@
     - Fry the parsley, coriander and leek in two-thirds of the oil over medium heat for 18 minutes, stirring, until very dark and shrunken.
     - In a casserole, brown the onion and mushrooms in the remaining oil for 9 minutes and add the turmeric and fenugreek.
     - Add the herbs, beans, water and salt, cover and simmer on low for 45 minutes, until green oil rises. Stir in the lime juice.
-    - Boil the rice for 9 minutes, drain, steam under the lid for 5 minutes and serve with the stew.
+    - Meanwhile, boil the rice for 9 minutes, drain, steam under the lid for 5 minutes and serve with the stew.
 - title: Fesenjan with roast squash
   description: Ground walnuts simmered with pomegranate molasses into a dark, rich sauce for squash and chickpeas.
   cuisine: persian
@@ -46,7 +46,7 @@
     - Grind the walnuts finely and stir in a dry pan over medium-low heat for 4 minutes. Add the onion and water and simmer, half covered, for 40 minutes, stirring often.
     - Meanwhile, roast the squash in the oil at 210°C (410°F) for 28 minutes, until browned.
     - Add the pomegranate molasses, cinnamon, salt and chickpeas to the sauce and cook for 15 minutes, until deep brown and glossy. Fold in the squash.
-    - Boil the rice for 10 minutes, drain well and spoon the fesenjan beside it.
+    - Meanwhile, boil the rice for 10 minutes, drain well and spoon the fesenjan beside it.
 - title: Gheymeh, split pea stew with crisp potatoes
   description: Chana dal in a lime and cinnamon tomato sauce, topped with matchstick chips.
   cuisine: persian
@@ -93,9 +93,9 @@
     basmati-rice-dry: 230
   steps:
     - Brush the aubergines with two-thirds of the oil and roast at 220°C (425°F) for 28 minutes, until well browned.
-    - Fry the onion in the remaining oil over medium heat for 10 minutes. Add the turmeric, tomatoes, water, saffron and salt and simmer for 12 minutes.
+    - Meanwhile, fry the onion in the remaining oil over medium heat for 10 minutes. Add the turmeric, tomatoes, water, saffron and salt and simmer for 12 minutes.
     - Stir in the split peas and lemon juice, lay the aubergines on top, cover and cook on low for 18 minutes.
-    - Boil the rice for 10 minutes and drain. Lift the aubergines onto it whole and spoon the sauce over.
+    - Meanwhile, boil the rice for 10 minutes and drain. Lift the aubergines onto it whole and spoon the sauce over.
 - title: Khoresh karafs, celery and mint stew
   description: Celery braised until tender with fried mint, parsley and butter beans.
   cuisine: persian
@@ -118,7 +118,7 @@
   steps:
     - Fry the onion and celery in the oil over medium heat for 12 minutes. Add the turmeric, parsley and mint and fry for 6 minutes, until darkened.
     - Add the beans, water and salt, cover and simmer for 35 minutes, until the celery cuts with a spoon.
-    - Boil the rice for 10 minutes and drain. Sour the stew with the lime juice and serve together.
+    - Meanwhile, boil the rice for 10 minutes and drain. Sour the stew with the lime juice and serve together.
 - title: Adas polo, lentil rice with dates
   description: Lentil rice steamed over a potato crust and topped with cinnamon onions, dates and raisins.
   cuisine: persian
@@ -139,8 +139,8 @@
     turmeric: 2
   steps:
     - Boil the lentils for 14 minutes, add the rice and boil for 5 minutes more. Drain and toss with the salt.
-    - Heat half the oil in a non-stick pan, line it with the potato and mound the rice on top. Cover with a cloth-wrapped lid and cook on medium for 7 minutes, then low for 30.
-    - Brown the onions in the remaining oil for 15 minutes, then add the dates, raisins, cinnamon and turmeric for 2 minutes.
+    - Heat half the oil in a non-stick pan, line it with the potato and mound the rice on top. Cover with a cloth-wrapped lid and cook on medium for 7 minutes, then low for 30 minutes.
+    - Meanwhile, brown the onions in the remaining oil for 15 minutes, then add the dates, raisins, cinnamon and turmeric for 2 minutes.
     - Spoon out the rice, cover with the fruit and arrange the crisp potato around it.
 - title: Baghali polo, dill and broad bean rice
   description: Fluffy rice layered green with dill and broad beans over a golden saffron crust.
@@ -208,7 +208,7 @@
   steps:
     - Fry the onion and green beans in half the oil over medium heat for 10 minutes.
     - Add the soya mince, tomato purée, cinnamon, turmeric, water and salt and simmer for 14 minutes, until nearly dry.
-    - Boil the rice for 5 minutes and drain. Put the remaining oil in the pan and build alternate layers of rice and sauce.
+    - Meanwhile, boil the rice for 5 minutes and drain. Put the remaining oil in the pan and build alternate layers of rice and sauce.
     - Cover tightly and steam over medium-low heat for 35 minutes, until fluffy with a crust underneath.
 - title: Spinach tahchin, baked saffron rice cake
   description: A crisp golden cake of yogurt rice with a seam of garlicky spinach and prunes.
@@ -278,7 +278,7 @@
     egg: 100
   steps:
     - Boil the rice for 10 minutes, drain and keep covered.
-    - Cook the garlic in the butter over medium heat for 1 minute, then add the turmeric, dill and beans and stir gently for 3 minutes.
+    - Meanwhile, cook the garlic in the butter over medium heat for 1 minute, then add the turmeric, dill and beans and stir gently for 3 minutes.
     - Add the water and salt and simmer for 8 minutes. Break in the eggs, cover and cook for 4 minutes, until set, and serve over the rice.
 - title: Kalam polo with chickpea flour dumplings
   description: Shiraz's rice with kohlrabi, basil and tarragon, dotted with tiny fried chickpea balls.
@@ -375,7 +375,7 @@
     - Fry the onion in the oil over medium heat for 8 minutes, then the parsley and mint for 6 minutes.
     - Add the beans, saffron, water and salt and simmer for 18 minutes.
     - Lay the rhubarb on top, sprinkle with the sugar, cover and cook for 7 minutes without stirring, until tender but intact.
-    - Boil the rice for 10 minutes, drain and spoon the stew carefully beside it.
+    - Meanwhile, boil the rice for 10 minutes, drain and spoon the stew carefully beside it.
 - title: Dal adas, Gulf coast tamarind lentils
   description: Hot and sour red lentils with potato and garlic from the ports of southern Iran.
   cuisine: persian
@@ -445,7 +445,7 @@
     tomato: 360, halved
   steps:
     - Steam the tempeh for 10 minutes. Blend the walnuts, pomegranate molasses, garlic, mint, coriander and half the oil and salt, coat the warm tempeh and leave for 30 minutes.
-    - Boil the rice with the water and the remaining oil and salt until craters appear, then cover and steam on low for 25 minutes.
+    - Meanwhile, boil the rice with the water and the remaining oil and salt until craters appear, then cover and steam on low for 25 minutes.
     - Skewer the tempeh and grill with the tomatoes under medium-high heat for 10 minutes, turning, until dark and sticky. Serve on the rice.
 - title: Dampokhtak, turmeric rice with split peas
   description: Soft, bright yellow one-pot rice with split peas and masses of fried onion.

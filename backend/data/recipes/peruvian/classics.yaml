@@ -98,7 +98,7 @@
     avocado: 180, sliced
     black-olives: 20
   steps:
-    - Boil the potato for 20 minutes, adding the yellow pepper and chilli for the last 8. Drain.
+    - Boil the potato for 20 minutes, adding the yellow pepper and chilli for the last 8 minutes. Drain.
     - Blend the pepper and chilli with the oil, lime juice and salt, and knead into the finely mashed potato.
     - Crush the chickpeas with the mayonnaise.
     - Layer half the potato, the avocado, chickpeas and remaining potato in a dish. Chill for 30 minutes and decorate with the olives.
@@ -121,7 +121,7 @@
     red-chilli: 8, sliced
     avocado: 90, diced
   steps:
-    - Boil the sweet potato for 12 minutes, adding the sweetcorn for the last 3. Lift out, then blanch the mushrooms for 1 minute and chill in cold water.
+    - Boil the sweet potato for 12 minutes, adding the sweetcorn for the last 3 minutes. Lift out, then blanch the mushrooms for 1 minute and chill in cold water.
     - Blend the lime juice, celery, ginger and salt and strain over the drained mushrooms.
     - Add the onion and chilli and leave for 10 minutes.
     - Serve in the marinade with the avocado, sweet potato and corn.
@@ -191,7 +191,7 @@
   steps:
     - Sweat the leek, carrot and garlic in the oil over medium heat for 5 minutes.
     - Add the quinoa, potato, water and salt and simmer for 15 minutes, until the grains show their tails.
-    - Add the broad beans for 4 minutes and the spinach for 1.
+    - Add the broad beans for 4 minutes and the spinach for 1 minute.
     - Rub the oregano between your palms over the pot.
 - title: Aguadito (coriander and rice soup)
   description: A vivid green, restorative soup with rice, peas and chickpeas.
@@ -280,7 +280,7 @@
     silken-tofu: 220
     salt: 3
   steps:
-    - Boil the potatoes for 18 minutes, with the green beans for the last 5, then drain and halve.
+    - Boil the potatoes for 18 minutes, with the green beans for the last 5 minutes, then drain and halve.
     - Fry the peanuts, onion and chilli in the oil over medium heat for 6 minutes, until toasted.
     - Blend with the mint, basil, tofu and salt until smooth and pale green.
     - Pour over the vegetables while they are just warm.
@@ -325,9 +325,9 @@
     red-wine-vinegar: 30
     coriander: 12, chopped
   steps:
-    - Bake the potato with half the oil at 220°C (425°F) for 30 minutes, until crisp. Boil the rice for 11 minutes and drain.
+    - Bake the potato with half the oil at 220°C (425°F) for 30 minutes, until crisp. Meanwhile boil the rice for 11 minutes and drain.
     - Sear the seitan in the remaining oil in a smoking wok for 3 minutes.
-    - Add the onion and chilli for 2 minutes, then the tomato, soy sauce and vinegar for 1, so that nothing goes limp.
+    - Add the onion and chilli for 2 minutes, then the tomato, soy sauce and vinegar for 1 minute, so that nothing goes limp.
     - Toss in the chips and coriander and serve beside the rice.
 - title: Ají de setas (mushrooms in yellow chilli cream)
   description: Shredded oyster mushrooms in a mellow sauce of pepper, pecans and bread.
@@ -351,8 +351,8 @@
   steps:
     - Fry the yellow pepper, onion and scotch bonnet in half the oil over medium heat for 10 minutes.
     - Blend with the turmeric, bread, soya milk, pecans and salt.
-    - Brown the mushrooms in the remaining oil over high heat for 8 minutes, pour in the sauce and stir on low for 5 minutes, until thick.
-    - Serve with the rice, boiled for 11 minutes and pressed into a dome.
+    - Brown the mushrooms in the remaining oil over high heat for 8 minutes, pour in the sauce and stir on low for 5 minutes, until thick. Meanwhile, boil the rice for 11 minutes and drain.
+    - Press the rice into domes and spoon the mushrooms beside them.
 - title: Locro de zapallo
   description: Squash stewed to a golden purée with potato, corn and fresh cheese.
   cuisine: peruvian
@@ -401,9 +401,9 @@
     white-rice-dry: 180
   steps:
     - Purée the coriander and spinach with the water.
-    - Fry the onion, garlic and cumin in the oil over medium heat for 7 minutes, add the purée and beer and boil for 3.
+    - Fry the onion, garlic and cumin in the oil over medium heat for 7 minutes, add the purée and beer and boil for 3 minutes.
     - Add the carrot, potato, beans and salt and simmer, half covered, for 22 minutes, until tender and forest green.
-    - Boil the rice for 11 minutes, drain and use it to catch the sauce.
+    - Meanwhile boil the rice for 11 minutes, drain and use it to catch the sauce.
 - title: Quinoa chaufa
   description: Chinese-Peruvian fried rice made with quinoa, tofu and plenty of ginger.
   cuisine: peruvian
@@ -469,7 +469,7 @@
     sweetcorn: 240
   steps:
     - Soften the ancho chillies in boiling water for 10 minutes, drain and blend with the vinegar, garlic, cumin, oil and salt.
-    - Marinate the mushrooms and tempeh in this while the potatoes boil for 18 minutes, with the sweetcorn for the last 3.
+    - Marinate the mushrooms and tempeh in this while the potatoes boil for 18 minutes, with the sweetcorn for the last 3 minutes.
     - Thread on skewers and griddle over high heat for 10 minutes, basting, until charred.
     - Halve the potatoes, brown them in the drippings and serve with the skewers and corn.
 - title: Tofu cau cau
@@ -514,7 +514,7 @@
     whole-milk: 280
     feta: 110, crumbled
   steps:
-    - Simmer the quinoa in the water, covered, for 17 minutes, putting the broad beans on top for the last 5.
+    - Simmer the quinoa in the water, covered, for 17 minutes, putting the broad beans on top for the last 5 minutes.
     - Cook the onion and garlic in the butter over medium-low heat for 8 minutes, until golden.
     - Add the quinoa, beans and milk and beat for 5 minutes, until creamy.
     - Stir in half the feta and scatter the rest on top.
@@ -539,7 +539,7 @@
     red-chilli: 10, sliced
   steps:
     - Fry the diced onion in half the oil for 5 minutes. Add the tomato, paprika, lentils, two-thirds of the water and half the salt and simmer for 32 minutes, until creamy.
-    - Sizzle the garlic in the remaining oil, add the rice and the rest of the water and salt, cover and cook on low for 15 minutes.
+    - Meanwhile sizzle the garlic in the remaining oil, add the rice and the rest of the water and salt, cover and cook on low for 15 minutes.
     - Rinse the sliced onion and dress with the lime juice and chilli.
     - Serve the lentils against the rice with the onion on top.
 - title: Pallares guisados (Ica butter bean stew)
@@ -562,7 +562,7 @@
     tomato: 180, diced
   steps:
     - Boil the quinoa for 14 minutes and drain.
-    - Process the yellow pepper, onion and garlic to a paste and fry in two-thirds of the oil over medium heat for 8 minutes, until the oil reappears.
+    - Meanwhile process the yellow pepper, onion and garlic to a paste and fry in two-thirds of the oil over medium heat for 8 minutes, until the oil reappears.
     - Add the beans, water, oregano and salt and stir for 8 minutes, until some beans break down.
     - Spoon over the quinoa and finish with the tomato and remaining oil.
 - title: Rocoto-style stuffed peppers
@@ -586,7 +586,7 @@
     raisins: 40
   steps:
     - Toss the potato with half the oil and half the salt and bake at 200°C (400°F) for 15 minutes. Blanch the red peppers for 4 minutes.
-    - Fry the onion and scotch bonnet in the remaining oil for 6 minutes.
+    - Meanwhile fry the onion and scotch bonnet in the remaining oil for 6 minutes.
     - Add the soya mince, water, cumin, peanuts, raisins and remaining salt and simmer for 8 minutes, until juicy but not wet.
     - Fill the peppers, replace their lids, stand among the potatoes and bake for 28 minutes, until wrinkled.
 - title: Picarones
@@ -605,7 +605,7 @@
     water: 90, warm
     brown-sugar: 110
     orange-juice: 130
-    sunflower-oil: 65, absorbed in frying
+    sunflower-oil: 65, absorbed in frying, plus extra to fill the pan 5 cm deep
   steps:
     - Boil the sweet potato and squash for 15 minutes, drain, mash and cool to lukewarm.
     - Beat in the flour, yeast, aniseed and water and leave the sticky dough for 75 minutes, until doubled.

@@ -207,7 +207,7 @@
     dried-marjoram: 5
   steps:
     - Simmer the split peas with the water and bay for 40 minutes. Add the potato, carrot and salt and cook for 18 minutes more.
-    - Brown the onion in the oil over medium heat for 12 minutes, then add the garlic and smoked paprika for 30 seconds.
+    - Meanwhile, brown the onion in the oil over medium heat for 12 minutes, then add the garlic and smoked paprika for 30 seconds.
     - Stir into the soup, rub in the marjoram and simmer for 5 minutes.
 - title: Pomidorowa, tomato soup with rice
   description: Monday's creamy tomato soup, given body with red lentils and ladled over rice.
@@ -270,7 +270,7 @@
     vegan-mayonnaise: 100
     dijon-mustard: 16
   steps:
-    - Steam the potato, carrot and celeriac for 10 minutes, adding the peas for the last 2, until tender but sharp-edged.
+    - Steam the potato, carrot and celeriac for 10 minutes, adding the peas for the last 2 minutes, until tender but sharp-edged.
     - Spread on a tray for 10 minutes to cool.
     - Fold with the apple, gherkins, beans, vegan mayonnaise and mustard.
 - title: Lentil pasztet with gherkins
@@ -379,7 +379,7 @@
     soured-cream: 100
   steps:
     - Knead the flour, water and half the salt for 7 minutes and rest under a bowl for 30 minutes.
-    - Boil the potato for 15 minutes, drain and mash. Cook the onions in the butter over medium-low heat for 16 minutes, until golden.
+    - Meanwhile, boil the potato for 15 minutes, drain and mash. Cook the onions in the butter over medium-low heat for 16 minutes, until golden.
     - Mix the cooled potato with the quark, black pepper, remaining salt and half the onions. Seal inside thin rounds of dough and crimp.
     - Boil until they have floated for 2 minutes. Serve with the remaining onions and the soured cream.
 - title: Sauerkraut and mushroom pierogi
@@ -427,7 +427,7 @@
     - Brown the tofu and onion in the oil in a casserole over medium-high heat for 10 minutes.
     - Add the cabbage, sauerkraut, shiitake, prunes, tomato purée, wine, water and allspice.
     - Cover and cook on low for 80 minutes, stirring occasionally, until brown and almost dry.
-    - Boil the potatoes for 20 minutes, drain and serve with the bigos.
+    - Meanwhile, boil the potatoes for 20 minutes, drain and serve with the bigos.
 - title: Gołąbki with lentils and rice
   description: Plump cabbage rolls scented with marjoram, in a smooth, creamy tomato sauce.
   cuisine: polish

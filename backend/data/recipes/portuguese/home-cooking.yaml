@@ -33,7 +33,7 @@
     olive-oil: 18
     salt: 1
   steps:
-    - Soften the onion in the oil for 5 minutes, add the tomatoes and salt and cook over medium heat for 12, until broken down but juicy.
+    - Soften the onion in the oil for 5 minutes, add the tomatoes and salt and cook over medium heat for 12 minutes, until broken down but juicy.
     - Slide in the eggs, spoon sauce over the whites and cover for 4 minutes.
     - Rub the oregano over the top and ladle onto the bread.
 - title: Bolo do caco with garlic butter
@@ -212,7 +212,7 @@
     plain-flour: 120
     cornflour: 30
     sparkling-water: 200, very cold
-    sunflower-oil: 45, absorbed in frying
+    sunflower-oil: 45, absorbed in frying, plus extra to fill the pan 5 cm deep
     vegan-mayonnaise: 40
     lemon-juice: 15
     salt: 2
@@ -363,8 +363,8 @@
     salt: 3
   steps:
     - Brown the seitan and onion in the oil over medium-high heat for 7 minutes, then add the paprika, cumin, carrots and passata.
-    - Add the water, cabbage and salt and simmer for 12 minutes, then the beans for 15, until the sauce is heavy.
-    - Boil the rice for 11 minutes and serve it separately.
+    - Add the water, cabbage and salt and simmer for 12 minutes, then the beans for 15 minutes, until the sauce is heavy.
+    - Meanwhile, boil the rice for 11 minutes and serve it separately.
 - title: Tofu com natas
   description: Flaked tofu, onions and fried potato baked in a nutmeg cream.
   cuisine: portuguese
@@ -385,7 +385,7 @@
     salt: 5
   steps:
     - Roast the potatoes in half the oil at 220°C (425°F) for 25 minutes.
-    - Soften the onions in the remaining oil for 10 minutes, add the tofu, nori and salt and fry for 5.
+    - Soften the onions in the remaining oil for 10 minutes, add the tofu, nori and salt and fry for 5 minutes.
     - Stir in the cornflour mixed with the soya milk and nutmeg, let it thicken and fold in the potatoes.
     - Spread in a dish, cover with the soya cream and bake for 18 minutes, until patched with brown.
 - title: Tofu à lagareiro with punched potatoes
@@ -450,7 +450,7 @@
     olive-oil: 60
     salt: 5
   steps:
-    - Cook half the onion and the tomatoes in a third of the oil for 10 minutes. Add the rice, half the salt and four fifths of the water and simmer for 14.
+    - Cook half the onion and the tomatoes in a third of the oil for 10 minutes. Add the rice, half the salt and four fifths of the water and simmer for 14 minutes.
     - Beat the gram flour with the remaining water and salt, then add the carrot, courgette, parsley and remaining onion.
     - Fry flattened spoonfuls in the remaining oil over medium heat for 3 minutes a side, until lacy, and serve with the rice.
 - title: Seitan à alentejana
@@ -561,7 +561,7 @@
     olive-oil: 45
     salt: 5
   steps:
-    - Fry the onion in the oil for 4 minutes, then the tomato purée, paprika and cumin for 1.
+    - Fry the onion in the oil for 4 minutes, then the tomato purée, paprika and cumin for 1 minute.
     - Add the water, salt, potatoes and chickpeas and boil for 7 minutes.
     - Add the pasta and greens and simmer for 12 minutes, until soft and only a little broth is left.
 - title: Mushroom açorda
@@ -697,7 +697,7 @@
     cinnamon: 2
   steps:
     - Grind the figs and most of the almonds separately.
-    - Boil the water, sugar, cocoa, aniseed and cinnamon for 3 minutes, add the ground fruit and nuts and stir for 4, until it forms a mass.
+    - Boil the water, sugar, cocoa, aniseed and cinnamon for 3 minutes, add the ground fruit and nuts and stir for 4 minutes, until it forms a mass.
     - Press into a small lined round tin, decorate with the whole almonds and leave for 1 hour to firm.
 - title: Broas de batata-doce
   description: Soft Christmas biscuits of sweet potato, maize and coconut.

@@ -49,7 +49,7 @@
     baked-beans: 260
     wholemeal-bread: 110
   steps:
-    - Fry the onion, green pepper and carrot in the oil over medium heat for 7 minutes, adding the curry powder and chilli for the last 1.
+    - Fry the onion, green pepper and carrot in the oil over medium heat for 7 minutes, adding the curry powder and chilli for the last 1 minute.
     - Stir in the baked beans and bubble for 4 minutes while you toast the bread, then pile on top.
 - title: Braaibroodjie
   description: A fire-toasted sandwich of cheddar, tomato, onion and sweet apricot.
@@ -82,7 +82,7 @@
     dried-yeast: 4
     salt: 4.5
     water: 320, warm
-    sunflower-oil: 48
+    sunflower-oil: 48, plus extra for shallow-frying
     onion: 140, chopped
     curry-powder: 9
     lentils-cooked: 400
@@ -222,7 +222,7 @@
     - Soak the bread in the milk. Brown the onion in the oil with the curry powder.
     - Squeeze the bread, saving the milk, and mash it into the onion with the lentils, sultanas, jam, vinegar and salt. Press into a dish.
     - Beat the eggs with the milk, pour over and lay the bay on top. Bake at 180°C (350°F) for 35 minutes, until set.
-    - Serve with the rice, boiled for 10 minutes.
+    - Meanwhile boil the rice for 10 minutes, drain and serve it alongside.
 - title: Durban bean bunny chow
   description: A hollowed loaf filled with hot sugar bean curry and topped with carrot salad.
   cuisine: south_african
@@ -245,7 +245,7 @@
     carrot: 140, grated
     white-vinegar: 15
   steps:
-    - Fry the onion and curry leaves in the oil for 7 minutes, then add the curry powder, cayenne and tomato for 5.
+    - Fry the onion and curry leaves in the oil for 7 minutes, then add the curry powder, cayenne and tomato for 5 minutes.
     - Add the potato, beans, water and salt and simmer for 24 minutes, until the potato melts at the edges.
     - Cut the bread into one block per serving, hollow out and fill. Top with the carrot tossed in the vinegar and the plug of crumb.
 - title: Umngqusho
@@ -311,7 +311,7 @@
     salt: 1.5
   steps:
     - Boil most of the water, beat in the cornmeal, cover and steam on low for 22 minutes.
-    - Fry the onion and potato in the oil for 5 minutes, add the chard, salt and remaining water and cover for 12.
+    - Meanwhile fry the onion and potato in the oil for 5 minutes, add the chard, salt and remaining water and cover for 12 minutes.
     - Mash the peanuts into the greens and serve with the pap.
 - title: Tomato bredie with butter beans
   description: A slow Cape stew of tomatoes and potato, warm with cinnamon and allspice.
@@ -357,9 +357,9 @@
     turmeric: 2
     raisins: 35
   steps:
-    - Fry the onion in the oil for 8 minutes, then the ginger, curry powder and fennel for 1.
+    - Fry the onion in the oil for 8 minutes, then the ginger, curry powder and fennel for 1 minute.
     - Add the sweet potato, chickpeas, apricots, salt and just over half the water and simmer for 22 minutes.
-    - Cook the rice with the turmeric, raisins and remaining water, covered, for 13 minutes and serve alongside.
+    - Meanwhile cook the rice with the turmeric, raisins and remaining water, covered, for 13 minutes and serve alongside.
 - title: Tofu and apricot sosaties
   description: Cape skewers in a sweet-sour curry marinade, on couscous.
   cuisine: south_african
@@ -379,9 +379,9 @@
     couscous-dry: 160
     water: 210, boiling
   steps:
-    - Simmer the jam, vinegar, curry powder, oil and salt for 2 minutes, pour over the tofu, dried apricots and onion and leave for 30.
+    - Simmer the jam, vinegar, curry powder, oil and salt for 2 minutes, pour over the tofu, dried apricots and onion and leave for 30 minutes.
     - Thread alternately on skewers and grill on medium-high for 12 minutes, basting, until caramelised.
-    - Cover the couscous with the water for 6 minutes, fluff and serve underneath.
+    - Meanwhile cover the couscous with the water for 6 minutes, fluff and serve underneath.
 - title: Paptert
   description: A layered braai bake of maize meal, mushroom and tomato relish and cheese.
   cuisine: south_african
@@ -444,7 +444,7 @@
     kidney-beans-cooked: 600
   steps:
     - Knead the flour, yeast, sugar and half the salt with a fifth of the water, warmed, and let it double for 55 minutes.
-    - Fry the onion and carrot in the oil, add the paprika, tomato purée, beans and remaining water and salt and bring to a simmer.
+    - Fry the onion and carrot in the oil for 6 minutes, until soft, add the paprika, tomato purée, beans and remaining water and salt and bring to a simmer.
     - Set egg-sized balls of dough on top, cover and cook on low for 25 minutes without lifting the lid.
 - title: Melktert pots
   description: The cinnamon-dusted filling of a milk tart, set in little cups.

@@ -31,7 +31,7 @@
     baguette: 80
     salt: 0.5
   steps:
-    - Sauté the asparagus and mushrooms in the oil over high heat for 5 minutes, adding the garlic and salt for the last one.
+    - Sauté the asparagus and mushrooms in the oil over high heat for 5 minutes, adding the garlic and salt for the last minute.
     - Turn the heat low, crack the eggs straight in and stir for 90 seconds, until softly set in white and yellow streaks.
     - Serve at once with the baguette.
 - title: Huevos a la flamenca
@@ -51,7 +51,7 @@
     smoked-paprika: 2
     olive-oil: 18
   steps:
-    - Fry the onion and potato in the oil over medium heat for 6 minutes. Add the paprika, tomatoes and peas and cook for 7 more.
+    - Fry the onion and potato in the oil over medium heat for 6 minutes. Add the paprika, tomatoes and peas and cook for 7 minutes more.
     - Divide between small earthenware dishes, break in the eggs and lay the peppers between them.
     - Bake at 200°C (400°F) for 9 minutes, until the whites turn opaque.
 - title: Migas with grapes
@@ -205,7 +205,7 @@
     plain-flour: 75
     oat-milk: 520
     breadcrumbs: 100
-    olive-oil: 95
+    olive-oil: 95, plus extra to fill the pan 5 cm deep
     salt: 3
   steps:
     - Soften the onion and pine nuts in half the oil, wilt in the spinach and stir in the flour for 2 minutes.
@@ -259,7 +259,7 @@
   ingredients:
     plain-flour: 180
     water: 270, boiling
-    sunflower-oil: 55, absorbed in frying
+    sunflower-oil: 55, absorbed in frying, plus extra to fill the pan 5 cm deep
     sugar: 25
     dark-chocolate: 80
     oat-milk: 180

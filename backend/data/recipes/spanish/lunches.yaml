@@ -72,7 +72,7 @@
   steps:
     - Cook the potatoes and onion in the oil, covered, over medium-low heat for 25 minutes, turning, until soft but pale.
     - Lift into the eggs beaten with the salt and leave for 10 minutes.
-    - Pour back into the oily pan and cook over medium heat for 5 minutes, tucking in the edge. Invert on a plate, slide back and cook for 3 more.
+    - Pour back into the oily pan and cook over medium heat for 5 minutes, tucking in the edge. Invert on a plate, slide back and cook for 3 minutes more.
 - title: Tortilla paisana without eggs
   description: A country omelette of potato, pepper and peas set in chickpea batter.
   cuisine: spanish
@@ -192,7 +192,7 @@
     roasted-red-peppers: 45, in strips
     vegan-mayonnaise: 120
   steps:
-    - Boil the potatoes and carrots for 12 minutes, with the peas for the last 3. Drain and spread out to cool.
+    - Boil the potatoes and carrots for 12 minutes, with the peas for the last 3 minutes. Drain and spread out to cool.
     - Crush roughly with the chickpeas, then bind with the olives and most of the vegan mayonnaise.
     - Smooth into a mound, ice with the rest, decorate with the peppers and chill for 30 minutes.
 - title: Papas aliñás with butter beans
@@ -254,7 +254,7 @@
     olive-oil: 24
     salt: 1
   steps:
-    - Brown the tofu in the oil over medium heat for 4 minutes, then add the spring onion and tomato for 4 more.
+    - Brown the tofu in the oil over medium heat for 4 minutes, then add the spring onion and tomato for 4 minutes more.
     - Add the beans, wine, aniseed, salt and half the mint. Cover tightly and cook over low heat for 12 minutes, shaking instead of stirring.
     - When the skins wrinkle, add the remaining mint.
 - title: Porrusalda
@@ -318,7 +318,7 @@
   steps:
     - Crush the garlic, cumin, paprika and salt in a mortar and stir in the oil.
     - Bring the water to the boil with the sweet potato, sweetcorn and beans, and scrape in the paste.
-    - After 8 minutes add the watercress and simmer for 14 more, until the sweet potato blurs at the edges.
+    - After 8 minutes add the watercress and simmer for 14 minutes more, until the sweet potato blurs at the edges.
 - title: Crema de calabacín with crisp chickpeas
   description: The smooth courgette soup of Spanish homes, topped with paprika-fried chickpeas.
   cuisine: spanish
@@ -422,7 +422,7 @@
   steps:
     - Rub the tempeh with the garlic, paprika and lemon juice.
     - Fry the pepper in the oil under a lid over medium heat for 9 minutes, until floppy. Remove and fry the tempeh for 3 minutes a side.
-    - Toast the baguette in the pan and stack with the tomato, tempeh and pepper.
+    - Toast the baguette in the pan for 1 minute and stack with the tomato, tempeh and pepper.
 - title: Acelgas a la catalana with chickpeas
   description: Chard tossed with raisins, pine nuts and diced apple.
   cuisine: spanish

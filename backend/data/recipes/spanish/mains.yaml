@@ -21,7 +21,7 @@
   steps:
     - Brown the green beans, pepper and artichokes in the oil in a very wide pan for 8 minutes. Add the tomato and paprika and fry until dry.
     - Add the water, butter beans, saffron and salt and boil for 8 minutes.
-    - Level in the rice and do not stir again. Cook for 8 minutes on high and 10 on low, then raise the heat until it crackles.
+    - Level in the rice and do not stir again. Cook for 8 minutes on high and 10 minutes on low, then raise the heat until it crackles.
     - Lay the rosemary on top and rest under a cloth for 5 minutes.
 - title: Fideuà with mushrooms and alioli
   description: Short toasted noodles cooked paella-style until their tips stand up.
@@ -45,7 +45,7 @@
   steps:
     - Stir the spaghetti in half the oil over medium heat for 4 minutes, until nut brown, and remove.
     - Fry the mushrooms and pepper in the rest for 6 minutes, then add the passata, paprika and most of the garlic.
-    - Return the noodles with the water, saffron and salt and boil undisturbed for 10 minutes. Grill for 2, until they bristle.
+    - Return the noodles with the water, saffron and salt and boil undisturbed for 10 minutes. Grill for 2 minutes, until they bristle.
     - Serve with the vegan mayonnaise mixed with the last of the garlic.
 - title: Arroz al horno
   description: Valencia's Lenten baked rice with chickpeas, potato, currants and a whole head of garlic.
@@ -197,7 +197,7 @@
     olive-oil: 45
     salt: 5
   steps:
-    - Brown the tempeh in the oil over medium-high heat for 5 minutes, add the onion, pepper and garlic and soften for 6.
+    - Brown the tempeh in the oil over medium-high heat for 5 minutes, add the onion, pepper and garlic and soften for 6 minutes.
     - Stir in the potatoes, ancho and paprika until everything is red.
     - Add the water and salt and simmer for 28 minutes, until the corners of the potatoes round off into the sauce.
 - title: Patatas a la importancia
@@ -222,7 +222,7 @@
   steps:
     - Make a batter with the gram flour and a fifth of the water. Dip the potatoes and fry in most of the oil over medium-high heat for 2 minutes a side.
     - Soften the onion and garlic in the remaining oil in a wide pan and add the wine, saffron, salt and remaining water.
-    - Lay in the potatoes and simmer without stirring for 22 minutes, until tender, adding the peas and parsley for the last 5.
+    - Lay in the potatoes and simmer without stirring for 22 minutes, until tender, adding the peas and parsley for the last 5 minutes.
 - title: Tumbet with chickpeas
   description: Mallorcan layers of potato, aubergine and pepper beneath garlicky tomato sauce.
   cuisine: spanish
@@ -265,7 +265,7 @@
     salt: 5
   steps:
     - Simmer the chickpeas, pumpkin, green beans and pears in the water with the salt for 18 minutes.
-    - Meanwhile, fry the onion in the oil over medium heat for 8 minutes, add the paprika and tomato and cook for 6, until thick.
+    - Meanwhile, fry the onion in the oil over medium heat for 8 minutes, add the paprika and tomato and cook for 6 minutes, until thick.
     - Stir this into the pot with the mint and cook for 10 minutes, until the pumpkin starts to dissolve.
 - title: Alubias de Tolosa with cabbage
   description: Basque black beans in their own chocolate-dark broth, with garlic cabbage and pickled chillies.
@@ -284,8 +284,8 @@
     olive-oil: 60
     salt: 4
   steps:
-    - Soften the onion in half the oil for 6 minutes, add the beans, water and most of the salt and simmer for 20, mashing a ladleful, until thick.
-    - Boil the cabbage for 7 minutes and drain. Brown the garlic in the remaining oil and toss in the cabbage with the last of the salt.
+    - Soften the onion in half the oil for 6 minutes, add the beans, water and most of the salt and simmer for 20 minutes, mashing a ladleful, until thick.
+    - Meanwhile, boil the cabbage for 7 minutes and drain. Brown the garlic in the remaining oil and toss in the cabbage with the last of the salt.
     - Serve the beans with the cabbage and jalapeños at the side of the bowl.
 - title: Pochas a la navarra
   description: Tender white beans in a smooth, sweet sauce of blended summer vegetables.
@@ -305,7 +305,7 @@
     olive-oil: 55
     salt: 4
   steps:
-    - Cook the leek, carrot and green and red peppers in the oil over medium heat for 9 minutes, then the tomato for 4.
+    - Cook the leek, carrot and green and red peppers in the oil over medium heat for 9 minutes, then the tomato for 4 minutes.
     - Blend with the water and salt until orange and smooth.
     - Pour over the beans in the pot and simmer for 12 minutes, moving the pot in circles, until creamy.
 - title: Albóndigas in almond sauce
@@ -330,7 +330,7 @@
   steps:
     - Swell the soya mince in a third of the stock for 10 minutes. Pulse with the gram flour, parsley and half the garlic and press into small balls.
     - Brown them in the oil over medium heat for 8 minutes and remove. Fry the almonds, onion and remaining garlic until golden.
-    - Blend these with the wine, saffron and remaining stock and simmer for 8 minutes, then add the balls for 5.
+    - Blend these with the wine, saffron and remaining stock and simmer for 8 minutes, then add the balls for 5 minutes.
     - Meanwhile, boil the rice for 11 minutes to go with them.
 - title: Pinchos morunos
   description: Moorish-spiced seitan skewers with peppers, on lemony couscous.
@@ -352,7 +352,7 @@
     olive-oil: 50
   steps:
     - Mix the cumin, paprika, turmeric, garlic and oil with half the lemon juice and marinate the seitan and pepper for 12 minutes.
-    - Cover the couscous with the water and remaining lemon juice and let it swell.
+    - Meanwhile cover the couscous with the water and remaining lemon juice and let it swell for 6 minutes.
     - Skewer the pieces and griddle over high heat for 8 minutes, turning and basting, until charred. Serve on the fluffed couscous.
 - title: Tofu en salsa verde
   description: Basque parsley and garlic sauce with tofu, asparagus, peas and sliced potato.
@@ -396,7 +396,7 @@
     salt: 4
   steps:
     - Roast the potatoes with a third of the oil and salt at 220°C (425°F) for 35 minutes.
-    - Boil the soya chunks for 6 minutes, press dry and brown in the remaining oil over high heat. Add the peppers and onion for 8 minutes.
+    - Meanwhile, boil the soya chunks for 6 minutes, press dry and brown in the remaining oil over high heat. Add the peppers and onion for 8 minutes.
     - Add the paprika, wine, tomatoes, rosemary and remaining salt and simmer, covered, for 22 minutes, until thick. Fold in the potatoes.
 - title: Piquillo-style peppers stuffed with mushrooms
   description: Peeled roast peppers with a creamy filling, in a sauce made from their trimmings.
@@ -419,7 +419,7 @@
     - Grill the peppers for 15 minutes, turning, until blistered. Peel and seed them without splitting.
     - Fry the onion and mushrooms in the oil until dry, add the flour, soya milk and half the salt and stir for 5 minutes, until stiff.
     - Blend a quarter of the peppers with the soya cream and remaining salt. Fill the others, lay them in this sauce and bake at 190°C (375°F) for 15 minutes.
-    - Boil the rice for 11 minutes and serve it to catch the sauce.
+    - Meanwhile, boil the rice for 11 minutes and serve it to catch the sauce.
 - title: Menestra de verduras
   description: Navarre's mixed vegetable braise, each green cooked just enough, with potatoes and almonds.
   cuisine: spanish
@@ -439,7 +439,7 @@
     vegetable-stock: 220
     olive-oil: 28
   steps:
-    - Boil the potatoes and carrot for 9 minutes, add the broad beans, peas and asparagus for 3, and drain.
+    - Boil the potatoes and carrot for 9 minutes, add the broad beans, peas and asparagus for 3 minutes, and drain.
     - Brown the artichokes and garlic in the oil over medium heat for 4 minutes, then stir in the almonds and stock.
     - Add the vegetables and simmer for 5 minutes, until lightly coated.
 - title: Huevos rotos with green peppers
@@ -458,7 +458,7 @@
     olive-oil: 42
     salt: 2
   steps:
-    - Cook the potatoes, pepper and garlic in the oil, covered, over medium heat for 14 minutes, then uncovered on high for 6 to brown. Lift onto a platter and add the salt.
+    - Cook the potatoes, pepper and garlic in the oil, covered, over medium heat for 14 minutes, then uncovered on high for 6 minutes to brown. Lift onto a platter and add the salt.
     - Fry the eggs in what is left in the pan for 2 minutes, keeping the yolks liquid.
     - Lay them on the potatoes, cut through roughly and dust with the paprika.
 - title: Arroz a la cubana
@@ -479,8 +479,8 @@
     salt: 2
   steps:
     - Fry the garlic and rice in a third of the oil for a minute, add the water and half the salt, cover and cook on low for 15 minutes.
-    - Reduce the passata with another third of the oil and the remaining salt for 10 minutes.
-    - Brown the banana in the last of the oil, then fry the eggs. Mould the rice into domes, cap with the sauce and flank with both.
+    - Meanwhile reduce the passata with another third of the oil and the remaining salt for 10 minutes.
+    - Brown the banana in the last of the oil for 2 minutes a side, then fry the eggs for 3 minutes, until the whites set. Mould the rice into domes, cap with the sauce and flank with both.
 - title: Canarian ropa vieja with jackfruit
   description: Fried chickpeas, potato and shredded jackfruit in a thyme and pepper sofrito.
   cuisine: spanish
@@ -502,7 +502,7 @@
     salt: 2.5
   steps:
     - Fry the potatoes in half the oil over medium-high heat for 14 minutes, until crisp, and set aside.
-    - Brown the jackfruit and chickpeas in the remaining oil for 6 minutes, then add the onion and pepper for 6.
+    - Brown the jackfruit and chickpeas in the remaining oil for 6 minutes, then add the onion and pepper for 6 minutes.
     - Add the paprika, thyme, tomato, wine and salt and cook for 8 minutes, until nearly dry. Toss the potatoes back in.
 - title: Charred leeks with romesco and white beans
   description: A calçotada for the home grill, with sweet blackened leeks and nutty red sauce.
@@ -547,7 +547,7 @@
     salt: 5
   steps:
     - Knead the flour with a tenth of the water and a pinch of the salt and leave covered.
-    - Fry the onion, pepper and mushrooms in the oil for 10 minutes, add the tomato and cumin and reduce. Add the remaining water and salt and simmer for 10.
+    - Fry the onion, pepper and mushrooms in the oil for 10 minutes, add the tomato and cumin and reduce. Add the remaining water and salt and simmer for 10 minutes.
     - Roll the dough paper-thin and tear it into the boiling pot with the broad beans.
     - Cook for 10 minutes, until the rags are slippery, and add the mint.
 - title: Cocido of chickpeas and cabbage
@@ -592,7 +592,7 @@
     salt: 4
   steps:
     - Boil the aubergine halves for 10 minutes, drain face down, then scoop out and chop the flesh.
-    - Fry the onion and pepper in two thirds of the oil for 8 minutes. Add the tomato, flesh, paprika and salt for 10, then the lentils and half the breadcrumbs.
+    - Fry the onion and pepper in two thirds of the oil for 8 minutes. Add the tomato, flesh, paprika and salt for 10 minutes, then the lentils and half the breadcrumbs.
     - Fill the shells, cover with the remaining crumbs and oil and bake at 200°C (400°F) for 28 minutes, until crusty.
 - title: Tofu en adobo with pipirrana
   description: Cádiz-style vinegar and cumin marinated bites, fried crisp, with a chopped potato salad.

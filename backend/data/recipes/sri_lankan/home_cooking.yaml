@@ -14,7 +14,7 @@
     chilli-flakes: 5
     lime-juice: 22
   steps:
-    - Cook the rice in the water, covered, for 14 minutes. Add the coconut milk and two-thirds of the salt and stir over low heat for 8, until stiff.
+    - Cook the rice in the water, covered, for 14 minutes. Add the coconut milk and two-thirds of the salt and stir over low heat for 8 minutes, until stiff.
     - Press 3 cm thick on a plate, cool for 10 minutes and cut into diamonds.
     - Pound the onion, chilli flakes and remaining salt, add the lime juice and spoon alongside.
 - title: Pol roti
@@ -114,7 +114,7 @@
     light-coconut-milk: 100
     salt: 1
   steps:
-    - Fry the tofu in the oil over high heat for 3 minutes, then the leek, cabbage and carrot for 3.
+    - Fry the tofu in the oil over high heat for 3 minutes, then the leek, cabbage and carrot for 3 minutes.
     - Add the curry powder, chilli flakes, salt and chapati and moisten with the coconut milk.
     - Chop and toss with a pair of spatulas for 4 minutes, until the bread has drunk it all.
 - title: Kadala thel dala
@@ -174,7 +174,7 @@
     tomato: 60, minced
     lime-juice: 22
   steps:
-    - Boil the rice for 11 minutes, with the beans steaming above it for the last 6.
+    - Boil the rice for 11 minutes, with the beans steaming above it for the last 6 minutes.
     - Pound the shallot, chilli and salt to a paste, then work in the coconut until evenly orange. Add the tomato and lime juice.
     - Heap on the drained rice beside the beans.
 - title: Kale mallung with lentils
@@ -300,7 +300,7 @@
     salt: 1.5
   steps:
     - Scald the noodles for 3 minutes, drain and snip into short lengths.
-    - Fry the cashews and sultanas in the vegan butter for 2 minutes, then the leek, carrot, cardamom, turmeric and salt for 4.
+    - Fry the cashews and sultanas in the vegan butter for 2 minutes, then the leek, carrot, cardamom, turmeric and salt for 4 minutes.
     - Toss in the noodles over high heat until dry, loose and yellow.
 - title: Sri Lankan parippu
   description: Red lentils in coconut milk with cinnamon and a tangle of fried onion.
@@ -322,8 +322,8 @@
     mustard-seeds: 3
     chilli-flakes: 3
   steps:
-    - Simmer the lentils with the water, turmeric and cinnamon for 13 minutes, then with the coconut milk and salt for 6.
-    - Boil the rice for 11 minutes. Fry the mustard seeds and onion in the oil until well browned and add the chilli flakes.
+    - Simmer the lentils with the water, turmeric and cinnamon for 13 minutes, then with the coconut milk and salt for 6 minutes.
+    - Meanwhile boil the rice for 11 minutes. Fry the mustard seeds and onion in the oil until well browned and add the chilli flakes.
     - Stir half the onion into the lentils, put the rest on top and serve with the rice.
 - title: Kaju maluwa (cashew curry)
   description: Soaked cashews simmered until tender with peas in a mild coconut sauce.
@@ -344,8 +344,8 @@
     white-rice-dry: 220
   steps:
     - Cover the cashews from a hot kettle, soak for 1 hour and drain.
-    - Simmer them with the onion, lemongrass, curry powder, water and salt for 25 minutes, until they squash like beans.
-    - Add the coconut milk and peas and reduce for 8 minutes. Serve with the rice, boiled for 11.
+    - Simmer them with the onion, lemongrass, curry powder, water and salt for 25 minutes, until they squash like beans. Meanwhile boil the rice for 11 minutes and drain.
+    - Add the coconut milk and peas and reduce for 8 minutes. Serve with the rice.
 - title: Sri Lankan beetroot curry
   description: Beetroot matchsticks in a magenta coconut gravy, over rice and lentils.
   cuisine: sri_lankan
@@ -367,7 +367,7 @@
     salt: 3
   steps:
     - Boil the rice and lentils together for 25 minutes.
-    - Soften the onion and curry leaves in the oil, then stir-fry the beetroot with the coriander, cayenne and vinegar for 3 minutes.
+    - Meanwhile soften the onion and curry leaves in the oil, then stir-fry the beetroot with the coriander, cayenne and vinegar for 3 minutes.
     - Add the coconut milk and salt and simmer, half covered, for 17 minutes, until tender. Serve on the drained rice and lentils.
 - title: Wattakka kalu pol
   description: Pumpkin curry darkened and thickened with toasted coconut and rice.
@@ -388,7 +388,7 @@
     coconut-milk: 160
   steps:
     - Toast a tenth of the rice with the coconut until dark brown, then grind with the mustard seeds, garlic and a splash of the water.
-    - Simmer the pumpkin with the curry powder, salt and remaining water for 12 minutes. Boil the rest of the rice for 11.
+    - Simmer the pumpkin with the curry powder, salt and remaining water for 12 minutes. Boil the rest of the rice for 11 minutes.
     - Add the paste and coconut milk to the pumpkin and cook for 8 minutes more.
 - title: Wambatu moju with chickpea rice
   description: Caramelised aubergine in a sweet mustard pickle with whole shallots.
@@ -410,8 +410,8 @@
     chickpeas-cooked: 260
   steps:
     - Toss the aubergine, shallots and chilli with the oil and salt and roast at 220°C (425°F) for 32 minutes, until dark and shrivelled.
-    - Boil the vinegar, sugar and mustard powder for 1 minute, fold in the vegetables and leave for 10.
-    - Boil the rice for 10 minutes, adding the chickpeas at the end, and top with the pickle.
+    - Boil the vinegar, sugar and mustard powder for 1 minute, fold in the vegetables and leave for 10 minutes.
+    - Meanwhile boil the rice for 10 minutes, adding the chickpeas at the end, and top with the pickle.
 - title: Soya meat black curry
   description: Soya chunks in a dark gravy of deeply roasted spices and tamarind.
   cuisine: sri_lankan
@@ -454,7 +454,7 @@
     coconut-milk: 240
   steps:
     - Boil the rice for 25 minutes.
-    - Simmer the potato, shallot, fenugreek, turmeric, chilli and salt in the water for 10 minutes.
+    - Meanwhile simmer the potato, shallot, fenugreek, turmeric, chilli and salt in the water for 10 minutes.
     - Add the beans and coconut milk and cook uncovered for 10 minutes, until the potato's edges thicken the sauce. Serve on the drained rice.
 - title: Devilled tofu
   description: Crisp tofu with chunky onion and peppers in a hot, sweet tomato glaze.
@@ -475,7 +475,7 @@
     ketchup: 40
     tamari: 12
   steps:
-    - Boil the rice for 11 minutes. Fry the tofu in the oil over high heat for 8, until chewy and gold.
+    - Boil the rice for 11 minutes. Fry the tofu in the oil over high heat for 8 minutes, until chewy and gold.
     - Add the onion, pepper and leek and toss for 3 minutes.
     - Add the chilli flakes, tomato, ketchup and tamari and cook for 2 minutes, until lacquered. Serve with the rice.
 - title: Alu kesel curry
@@ -498,7 +498,7 @@
     spinach: 300
   steps:
     - Put the plantain, curry powder, cinnamon, onion, coconut milk and salt in a pan and simmer, covered, for 20 minutes, until floury.
-    - Boil the rice for 11 minutes.
+    - Meanwhile boil the rice for 11 minutes.
     - Fry the garlic in the oil, wilt the spinach in it for 2 minutes and serve the three side by side.
 - title: Amba maluwa (green mango curry)
   description: Tart mango wedges stewed sweet and spicy, with mung beans and rice.
@@ -521,7 +521,7 @@
   steps:
     - Pop the mustard seeds in the oil, brown the onion and toast the curry powder with it for 1 minute.
     - Add the mango, sugar, coconut milk and salt and simmer for 22 minutes, until soft and glazed.
-    - Boil the rice for 11 minutes, heating the mung beans with it at the end, and serve under the curry.
+    - Meanwhile boil the rice for 11 minutes, heating the mung beans with it at the end, and serve under the curry.
 - title: Bandakka curry with white beans
   description: Sliced okra and beans in a red, lightly soured coconut gravy.
   cuisine: sri_lankan
@@ -541,7 +541,7 @@
     light-coconut-milk: 220
     salt: 2.5
   steps:
-    - Fry the okra, onion and fenugreek in the oil over high heat for 6 minutes, stirring as little as possible. Boil the rice for 11.
+    - Fry the okra, onion and fenugreek in the oil over high heat for 6 minutes, stirring as little as possible. Boil the rice for 11 minutes.
     - Add the chilli and tomato to the okra, then the beans, coconut milk and salt.
     - Simmer uncovered for 8 minutes and spoon over the rice.
 - title: Mushroom ambul thiyal
@@ -566,7 +566,7 @@
   steps:
     - Grind the tamarind, pepper, garlic, cinnamon and salt to a black paste and coat the mushrooms and tempeh.
     - Pack in one layer over the curry leaves and oil, add the water, cover and simmer for 15 minutes.
-    - Uncover and cook for 12 minutes, until dry and beginning to fry. Serve with the rice, boiled for 11.
+    - Uncover and cook for 12 minutes, until dry and beginning to fry. Meanwhile boil the rice for 11 minutes, drain and serve it alongside.
 - title: Jaffna aubergine and chickpea kulambu
   description: Fried aubergine in a fiery northern gravy with fennel and tamarind.
   cuisine: sri_lankan
@@ -587,7 +587,7 @@
     chickpeas-cooked: 270
     salt: 3.5
   steps:
-    - Boil the rice for 25 minutes. Fry the aubergine in the oil over medium-high heat for 10, until dark, adding the garlic and fennel halfway.
+    - Boil the rice for 25 minutes. Meanwhile fry the aubergine in the oil over medium-high heat for 10 minutes, until dark, adding the garlic and fennel halfway.
     - Add the curry powder, cayenne, tamarind, coconut milk, chickpeas and salt.
     - Reduce for 14 minutes, until thick and oily at the edges, and serve with the rice.
 - title: Manioc curry with coconut sambol
@@ -610,7 +610,7 @@
     lime-juice: 15
   steps:
     - Boil the cassava without a lid for 25 minutes, until soft right through, and drain.
-    - Simmer it with the coconut milk, turmeric, curry leaves, salt and most of the onion for 10 minutes, adding the peas for the last 3.
+    - Simmer it with the coconut milk, turmeric, curry leaves, salt and most of the onion for 10 minutes, adding the peas for the last 3 minutes.
     - Rub the grated coconut with the chilli flakes, lime juice and remaining onion and scatter over.
 - title: Sri Lankan omelette curry
   description: Strips of onion omelette soaked in a spiced coconut gravy.
@@ -630,7 +630,7 @@
     curry-powder: 7
     light-coconut-milk: 260
   steps:
-    - Boil the rice for 11 minutes. Beat the eggs with half the shallot and salt, cook as a firm omelette in half the oil, roll up and slice thickly.
+    - Boil the rice for 11 minutes. Beat the eggs with half the shallot and salt, cook as a firm omelette in half the oil for 4 minutes, roll up and slice thickly.
     - Fry the remaining shallot, curry leaves, tomato and curry powder in the rest of the oil for 5 minutes.
     - Add the coconut milk, remaining salt and omelette, simmer for 5 minutes and serve on the rice.
 - title: Vegetable lamprais parcels
@@ -655,8 +655,8 @@
     salt: 2
   steps:
     - Roast the aubergine and onion in the oil at 200°C (400°F) for 30 minutes and toss with the tamarind and sugar.
-    - Cook the rice in the stock with the cardamom, covered, for 14 minutes.
-    - Boil the soya chunks for 5 minutes, squeeze, then simmer with the curry powder, coconut milk and salt for 10.
+    - Meanwhile cook the rice in the stock with the cardamom, covered, for 14 minutes.
+    - Boil the soya chunks for 5 minutes, squeeze, then simmer with the curry powder, coconut milk and salt for 10 minutes.
     - Wrap a mound of each in one baking-paper parcel per serving and bake for 18 minutes.
 - title: Gowa mallung with fried tempeh
   description: Mustardy shredded cabbage and coconut with chilli-fried tempeh and rice.
@@ -677,7 +677,7 @@
     mustard-powder: 2
     turmeric: 1
   steps:
-    - Boil the rice for 11 minutes. Rub the tempeh with the chilli, lime juice and half the salt and fry in the oil for 3 minutes a side.
+    - Boil the rice for 11 minutes. Meanwhile rub the tempeh with the chilli, lime juice and half the salt and fry in the oil for 3 minutes a side.
     - Lift it out and add the still-wet cabbage, coconut, mustard powder, turmeric and remaining salt. Stir over medium heat for 4 minutes.
     - Arrange both on the drained rice.
 - title: Pipinna curry with split peas
@@ -721,8 +721,8 @@
     brown-rice-dry: 180
   steps:
     - Fry the onion and ginger in the oil for 5 minutes, then the curry powder until it darkens.
-    - Add the lotus root, tomato, water and salt, cover and simmer for 25 minutes. Boil the rice for the same time.
-    - Pour the coconut milk into the curry and reduce for 8 minutes; the root will keep a pleasant crunch.
+    - Add the lotus root, tomato, water and salt, cover and simmer for 25 minutes. Meanwhile boil the rice for 25 minutes and drain.
+    - Pour the coconut milk into the curry and reduce for 8 minutes; the root will keep a pleasant crunch. Serve with the rice.
 - title: Watalappan
   description: A dark, steamed coconut custard with palm sugar, cardamom and nutmeg.
   cuisine: sri_lankan
@@ -776,7 +776,7 @@
     black-pepper: 1
     salt: 1
   steps:
-    - Toast the rice flour over medium-low heat for 10 minutes, until sandy brown, adding the coconut for the last 2. Save a spoonful.
+    - Toast the rice flour over medium-low heat for 10 minutes, until sandy brown, adding the coconut for the last 2 minutes. Save a spoonful.
     - Boil the sugar and water for 3 minutes and stir in the flour, pepper and salt.
     - Roll into balls while warm and dust with the saved flour.
 - title: Sri Lankan avocado cream

@@ -56,8 +56,8 @@
     roasted-peanuts: 20, crushed
     sugar: 4
   steps:
-    - Cook the rice in the water, covered, on the lowest heat for 15 minutes and rest for 8.
-    - Fry the tofu in the oil over medium heat for 8 minutes, until dry and crisp, adding the sauerkraut for the last minute.
+    - Cook the rice in the water, covered, on the lowest heat for 15 minutes and rest for 8 minutes.
+    - Meanwhile fry the tofu in the oil over medium heat for 8 minutes, until dry and crisp, adding the sauerkraut for the last minute.
     - Spread each serving of rice on baking paper and lay the tofu mixture, peanuts and sugar along the middle.
     - Roll up, twist the ends of the paper and squeeze hard to seal.
 - title: Sweet potato congee with braised tofu
@@ -141,7 +141,7 @@
     pumpkin-seeds: 30, toasted
   steps:
     - Soak the noodles for 8 minutes and drain.
-    - Fry the shallot and shiitake in the oil over medium heat for 6 minutes, until brown. Add the squash, water and salt, cover and cook for 5.
+    - Fry the shallot and shiitake in the oil over medium heat for 6 minutes, until brown. Add the squash, water and salt, cover and cook for 5 minutes.
     - Toss in the noodles for 4 minutes, until they have absorbed the orange sauce. Finish with the white pepper and pumpkin seeds.
 - title: Run bing (fresh Taiwanese wraps)
   description: Fat, unfried spring rolls of curried cabbage, tofu and sweet ground peanuts.
@@ -162,7 +162,7 @@
     spring-roll-wrappers: 100, large
     coriander: 10
   steps:
-    - Brown the tofu in the oil over medium-high heat for 3 minutes. Add the cabbage, carrot, beansprouts and curry powder, cook for 5 and drain in a sieve.
+    - Brown the tofu in the oil over medium-high heat for 3 minutes. Add the cabbage, carrot, beansprouts and curry powder, cook for 5 minutes and drain in a sieve.
     - Grind the peanuts with the icing sugar.
     - Steam the wrappers for 2 minutes and overlap them in pairs.
     - Spread with peanut powder, which keeps them dry, add the filling and coriander and roll up.
@@ -186,7 +186,7 @@
   steps:
     - Fry the shallot and shiitake in the sesame oil in a casserole over medium heat for 7 minutes. Add the cabbage and tamari and stir until it shrinks.
     - Mix in the rice, soya beans and water, pushing the grains under the liquid.
-    - Cover, cook on low for 16 minutes and rest for 10. Fluff with the white pepper.
+    - Cover, cook on low for 16 minutes and rest for 10 minutes. Fluff with the white pepper.
 - title: Mee sua (thick vermicelli soup)
   description: Spoonable noodles in a silky broth with oyster mushrooms, raw garlic and black vinegar.
   cuisine: taiwanese
@@ -207,7 +207,7 @@
     black-vinegar: 24
     coriander: 10
   steps:
-    - Fry the shallot in the oil over medium heat for 5 minutes, until golden, then the mushrooms for 4.
+    - Fry the shallot in the oil over medium heat for 5 minutes, until golden, then the mushrooms for 4 minutes.
     - Add the bamboo shoots, soy sauce and most of the water, boil and cook the noodles in it for 5 minutes.
     - Stir in the tapioca flour mixed with the remaining water until the soup turns thick and glassy.
     - Top each bowl with the garlic, vinegar and coriander.
@@ -253,9 +253,9 @@
     garlic: 5, crushed
     coriander: 8
   steps:
-    - Fry the shallot in the oil over medium heat for 8 minutes. Add the soya mince, kecap manis, five-spice and half the water and simmer for 12, until thick.
+    - Fry the shallot in the oil over medium heat for 8 minutes. Add the soya mince, kecap manis, five-spice and half the water and simmer for 12 minutes, until thick.
     - Heat the stock with the remaining water.
-    - Boil the noodles for 4 minutes, with the beansprouts for the last one, and mound in bowls.
+    - Meanwhile boil the noodles for 4 minutes, with the beansprouts for the last minute, and mound in bowls.
     - Pour the broth around and top with the mince, a dab of garlic and the coriander.
 - title: Taiwanese fool's noodles with greens
   description: Taipei's simplest noodles, tossed in the bowl with black vinegar and spring onion.
@@ -274,7 +274,7 @@
     water-spinach: 130, cut into lengths
   steps:
     - Put the vinegar, soy sauce, sesame oil, chilli flakes and spring onion in the bottom of a bowl.
-    - Boil the noodles for 3 minutes, dropping in the water spinach for the last one.
+    - Boil the noodles for 3 minutes, dropping in the water spinach for the last minute.
     - Lift both into the bowl, still wet, and toss quickly until the sauce disappears.
 - title: Three-cup tofu with basil
   description: Tofu reduced in sesame oil, rice wine and soy with curled ginger and whole garlic.
@@ -296,7 +296,7 @@
     thai-basil: 25
   steps:
     - Boil the white rice for 11 minutes and drain.
-    - Fry the ginger in the sesame oil over medium heat for 3 minutes, until its edges curl. Add the tofu and garlic and brown for 8 minutes.
+    - Meanwhile fry the ginger in the sesame oil over medium heat for 3 minutes, until its edges curl. Add the tofu and garlic and brown for 8 minutes.
     - Add the chilli, rice wine, soy sauce and sugar and boil for 5 minutes, until only a sticky coating is left.
     - Throw in the basil, cover for 20 seconds and serve with the rice.
 - title: Mushroom lu rou fan (braised rice bowl)
@@ -319,9 +319,9 @@
     sushi-rice-dry: 260
     pak-choi: 360, halved
   steps:
-    - Fry the shallot in the oil over medium heat for 9 minutes, until deep gold. Add the mushrooms and cook on high for 7.
+    - Fry the shallot in the oil over medium heat for 9 minutes, until deep gold. Add the mushrooms and cook on high for 7 minutes.
     - Stir in the sugar, five-spice, soy sauce and rice wine, then the lentils and water. Cover and simmer for 32 minutes, until soft and sticky.
-    - Boil the sushi rice for 12 minutes and the pak choi for 2. Drain and ladle the braise on top.
+    - Meanwhile boil the sushi rice for 12 minutes and the pak choi for 2 minutes. Drain and ladle the braise on top.
 - title: Taiwanese red-braised noodle soup
   description: The island's famous spiced tomato and chilli bean broth, with soya chunks and daikon.
   cuisine: taiwanese
@@ -346,7 +346,7 @@
     - Soak the soya chunks for 10 minutes, squeeze and brown in the oil over medium-high heat with the onion and ginger for 7 minutes.
     - Stir in the doubanjiang and tomato and cook for 3 minutes.
     - Add the star anise, soy sauce, daikon and water and simmer, half covered, for 40 minutes.
-    - Boil the noodles for 5 minutes, with the greens for the last 2. Drain into bowls and ladle on the soup.
+    - Meanwhile boil the noodles for 5 minutes, with the greens for the last 2 minutes. Drain into bowls and ladle on the soup.
 - title: Sesame oil and ginger mushroom soup
   description: A warming winter broth of slow-fried ginger and rice wine, with thin noodles.
   cuisine: taiwanese
@@ -366,9 +366,9 @@
     salt: 1.8
     wheat-noodles-dry: 120, thin
   steps:
-    - Fry the ginger in the sesame oil over low heat for 7 minutes, until shrivelled. Add the mushrooms and brown on medium for 4.
-    - Pour in the rice wine off the heat, then boil for 2 minutes. Add the water, cabbage and tofu puffs and simmer for 10.
-    - Stir in the goji berries and salt. Boil the noodles separately for 3 minutes and serve in the soup.
+    - Fry the ginger in the sesame oil over low heat for 7 minutes, until shrivelled. Add the mushrooms and brown on medium for 4 minutes.
+    - Pour in the rice wine off the heat, then boil for 2 minutes. Add the water, cabbage and tofu puffs and simmer for 10 minutes. Meanwhile boil the noodles for 3 minutes and drain into bowls.
+    - Stir in the goji berries and salt and ladle the soup over the noodles.
 - title: Taiwanese railway bento
   description: A peppery fried-then-braised tempeh chop on rice with garlic cabbage and a soy egg.
   cuisine: taiwanese
@@ -439,7 +439,7 @@
     white-pepper: 1
   steps:
     - Boil the white rice for 11 minutes and drain.
-    - Fry the tofu and seitan in the oil over medium-high heat for 9 minutes, until dry, brown and chewy.
+    - Meanwhile fry the tofu and seitan in the oil over medium-high heat for 9 minutes, until dry, brown and chewy.
     - Add the soy sauce and rice wine and let them sizzle away. Toss in the celery, spring onion, chilli and white pepper for 2 minutes and serve with the rice.
 - title: Cang ying tou (chive and black bean stir-fry)
   description: Finely chopped chives, soya mince and salty black beans, made for spooning over rice.
@@ -458,8 +458,8 @@
     sugar: 5
     chives: 180, preferably flowering garlic chives, chopped
   steps:
-    - Boil the rice for 10 minutes and drain. Soak the soya mince for 8 minutes and press dry.
-    - Fry the mince in the oil over high heat for 5 minutes, until browned, then add the black beans, chilli, garlic and sugar for 1.
+    - Boil the rice for 10 minutes and drain. Meanwhile soak the soya mince for 8 minutes and press dry.
+    - Fry the mince in the oil over high heat for 5 minutes, until browned, then add the black beans, chilli, garlic and sugar for 1 minute.
     - Add the chives and toss for just 40 seconds, so that they stay crunchy. Spoon over the rice.
 - title: Night market black pepper noodles
   description: Hotplate noodles in a buttery, very peppery onion sauce with a fried egg.
@@ -496,7 +496,7 @@
     garlic: 10, grated
     five-spice: 2
     tapioca-flour: 75
-    sunflower-oil: 42
+    sunflower-oil: 42, absorbed in frying, plus extra for shallow-frying
     thai-basil: 15, thoroughly dried
     white-pepper: 1
   steps:
@@ -517,7 +517,7 @@
     black-tea: 240, strong, chilled
     oat-milk: 280, chilled
   steps:
-    - Boil the pearls for 20 minutes, cover and leave off the heat for 15, until chewy right through. Drain.
+    - Boil the pearls for 20 minutes, cover and leave off the heat for 15 minutes, until chewy right through. Drain.
     - Simmer them with the sugar and water for 4 minutes, until syrupy.
     - Spoon into glasses, tilting to streak the sides, and pour in the tea and oat milk.
 - title: Douhua with ginger syrup and peanuts

@@ -38,7 +38,7 @@
     coriander: 8
   steps:
     - Fry the garlic in the oil over low heat for 3 minutes, until golden, and spoon it out.
-    - Turn the heat up, fry the tofu for 2 minutes, then add the water, galangal and tamari and boil for 3.
+    - Turn the heat up, fry the tofu for 2 minutes, then add the water, galangal and tamari and boil for 3 minutes.
     - Add the rice and celery and boil for 3 minutes more. Remove the galangal and serve with the fried garlic and coriander.
 - title: Khai jiao (Thai omelette on rice)
   description: A puffy, crisp-edged omelette dropped into very hot oil and eaten with chilli sauce.
@@ -178,7 +178,7 @@
   cuisine: thai
   meal: snack
   servings: 4
-  minutes: 45
+  minutes: 50
   cover: pudding
   ingredients:
     water-chestnuts: 200, diced
@@ -229,7 +229,7 @@
     green-papaya: 320, shredded
     roasted-peanuts: 50
   steps:
-    - Cook the rice in the water, tightly covered, on the lowest heat for 15 minutes and rest for 10.
+    - Cook the rice in the water, tightly covered, on the lowest heat for 15 minutes and rest for 10 minutes.
     - Pound the garlic, chilli and palm sugar to a paste, then bruise the beans and tomatoes into it.
     - Add the lime juice, tamari and papaya and pound lightly, turning with a spoon, for 1 minute.
     - Mix in the peanuts and eat straight away with the rice.
@@ -276,7 +276,7 @@
     mint: 15
   steps:
     - Brown a spoonful of the rice in a dry pan for 6 minutes and pound to a grit. Cook the rest in the water, covered, on low for 15 minutes and let it stand.
-    - Brush the mushrooms with the oil and griddle over high heat for 5 minutes a side, until charred and dripping.
+    - Meanwhile brush the mushrooms with the oil and griddle over high heat for 5 minutes a side, until charred and dripping.
     - Slice into a bowl with their juices and toss with the soy sauce, lime juice, chilli flakes, red onion, spring onion, mint and ground rice. Eat with the sticky rice.
 - title: Yam woon sen (glass noodle salad)
   description: Warm glass noodles with soya mince, celery and tomato in a hot lime dressing.
@@ -298,7 +298,7 @@
     onion: 60, thinly sliced
     roasted-peanuts: 35
   steps:
-    - Boil the soya mince for 4 minutes, add the noodles for 3 more and drain both well.
+    - Boil the soya mince for 4 minutes, add the noodles for 3 minutes more and drain both well.
     - Stir the chilli, garlic, lime juice, tamari and sugar in a large bowl and add the hot noodles and mince.
     - Toss with the tomato, celery and onion and top with the peanuts.
 - title: Yam makhuea (smoky aubergine salad)
@@ -320,7 +320,7 @@
     coriander: 10
   steps:
     - Prick the aubergines and grill on high for 18 minutes, turning, until black and slumped. Peel and cut into lengths.
-    - Meanwhile boil the eggs for 7 minutes and the rice for 10.
+    - Meanwhile boil the eggs for 7 minutes and the rice for 10 minutes.
     - Mix the shallot, chilli, lime juice, soy sauce and palm sugar and spoon over the aubergine.
     - Add the peeled, halved eggs and coriander and serve with the drained rice.
 - title: Yam khai dao (fried egg salad)
@@ -344,7 +344,7 @@
     round-lettuce: 60
   steps:
     - Boil the rice for 10 minutes and drain.
-    - Fry the eggs in the oil over high heat for 2 minutes, flip and cook for 1 more, until brown and lacy with fudgy yolks. Quarter them.
+    - Fry the eggs in the oil over high heat for 2 minutes, flip and cook for 1 minute more, until brown and lacy with fudgy yolks. Quarter them.
     - Mix the lime juice, tamari, sugar and chilli and toss with the tomatoes, celery, onion and eggs. Pile on the lettuce, beside the rice.
 - title: Thai grapefruit and toasted coconut salad
   description: Yam som-o made with pink grapefruit, cashews, crisp shallots and rice noodles.
@@ -367,7 +367,7 @@
     mint: 12
   steps:
     - Boil the noodles for 2 minutes, rinse and drain.
-    - Toast the cashews in a dry pan over medium heat for 3 minutes, add the coconut for 1 more and tip out. Fry the shallot in the oil for 6 minutes, until crisp.
+    - Toast the cashews in a dry pan over medium heat for 3 minutes, add the coconut for 1 minute more and tip out. Fry the shallot in the oil for 6 minutes, until crisp.
     - Dissolve the palm sugar and salt in the lime juice with the chilli flakes.
     - Toss gently with the noodles, grapefruit, mint, cashews and coconut and scatter the shallot over.
 - title: Khao yam (southern Thai herb rice)
@@ -438,7 +438,7 @@
     chilli-oil: 12
   steps:
     - Boil the water with the lemongrass, galangal and lime leaves for 8 minutes, then scoop them out.
-    - Add the mushrooms, tomato, tofu, tamari and sugar and simmer for 5 minutes. Boil the noodles separately for 4 minutes and drain into bowls.
+    - Add the mushrooms, tomato, tofu, tamari and sugar and simmer for 5 minutes. Meanwhile boil the noodles for 4 minutes and drain into bowls.
     - Take the soup off the heat, add the lime juice and chilli oil and ladle over the noodles.
 - title: Tom kha with mushrooms
   description: A gentle, tangy coconut soup perfumed with plenty of galangal, served with rice.
@@ -484,7 +484,7 @@
     nori: 3, torn
   steps:
     - Pound the coriander stalks, garlic and white pepper and fry in the oil over medium heat for 1 minute.
-    - Add the stock, water and carrot and simmer for 5 minutes, then the cabbage for 3.
+    - Add the stock, water and carrot and simmer for 5 minutes, then the cabbage for 3 minutes.
     - Slide in the noodles and tofu and cook for 3 minutes, until the noodles are clear. Add the nori and coriander leaves.
 - title: Thai pumpkin and red lentil soup
   description: A thick, smooth soup warmed with red curry paste and sharpened with lime.
@@ -637,7 +637,7 @@
     water-spinach: 120, cut into lengths
   steps:
     - Soak the noodles for 10 minutes. Mix the sriracha, miso, vinegar, sugar, garlic and sesame seeds.
-    - Brown the tofu in the oil over high heat for 5 minutes, then add the cabbage and water spinach for 2.
+    - Brown the tofu in the oil over high heat for 5 minutes, then add the cabbage and water spinach for 2 minutes.
     - Add the drained noodles and half the sauce and toss for 3 minutes, until they soften in the vegetable juices. Spoon the remaining sauce over.
 - title: Lemongrass lentil lettuce cups
   description: Warm lentils and brown rice with lemongrass, lime and mint in crisp leaves.

@@ -18,7 +18,7 @@
     tamari: 14
     thai-basil: 25
   steps:
-    - Boil a third of the coconut milk over medium heat for 4 minutes, until thick, and fry the curry paste in it for 2.
+    - Boil a third of the coconut milk over medium heat for 4 minutes, until thick, and fry the curry paste in it for 2 minutes.
     - Add the remaining coconut milk, water, aubergine, lime leaves, palm sugar and tamari and simmer for 10 minutes.
     - Meanwhile boil the rice for 10 minutes and drain.
     - Add the tofu and bamboo shoots to the curry for 5 minutes, until the aubergine is soft. Stir in the basil and serve with the rice.
@@ -42,7 +42,7 @@
   steps:
     - Fry the curry paste in the coconut oil over medium heat for 2 minutes, until it darkens.
     - Stir in the coconut milk and water, add the pumpkin and chickpeas and simmer for 15 minutes, until the pumpkin yields to a spoon.
-    - Boil the rice for 10 minutes and drain.
+    - Meanwhile boil the rice for 10 minutes and drain.
     - Wilt the spinach into the curry, add the lime juice and spoon beside the rice.
 - title: Massaman curry with potatoes and peanuts
   description: A rich, mild southern curry with cinnamon, cardamom, tamarind and tender soya chunks.
@@ -70,7 +70,7 @@
     - Soak the soya chunks for 10 minutes and squeeze dry.
     - Fry the curry paste, cinnamon, cardamom and cumin in the thick top of the coconut milk over medium heat for 4 minutes, until the fat separates.
     - Add the soya chunks, potatoes, onion, peanuts, water, salt and remaining coconut milk and simmer for 28 minutes, until the potatoes are soft.
-    - Boil the rice for 10 minutes and drain. Balance the curry with the tamarind and palm sugar and serve together.
+    - Meanwhile boil the rice for 10 minutes and drain. Balance the curry with the tamarind and palm sugar and serve together.
 - title: Tempeh panang curry
   description: Golden tempeh in a thick, peanutty sauce finished with threads of lime leaf.
   cuisine: thai
@@ -116,7 +116,7 @@
     sugar: 14
   steps:
     - Cook the curry paste in a ladle of the coconut milk over medium heat for 3 minutes. Add the rest with the water, carrot and salt and simmer for 6 minutes.
-    - Add the cauliflower and beans and cook for 10 minutes, until the stalks are tender. Boil the rice for 10 minutes and drain.
+    - Add the cauliflower and beans and cook for 10 minutes, until the stalks are tender. Meanwhile boil the rice for 10 minutes and drain.
     - Dissolve the sugar in the vinegar, toss with the cucumber and shallot and serve alongside the curry and rice.
 - title: Jungle curry
   description: A thin, ferociously hot curry with no coconut, crowded with vegetables and basil.
@@ -141,7 +141,7 @@
   steps:
     - Boil the rice for 10 minutes and drain.
     - Fry the curry paste, chilli and galangal in the oil over medium heat for 2 minutes, until the fumes catch your throat.
-    - Add the water and aubergine and boil for 6 minutes, then the green beans, bamboo shoots, tofu and tamari for 5.
+    - Add the water and aubergine and boil for 6 minutes, then the green beans, bamboo shoots, tofu and tamari for 5 minutes.
     - Push the basil under the surface and serve with the rice.
 - title: Gaeng som (sour vegetable curry)
   description: A sharp orange tamarind broth thickened with pounded white beans, full of papaya and greens.
@@ -165,7 +165,7 @@
     jasmine-rice-dry: 120
   steps:
     - Soak the chillies for 10 minutes, then blend with the shallot, turmeric, salt, a third of the cannellini beans and a little of the water.
-    - Bring the paste to the boil with the remaining water and simmer the papaya in it for 8 minutes. Boil the rice for 10 minutes and drain.
+    - Bring the paste to the boil with the remaining water and simmer the papaya in it for 8 minutes. Meanwhile boil the rice for 10 minutes and drain.
     - Add the yardlong beans, cabbage and whole cannellini and cook for 5 minutes, until tender.
     - Season with the tamarind and palm sugar so that sourness leads, and serve with the rice.
 - title: Gaeng hang lay (northern ginger curry)
@@ -194,7 +194,7 @@
     - Brown the mushrooms in the oil over high heat for 8 minutes. Lower the heat and fry the curry paste, garam masala and turmeric with them for 2 minutes.
     - Add the shallots, garlic, ginger, beans, water, tamarind, palm sugar and salt.
     - Simmer uncovered for 30 minutes, until the garlic is soft and red oil pools on top.
-    - Boil the rice for 10 minutes, drain and serve with the curry.
+    - Meanwhile boil the rice for 10 minutes, drain and serve with the curry.
 - title: Choo chee tofu
   description: Crisp tofu steaks under a spoonful of thick, sizzled red curry cream.
   cuisine: thai
@@ -214,7 +214,7 @@
     palm-sugar: 10
     lime-leaves: 2, cut into threads
   steps:
-    - Boil the rice for 10 minutes, steaming the asparagus over it for the last 4, and drain.
+    - Boil the rice for 10 minutes, steaming the asparagus over it for the last 4 minutes, and drain.
     - Dust the tofu with the rice flour and fry in the oil over medium-high heat for 4 minutes a side. Move to plates.
     - Fry the curry paste in half the coconut cream for 3 minutes, until it sputters. Add the water, palm sugar and remaining cream and boil for 2 minutes.
     - Pour over the tofu, top with the lime leaves and serve with the rice and asparagus.
@@ -240,7 +240,7 @@
   steps:
     - Toast a spoonful of the rice over medium heat for 5 minutes and grind it. Boil the remainder for 10 minutes and drain.
     - Pound the lemongrass, shallot and chilli coarsely and fry in the oil for 2 minutes.
-    - Add the stock, water and squash and simmer for 8 minutes. Add the cabbage, beans and ground rice and cook for 5, until lightly thickened.
+    - Add the stock, water and squash and simmer for 8 minutes. Add the cabbage, beans and ground rice and cook for 5 minutes, until lightly thickened.
     - Stir in the dill off the heat and serve with the rice.
 - title: Gaeng liang (peppery squash soup)
   description: An old-fashioned vegetable soup that takes its heat from white peppercorns and shallots.
@@ -263,7 +263,7 @@
   steps:
     - Boil the rice for 25 minutes and drain.
     - Meanwhile pound the shallot, white pepper and miso to a paste and dissolve it in the water over medium heat.
-    - Simmer the pumpkin in the broth for 7 minutes, then add the courgette, sweetcorn and edamame for 5, until all are tender.
+    - Simmer the pumpkin in the broth for 7 minutes, then add the courgette, sweetcorn and edamame for 5 minutes, until all are tender.
     - Throw in the basil and serve with the rice.
 - title: Red curry with seitan and pineapple
   description: The roast duck curry of Thai restaurants, made with five-spiced seitan, fruit and tomatoes.
@@ -335,7 +335,7 @@
     lime: 40, in wedges
   steps:
     - Soak the noodles in warm water for 20 minutes, until bendy. Stir the tamarind, palm sugar, tamari and water together.
-    - Fry the tofu in the oil over high heat for 5 minutes and the shallot for 1 more.
+    - Fry the tofu in the oil over high heat for 5 minutes and the shallot for 1 minute more.
     - Add the drained noodles and sauce and toss for 3 minutes, until it is absorbed and the noodles are tender.
     - Fold in the beansprouts and chives for 1 minute and serve with the peanuts and lime.
 - title: Pad see ew
@@ -404,7 +404,7 @@
     white-vinegar: 15
   steps:
     - Boil the noodles for 5 minutes, drain and toss with the soy sauce. Sear in half the oil over high heat for 3 minutes and divide between deep plates.
-    - Fry the mushrooms, tofu and garlic in the remaining oil for 4 minutes. Add the miso, most of the water and the Chinese broccoli and simmer for 3.
+    - Fry the mushrooms, tofu and garlic in the remaining oil for 4 minutes. Add the miso, most of the water and the Chinese broccoli and simmer for 3 minutes.
     - Stir in the tapioca flour mixed with the remaining water and boil until stretchy. Pour over the noodles and sprinkle with the vinegar.
 - title: Tofu pad krapow
   description: Crumbled tofu fried hard with chilli, green beans and basil, heaped on jasmine rice.
@@ -446,7 +446,7 @@
     tofu-puffs: 140, halved
     lime-leaves: 3, shredded
   steps:
-    - Boil the rice for 10 minutes and the green beans for 3, and drain separately.
+    - Boil the rice for 10 minutes and the green beans for 3 minutes, and drain separately.
     - Fry the curry paste in the oil over medium heat for 2 minutes, then melt in the palm sugar with the water.
     - Add the beans, tofu puffs and lime leaves and toss on high for 3 minutes, until coated and dry. Serve with the rice.
 - title: Pad khing (ginger and mushroom stir-fry)
@@ -469,8 +469,8 @@
     water: 70
     spring-onion: 40, cut into lengths
   steps:
-    - Soak the wood ear for 15 minutes and tear it up. Boil the rice for 10 minutes and drain.
-    - Fry the ginger in the oil over medium-high heat for 1 minute, then add the seitan, chestnut mushrooms and onion for 5.
+    - Soak the wood ear for 15 minutes and tear it up. Meanwhile boil the rice for 10 minutes and drain.
+    - Fry the ginger in the oil over medium-high heat for 1 minute, then add the seitan, chestnut mushrooms and onion for 5 minutes.
     - Add the wood ear and the miso mixed with the sugar and water and bubble for 3 minutes. Toss in the spring onion and serve with the rice.
 - title: Thai cashew tofu with dried chillies
   description: Crisp tofu, toasted cashews and smoky chillies in a sweet tamarind glaze.
@@ -493,7 +493,7 @@
     soy-sauce: 18
   steps:
     - Boil the rice for 10 minutes and drain. Fry the cashews and chillies in the oil over medium-low heat for 2 minutes, until the nuts colour, and scoop out.
-    - Toss the tofu in the cornflour and fry on medium-high for 7 minutes. Add the onion and yellow pepper for 2.
+    - Toss the tofu in the cornflour and fry on medium-high for 7 minutes. Add the onion and yellow pepper for 2 minutes.
     - Stir in the sweet chilli sauce, tamarind and soy sauce, return the cashews and chillies and serve with the rice.
 - title: Thai basil aubergine
   description: Soft wedges of aubergine in salty bean sauce with garlic and aniseedy basil.
@@ -583,7 +583,7 @@
     water: 45
     chilli-flakes: 1
   steps:
-    - Boil the eggs for 7 minutes, cool, peel and dry well. Boil the rice for 10 minutes, adding the broccoli for the last 3, and drain.
+    - Boil the eggs for 7 minutes, cool, peel and dry well. Boil the rice for 10 minutes, adding the broccoli for the last 3 minutes, and drain.
     - Fry the shallot in the oil over medium heat for 6 minutes, until crisp, and lift out. Roll the eggs in the hot oil for 3 minutes, until golden.
     - Boil the palm sugar, tamarind, soy sauce and water for 2 minutes to a syrup.
     - Halve the eggs over the rice and broccoli and top with the syrup, shallot and chilli flakes.
@@ -611,7 +611,7 @@
     cucumber: 250, sliced
   steps:
     - Fry the shallot in the oil over medium heat for 9 minutes, until brown, and remove half.
-    - Stir in the curry powder, turmeric, cinnamon and rice, then the chickpeas, water and salt. Cover and cook on low for 15 minutes and rest for 10.
+    - Stir in the curry powder, turmeric, cinnamon and rice, then the chickpeas, water and salt. Cover and cook on low for 15 minutes and rest for 10 minutes.
     - Blend the mint, chilli, vinegar and sugar to a thin sauce.
     - Fluff the rice and serve with the reserved shallot, the cucumber and the sauce.
 - title: Khao man tofu (ginger rice with chilli sauce)
@@ -636,7 +636,7 @@
     coriander: 8
   steps:
     - Fry the garlic and half the ginger in the oil over medium heat for 2 minutes and stir in the rice until shiny.
-    - Add the water, lay the tofu on top, cover and cook on low for 14 minutes. Rest for 8.
+    - Add the water, lay the tofu on top, cover and cook on low for 14 minutes. Rest for 8 minutes.
     - Mix the miso, kecap manis, chilli, lime juice and remaining ginger.
     - Serve the tofu on domes of rice with the sauce, cucumber and coriander.
 - title: Khanom jeen nam ya (noodles in curry sauce)
@@ -662,7 +662,7 @@
   steps:
     - Simmer the lemongrass, galangal, shallot and chillies in the water for 10 minutes, then blend until smooth.
     - Add the chickpeas and pulse to a flaky texture. Return to the pan with the coconut milk and salt and simmer for 8 minutes.
-    - Boil the noodles for 3 minutes, rinse and wind into nests.
+    - Meanwhile boil the noodles for 3 minutes, rinse and wind into nests.
     - Ladle the sauce over and top with the raw cabbage, mangetout and basil.
 - title: Nam prik ong with lentils
   description: A northern tomato and chilli relish as thick as ragu, with rice and vegetables for scooping.
@@ -685,7 +685,7 @@
   steps:
     - Soak the chillies for 10 minutes and pound with the shallot, garlic and salt.
     - Fry the paste in the oil over medium heat for 2 minutes. Add the tomatoes and lentils and cook for 12 minutes, crushing the tomatoes, until thick.
-    - Meanwhile boil the rice for 10 minutes and the green beans for 4.
+    - Meanwhile boil the rice for 10 minutes and the green beans for 4 minutes.
     - Serve the relish with the drained rice, beans and cucumber.
 - title: Pad fak thong (pumpkin and egg stir-fry)
   description: Tender squash coated in soft egg and basil, a sweet and mild family dish.

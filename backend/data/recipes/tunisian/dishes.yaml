@@ -293,7 +293,7 @@
     couscous-dry: 280
   steps:
     - Blister the chillies in the oil over medium heat for 3 minutes and set aside. Fry the onion, tomato purée, harissa and ground coriander in the same pot for 6 minutes.
-    - Add the water, salt, potatoes and carrots and simmer for 15 minutes, then the pumpkin and chickpeas for 15 more.
+    - Add the water, salt, potatoes and carrots and simmer for 15 minutes, then the pumpkin and chickpeas for 15 minutes more.
     - Ladle the red, oily top of the broth over the couscous until just covered. Cover for 10 minutes and fluff.
     - Arrange the vegetables, chickpeas and chillies on top and moisten with more broth.
 - title: Farfoucha, couscous with fennel and dill

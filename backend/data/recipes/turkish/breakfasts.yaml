@@ -117,7 +117,7 @@
   steps:
     - Grind the walnuts and garlic to coarse crumbs in a small processor.
     - Add the roasted peppers, tomato purée, cumin, fenugreek and oil and pulse to a stiff paste.
-    - Toast the bread, spread it thickly and overlap the cucumber on top.
+    - Toast the bread until golden, spread it thickly and overlap the cucumber on top.
 - title: Nohut dürümü, Antep chickpea wrap
   description: Gaziantep's early-morning wrap of hot crushed chickpeas, cumin and parsley salad.
   cuisine: turkish

@@ -20,7 +20,7 @@
     - Peel the aubergines in stripes, rub with a third of the oil and roast at 200°C (400°F) for 30 minutes.
     - Stew the onions and garlic in the remaining oil over medium-low heat for 18 minutes. Add the tomatoes, sugar and salt and cook for 6 minutes.
     - Slit the aubergines, ease them open and fill generously. Pour the water around and bake for 30 minutes, until completely soft.
-    - Boil the bulgur for 10 minutes and drain. Serve the aubergines lukewarm on top, with the parsley.
+    - Meanwhile, boil the bulgur for 10 minutes and drain. Serve the aubergines lukewarm on top, with the parsley.
 - title: Kuru fasulye with rice
   description: Turkey's beloved white bean stew, simmered from dry until the sauce turns creamy.
   cuisine: turkish
@@ -43,7 +43,7 @@
     - Soak the beans for 8 hours and drain. Boil hard in a fresh panful for 10 minutes and drain again.
     - Soften the onion and green pepper in the oil over medium heat for 8 minutes, then fry the tomato purée and paprika for 2 minutes.
     - Add the beans, dried chillies and water, cover and simmer on low for 75 minutes, until buttery. Add the salt near the end.
-    - Boil the rice for 12 minutes, drain and ladle the beans over it.
+    - Meanwhile, boil the rice for 12 minutes, drain and ladle the beans over it.
 - title: Türlü, baked summer vegetables
   description: A big dish of aubergine, courgette, beans and potato baked slowly in their own juices.
   cuisine: turkish
@@ -89,7 +89,7 @@
     white-rice-dry: 190
   steps:
     - Rub the aubergines with half the oil and roast at 210°C (410°F) for 28 minutes. Boil the lentils for 20 minutes and drain.
-    - Brown the onion and garlic in the remaining oil over medium heat for 8 minutes. Add the lentils, black pepper, salt and half the tomato purée.
+    - Meanwhile, brown the onion and garlic in the remaining oil over medium heat for 8 minutes. Add the lentils, black pepper, salt and half the tomato purée.
     - Split and fill the aubergines and top with the tomato and chilli. Whisk the remaining purée into the water and pour it around.
     - Bake for 25 minutes, until the chilli blisters. Meanwhile, boil the rice for 12 minutes and drain it to serve alongside.
 - title: Nohutlu pilav, street-cart chickpea rice
@@ -276,7 +276,7 @@
     dried-thyme: 1
   steps:
     - Stir the bulgur in a third of the oil for 1 minute. Add the water, lentils and half the salt, cover and cook on low for 13 minutes.
-    - Fry the mushrooms in the remaining oil over high heat for 6 minutes, until their juices have gone.
+    - Meanwhile, fry the mushrooms in the remaining oil over high heat for 6 minutes, until their juices have gone.
     - Add the red pepper and garlic for 3 minutes, then the tomato, thyme and remaining salt for 5 minutes, until saucy. Serve with the pilaf.
 - title: Kapuska, spicy cabbage stew
   description: Winter cabbage stewed until sweet with chilli, tomato, beans and a handful of bulgur.
@@ -366,7 +366,7 @@
   steps:
     - Layer the onion, green beans and tomato in a wide pan. Add the sugar, half the salt and three-quarters of the oil.
     - Cover tightly and cook on low for 45 minutes without stirring, until the beans are limp and sweet.
-    - Toast the orzo in the remaining oil over medium heat until half the grains are brown. Add the water, chickpeas and remaining salt, cover and cook on low for 12 minutes.
+    - Meanwhile, toast the orzo in the remaining oil over medium heat until half the grains are brown. Add the water, chickpeas and remaining salt, cover and cook on low for 12 minutes.
     - Serve the beans warm with the pilaf.
 - title: Tepsi böreği with leek and cheese
   description: A tray of filo softened with milk and egg, layered with sweet leeks and white cheese.
@@ -436,7 +436,7 @@
     - Process the seitan to a mince, then pulse in the beans, red pepper, gram flour, chilli flakes, smoked paprika and half the oil until it clumps.
     - Squeeze along flat skewers, pinching ridges as you go, and brush with the remaining oil.
     - Grill on high on a lined tray with the tomatoes for 14 minutes, turning once, until firm and charred in places.
-    - Boil the bulgur for 10 minutes and drain. Toss the red onion with the sumac and serve both with the kebabs.
+    - Meanwhile, boil the bulgur for 10 minutes and drain. Toss the red onion with the sumac and serve both with the kebabs.
 - title: Nohut yemeği, Turkish chickpea stew
   description: Chickpeas and potato in a simple, glossy red pepper gravy.
   cuisine: turkish

@@ -348,7 +348,7 @@
     dill: 10, chopped
   steps:
     - Knead the flour, water, half the salt and a splash of the oil until smooth. Rest for 30 minutes.
-    - Boil the potato for 15 minutes and drain. Fry the onions in the remaining oil over medium heat for 18 minutes, then mash a third into the potato with the black pepper and remaining salt.
+    - Meanwhile, boil the potato for 15 minutes and drain. Fry the onions in the remaining oil over medium heat for 18 minutes, then mash a third into the potato with the black pepper and remaining salt.
     - Roll the dough thinly, cut rounds with a glass, fill and pinch firmly into half-moons.
     - Boil in batches for 3 minutes after they float. Toss with the remaining onions and the dill.
 - title: Holubtsi with buckwheat and mushrooms
@@ -546,7 +546,7 @@
   steps:
     - Brown the tempeh in the oil over medium-high heat for 7 minutes. Add the onion and beetroot and fry for 6 minutes.
     - Stir in the rye flour, then the apple juice, water, vinegar and salt. Cover and simmer for 32 minutes, until the beetroot is tender.
-    - Boil the millet for 15 minutes and drain. Stir the horseradish into the braise and serve on top.
+    - Meanwhile, boil the millet for 15 minutes and drain. Stir the horseradish into the braise and serve on top.
 - title: Nalysnyky with curd cheese and dill
   description: Thin pancakes rolled around dill curd cheese and baked in a little cream.
   cuisine: ukrainian
@@ -586,7 +586,7 @@
     onion: 130, sliced
     red-pepper: 160, sliced
   steps:
-    - Boil the potato for 13 minutes, adding the beans and peas for the last 3, and drain lightly.
+    - Boil the potato for 13 minutes, adding the beans and peas for the last 3 minutes, and drain lightly.
     - Meanwhile, fry the onion and red pepper in the oil over medium heat for 12 minutes. Grind the poppy seeds.
     - Pound the potato, beans and peas with the poppy seeds and salt and top with the fried vegetables.
 - title: Pampushky, garlic rolls

@@ -100,7 +100,7 @@
     salt: 3
   steps:
     - Boil the peanuts for 30 minutes, until tender, and drain.
-    - Put them in a heavy pan with the rice, water and coconut milk. Bring to a simmer, cover, cook on the lowest heat for 15 minutes and rest for 10.
+    - Put them in a heavy pan with the rice, water and coconut milk. Bring to a simmer, cover, cook on the lowest heat for 15 minutes and rest for 10 minutes.
     - Toast the sesame seeds for 3 minutes, crush with the sugar and salt and sprinkle thickly over the rice.
 - title: Banh trang nuong (grilled rice paper)
   description: Da Lat's crackling night-market snack, spread with egg and spring onion.
@@ -285,7 +285,7 @@
     lime-juice: 28
   steps:
     - Whisk the rice flour, turmeric, coconut milk, sparkling water and salt and rest for 20 minutes.
-    - For each crepe, sear a few mushrooms in a little oil over high heat, then pour in a thin layer of batter and swirl.
+    - For each crepe, sear a few mushrooms in a little oil over high heat for 1 minute, then pour in a thin layer of batter and swirl.
     - Add some mung beans and beansprouts and cover for 2 minutes. Uncover, trickle oil round the rim and cook on medium for 3 minutes, until crisp, then fold.
     - Wrap pieces in the lettuce with the mint and dip in the sweet chilli sauce mixed with the lime juice.
 - title: Goi bap cai (Vietnamese cabbage salad)
@@ -402,7 +402,7 @@
     mint: 10
   steps:
     - Boil the noodles for 3 minutes, drain without rinsing and press in a small box under a weight for 20 minutes. Cut into squares.
-    - Fry the tofu in the oil over medium-high heat for 10 minutes, turning, until crisp outside and soft inside.
+    - Meanwhile fry the tofu in the oil over medium-high heat for 10 minutes, turning, until crisp outside and soft inside.
     - Blend the pineapple, miso, lime juice and chilli until foamy.
     - Lay out the tofu, noodles, cucumber, basil and mint and dip a little of each together.
 - title: Canh chua (sweet and sour tamarind soup)
@@ -427,8 +427,8 @@
     beansprouts: 140
   steps:
     - Boil the rice for 10 minutes and drain. Fry the garlic in the oil over medium-low heat for 2 minutes, until golden, and spoon it out.
-    - Add the tomato and pineapple to the pan for 2 minutes, then the water, tamarind, sugar and salt, and simmer for 6.
-    - Add the okra and tofu for 3 minutes and the beansprouts for 1. Top with the garlic and serve with the rice.
+    - Add the tomato and pineapple to the pan for 2 minutes, then the water, tamarind, sugar and salt, and simmer for 6 minutes.
+    - Add the okra and tofu for 3 minutes and the beansprouts for 1 minute. Top with the garlic and serve with the rice.
 - title: Canh bi do (pumpkin and peanut soup)
   description: A temple soup of soft pumpkin in broth made milky with crushed raw peanuts.
   cuisine: vietnamese
@@ -472,7 +472,7 @@
   steps:
     - Simmer the water, daikon, carrot, apple, shiitake and salt uncovered for 35 minutes. Discard the apple and add the tofu puffs for 5 minutes.
     - Fry the garlic in the oil over low heat for 4 minutes, until pale gold.
-    - Boil the noodles for 4 minutes, drain and toss with the garlic and its oil.
+    - Meanwhile boil the noodles for 4 minutes, drain and toss with the garlic and its oil.
     - Top with the celery and chives and ladle on the broth with its vegetables.
 - title: Mien xao (glass noodles with mushrooms)
   description: Peppery stir-fried glass noodles with shiitake, kohlrabi and edamame.
@@ -494,7 +494,7 @@
     coriander: 10
   steps:
     - Soak the noodles for 10 minutes and drain.
-    - Fry the shallot and shiitake in the oil over high heat for 4 minutes, then the kohlrabi and edamame for 3.
+    - Fry the shallot and shiitake in the oil over high heat for 4 minutes, then the kohlrabi and edamame for 3 minutes.
     - Lower the heat, add the noodles, tamari and water and lift with chopsticks for 3 minutes, until clear and separate. Finish with the pepper and coriander.
 - title: Banh canh (thick noodle soup)
   description: Fat, chewy hand-cut tapioca noodles in a lightly thickened mushroom and carrot broth.
@@ -517,7 +517,7 @@
     black-pepper: 1
   steps:
     - Boil the water and stir enough of it into the rice flour and tapioca flour to form a firm dough. Knead, roll out pencil thick and cut into strips.
-    - Fry the leek, mushrooms and paprika in the oil over medium heat for 5 minutes. Add the carrot, stock and remaining water and simmer for 10.
+    - Fry the leek, mushrooms and paprika in the oil over medium heat for 5 minutes. Add the carrot, stock and remaining water and simmer for 10 minutes.
     - Drop in the noodles and peas and cook for 6 minutes, until the noodles float and turn translucent. Season with the pepper.
 - title: Com do (Vietnamese red rice) with egg
   description: Buttery tomato and garlic rice with a fried egg and peppery watercress.

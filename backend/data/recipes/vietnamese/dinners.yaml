@@ -24,7 +24,7 @@
   steps:
     - Blacken the onion and ginger cut side down in a dry stockpot over high heat for 7 minutes. Add the star anise, cinnamon and coriander seeds for the last minute.
     - Add the water, shiitake and carrot and simmer for 45 minutes. Strain, keep the mushrooms and carrot, and season the broth with the tamari.
-    - Fry the tofu in the oil over medium-high heat for 4 minutes a side. Boil the noodles for 5 minutes, with the beansprouts for the last one.
+    - Fry the tofu in the oil over medium-high heat for 4 minutes a side. Meanwhile boil the noodles for 5 minutes, with the beansprouts for the last minute.
     - Fill bowls with noodles, sprouts, tofu, carrot and sliced shiitake, pour on boiling broth and add the basil and lime.
 - title: Bun Hue chay (spicy lemongrass noodle soup)
   description: Round noodles in a bold lemongrass and pineapple broth capped with red chilli oil.
@@ -49,9 +49,9 @@
     mint: 16
   steps:
     - Mince the tender cores of the lemongrass and bruise the rest. Simmer the bruised stalks with the water, pineapple and daikon for 30 minutes, then remove them.
-    - Fry the minced lemongrass and shallot in the oil over medium heat for 4 minutes. Add the chilli flakes and mushrooms for 4 more.
+    - Fry the minced lemongrass and shallot in the oil over medium heat for 4 minutes. Add the chilli flakes and mushrooms for 4 minutes more.
     - Tip into the broth with the tofu puffs, simmer for 5 minutes and whisk in the miso.
-    - Boil the noodles for 8 minutes, drain, cover with soup and top with the cabbage and mint.
+    - Meanwhile boil the noodles for 8 minutes, drain, cover with soup and top with the cabbage and mint.
 - title: Bun rieu chay (tomato and tofu noodle soup)
   description: A tangy tomato broth with soft rafts of curd made from soya milk right in the pot.
   cuisine: vietnamese
@@ -74,9 +74,9 @@
     water-spinach: 140, shredded
   steps:
     - Bring the soya milk just to the boil, stir in the vinegar once and leave off the heat for 10 minutes, until curds float.
-    - Fry the shallot, mushrooms and tomato in the oil over medium heat for 6 minutes. Add the water, tamarind, salt and tofu puffs and simmer for 10.
+    - Fry the shallot, mushrooms and tomato in the oil over medium heat for 6 minutes. Add the water, tamarind, salt and tofu puffs and simmer for 10 minutes.
     - Slide in the curds with their whey and heat gently for 3 minutes without stirring.
-    - Boil the noodles and water spinach for 3 minutes, drain and ladle the soup over.
+    - Meanwhile boil the noodles and water spinach for 3 minutes, drain and ladle the soup over.
 - title: Mi Quang (turmeric noodles)
   description: Wide yellow noodles with just a ladle of intense squash broth, peanuts and crisp rice paper.
   cuisine: vietnamese
@@ -98,9 +98,9 @@
     salad-leaves: 70
     roasted-peanuts: 26, crushed
   steps:
-    - Brown the tofu in the oil over medium-high heat for 6 minutes, then add the shallot and half the turmeric for 2.
+    - Brown the tofu in the oil over medium-high heat for 6 minutes, then add the shallot and half the turmeric for 2 minutes.
     - Add the squash, tomato, water and soy sauce and simmer for 15 minutes, until the squash starts to thicken the broth.
-    - Boil the noodles with the remaining turmeric for 6 minutes and drain. Toast the rice paper in a dry pan until white and puffed.
+    - Meanwhile boil the noodles with the remaining turmeric for 6 minutes and drain. Toast the rice paper in a dry pan until white and puffed.
     - Put the noodles on the salad leaves, half cover with the broth and tofu, and add the peanuts and broken rice paper.
 - title: Bun cha with tempeh patties
   description: Caramelised patties in a bowl of warm sweet-sour dressing, with noodles and herbs to dunk.
@@ -127,7 +127,7 @@
   steps:
     - Steam the tempeh for 8 minutes. Pulse with the shallot, garlic, tapioca flour, pepper, half the tamari and a third of the sugar, and press into small patties.
     - Warm the water with the vinegar and the remaining tamari and sugar and add the kohlrabi.
-    - Fry the patties in the oil over medium heat for 4 minutes a side, until dark. Boil the noodles for 3 minutes and rinse.
+    - Fry the patties in the oil over medium heat for 4 minutes a side, until dark. Meanwhile boil the noodles for 3 minutes and rinse.
     - Drop the patties into bowls of the dressing and dip in the noodles, lettuce and mint.
 - title: Cao lau (Hoi An five-spice noodles)
   description: Thick, chewy noodles with five-spice braised tofu, peppery leaves and crunchy croutons.
@@ -152,7 +152,7 @@
   steps:
     - Fry the wrapper squares in the oil over medium-high heat for 1 minute, until blistered, and lift out. Brown the tofu in the same pan for 3 minutes a side.
     - Add the garlic, five-spice, soy sauce, sugar and water and simmer for 8 minutes, until halved. Slice the tofu.
-    - Boil the udon for 9 minutes, adding the beansprouts for the last one, and drain.
+    - Meanwhile boil the udon for 9 minutes, adding the beansprouts for the last minute, and drain.
     - Top with the tofu, rocket, basil and croutons and moisten with the braising juices.
 - title: Vietnamese tofu in tomato sauce
   description: Dau sot ca chua, the weeknight staple of fried tofu simmered in fresh tomatoes.
@@ -195,7 +195,7 @@
     garlic: 10, minced
     coconut-water: 80
   steps:
-    - Boil the rice for 10 minutes and the okra for 3, and drain. Toss the seitan with the curry powder and sugar.
+    - Boil the rice for 10 minutes and the okra for 3 minutes, and drain. Toss the seitan with the curry powder and sugar.
     - Fry the seitan in the oil over medium-high heat for 4 minutes. Add the lemongrass, chilli and garlic and stir for 3 minutes, until golden.
     - Add the coconut water and cook until it has gone and the pan is frying again. Serve with the rice and okra.
 - title: Nam kho tieu (caramel pepper mushrooms)
@@ -220,7 +220,7 @@
     - Melt the sugar in the oil in a heavy pot over medium heat for 3 minutes, until the colour of strong tea.
     - Add the shallot and mushrooms, standing back, and stir for 3 minutes.
     - Add the tofu puffs, tamari, coconut water and pepper and simmer for 15 minutes, until dark and sticky.
-    - Boil the rice for 10 minutes, drain and serve with the mushrooms and cucumber.
+    - Meanwhile boil the rice for 10 minutes, drain and serve with the mushrooms and cucumber.
 - title: Ca ri chay (Vietnamese sweet potato curry)
   description: A mild, soupy lemongrass curry of sweet potato, taro and tofu, with baguette for dipping.
   cuisine: vietnamese
@@ -270,7 +270,7 @@
     - Soak the soya chunks for 10 minutes, squeeze and rub with the five-spice and tamari.
     - Brown them with the onion in the oil over medium-high heat for 7 minutes and stir in the tomato puree.
     - Add the lemongrass, star anise, carrot, coconut water and water and simmer for 30 minutes, until the carrot is very tender. Remove the whole aromatics.
-    - Boil the noodles for 5 minutes, drain and cover with the stew and basil.
+    - Meanwhile boil the noodles for 5 minutes, drain and cover with the stew and basil.
 - title: Turmeric and dill tofu with noodles
   description: Hanoi's cha ca with tofu, sizzled under a mountain of dill and spring onion.
   cuisine: vietnamese
@@ -339,7 +339,7 @@
     garlic: 5, minced
   steps:
     - Prick the aubergines and char under a hot grill for 18 minutes, turning, until soft to the stalk. Strip off the skin.
-    - Boil the rice for 10 minutes, add the mung beans for a moment to heat, and drain.
+    - Meanwhile boil the rice for 10 minutes, add the mung beans for a moment to heat, and drain.
     - Put the spring onion and salt in a heatproof bowl and pour on the oil, heated until it shimmers.
     - Open the aubergines over the rice and spoon on the onion oil, then the sweet chilli sauce mixed with the lime juice and garlic.
 - title: Com tam chay (rice with shredded tofu)
@@ -363,7 +363,7 @@
     cucumber: 120, sliced
     tomato: 120, sliced
   steps:
-    - Boil the rice for 10 minutes and the noodles for 3. Drain both and chop the noodles.
+    - Boil the rice for 10 minutes and the noodles for 3 minutes. Drain both and chop the noodles.
     - Toast the rice flour in a dry pan over medium heat for 4 minutes, until fawn, and tip into a bowl.
     - Fry the tofu in half the oil for 3 minutes a side and shred it. Fry the potato in the rest for 7 minutes, until crisp, then toss both with the noodles and toasted flour.
     - Heap on the rice with the cucumber and tomato. Mix the tamari, lime juice, sugar and water and spoon over.
@@ -389,7 +389,7 @@
     - Soak the wood ear and noodles for 15 minutes and chop finely. Halve the tomatoes and scoop out the pulp, saving it.
     - Mix the tofu, wood ear, noodles, shallot, cornflour, pepper and half the soy sauce and pack into the shells.
     - Fry filling side down in the oil over medium heat for 5 minutes, until browned. Turn, add the pulp and remaining soy sauce, cover and simmer for 10 minutes.
-    - Boil the rice for 11 minutes, drain and serve with the tomatoes and their sauce.
+    - Meanwhile boil the rice for 11 minutes, drain and serve with the tomatoes and their sauce.
 - title: Lagu chay (Vietnamese white bean stew)
   description: The French-influenced wedding ragout of beans, potato and carrot in tomato and coconut water.
   cuisine: vietnamese

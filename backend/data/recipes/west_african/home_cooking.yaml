@@ -11,7 +11,7 @@
     scotch-bonnet: 5
     water: 130
     salt: 3
-    sunflower-oil: 45
+    sunflower-oil: 45, absorbed in frying, plus extra for shallow-frying
   steps:
     - Soak the beans for 2 hours, rub between your palms and float off the skins.
     - Blend with the onion, scotch bonnet and water until smooth, add the salt and whisk for 4 minutes, until light.
@@ -54,7 +54,7 @@
     egg: 165, beaten
   steps:
     - Boil the yam for 18 minutes, until a fork slides through.
-    - Fry the onion, tomato, scotch bonnet, thyme and salt in the oil over medium heat for 7 minutes.
+    - Meanwhile fry the onion, tomato, scotch bonnet, thyme and salt in the oil over medium heat for 7 minutes.
     - Pour in the eggs, leave for 1 minute, then fold until set and serve with the drained yam.
 - title: Tom brown porridge
   description: Roasted cornmeal porridge enriched with peanut butter.
@@ -275,7 +275,7 @@
     egg-boiled: 110, halved
     avocado: 90, sliced
   steps:
-    - Boil the plantain for 15 minutes. Fry the onion and chilli in the oil for 4.
+    - Boil the plantain for 15 minutes. Fry the onion and chilli in the oil for 4 minutes.
     - Pound the drained plantain with the onion, its oil and the salt to a coarse orange mash.
     - Mound up and decorate with the peanuts, egg and avocado.
 - title: Dan wake
@@ -323,7 +323,7 @@
     plantain: 360, ripe, sliced
   steps:
     - Blend the red pepper, tomato, onion and scotch bonnet. Fry the tomato purée in two-thirds of the oil, add the blend, curry powder and thyme and reduce for 16 minutes.
-    - Stir in the rice, stock and salt, seal with foil and a lid and cook on low for 28 minutes. Raise the heat for 3 to scorch the base.
+    - Stir in the rice, stock and salt, seal with foil and a lid and cook on low for 28 minutes. Raise the heat for 3 minutes to scorch the base.
     - Fry the plantain in the remaining oil for 3 minutes a side and serve on top.
 - title: Red red
   description: Ghanaian black-eyed beans in gingery palm oil sauce with soft plantain.
@@ -342,7 +342,7 @@
     salt: 2.5
     plantain: 450, very ripe, sliced
   steps:
-    - Fry the onion in half the oil for 6 minutes, add the ginger, scotch bonnet and tomatoes and cook for 8.
+    - Fry the onion in half the oil for 6 minutes, add the ginger, scotch bonnet and tomatoes and cook for 8 minutes.
     - Add the beans and salt and simmer on low for 10 minutes.
     - Meanwhile fry the plantain in the remaining oil until dark at the edges, and serve beside the beans.
 - title: Vegetable maafe
@@ -367,7 +367,7 @@
   steps:
     - Brown the onion in the oil and fry the tomato purée until it darkens. Whisk in the peanut butter and water.
     - Add the sweet potato, carrot, cabbage, scotch bonnet and salt and simmer for 32 minutes, until oil gathers on top.
-    - Boil the rice for 11 minutes, fish out the chilli and serve.
+    - Meanwhile boil the rice for 11 minutes, fish out the chilli and serve.
 - title: Egusi soup with pounded yam
   description: Curds of ground melon seed with spinach and mushrooms, beside stretchy yam.
   cuisine: west_african
@@ -390,7 +390,7 @@
   steps:
     - Blend the red pepper, onion and scotch bonnet and fry in the oil for 8 minutes. Add the mushrooms, miso, salt and most of the water.
     - Wet the melon seeds with the rest, drop in lumps of the paste and cover for 18 minutes without stirring. Fold in the spinach.
-    - Boil the yam for 20 minutes, drain and pound or process until elastic. Shape into mounds for dipping.
+    - Meanwhile boil the yam for 20 minutes, drain and pound or process until elastic. Shape into mounds for dipping.
 - title: Efo riro with tofu
   description: Yoruba greens stirred into a coarse, fried pepper base, with rice.
   cuisine: west_african
@@ -409,7 +409,7 @@
     white-rice-dry: 170
   steps:
     - Brown the tofu in the oil and remove. Pulse the red pepper, onion and scotch bonnet coarsely and fry in the pan with the miso for 14 minutes, until dry.
-    - Scald the spinach and squeeze hard. Boil the rice for 11 minutes.
+    - Scald the spinach and squeeze hard. Meanwhile boil the rice for 11 minutes.
     - Stir the spinach and tofu into the peppers for 3 minutes and serve with the rice.
 - title: Tofu yassa
   description: Senegalese lemon and mustard onions over browned tofu and rice.
@@ -473,7 +473,7 @@
     white-bread: 200, thickly sliced
   steps:
     - Boil the beans in the water for 80 minutes, until collapsing, and mash with half the salt.
-    - Soak the chillies for 20 minutes and grind coarsely with half the onion and the ginger.
+    - Meanwhile soak the chillies for 20 minutes and grind coarsely with half the onion and the ginger.
     - Slice the remaining onion and fry in the oil until very dark. Add the paste and remaining salt and fry on low for 25 minutes, until gritty.
     - Spoon over the beans and eat with the bread.
 - title: Waakye with tomato gravy
@@ -516,7 +516,7 @@
     spring-greens: 380, finely shredded
     salt: 3
   steps:
-    - Boil the plantain for 20 minutes. Fry the onion, tomato and chilli in the oil for 8.
+    - Boil the plantain for 20 minutes. Meanwhile fry the onion, tomato and chilli in the oil for 8 minutes.
     - Mix the melon seeds with the water, pour over the sauce and cover for 6 minutes, until set.
     - Break it up, add the spring greens and salt and cook for 9 minutes. Serve with the drained plantain.
 - title: Vegetable thieboudienne
@@ -540,7 +540,7 @@
     jasmine-rice-dry: 340
     tamarind-paste: 22
   steps:
-    - Fry the onion and tomato purée in the oil for 9 minutes. Add the water, salt, nori, carrot, turnip, cabbage and aubergine and simmer for 30.
+    - Fry the onion and tomato purée in the oil for 9 minutes. Add the water, salt, nori, carrot, turnip, cabbage and aubergine and simmer for 30 minutes.
     - Lift out the vegetables with a ladle of broth and stir the tamarind into that.
     - Cook the rice in the remaining broth, covered, on low for 20 minutes. Spread on a platter and arrange the vegetables and sour sauce on top.
 - title: Gambian domoda
@@ -563,7 +563,7 @@
     lemon-juice: 28
   steps:
     - Dissolve the peanut butter in the water in a saucepan and add the tomato, onion, cayenne and salt.
-    - Add the pumpkin and chickpeas and simmer for 22 minutes, stirring along the bottom. Boil the millet for 16.
+    - Add the pumpkin and chickpeas and simmer for 22 minutes, stirring along the bottom. Meanwhile boil the millet for 16 minutes.
     - Cut the richness with the lemon juice and serve over the millet.
 - title: Okra soup with cornmeal swallow
   description: Quick, slippery Nigerian okra with mushrooms and greens.
@@ -583,7 +583,7 @@
     cornmeal: 240, fine
   steps:
     - Fry the mushrooms and scotch bonnet in the oil for 5 minutes, then add the miso and a third of the water.
-    - Add the okra and simmer uncovered for 5 minutes, until it draws into strings, then the kale for 3.
+    - Add the okra and simmer uncovered for 5 minutes, until it draws into strings, then the kale for 3 minutes.
     - Beat the cornmeal into the remaining water at a boil and turn over low heat for 10 minutes, until stiff. Serve in balls with the soup.
 - title: Groundnut soup with omo tuo
   description: Smooth Ghanaian peanut soup with soya chunks and soft rice balls.
@@ -605,7 +605,7 @@
   steps:
     - Boil the whole tomato, onion, ginger and scotch bonnet in three-fifths of the water for 12 minutes and blend with the peanut butter.
     - Add the soya chunks and salt and simmer for 28 minutes.
-    - Cook the rice in the remaining water for 22 minutes, until very soft. Mash, shape one ball per serving and sit it in the soup.
+    - Meanwhile cook the rice in the remaining water for 22 minutes, until very soft. Mash, shape one ball per serving and sit it in the soup.
 - title: Garden egg stew with yam
   description: Crushed aubergine and white beans in a peppery tomato sauce.
   cuisine: west_african
@@ -624,8 +624,8 @@
     nutmeg: 0.5
     salt: 3.5
   steps:
-    - Boil the yam for 20 minutes. Boil the aubergine separately for 9, drain and crush.
-    - Fry the onion, tomato and scotch bonnet in the oil over medium heat for 9 minutes.
+    - Boil the yam for 20 minutes. Meanwhile boil the aubergine separately for 9 minutes, drain and crush.
+    - Meanwhile fry the onion, tomato and scotch bonnet in the oil over medium heat for 9 minutes.
     - Add the aubergine, beans, nutmeg and salt for 7 minutes and serve with the yam.
 - title: Ayamase with eggs
   description: Ofada-style green pepper stew with boiled eggs and brown rice.
@@ -644,7 +644,7 @@
     brown-rice-dry: 190
   steps:
     - Pulse the green pepper and scotch bonnet coarsely and drain in a sieve.
-    - Brown the onion in the oil, add the miso and peppers and fry over medium heat for 25 minutes, until olive-dark. Boil the rice for the same time.
+    - Brown the onion in the oil, add the miso and peppers and fry over medium heat for 25 minutes, until olive-dark. Meanwhile boil the rice for 25 minutes and drain.
     - Simmer the eggs in the stew for 6 minutes and serve with the rice.
 - title: Liberian greens with kidney beans
   description: Finely cut greens fried soft with onion and hot pepper, over rice.
@@ -663,7 +663,7 @@
     kidney-beans-canned: 280, rinsed
     salt: 0.5
   steps:
-    - Boil the rice for 11 minutes. Fry the onion and scotch bonnet in the oil for 5.
+    - Boil the rice for 11 minutes. Fry the onion and scotch bonnet in the oil for 5 minutes.
     - Add the spinach, paprika and salt and fry over medium-high heat for 9 minutes, until its liquid is gone and it glistens.
     - Heat the beans through in the greens and spoon over the rice.
 - title: Vegetable kedjenou
@@ -731,8 +731,9 @@
     risotto-rice-dry: 190
   steps:
     - Boil the pumpkin, red pepper and onion in half the water for 18 minutes and mash in the pot.
-    - Add the peanuts, oil and salt for 12 minutes, then the spinach and sorrel for 4.
-    - Cook the rice in the remaining water for 25 minutes, beat to a smooth mass and serve in mounds with the soup.
+    - Meanwhile cook the rice in the remaining water, covered, on low for 25 minutes, until very soft.
+    - Simmer the peanuts, oil and salt in the soup for 12 minutes, then the spinach and sorrel for 4 minutes.
+    - Beat the rice to a smooth mass and serve in mounds with the soup.
 - title: Frejon with pepper sauce
   description: Lagos's Good Friday purée of black beans and coconut, with toasted crumbs of cornmeal.
   cuisine: west_african
