@@ -59,5 +59,7 @@ async def list_entries(session: AsyncSession, query: PageQuery) -> Page[AuditEnt
 
 async def erase_member_labels(session: AsyncSession, user: User) -> None:
     await session.exec(
-        update(AuditEntry).where(col(AuditEntry.target_user_id) == user.id).values(target_label="", reason="")
+        update(AuditEntry)
+        .where(col(AuditEntry.target_user_id) == user.id)
+        .values(target_id="", target_label="", reason="")
     )
