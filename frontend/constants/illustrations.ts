@@ -9,7 +9,6 @@ export const illustrations = {
   camera: require('../assets/illustrations/camera.webp'),
   checkMark: require('../assets/illustrations/checkMark.webp'),
   clapperBoard: require('../assets/illustrations/clapperBoard.webp'),
-  cooking: require('../assets/illustrations/cooking.webp'),
   envelope: require('../assets/illustrations/envelope.webp'),
   greenSalad: require('../assets/illustrations/greenSalad.webp'),
   heart: require('../assets/illustrations/heart.webp'),

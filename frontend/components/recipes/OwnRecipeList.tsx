@@ -14,7 +14,7 @@ export function NoOwnRecipes(): ReactNode {
   const navigation = useNavigation();
   return (
     <EmptyState
-      illustration="cooking"
+      illustration="greenSalad"
       title={t('own.emptyTitle')}
       message={t('own.emptyMessage')}
       action={{ label: t('own.createFirst'), onPress: () => navigation.navigate('RecipeEditor', {}) }}

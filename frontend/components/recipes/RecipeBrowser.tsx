@@ -68,7 +68,7 @@ export function RecipeBrowser({ searchText, onClearSearch }: Props): ReactNode {
             />
           ) : (
             <EmptyState
-              illustration="cooking"
+              illustration="greenSalad"
               title={t('browse.emptyTitle')}
               message={t('browse.emptyMessage')}
               action={{ label: t('create'), onPress: () => navigation.navigate('RecipeEditor', {}) }}
