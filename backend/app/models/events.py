@@ -15,6 +15,12 @@ class EventState(StrEnum):
     PAST = "past"
 
 
+def get_event_state(starts_at: datetime, *, is_cancelled: bool) -> EventState:
+    if is_cancelled:
+        return EventState.CANCELLED
+    return EventState.UPCOMING if starts_at > clock.get_now() else EventState.PAST
+
+
 class Event(SQLModel, table=True):
     __tablename__ = "events"
     __table_args__ = (
@@ -38,9 +44,7 @@ class Event(SQLModel, table=True):
 
     @property
     def state(self) -> EventState:
-        if self.is_cancelled:
-            return EventState.CANCELLED
-        return EventState.UPCOMING if self.starts_at > clock.get_now() else EventState.PAST
+        return get_event_state(self.starts_at, is_cancelled=self.is_cancelled)
 
 
 class Rsvp(SQLModel, table=True):

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Index
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlmodel import Field
 
 from app.models.columns import create_enum_type
@@ -24,14 +25,15 @@ class Thread(PostWithImage, table=True):
         Index(None, "created_at", "id"),
         Index(None, "category", "created_at", "id"),
         Index(None, "author_id", "created_at", "id"),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        # Every search would scan the pending list of `fastupdate`.
+        Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
     )
 
     category: ThreadCategory = Field(sa_type=create_enum_type(ThreadCategory))
     title: str = ""
     body: str = ""
-    # The tokens of `title` and `body`, in lower case and without accents.
-    search_text: str = ""
+    # The tokens of `title` and `body` with their stems, in lower case and without accents.
+    search_vector: str = Field(default="", sa_type=TSVECTOR)
     edited_at: datetime | None = None
 
 

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlmodel import Field, SQLModel
 
 from app.models.columns import get_timestamp
-from app.models.images import get_image_url
+from app.models.images import ImageAudience, get_image_url
 
 
 class Post(SQLModel):
@@ -24,3 +24,7 @@ class PostWithImage(Post):
     @property
     def image_url(self) -> str | None:
         return None if self.image_id is None else get_image_url(self.image_id)
+
+    @property
+    def image_audience(self) -> ImageAudience:
+        return ImageAudience.MODERATORS if self.is_hidden else ImageAudience.MEMBERS

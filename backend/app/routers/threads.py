@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentUser, Session
 from app.schemas.common import Page
 from app.schemas.forum import ThreadCreate, ThreadQuery, ThreadRead, ThreadUpdate
-from app.services import thread_service
+from app.services import thread_query_service, thread_service
 
 router = APIRouter(prefix="/threads", tags=["forum"])
 
@@ -15,7 +15,7 @@ router = APIRouter(prefix="/threads", tags=["forum"])
 async def list_threads(
     query: Annotated[ThreadQuery, Query()], user: CurrentUser, session: Session
 ) -> Page[ThreadRead]:
-    return await thread_service.list_threads(session, user, query)
+    return await thread_query_service.list_threads(session, user, query)
 
 
 @router.post("", status_code=201)
@@ -25,7 +25,7 @@ async def create_thread(body: ThreadCreate, user: CurrentUser, session: Session)
 
 @router.get("/{thread_id}")
 async def get_thread(thread_id: UUID, user: CurrentUser, session: Session) -> ThreadRead:
-    return await thread_service.get_thread(session, user, thread_id)
+    return await thread_query_service.get_thread(session, user, thread_id)
 
 
 @router.put("/{thread_id}")

@@ -3,12 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
-from sqlmodel import col, func, select, true, union
+from sqlmodel import and_, bindparam, col, func, literal_column, select, true, union
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from app.models.accounts import User
 from app.models.audit import AuditAction, AuditTargetType
@@ -18,65 +15,71 @@ from app.schemas.chat import ChannelRead
 from app.schemas.reports import VisibilityUpdate
 from app.services import audit_service, channel_access_service, city_service
 from app.services.audit_service import AuditTarget
-from app.services.content_visibility import create_visibility_filter
-from app.services.message_service import build_message_read
+from app.services.content_visibility import VIEWER, create_visibility_filter, get_viewer_parameters
+from app.services.message_service import SELECT_MESSAGES
+from app.services.row_queries import Row, RowSelect, add_image_url, fetch_rows
 
 # Counting stops here, so that a long absence does not slow the list.
 MAX_UNREAD_COUNT = 100
 
 
-async def fetch_channels(
-    session: AsyncSession, viewer: User, condition: ColumnElement[bool]
-) -> list[ChannelRead]:
-    """Return the channels that match `condition`, the most recently active first."""
+def select_channels() -> RowSelect:
+    """Only a member gets a channel's last message and unread count."""
     is_member = col(ChannelMember.user_id).is_not(None)
-    messages = (
-        select(Message)
-        .where(col(Message.channel_id) == Channel.id, is_member, create_visibility_filter(Message, viewer))
-        .order_by(col(Message.sequence).desc())
-        .correlate(Channel, ChannelMember)
+    messages = SELECT_MESSAGES.where(
+        col(Message.channel_id) == Channel.id, is_member, create_visibility_filter(Message, VIEWER)
+    ).correlate(Channel, ChannelMember)
+    # With a bound LIMIT, PostgreSQL would plan the statement again on every request.
+    last_message = messages.limit(literal_column("1")).lateral()
+    unread_messages = (
+        messages.with_only_columns(col(Message.sequence))
+        .where(col(Message.sequence) > ChannelMember.last_read_sequence, col(Message.author_id) != VIEWER.id)
+        .limit(literal_column(str(MAX_UNREAD_COUNT)))
     )
-    last_message = aliased(Message, messages.limit(1).lateral())
-    unread_messages = messages.where(
-        col(Message.sequence) > ChannelMember.last_read_sequence, col(Message.author_id) != viewer.id
-    ).limit(MAX_UNREAD_COUNT)
-    unread_count = select(func.count()).select_from(unread_messages.lateral()).scalar_subquery()
-    columns: Select[Channel, UUID | None, bool, int, Message | None, User] = Select(
-        Channel, col(Event.id), is_member, unread_count, last_message, User
-    )
-    statement = (
-        columns.select_from(Channel)
+    return (
+        RowSelect(
+            col(Channel.id),
+            col(Channel.kind),
+            col(Channel.name),
+            col(Channel.name_es),
+            col(Channel.topic),
+            col(Channel.city_id),
+            col(Channel.is_hidden).label("hidden"),
+            col(Event.id).label("event_id"),
+            is_member.label("is_member"),
+            select(func.count()).select_from(unread_messages.lateral()).label("unread_count"),
+            func.to_json(last_message.table_valued()).label("last_message"),
+        )
+        .select_from(Channel)
         .outerjoin(Event)
         .outerjoin(
             ChannelMember,
-            (col(ChannelMember.channel_id) == Channel.id) & (col(ChannelMember.user_id) == viewer.id),
+            and_(ChannelMember.channel_id == Channel.id, col(ChannelMember.user_id) == VIEWER.id),
         )
         .outerjoin(last_message, true())
-        .outerjoin(User, col(User.id) == last_message.author_id)
-        .where(condition)
-        .order_by(col(last_message.created_at).desc().nulls_last(), Channel.name)
+        .order_by(last_message.c.created_at.desc().nulls_last(), Channel.name)
     )
-    return [
-        ChannelRead(
-            **channel.model_dump(),
-            event_id=event_id,
-            hidden=channel.is_hidden,
-            is_member=is_member,
-            unread_count=unread_count,
-            last_message=message and build_message_read(message, author),
-        )
-        for channel, event_id, is_member, unread_count, message, author in await session.exec(statement)
-    ]
+
+
+LISTED_CHANNEL_IDS = union(
+    select(Channel.id).where(col(Channel.topic).is_not(None) | col(Channel.is_hidden)),
+    select(ChannelMember.channel_id).filter_by(user_id=VIEWER.id),
+)
+SELECT_CHANNEL_LIST = select_channels().where(
+    col(Channel.id).in_(LISTED_CHANNEL_IDS), VIEWER.is_moderator | ~col(Channel.is_hidden)
+)
+SELECT_CHANNEL = select_channels().where(col(Channel.id) == bindparam("channel_id"))
+
+
+def build_channel_read(row: Row) -> ChannelRead:
+    last_message = row["last_message"] and add_image_url(row["last_message"])
+    return ChannelRead.model_validate({**row, "last_message": last_message})
 
 
 async def list_channels(session: AsyncSession, viewer: User) -> list[ChannelRead]:
     """List every topic and the channels that `viewer` has joined. Moderators also get the hidden ones."""
-    channel_ids = union(
-        select(Channel.id).where(col(Channel.topic).is_not(None) | col(Channel.is_hidden)),
-        select(ChannelMember.channel_id).filter_by(user_id=viewer.id),
-    )
-    is_readable = true() if viewer.is_moderator else ~col(Channel.is_hidden)
-    return await fetch_channels(session, viewer, col(Channel.id).in_(channel_ids) & is_readable)
+    rows = await fetch_rows(session, SELECT_CHANNEL_LIST, get_viewer_parameters(viewer))
+    return [build_channel_read(row) for row in rows]
 
 
 async def list_joined_channel_ids(session: AsyncSession, user: User) -> Sequence[UUID]:
@@ -85,8 +88,9 @@ async def list_joined_channel_ids(session: AsyncSession, user: User) -> Sequence
 
 async def get_channel(session: AsyncSession, viewer: User, channel_id: UUID) -> ChannelRead:
     await channel_access_service.get_channel(session, viewer, channel_id)
-    [channel] = await fetch_channels(session, viewer, col(Channel.id) == channel_id)
-    return channel
+    parameters = {**get_viewer_parameters(viewer), "channel_id": channel_id}
+    [row] = await fetch_rows(session, SELECT_CHANNEL, parameters)
+    return build_channel_read(row)
 
 
 async def join_city_channel(session: AsyncSession, user: User, city_id: int) -> ChannelRead:

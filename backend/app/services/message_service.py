@@ -2,20 +2,38 @@
 
 from uuid import UUID
 
-from sqlmodel import col, func, select, update
+from sqlmodel import bindparam, col, func, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import InvalidFieldError
 from app.models.accounts import User
 from app.models.chat import Channel, ChannelMember, Message
-from app.schemas.chat import HistoryRequest, MessageCreate, MessageRead, ReadPositionUpdate
+from app.models.safety import ReportTargetType
+from app.schemas.chat import MAX_SEQUENCE, HistoryRequest, MessageCreate, MessageRead, ReadPositionUpdate
 from app.schemas.common import Page
 from app.services import channel_access_service, posting_service
+from app.services.case_deletion_service import delete_cases
 from app.services.channel_access_service import ChannelHiddenError
-from app.services.content_visibility import create_visibility_filter
+from app.services.content_visibility import VIEWER, create_visibility_filter, get_viewer_parameters
+from app.services.row_queries import RowSelect, add_image_url, fetch_rows, select_member
 
 # An erased message keeps its row, so that a resend cannot bring it back and its id still works as `before`.
 ERASED_MESSAGE_VALUES = {"author_id": None, "text": "", "image_id": None}
+SELECT_MESSAGES = RowSelect(
+    col(Message.id),
+    col(Message.channel_id),
+    col(Message.sequence),
+    col(Message.text),
+    col(Message.image_id),
+    col(Message.created_at),
+    col(Message.is_hidden).label("hidden"),
+    select_member(col(Message.author_id)).label("author"),
+).order_by(col(Message.sequence).desc())
+SELECT_HISTORY = SELECT_MESSAGES.where(
+    col(Message.channel_id) == bindparam("channel_id"),
+    col(Message.sequence) < bindparam("end_sequence"),
+    create_visibility_filter(Message, VIEWER),
+).limit(bindparam("row_limit"))
 
 
 def build_message_read(message: Message, author: User) -> MessageRead:
@@ -59,19 +77,15 @@ async def create_message(
 async def list_messages(session: AsyncSession, viewer: User, request: HistoryRequest) -> Page[MessageRead]:
     """Return the messages before `request.before`, newest first. `next_cursor` is the next `before`."""
     channel = await channel_access_service.get_joined_channel(session, viewer, request.channel_id)
-    statement = (
-        select(Message, User)
-        .join(User)
-        .where(Message.channel_id == channel.id, create_visibility_filter(Message, viewer))
-        .order_by(col(Message.sequence).desc())
-        .limit(request.limit + 1)
-    )
+    end_sequence = MAX_SEQUENCE
     if request.before is not None:
         boundary = await session.get(Message, request.before)
         if boundary is None or boundary.channel_id != channel.id:
             raise InvalidFieldError("before", f"must be the id of a message in channel {channel.id}")
-        statement = statement.where(Message.sequence < boundary.sequence)
-    messages = [build_message_read(*row) for row in await session.exec(statement)]
+        end_sequence = boundary.sequence
+    parameters = {"channel_id": channel.id, "end_sequence": end_sequence, "row_limit": request.limit + 1}
+    rows = await fetch_rows(session, SELECT_HISTORY, {**get_viewer_parameters(viewer), **parameters})
+    messages = [MessageRead.model_validate(add_image_url(row)) for row in rows]
     return build_history_page(messages, request.limit)
 
 
@@ -93,4 +107,5 @@ async def update_read_position(session: AsyncSession, user: User, request: ReadP
 async def delete_message(session: AsyncSession, user: User, message_id: UUID) -> Message:
     message = await posting_service.lock_own_post(session, user, Message, message_id)
     await posting_service.set_post_image(session, user, message, None)
+    await delete_cases(session, ReportTargetType.MESSAGE, col(Message.id) == message_id)
     return message.sqlmodel_update(ERASED_MESSAGE_VALUES)

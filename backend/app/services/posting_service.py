@@ -9,7 +9,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ForbiddenError, NotFoundError
 from app.models.accounts import User
-from app.models.images import ImageAudience
 from app.models.posts import Post, PostWithImage
 from app.services import image_service, rate_limit_service, suspension_service
 from app.services.rate_limit_service import RateLimit
@@ -65,4 +64,4 @@ async def set_post_image(
     await image_service.delete_image(session, post.image_id)
     post.image_id = None
     if image_url is not None:
-        post.image_id = (await image_service.attach_image(session, user, image_url, ImageAudience.MEMBERS)).id
+        post.image_id = (await image_service.attach_image(session, user, image_url, post.image_audience)).id

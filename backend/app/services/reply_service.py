@@ -1,21 +1,40 @@
 """Replies to forum threads."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
 from app.errors import ConflictError
 from app.models.accounts import User
 from app.models.forum import Reply, Thread
+from app.models.safety import ReportTargetType
 from app.schemas.common import Page, PageQuery
 from app.schemas.forum import ReplyCreate, ReplyRead, ReplyUpdate
-from app.services import posting_service, thread_service
-from app.services.content_visibility import create_visibility_filter
-from app.services.paging import split_page
-from app.services.timestamp_paging import apply_page_query
+from app.services import posting_service, thread_query_service
+from app.services.case_deletion_service import delete_cases
+from app.services.content_visibility import (
+    VIEWER,
+    create_access_filter,
+    create_visibility_filter,
+    get_viewer_parameters,
+)
+from app.services.row_queries import RowSelect, select_member
+from app.services.timestamp_paging import TimestampOrder, fetch_page_rows
+
+OLDEST_FIRST = TimestampOrder(col(Reply.created_at), col(Reply.id))
+NEWEST_FIRST = TimestampOrder(col(Reply.created_at), col(Reply.id), is_descending=True)
+SELECT_REPLIES = RowSelect(
+    col(Reply.id),
+    col(Reply.thread_id),
+    col(Reply.body),
+    col(Reply.created_at),
+    col(Reply.edited_at),
+    col(Reply.is_hidden).label("hidden"),
+    select_member(col(Reply.author_id)).label("author"),
+)
 
 
 class ThreadClosedError(ConflictError):
@@ -26,32 +45,38 @@ def build_reply_read(reply: Reply, author: User) -> ReplyRead:
     return ReplyRead(**reply.model_dump(), author=author, hidden=reply.is_hidden)
 
 
-async def fetch_reply_page(
-    session: AsyncSession, condition: ColumnElement[bool], query: PageQuery, *, is_descending: bool
-) -> Page[ReplyRead]:
-    statement = apply_page_query(
-        select(Reply, User).join(User).where(condition),
-        query,
-        col(Reply.created_at),
-        col(Reply.id),
-        is_descending=is_descending,
+@cache
+def select_thread_reply_page(*, has_cursor: bool) -> RowSelect:
+    statement = SELECT_REPLIES.where(
+        col(Reply.thread_id) == bindparam("thread_id"),
+        create_visibility_filter(Reply, VIEWER),
+        exists().where(col(Thread.id) == bindparam("thread_id"), create_access_filter(Thread, VIEWER)),
     )
-    rows, next_cursor = split_page(
-        (await session.exec(statement)).all(), query.limit, lambda row: (row[0].created_at, row[0].id)
-    )
-    return Page(items=[build_reply_read(*row) for row in rows], next_cursor=next_cursor)
+    return OLDEST_FIRST.select_page(statement, has_cursor=has_cursor)
+
+
+@cache
+def select_own_reply_page(*, has_cursor: bool) -> RowSelect:
+    statement = SELECT_REPLIES.where(col(Reply.author_id) == VIEWER.id)
+    return NEWEST_FIRST.select_page(statement, has_cursor=has_cursor)
 
 
 async def list_thread_replies(
     session: AsyncSession, viewer: User, thread_id: UUID, query: PageQuery
 ) -> Page[ReplyRead]:
-    thread = await thread_service.get_thread(session, viewer, thread_id)
-    condition = (col(Reply.thread_id) == thread.id) & create_visibility_filter(Reply, viewer)
-    return await fetch_reply_page(session, condition, query, is_descending=False)
+    statement = select_thread_reply_page(has_cursor=query.cursor is not None)
+    parameters = {**get_viewer_parameters(viewer), "thread_id": thread_id}
+    rows, next_cursor = await fetch_page_rows(session, statement, parameters, query)
+    if not rows:
+        # This raises if the page is empty because the thread is absent or hidden.
+        await thread_query_service.get_thread(session, viewer, thread_id)
+    return Page[ReplyRead](items=rows, next_cursor=next_cursor)
 
 
 async def list_own_replies(session: AsyncSession, user: User, query: PageQuery) -> Page[ReplyRead]:
-    return await fetch_reply_page(session, col(Reply.author_id) == user.id, query, is_descending=True)
+    statement = select_own_reply_page(has_cursor=query.cursor is not None)
+    rows, next_cursor = await fetch_page_rows(session, statement, get_viewer_parameters(user), query)
+    return Page[ReplyRead](items=rows, next_cursor=next_cursor)
 
 
 async def create_reply(session: AsyncSession, user: User, thread_id: UUID, request: ReplyCreate) -> ReplyRead:
@@ -61,7 +86,7 @@ async def create_reply(session: AsyncSession, user: User, thread_id: UUID, reque
 
     # The shared lock keeps the thread from being deleted until the reply is committed.
     await session.get(Thread, thread_id, with_for_update={"read": True})
-    thread = await thread_service.get_thread(session, user, thread_id)
+    thread = await thread_query_service.get_thread(session, user, thread_id)
     if thread.hidden or thread.author is None:
         raise ThreadClosedError(f"thread {thread_id} is hidden or deleted")
     await posting_service.authorize_post(session, user)
@@ -79,4 +104,6 @@ async def update_reply(session: AsyncSession, user: User, reply_id: UUID, reques
 
 
 async def delete_reply(session: AsyncSession, user: User, reply_id: UUID) -> None:
-    await session.delete(await posting_service.lock_own_post(session, user, Reply, reply_id))
+    reply = await posting_service.lock_own_post(session, user, Reply, reply_id)
+    await delete_cases(session, ReportTargetType.REPLY, col(Reply.id) == reply_id)
+    await session.delete(reply)

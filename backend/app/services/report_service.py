@@ -13,8 +13,8 @@ from app.models.accounts import User
 from app.models.audit import AuditAction, AuditTargetType
 from app.models.chat import Message
 from app.models.forum import Reply, Thread
-from app.models.images import ImageAudience
 from app.models.posts import PostWithImage
+from app.models.report_targets import TARGET_MODELS, Target
 from app.models.safety import ModerationCase, Report, ReportState, ReportTargetType
 from app.models.venues import Review
 from app.schemas.chat import MessageRead
@@ -25,20 +25,12 @@ from app.services import (
     image_service,
     rate_limit_service,
     review_service,
-    thread_service,
+    thread_query_service,
 )
 from app.services.audit_service import AuditTarget
 from app.services.message_service import build_message_read
 from app.services.rate_limit_service import RateLimit
 
-Target = Thread | Reply | Message | Review
-
-TARGET_MODELS: dict[ReportTargetType, type[Target]] = {
-    ReportTargetType.THREAD: Thread,
-    ReportTargetType.REPLY: Reply,
-    ReportTargetType.MESSAGE: Message,
-    ReportTargetType.REVIEW: Review,
-}
 AUTO_HIDE_REPORT_COUNT = 3
 REPORT_LIMIT = RateLimit("report", 60, timedelta(hours=1))
 MAX_AUDIT_LABEL_LENGTH = 120
@@ -58,7 +50,7 @@ async def require_reportable(session: AsyncSession, reporter: User, target: Targ
     if target.is_hidden and not reporter.is_moderator:
         raise NotFoundError(f"target {target.id} does not exist")
     if isinstance(target, Reply):
-        await thread_service.get_thread(session, reporter, target.thread_id)
+        await thread_query_service.get_thread(session, reporter, target.thread_id)
     if isinstance(target, Message):
         await channel_access_service.get_joined_channel(session, reporter, target.channel_id)
 
@@ -85,8 +77,7 @@ async def set_target_hidden(session: AsyncSession, target: Target, is_hidden: bo
     else:
         target.is_hidden = is_hidden
     if isinstance(target, PostWithImage):
-        audience = ImageAudience.MODERATORS if is_hidden else ImageAudience.MEMBERS
-        await image_service.set_image_audience(session, target.image_id, audience)
+        await image_service.set_image_audience(session, target.image_id, target.image_audience)
     if isinstance(target, Message):
         return build_message_read(target, await session.get_one(User, target.author_id))
     return None

@@ -1,10 +1,11 @@
 """Suspensions from posting. A suspended member can still read, report, RSVP and delete their posts."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
@@ -12,11 +13,11 @@ from app.models.accounts import User
 from app.models.audit import AuditAction, AuditTargetType
 from app.models.safety import Suspension
 from app.schemas.common import Page, PageQuery
-from app.schemas.members import MemberRead, SuspendedMember, SuspensionCreate
+from app.schemas.members import SuspendedMember, SuspensionCreate
 from app.services import audit_service, member_service
 from app.services.audit_service import AuditTarget
-from app.services.paging import split_page
-from app.services.timestamp_paging import apply_page_query
+from app.services.row_queries import RowSelect
+from app.services.timestamp_paging import TimestampOrder, fetch_page_rows
 
 
 async def find_suspension(session: AsyncSession, user_id: UUID) -> Suspension | None:
@@ -24,21 +25,20 @@ async def find_suspension(session: AsyncSession, user_id: UUID) -> Suspension | 
     return (await session.exec(statement)).first()
 
 
+@cache
+def select_suspension_page(*, has_cursor: bool) -> RowSelect:
+    columns = RowSelect(
+        col(User.id), col(User.display_name), col(User.role), col(Suspension.ends_at), col(Suspension.reason)
+    )
+    statement = columns.join_from(Suspension, User).where(col(Suspension.ends_at) > bindparam("now"))
+    order = TimestampOrder(col(Suspension.ends_at), col(Suspension.user_id))
+    return order.select_page(statement, has_cursor=has_cursor)
+
+
 async def list_suspended_members(session: AsyncSession, query: PageQuery) -> Page[SuspendedMember]:
-    statement = apply_page_query(
-        select(Suspension, User).join(User).where(Suspension.ends_at > clock.get_now()),
-        query,
-        col(Suspension.ends_at),
-        col(Suspension.user_id),
-    )
-    rows, next_cursor = split_page(
-        (await session.exec(statement)).all(), query.limit, lambda row: (row[0].ends_at, row[0].user_id)
-    )
-    members = [
-        SuspendedMember(**MemberRead.model_validate(member).model_dump(), **suspension.model_dump())
-        for suspension, member in rows
-    ]
-    return Page(items=members, next_cursor=next_cursor)
+    statement = select_suspension_page(has_cursor=query.cursor is not None)
+    rows, next_cursor = await fetch_page_rows(session, statement, {"now": clock.get_now()}, query, "ends_at")
+    return Page[SuspendedMember](items=rows, next_cursor=next_cursor)
 
 
 def create_audit_target(member: User) -> AuditTarget:

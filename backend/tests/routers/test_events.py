@@ -151,3 +151,14 @@ async def test_attendees_are_listed_only_to_participants(client, member, other_m
 
     assert len((await fetch_event(client, member, event))["attendees"]) == 1
     assert (await fetch_event(client, subscriber, event))["attendees"] == []
+
+
+async def test_deleting_the_organiser_erases_the_title_and_the_channel_name(
+    client, member, other_member, event
+):
+    await put_rsvp(client, other_member, event)
+
+    await client.delete("/me", headers=member.headers)
+
+    assert (await fetch_event(client, other_member, event))["title"] == ""
+    assert (await get_json(client, other_member, f"/channels/{event['chatChannelId']}"))["name"] == ""

@@ -6,6 +6,7 @@ import pytest
 from sqlmodel import select
 
 from app.models.audit import AuditEntry
+from app.models.safety import Report
 from app.models.venues import Review, Venue
 from app.services import report_service, venue_rating_service
 from tests.community_factories import (
@@ -74,6 +75,27 @@ async def test_hidden_thread_is_absent_from_every_route(client, member, other_me
         assert (await client.get(path, headers=other_member.headers)).status_code == 404
 
 
+async def test_image_added_to_a_hidden_thread_is_hidden(client, member, other_member, moderator, thread_id):
+    await set_post_hidden(client, moderator, "thread", thread_id, True)
+    body = {**THREAD, "imageUrl": await upload_image(client, member)}
+
+    (await client.put(f"/threads/{thread_id}", json=body, headers=member.headers)).raise_for_status()
+
+    assert (await client.get(body["imageUrl"], headers=other_member.headers)).status_code == 404
+
+
+@pytest.mark.parametrize("path_template", ["/threads/{}", "/me"])
+async def test_deletion_removes_the_reports_of_a_thread_and_its_replies(
+    client, session, member, other_member, thread_id, path_template
+):
+    await create_reports(client, [other_member], "thread", thread_id)
+    await create_reports(client, [other_member], "reply", await create_reply(client, member, thread_id))
+
+    await client.delete(path_template.format(thread_id), headers=member.headers)
+
+    assert await session.scalar(select(Report).filter_by(reporter_id=other_member.user.id)) is None
+
+
 async def test_hidden_thread_is_marked_for_its_author_and_moderators(
     client, member, moderator, reporters, thread_id
 ):
@@ -102,6 +124,7 @@ async def review(session, member):
         name="Green",
         search_text="green",
         kind="restaurant",
+        category="restaurant",
         diet="vegan",
         lat=0,
         lng=0,

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.services import thread_query_service
 from app.services.posting_service import POST_LIMIT
 from app.services.rate_limit_service import record_attempt
 from tests.community_factories import (
@@ -26,7 +27,8 @@ async def test_list_threads_pages_newest_first(client, member):
 
 
 @pytest.mark.parametrize(
-    "params", [{"category": "cooking"}, {"isMine": True}, {"q": "JALAPENO salsa"}, {"q": "smok"}]
+    "params",
+    [{"category": "cooking"}, {"isMine": True}, {"q": "JALAPENO salsa"}, {"q": "smok"}, {"q": "jalapeños"}],
 )
 async def test_list_threads_applies_filter(client, member, other_member, params):
     await create_thread(client, other_member)
@@ -37,11 +39,38 @@ async def test_list_threads_applies_filter(client, member, other_member, params)
     assert await list_item_ids(client, member, "/threads", **params) == [expected_id]
 
 
-@pytest.mark.parametrize("query", ["%", "_", "\\"])
+@pytest.mark.parametrize("query", ["%", "_", "\\", "!tempeh", "tempeh | tofu", "':*", "🌱"])
 async def test_search_treats_pattern_characters_as_text(client, member, query):
     await create_thread(client, member)
 
     assert await list_item_ids(client, member, "/threads", q=query) == []
+
+
+@pytest.mark.parametrize("scanned_thread_count", [1, 4, 1000])
+async def test_search_pages_through_every_match_newest_first(
+    client, member, monkeypatch, scanned_thread_count
+):
+    monkeypatch.setattr(thread_query_service, "MAX_SCANNED_THREAD_COUNT", scanned_thread_count)
+    monkeypatch.setattr(
+        thread_query_service, "select_thread_page", thread_query_service.select_thread_page.__wrapped__
+    )
+    thread_ids = [await create_thread(client, member, body=body) for body in ["Tempeh", "Seitan"] * 4]
+
+    first_page = await get_json(client, member, "/threads", q="tempeh", limit=1)
+    other_ids = await list_item_ids(client, member, "/threads", q="tempeh", cursor=first_page["nextCursor"])
+
+    assert [first_page["items"][0]["id"], *other_ids] == thread_ids[::2][::-1]
+
+
+@pytest.mark.parametrize(
+    ("body", "query"),
+    [("ñ" * 5000, "ñ" * 100), ("Рецепт борща", "БОРЩ"), ("B12: 50µg", "50μg")],
+    ids=["long", "cyrillic", "unit"],
+)
+async def test_search_finds_an_unusual_word(client, member, body, query):
+    thread_id = await create_thread(client, member, body=body)
+
+    assert await list_item_ids(client, member, "/threads", q=query) == [thread_id]
 
 
 async def test_thread_shows_only_the_public_fields_of_its_author(client, member, other_member):

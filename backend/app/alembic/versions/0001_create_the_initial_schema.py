@@ -655,7 +655,7 @@ def upgrade() -> None:
         sa.Column("category", sa.String(length=32), nullable=False),
         sa.Column("title", sa.String(), nullable=False),
         sa.Column("body", sa.String(), nullable=False),
-        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_threads_author_id"), ondelete="SET NULL"
@@ -674,12 +674,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_threads_created_at_id"), "threads", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_threads_image_id"), "threads", ["image_id"], unique=False)
     op.create_index(
-        op.f("ix_threads_search_text"),
+        op.f("ix_threads_search_vector"),
         "threads",
-        ["search_text"],
+        ["search_vector"],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "favourite_recipes",
@@ -801,10 +801,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_favourite_recipes_recipe_id"), table_name="favourite_recipes")
     op.drop_table("favourite_recipes")
     op.drop_index(
-        op.f("ix_threads_search_text"),
+        op.f("ix_threads_search_vector"),
         table_name="threads",
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(op.f("ix_threads_image_id"), table_name="threads")
     op.drop_index(op.f("ix_threads_created_at_id"), table_name="threads")
