@@ -7,7 +7,12 @@ import { NativeViewGestureHandler } from 'react-native-gesture-handler';
 import { Button } from '../components/ui/Button';
 import { Sheet } from '../components/ui/Sheet';
 import { useTheme } from '../context/ThemeContext';
+import { useFormatter } from '../hooks/shared/useFormatter';
 import type { DateTimePickerProps } from '../services/platform';
+
+const MONDAY = 1;
+/** Like the rest of the app, these locales have a 24-hour clock and weeks that start on Monday. */
+const IOS_LOCALES = { en: 'en-GB', es: 'es-ES' };
 
 /** Android's picker is a system dialog. The library advises its imperative API, which a render cannot reopen. */
 function AndroidPicker({
@@ -18,20 +23,22 @@ function AndroidPicker({
   onSelect,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      mode,
-      value,
-      minimumDate,
-      maximumDate,
-      is24Hour: true,
-      onValueChange: (_event, date) => onSelect(date),
-      onDismiss: onCancel,
-    }),
-  );
+  const getDates = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
+  const selectDate = useEffectEvent(onSelect);
+  const cancelSelection = useEffectEvent(onCancel);
+
   useEffect(() => {
-    openDialog();
-  }, []);
+    DateTimePickerAndroid.open({
+      ...getDates(),
+      mode,
+      is24Hour: true,
+      firstDayOfWeek: MONDAY,
+      onValueChange: (_event, date) => selectDate(date),
+      onDismiss: () => cancelSelection(),
+      // The parent must unmount the picker before it can open it again.
+      onError: () => cancelSelection(),
+    });
+  }, [mode]);
   return null;
 }
 
@@ -45,7 +52,8 @@ function IosPicker({
   onSelect,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { language } = useFormatter();
   const { colors, isDark } = useTheme();
   const [draftValue, setDraftValue] = useState(value);
   return (
@@ -58,7 +66,7 @@ function IosPicker({
             value={draftValue}
             minimumDate={minimumDate}
             maximumDate={maximumDate}
-            locale={i18n.language}
+            locale={IOS_LOCALES[language]}
             accentColor={colors.link}
             themeVariant={isDark ? 'dark' : 'light'}
             onValueChange={(_event, date) => setDraftValue(date)}

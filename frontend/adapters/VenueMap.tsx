@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, type Region } from 'react-native-maps';
 
 import { useTheme } from '../context/ThemeContext';
@@ -37,7 +37,8 @@ function ViewMarker({ marker }: { marker: MapMarker }): ReactNode {
       stopPropagation
       onPress={() => marker.onPress?.()}
     >
-      {marker.view}
+      {/* Android sizes the bitmap by the first native child, so that child must not be flattened. */}
+      <View collapsable={false}>{marker.view}</View>
     </Marker>
   );
 }
