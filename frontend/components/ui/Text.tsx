@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { type ColorName, textVariants } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -17,8 +17,18 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        textVariants[variant],
+        { color: colors[color], textAlign: align },
+        props.adjustsFontSizeToFit && styles.shrinkable,
+        style,
+      ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS does not scale `lineHeight`, so a frame that is rounded down would shrink the text to 4 points.
+  shrinkable: { lineHeight: undefined },
+});
