@@ -19,6 +19,7 @@ import { SessionProvider } from './context/SessionContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
+import { receiveLink } from './services/links';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,6 +30,7 @@ export function App({ services }: Props): ReactNode {
   const [signedOutQueryClient] = useState(createQueryClient);
 
   useEffect(() => startConnectivityTracking(), []);
+  useEffect(() => services.subscribeToLinks(receiveLink), [services]);
 
   return (
     <GestureHandlerRootView>

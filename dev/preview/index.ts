@@ -14,6 +14,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { fileExchange } from './fileExchange';
 import { preventHiddenOverflowScrolling } from './hiddenOverflow';
 import { imagePicker } from './imagePicker';
+import { subscribeToLinks } from './links';
 import { locationProvider } from './locationProvider';
 import { Pager } from './Pager';
 import { reminderScheduler } from './reminderScheduler';
@@ -35,6 +36,7 @@ const services: Services = {
     new File([await (await fetch(uri)).blob()], name, { type: mimeType }),
   openSettings: async () => showToast('On a phone, this opens the system settings.'),
   subscribeToBackButton: () => () => undefined,
+  subscribeToLinks,
   DateTimePicker,
   Pager,
   SheetTextInput: TextInput,

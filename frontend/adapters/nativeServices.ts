@@ -9,9 +9,11 @@ import { DateTimePicker } from './DateTimePicker';
 import { fileExchange } from './fileExchange';
 import { googleSignIn } from './googleSignIn';
 import { imagePicker } from './imagePicker';
+import { subscribeToLinks } from './links';
 import { locationProvider } from './locationProvider';
 import { Pager } from './Pager';
 import { reminderScheduler } from './reminderScheduler';
+import { streamingUploadAdapter } from './streamingUpload';
 import { tokenStorage } from './tokenStorage';
 import { createUploadPart } from './uploadPart';
 import { VenueMap } from './VenueMap';
@@ -29,8 +31,10 @@ export function createNativeServices(apiUrl: string): Services {
     reminderScheduler,
     tokenStorage,
     createUploadPart,
+    streamingUploadAdapter,
     openSettings: () => Linking.openSettings(),
     subscribeToBackButton,
+    subscribeToLinks,
     DateTimePicker,
     Pager,
     SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],

@@ -7,7 +7,7 @@ jest.mock('expo-notifications', () => {
   let requests = [];
   return {
     AndroidImportance: { DEFAULT: 5 },
-    SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly' },
+    SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date', WEEKLY: 'weekly' },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(async () => ({ granted: false })),
@@ -20,10 +20,12 @@ jest.mock('expo-notifications', () => {
   };
 });
 
-function replaceReminders(titles, weekday = null) {
+function replaceReminders(titles, weekday = null, onlyAt = undefined) {
   const notifications = titles.map((title) => ({
     title,
     body: '',
+    url: 'sorrel://today',
+    onlyAt,
     recurrence: { weekday, hour: 8, minute: 30 },
   }));
   return reminderScheduler.replaceReminders(notifications, 'Reminders');
@@ -70,6 +72,27 @@ it.each([
 
   const [{ trigger }] = await Notifications.getAllScheduledNotificationsAsync();
   expect(trigger).toEqual({ ...expectedFields, channelId: 'reminders', hour: 8, minute: 30 });
+});
+
+it('schedules a single occurrence by its date', async () => {
+  const date = new Date(2100, 0, 1);
+  await replaceReminders(['B12'], null, date);
+
+  const [{ trigger }] = await Notifications.getAllScheduledNotificationsAsync();
+  expect(trigger).toEqual({ type: 'date', channelId: 'reminders', date });
+});
+
+it('omits a single occurrence that has passed', async () => {
+  await replaceReminders(['B12'], null, new Date(2000, 0, 1));
+
+  expect(await listScheduledTitles()).toEqual([]);
+});
+
+it('attaches the link that a tap opens', async () => {
+  await replaceReminders(['B12']);
+
+  const [{ content }] = await Notifications.getAllScheduledNotificationsAsync();
+  expect(content.data).toEqual({ url: 'sorrel://today' });
 });
 
 it('keeps only the last of two overlapping replacements', async () => {

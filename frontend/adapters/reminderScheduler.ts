@@ -1,10 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Recurrence } from '../domain/reminders';
+import type { ReminderSchedule } from '../domain/reminders';
 import type { ReminderNotification, ReminderScheduler } from '../services/reminderScheduler';
 
 const CHANNEL_ID = 'reminders';
+/** iOS rounds a date down to the second, and rejects one that has passed. */
+const MIN_LEAD_TIME_MS = 2_000;
 
 // Without a handler, a notification that fires while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -32,8 +34,10 @@ async function saveChannel(name: string): Promise<void> {
   });
 }
 
-function createTrigger({ weekday, hour, minute }: Recurrence): Notifications.NotificationTriggerInput {
-  const { DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+function createTrigger({ recurrence, onlyAt }: ReminderSchedule): Notifications.NotificationTriggerInput {
+  const { DAILY, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+  if (onlyAt) return { type: DATE, channelId: CHANNEL_ID, date: onlyAt };
+  const { weekday, hour, minute } = recurrence;
   if (weekday === null) return { type: DAILY, channelId: CHANNEL_ID, hour, minute };
   // expo-notifications numbers the weekdays from Sunday, and ISO 8601 from Monday.
   return { type: WEEKLY, channelId: CHANNEL_ID, weekday: (weekday % 7) + 1, hour, minute };
@@ -45,10 +49,11 @@ async function replaceNotifications(
 ): Promise<void> {
   await saveChannel(channelName);
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { title, body, recurrence } of notifications) {
+  for (const { title, body, url, ...schedule } of notifications) {
+    if (schedule.onlyAt && schedule.onlyAt.getTime() < Date.now() + MIN_LEAD_TIME_MS) continue;
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, sound: true },
-      trigger: createTrigger(recurrence),
+      content: { title, body, sound: true, data: { url } },
+      trigger: createTrigger(schedule),
     });
   }
 }

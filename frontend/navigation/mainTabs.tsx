@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { communityTabs } from './communityScreens';
+import { useDeepLinks } from './deepLinks';
 import { placeTabs } from './placeScreens';
 import { planTabs } from './planScreens';
 import { recipeTabs } from './recipeScreens';
@@ -14,6 +15,7 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 /** Runs the work that lasts as long as a member is signed in. */
 function SignedInEffects({ children }: PropsWithChildren): ReactNode {
   useSessionRenewal();
+  useDeepLinks();
   useReminderScheduling();
   useRefreshAfterWeightSync();
   return children;

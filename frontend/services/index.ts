@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
@@ -25,9 +26,13 @@ export type Services = {
   tokenStorage: TokenStorage;
   /** Returns the value that stands for `file` in a multipart request body. */
   createUploadPart: (file: LocalFile) => Promise<Blob>;
+  /** Sends a file that is too large for memory. Absent where axios's own adapter streams it. */
+  streamingUploadAdapter?: AxiosAdapter;
   openSettings: () => Promise<void>;
   /** Routes Android's back button to `listener` alone. Returns a function that unsubscribes. */
   subscribeToBackButton: (listener: () => void) => () => void;
+  /** Reports each link or tapped reminder that opens the app, including the one that launched it. */
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Pager: ComponentType<PagerProps>;
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;

@@ -1,8 +1,9 @@
-import type { Recurrence } from '../domain/reminders';
+import type { ReminderSchedule } from '../domain/reminders';
 
-export type ReminderNotification = { title: string; body: string; recurrence: Recurrence };
+/** `url` is the deep link that a tap opens. */
+export type ReminderNotification = ReminderSchedule & { title: string; body: string; url: string };
 
-/** Repeating local notifications. `channelName` is their name in Android's notification settings. */
+/** Local notifications. `channelName` is their name in Android's notification settings. */
 export type ReminderScheduler = {
   /** Never prompts. */
   hasPermission: () => Promise<boolean>;

@@ -5,6 +5,7 @@ import { useReminderScheduling } from './useReminderScheduling';
 import { useSession } from '../../context/SessionContext';
 import { i18n } from '../../locales/i18n';
 import { getAccountStorage } from '../../storage/accountStorage';
+import { buildLogEntry } from '../../tests/factories';
 import { renderInApp } from '../../tests/renderInApp';
 import { buildSupplement } from '../../tests/reportFactories';
 import { stubApi } from '../../tests/stubApi';
@@ -16,7 +17,7 @@ function SchedulingHost() {
 }
 
 /** Enables a reminder for each supplement, each at its own time. */
-async function renderScheduling(supplements = [buildSupplement()]) {
+async function renderScheduling(supplements = [buildSupplement()], entries = []) {
   const scheduler = {
     notifications: [],
     hasPermission: async () => true,
@@ -26,17 +27,31 @@ async function renderScheduling(supplements = [buildSupplement()]) {
   };
   const settings = supplements.map(({ id }, minute) => [id, { isEnabled: true, hour: 8, minute }]);
   await getAccountStorage('user-1').settings.writeValue('reminders', Object.fromEntries(settings));
-  stubApi({ 'GET /me/supplements': () => supplements });
+  stubApi({ 'GET /me/supplements': () => supplements, 'GET /log-entries': () => entries });
   await renderInApp(<SchedulingHost />, { services: { reminderScheduler: scheduler } });
   await waitFor(() => expect(scheduler.notifications).not.toEqual([]), { timeout: 30_000 });
   return scheduler;
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('schedules stored reminders without asking for permission', async () => {
   const scheduler = await renderScheduling();
 
   expect(scheduler.notifications).toMatchObject([{ title: 'Time for your supplement', body: 'Vitamin B12' }]);
   expect(scheduler.requestPermission).not.toHaveBeenCalled();
+});
+
+it("skips today's reminder of a dose that is already logged", async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 8, 7), advanceTimers: true });
+  const supplement = buildSupplement();
+  const dose = buildLogEntry({ date: '2027-01-08', isSupplement: true, supplementId: supplement.id });
+
+  const scheduler = await renderScheduling([supplement], [dose]);
+
+  await waitFor(() =>
+    expect(scheduler.notifications.find(({ onlyAt }) => onlyAt)?.onlyAt).toEqual(new Date(2027, 0, 15, 8)),
+  );
 });
 
 it('reschedules after a language change', async () => {
