@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from app import routers
 from app.database import connect_database
@@ -18,6 +19,8 @@ from app.settings import Settings
 
 # Upload routes set their own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024
+# The common foods and a month of log are above this size. A page of any list is below it.
+MIN_COMPRESSED_BODY_BYTES = 32 * 1024
 
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
@@ -38,6 +41,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
             "5XX": {"model": ErrorResponse, "description": "The server failed"},
         },
     )
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BODY_BYTES, compresslevel=3)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"]

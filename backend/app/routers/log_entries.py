@@ -14,8 +14,7 @@ router = APIRouter(prefix="/log-entries", tags=["log entries"])
 async def list_log_entries(
     query: Annotated[DateRangeQuery, Query()], user: CurrentUser, session: Session
 ) -> list[LogEntryRead]:
-    entries = await log_service.list_entries(session, user, query.start_date, query.end_date)
-    return [LogEntryRead.model_validate(entry) for entry in entries]
+    return await log_service.list_entries(session, user, query.start_date, query.end_date)
 
 
 @router.post("", status_code=201)

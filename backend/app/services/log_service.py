@@ -1,10 +1,10 @@
 """The food log. Every write is idempotent, because the app resends a write whose response was lost."""
 
-from collections.abc import Sequence
 from datetime import date
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,33 +14,35 @@ from app.errors import InvalidFieldError, NotFoundError
 from app.models.accounts import User
 from app.models.log_entries import LogEntry
 from app.nutrition.amounts import scale_amounts
-from app.schemas.log_entries import LogEntryCreate, LogEntryUpdate
+from app.schemas.log_entries import LogEntryCreate, LogEntryRead, LogEntryUpdate
 from app.services import food_access_service
 from app.services.entry_dates import validate_entry_date
 
 MAX_RANGE_DAYS = 92
 
+SELECT_ENTRIES = (
+    select(*(getattr(LogEntry, name) for name in LogEntryRead.model_fields))
+    .where(
+        LogEntry.user_id == bindparam("user_id"),
+        col(LogEntry.date).between(bindparam("start_date"), bindparam("end_date")),
+        col(LogEntry.deleted_at).is_(None),
+    )
+    .order_by(col(LogEntry.date), col(LogEntry.created_at))
+)
 INSERT_NEW_ENTRY = insert(LogEntry).on_conflict_do_nothing().returning(LogEntry)
 
 
 async def list_entries(
     session: AsyncSession, user: User, start_date: date, end_date: date
-) -> Sequence[LogEntry]:
+) -> list[LogEntryRead]:
     day_count = (end_date - start_date).days + 1
     if not 1 <= day_count <= MAX_RANGE_DAYS:
         raise InvalidFieldError(
             "endDate", f"must give a range of 1 to {MAX_RANGE_DAYS} days, got {day_count}"
         )
-    statement = (
-        select(LogEntry)
-        .where(
-            LogEntry.user_id == user.id,
-            col(LogEntry.date).between(start_date, end_date),
-            col(LogEntry.deleted_at).is_(None),
-        )
-        .order_by(col(LogEntry.date), col(LogEntry.created_at))
-    )
-    return (await session.exec(statement)).all()
+    parameters = {"user_id": user.id, "start_date": start_date, "end_date": end_date}
+    rows = await session.exec(SELECT_ENTRIES, params=parameters)
+    return [LogEntryRead.model_validate(row._asdict()) for row in rows]
 
 
 async def build_snapshot(session: AsyncSession, user: User, request: LogEntryCreate) -> dict[str, Any]:
