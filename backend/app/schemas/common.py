@@ -7,13 +7,12 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 
 from app.nutrition.catalogue import NUTRIENTS_BY_CODE
+from app.nutrition.entry_limits import EARLIEST_DATE, MAX_NUTRIENT_AMOUNT
 
 ItemT = TypeVar("ItemT")
 
 TIME_ZONES = available_timezones()
-EARLIEST_DATE = datetime.date(2000, 1, 1)
 MAX_GRAMS = 5000
-MAX_NUTRIENT_AMOUNT = 1_000_000
 # PostgreSQL cannot store the NUL character.
 NUL_FREE_PATTERN = r"^[^\x00]*$"
 

@@ -4,10 +4,9 @@ from uuid import UUID
 from pydantic import Field
 
 from app.nutrition.diet import Meal
+from app.nutrition.entry_limits import MAX_ENTRY_NAME_LENGTH
 from app.schemas.common import ApiModel, CalendarDate, Grams, NutrientMap, Text
 from app.schemas.foods import Portion
-
-MAX_ENTRY_NAME_LENGTH = 200
 
 
 class LogEntryCreate(ApiModel):

@@ -6,7 +6,8 @@ from pydantic import AfterValidator, Field, model_validator
 
 from app.models.supplements import SupplementKind
 from app.nutrition.catalogue import NUTRIENTS
-from app.schemas.common import MAX_NUTRIENT_AMOUNT, ApiModel, NutrientCode, NutrientMap, Text
+from app.nutrition.entry_limits import MAX_NUTRIENT_AMOUNT
+from app.schemas.common import ApiModel, NutrientCode, NutrientMap, Text
 
 MAX_SUPPLEMENT_NAME_LENGTH = 60
 INTERNATIONAL_UNIT_CODES = ("vitamin_a", "retinol", "vitamin_d", "vitamin_e")

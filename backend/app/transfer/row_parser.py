@@ -10,8 +10,7 @@ from app.nutrition.amounts import DECIMAL_PLACES
 from app.nutrition.body_profile import MAX_WEIGHT_KG, MIN_WEIGHT_KG
 from app.nutrition.catalogue import NutrientAmounts
 from app.nutrition.diet import Meal
-from app.schemas.common import EARLIEST_DATE, MAX_NUTRIENT_AMOUNT
-from app.schemas.log_entries import MAX_ENTRY_NAME_LENGTH
+from app.nutrition.entry_limits import EARLIEST_DATE, MAX_ENTRY_NAME_LENGTH, MAX_NUTRIENT_AMOUNT
 from app.transfer.columns import normalize_name
 from app.transfer.errors import RowError, SkipReason
 from app.transfer.numbers import NumberFormat
