@@ -87,7 +87,8 @@
     sauteed, hash brown, puffs, breaded, o'brien, au gratin, scalloped, '^potatoes, mashed', seasoned, seasoning,
     kimchi, smoothie, maraschino, candied, glazed, formulated, flavor\w*, restaurant, chow mein, spread,
     'potatoes, .*roasted', '^beans, baked', pie mix, spanish style, japanese style,
-    ruby red, potato wedges, 'cooked, stewed', shellie, harvard, v-lite, antioxidants, '^vitasoy(?!.*tofu)']
+    ruby red, potato wedges, 'cooked, stewed', shellie, harvard, v-lite, antioxidants, '^vitasoy(?!.*tofu)',
+    'nasoya.*(lite|tofu plus)', ^fruit cocktail, '^fruit salad.*cherry']
 - result: vegan
   groups: [fats]
   match: ['^oil, ', '^vegetable oil, ', vinegar and oil]

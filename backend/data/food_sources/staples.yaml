@@ -1,4 +1,4 @@
-# Common foods that SR28 lacks, by key. Their figures are calculated from `ingredients`.
+# Common foods that SR28 lacks, by key. Their figures are calculated from `ingredients`, if any.
 #   ingredients: grams of each SR28 food number or common food key
 #   yield_grams: finished weight, where cooking or drying changes it
 #   values:      published amounts per 100 g, which replace the calculated ones; they need a `source`
@@ -34,9 +34,74 @@ nutritional-yeast:
   unknown: [b12]
 fortified-nutritional-yeast:
   ingredients: {dried-yeast: 100}
-  values: {b12: 40}
+  values: {b12: 44}
   unknown: [folic_acid]
-  source: the low end of the label range reported by nutritionqna.com (4 µg in 10 g)
+  source: the label of Marigold Engevita with B12, as transcribed in github.com/The-BRAIN-Diet/food-science
+
+# Foods with published figures only. Carbohydrate includes fibre, as in SR28. An amount below the limit of
+# quantification is omitted, except the protein of vegan-cheese (below 0.5 g), which is entered as 0.
+vegan-cheese:
+  values: {kcal: 272, protein: 0, carbs: 23.5, fat: 20.1, fibre: 2.3, sugars: 0.25, vitamin_e: 0.26,
+    pantothenic_acid: 0.059, folate: 5.63, calcium: 46, iron: 0.15, zinc: 0.1, magnesium: 5.2,
+    potassium: 34, phosphorus: 16, copper: 0.02, manganese: 0.03, sodium: 751, ala: 0.02,
+    saturated_fat: 17.4, monounsaturated_fat: 1.45, polyunsaturated_fat: 0.4}
+  source: Anses Ciqual 2020, food 1029
+vegan-cream-cheese:
+  values: {kcal: 175, protein: 12.8, carbs: 1.05, fat: 13.1, vitamin_e: 1.6, vitamin_k: 23.2,
+    thiamin: 0.052, riboflavin: 0.047, niacin: 0.16, pantothenic_acid: 0.2, vitamin_b6: 0.056, folate: 74.3,
+    calcium: 32, iron: 1.3, zinc: 1, magnesium: 32, potassium: 170, phosphorus: 120, copper: 0.28,
+    manganese: 0.75, sodium: 459, ala: 0.66, saturated_fat: 1.87, monounsaturated_fat: 5.47,
+    polyunsaturated_fat: 5.14}
+  source: Anses Ciqual 2020, food 1027
+vegan-sausage:
+  values: {kcal: 231, protein: 14.6, carbs: 5.69, fat: 16.3, sugars: 0.5, vitamin_e: 7.78, vitamin_k: 12.8,
+    thiamin: 0.042, riboflavin: 0.026, niacin: 0.18, pantothenic_acid: 0.19, vitamin_b6: 0.027,
+    folate: 17.3, calcium: 140, iron: 2, zinc: 1.4, magnesium: 58, potassium: 120, phosphorus: 210,
+    copper: 0.23, manganese: 0.86, sodium: 670, ala: 0.37, saturated_fat: 1.95, monounsaturated_fat: 4.99,
+    polyunsaturated_fat: 8.61}
+  source: Anses Ciqual 2020, food 20337
+vegan-nuggets:
+  values: {kcal: 251, protein: 15.5, carbs: 25.08, fat: 10.9, fibre: 5.38, sugars: 1.75, vitamin_e: 3.76,
+    vitamin_k: 2.58, thiamin: 0.069, niacin: 0.61, pantothenic_acid: 0.34, vitamin_b6: 0.042, folate: 31.5,
+    calcium: 61, iron: 2.4, zinc: 1, magnesium: 50, potassium: 330, phosphorus: 160, copper: 0.25,
+    manganese: 0.89, sodium: 556, ala: 0.11, saturated_fat: 1.14, monounsaturated_fat: 6.05,
+    polyunsaturated_fat: 3.17}
+  source: Anses Ciqual 2020, food 25227
+vegan-strips:
+  values: {kcal: 157, protein: 21.3, carbs: 11.62, fat: 3.7, fibre: 4.86, sugars: 2.57, vitamin_e: 0.36,
+    vitamin_k: 6.74, thiamin: 0.1, riboflavin: 0.066, niacin: 0.79, pantothenic_acid: 0.86,
+    vitamin_b6: 0.12, folate: 48.7, calcium: 72, iron: 2.8, zinc: 2, magnesium: 84, potassium: 680,
+    phosphorus: 220, copper: 0.54, manganese: 1, sodium: 670, ala: 0.17, saturated_fat: 0.66,
+    monounsaturated_fat: 1.19, polyunsaturated_fat: 1.64}
+  source: Anses Ciqual 2020, food 25223
+matcha:
+  values: {kcal: 237, protein: 29.6, carbs: 39.5, fat: 5.3, fibre: 38.5, b12: 0, vitamin_a: 2400,
+    vitamin_c: 60, vitamin_d: 0, vitamin_e: 28, vitamin_k: 2900, thiamin: 0.6, riboflavin: 1.35, niacin: 4,
+    pantothenic_acid: 3.7, vitamin_b6: 0.96, folate: 1200, calcium: 420, iron: 17, zinc: 6.3,
+    magnesium: 230, potassium: 2700, phosphorus: 350, copper: 0.6, sodium: 6}
+  source: MEXT Standard Tables of Food Composition in Japan 2020, food 16035
+
+# Foods that are salted differently from the SR28 row that they resemble
+smoked-tofu:
+  ingredients: {"16160": 100}
+  values: {sodium: 295}
+  source: Anses Ciqual 2020, food 20912
+dijon-mustard:
+  ingredients: {yellow-mustard: 100}
+  values: {sodium: 1860}
+  source: Anses Ciqual 2020, food 11013
+wholegrain-mustard:
+  ingredients: {yellow-mustard: 100}
+  values: {sodium: 1960}
+  source: Anses Ciqual 2020, food 11021
+quark:
+  # Dry-curd cottage cheese is salted and quark is not.
+  ingredients: {"01014": 100}
+  unknown: [sodium]
+wheat-noodles-dry:
+  # Noodle dough is salted and pasta dough is not.
+  ingredients: {"20420": 100}
+  unknown: [sodium]
 
 # Vegan versions of foods whose SR28 row includes milk or added vitamins
 dark-chocolate:

@@ -22,7 +22,7 @@ days:
     snack: { banana-bread-with-walnuts: 1, peanut-yogurt-dip-with-apple-slices: 2 }
   # Day 3
   - breakfast: { overnight-quinoa-with-apricots-and-pumpkin-seeds: 1.5 }
-    lunch: { sweetcorn-and-smoked-tofu-soup: 1.5 }
+    lunch: { caesar-salad-with-crisp-chickpeas: 1.5 }
     dinner: { seitan-iskender: 1.5 }
     snack: { banana-bread-with-walnuts: 1.5, peanut-yogurt-dip-with-apple-slices: 2 }
   # Day 4
@@ -31,7 +31,7 @@ days:
     dinner: { discada-nortena: 1.75 }
     snack: { palmiers: 1, carrot-and-sultana-wholemeal-muffins: 1 }
   # Day 5
-  - breakfast: { smoked-tofu-and-potato-breakfast-cakes: 1.25 }
+  - breakfast: { black-sesame-and-walnut-porridge: 1.25 }
     lunch: { chopped-seitan-deli-salad: 2 }
     dinner: { fideo-seco-with-chipotle: 2 }
     snack: { cocoa-and-hazelnut-energy-balls: 1.5, carrot-and-sultana-wholemeal-muffins: 1.25 }
@@ -58,7 +58,7 @@ days:
   # Day 10
   - breakfast: { soaked-quinoa-pancakes-with-orange: 1.75 }
     lunch: { insalata-di-riso: 1.75 }
-    dinner: { fasolka-po-bretonsku: 1.5 }
+    dinner: { fabada-with-smoked-tofu: 1.5 }
     snack: { garlic-roasted-peas: 2, lemon-and-coconut-bites: 1.25 }
   # Day 11
   - breakfast: { ciambella-breakfast-ring-cake: 2 }

@@ -16,7 +16,7 @@ MAX_UNKNOWN_ENERGY_SHARE = 0.15
 class Staple(BaseModel):
     model_config = ConfigDict(extra="forbid")
 
-    ingredients: dict[str, float]
+    ingredients: dict[str, float] = {}
     yield_grams: float | None = None
     values: NutrientAmounts = {}
     unknown: list[str] = []
@@ -54,6 +54,11 @@ class CompositionResolver:
         return Composition(macros, original.measures, f"Energy and macronutrients of {original.provenance}")
 
     def _derive_staple(self, staple: Staple) -> Composition:
+        if staple.values and not staple.source:
+            raise ValueError(f"values {staple.values} need a source")
+        if not staple.ingredients:
+            return Composition(staple.values, [], staple.source)
+
         ingredients = staple.ingredients.items()
         yield_grams = staple.yield_grams or sum(staple.ingredients.values())
         parts = [(self.resolve_composition(reference).per100g, grams) for reference, grams in ingredients]
@@ -63,8 +68,6 @@ class CompositionResolver:
         formula = " + ".join(f"{grams:g} g {reference}" for reference, grams in ingredients)
         provenance = f"Calculated: {formula} = {yield_grams:g} g"
         if staple.values:
-            if not staple.source:
-                raise ValueError(f"values {staple.values} need a source")
             provenance += f"; {', '.join(staple.values)} from {staple.source}"
         return Composition(per100g | staple.values, [], provenance)
 

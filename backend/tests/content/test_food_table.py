@@ -84,6 +84,10 @@ def test_unfortified_staple_supplies_no_b12(key):
     assert FOODS_BY_ID[key].per100g.get("b12", 0) == 0
 
 
+def test_published_value_replaces_the_value_of_a_similar_food():
+    assert FOODS_BY_ID["smoked-tofu"].per100g["sodium"] == 295
+
+
 def test_missing_value_is_absent_instead_of_zero():
     assert "iodine" not in FOODS_BY_ID["16070"].per100g
 

@@ -28,6 +28,14 @@ def test_cholesterol_overrides_a_vegan_description():
     assert classify_food("vegetables", "Carrots, cooked", cholesterol_mg=2) == "unknown"
 
 
+@pytest.mark.parametrize(
+    ("group_name", "description"),
+    [("fruit", "Fruit cocktail, canned, heavy syrup"), ("legumes", "Vitasoy USA, Nasoya Lite Firm Tofu")],
+)
+def test_row_that_may_contain_carmine_or_vitamin_d3_is_unknown(group_name, description):
+    assert classify_food(group_name, description) == "unknown"
+
+
 def test_measure_is_converted_to_the_weight_of_one_unit():
     measures = [UsdaMeasure(0.5, "cup, chopped", 78), UsdaMeasure(1, "oz", 28.35)]
     assert convert_measures(measures, keep_unmapped=True) == [Portion("cup", 156)]

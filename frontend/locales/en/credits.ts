@@ -17,9 +17,17 @@ export const credits = {
       description: 'Oat milk and soya mince. Public domain.',
     },
     iodine: { title: 'USDA, FDA and ODS-NIH', description: 'Iodine database, release 4. Public domain.' },
+    ciqual: {
+      title: 'Anses. 2020. Ciqual French food composition table',
+      description: 'Vegan cheeses and meat alternatives, and the sodium in smoked tofu and mustard.',
+    },
+    mext: {
+      title: 'Standard Tables of Food Composition in Japan, 2020',
+      description: 'Matcha. Published by Japan’s ministry of education and science (MEXT).',
+    },
     yeast: {
-      title: 'nutritionqna.com',
-      description: 'B12 in fortified nutritional yeast, from product labels.',
+      title: 'Marigold Engevita',
+      description: 'B12 in fortified nutritional yeast, from a published copy of the label’s figures.',
     },
     referenceIntakes: {
       title: 'US National Academies',

@@ -22,9 +22,17 @@ export const credits: typeof english = {
       title: 'USDA, FDA y ODS-NIH',
       description: 'Base de datos de yodo, versión 4. Dominio público.',
     },
+    ciqual: {
+      title: 'Anses. 2020. Tabla Ciqual de composición de alimentos',
+      description: 'Quesos veganos y alternativas a la carne, y el sodio del tofu ahumado y la mostaza.',
+    },
+    mext: {
+      title: 'Tablas de composición de alimentos de Japón, 2020',
+      description: 'Té matcha. Publicadas por el ministerio de educación y ciencia de Japón (MEXT).',
+    },
     yeast: {
-      title: 'nutritionqna.com',
-      description: 'B12 de la levadura nutricional enriquecida, según etiquetas de productos.',
+      title: 'Marigold Engevita',
+      description: 'B12 de la levadura nutricional enriquecida, según una copia publicada de su etiqueta.',
     },
     referenceIntakes: {
       title: 'Academias Nacionales de EE. UU.',

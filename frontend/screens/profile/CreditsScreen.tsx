@@ -10,7 +10,7 @@ export function CreditsScreen(): ReactNode {
     <Screen title={t('credits.title')}>
       <CreditsCard
         title={t('credits.groups.nutrition')}
-        names={['sr28', 'fndds', 'iodine', 'yeast', 'referenceIntakes']}
+        names={['sr28', 'fndds', 'iodine', 'ciqual', 'mext', 'yeast', 'referenceIntakes']}
       />
       <CreditsCard title={t('credits.groups.content')} names={['foodLabels', 'recipes', 'courses']} />
       <CreditsCard title={t('credits.groups.places')} names={['openStreetMap', 'geoNames']} />

@@ -301,7 +301,7 @@
   ingredients:
     aubergine: 400, sliced
     olive-oil: 40
-    green-olives: 55, chopped
+    green-olives: 50, chopped
     celery: 50, finely chopped
     carrot: 50, finely chopped
     red-wine-vinegar: 20

@@ -279,7 +279,7 @@
     bay-leaves: 0.6
     black-beans-cooked: 700
     water: 550
-    salt: 4
+    salt: 2
     white-rice-dry: 200
     spring-greens: 250, finely shredded
     orange: 260, sliced

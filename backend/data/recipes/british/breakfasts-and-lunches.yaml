@@ -168,7 +168,7 @@
   meal: lunch
   servings: 2
   minutes: 30
-  cover: salad
+  cover: bowl
   ingredients:
     swede: 80, finely diced
     onion: 50, finely diced

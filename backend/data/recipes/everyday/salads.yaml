@@ -456,7 +456,7 @@
     garlic: 8, chopped
     lentils-cooked: 420
     balsamic-vinegar: 20
-    salt: 2
+    salt: 1.8
     spinach: 140
     hemp-seeds: 16
   steps:

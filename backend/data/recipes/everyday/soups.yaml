@@ -240,7 +240,7 @@
     leek: 180, sliced
     carrot: 160, diced
     dried-marjoram: 2
-    salt: 3
+    salt: 1
     smoked-tofu: 340, finely diced
     rapeseed-oil: 8
   steps:

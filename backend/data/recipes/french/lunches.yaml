@@ -4,7 +4,7 @@
   meal: lunch
   servings: 4
   minutes: 80
-  cover: soup
+  cover: stew
   ingredients:
     onion: 1000, thinly sliced
     unsalted-butter: 45

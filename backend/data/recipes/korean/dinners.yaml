@@ -428,7 +428,7 @@
   meal: dinner
   servings: 3
   minutes: 45
-  cover: bowl
+  cover: stir_fry
   ingredients:
     daikon: 200, diced
     rice-vinegar: 45

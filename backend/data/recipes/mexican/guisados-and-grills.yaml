@@ -511,7 +511,7 @@
     soya-mince-dry: 110
     tomato: 350, diced
     beer: 300
-    salt: 3
+    salt: 1
     corn-tortilla: 280
   steps:
     - Crisp the tofu in the oil in a wok over high heat for 5 minutes and push it up the sides.

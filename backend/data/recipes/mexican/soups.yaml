@@ -271,7 +271,7 @@
     tomato: 320, diced
     pinto-beans-cooked: 720
     water: 650
-    salt: 3
+    salt: 1.5
     coriander: 15, chopped
   steps:
     - Fry the tofu in the oil in a deep pan over medium-high heat for 5 minutes, until chewy.

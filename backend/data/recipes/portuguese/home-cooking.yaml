@@ -83,7 +83,7 @@
   meal: lunch
   servings: 4
   minutes: 30
-  cover: soup
+  cover: stew
   ingredients:
     potato: 850, diced
     onion: 150, chopped
@@ -165,7 +165,7 @@
   meal: lunch
   servings: 4
   minutes: 40
-  cover: soup
+  cover: stew
   ingredients:
     green-beans: 350, sliced on the slant
     potato: 600, diced

@@ -106,7 +106,7 @@
     saffron: 0.2
     water: 700
     olive-oil: 55
-    salt: 3
+    salt: 1
   steps:
     - Brown the tofu in the oil and remove. Cook the onion and garlic over low heat for 10 minutes, then add the paprika.
     - Add the beans, saffron, water and salt and return the tofu.
