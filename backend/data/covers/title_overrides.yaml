@@ -1,27 +1,94 @@
 # Changes to ingredients.csv for dishes whose title says how a food is prepared. `title` is searched in the
-# lower-case ASCII title and `food` in the food key. Every matching entry applies, in order.
-- title: palak|saag|pesto|pistou|green (curry|sauce|goddess|smoothie|soup|shakshuka)|verdes?\b|ghormeh|callaloo|hariyali
-  food: spinach|-greens$|^(basil|coriander|parsley|kale|rocket|chard)$
+# lower-case ASCII title and `food` in the food key. A `title` list holds alternatives. Every matching
+# entry applies, in order.
+
+# Sauces and batters
+- title: &green
+    - palak|saag|pesto(?! rosso| alla trapanese)|pistou|verdes?\b|ghormeh|callaloo|hariyali|aguadito|seco de|isombe
+    - green (?!bean|pea|mango|lentil|banana)(\w+ )?(curry|sauce|goddess|smoothie|soup|shakshuka|borshch|rice)
+    - spenot|parsley sauce|cafreal|lei cha|molokhia
+  food: spinach|-greens$|^(kale|rocket|chard|watercress)$
   values: { tint: 5, solubility: 1 }
+- title: *green
+  food: ^(basil|coriander|parsley|mint|sorrel|chives|green-curry-paste)$
+  values: { colour: "#5aa335", tint: 12, solubility: 1 }
+- title: rosso|trapanese|romesco|muhammara|pepper (cream|sauce)
+  food: tomato|red-pepper
+  values: { colour: "#d63f1f", tint: 5, solubility: 1 }
+- title: asparagus cream|poblano (cream|sauce)|espagueti verde
+  food: ^(asparagus|poblano)$
+  values: { solubility: 1 }
+- title: black sesame (and \w+ )?(porridge|dal)
+  food: ^sesame-seeds$
+  values: { colour: "#3a3632", tint: 6, solubility: 1 }
+- title: gravy|french onion|alla genovese
+  food: ^onion$
+  values: { colour: "#a8642c", tint: 1.2, solubility: 1 }
 - title: smoothie|shake|juice
   food: spinach|kale
   values: { tint: 10 }
-- title: chocolate?\b(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|champ[ou]rr?ado
+- title: chocolate?\b(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|gianduia|cioccolat|caprese|chocolat\b|champ[ou]rr?ado
   food: -chocolate$
   values: { tint: 9 }
-- title: scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|\beggs?\b
+
+# Coatings
+- title: roast|crisp|charred|fried|tray bake|taco|wrap|dry pot|shawarma|wings
+  food: ^cauliflower$
+  values: { colour: "#efc87a", accent: "#b9772f" }
+- title: gobi|turmeric|curried
+  food: ^cauliflower$
+  values: { colour: "#f5c94e", accent: "#c98a22" }
+- title:
+    - sticky|glazed|teriyaki|hoisin|kung pao|three-cup|shaking|jerk|maple|balsamic|bacem|orek|kabayaki|bulgogi
+    - jorim|adobo|black pepper|sesame (tofu|chickpeas)|lu wei|daigaku|tamarind tofu
+  food: &coated (firm|smoked)-tofu$|^(cauliflower|tempeh|paneer|tofu-puffs|oyster-mushrooms|young-jackfruit-canned)$
+  values: { colour: "#c47a32", accent: "#7f3f17" }
+- title:
+    - yangnyeom|buffalo|barbecue|burnt ends|general tso|char siu|gochujang|gangjeong|dakgalbi|manchurian|\b65\b
+    - tandoori|tikka|sweet and sour|hot sauce|chilli (tofu|tempeh|paneer)|devilled tofu|ghee roast|tocino
+    - sticky orange|sambal|balado|harissa|al pastor|tinga|piri.piri|awaze
+  food: *coated
+  values: { colour: "#e2602c", accent: "#a52e16" }
+- title: cafreal|hariyali
+  food: *coated
+  values: { colour: "#8fb04a", accent: "#52772c" }
+
+# Eggs and scrambles
+- title: scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|migas|strapazz|ackee|iri dofu|\beggs?\b
   food: tofu$|^paneer$
   values: { role: piece, group: protein, shape: curd, colour: "#f9d55e" }
-- title: scramble|bhurji|akuri|menemen|fried rice|migas|perico|revuelto|stir-fr|strapatsada
+- title:
+    - \b(eggs?(?! drop| soup| zosui| custard)|beid|huevos|oeufs|uova|ovos|eeda|yumurta|gyeran|hash)\b
+    - shakshuka|ojja|bismarck|a la cubana|loco moco|paisa|bibimbap|nasi goreng|fiorentina|adjaruli|chatamari
+    - pyttipanna|grostl|kafteji|full english|ulster fry|changua|acorda|sopa de ajo|pan mee|ghatogh|^jok\b
   food: ^egg$
-  values: { role: piece, group: protein, prominence: 2 }
-- title: (boiled|devilled|soft|tea|jammy|marinated) eggs?|egg (curry|salad|masala)|ramen|nicoise
+  values: { group: fried_egg, shape: fried-egg, solubility: 0 }
+- title:
+    - scramble|bhurji|akuri|menemen|fried rice|migas|perico|revuelto|stir-fr|strapatsada|brouilles|firfir|khagina
+    - hoppel|bauernfr|kothu|shirishiri|mfaraket|con huevo|mirza|\ba bras|champuru|pad see|soboro|chirashi|egg sauce
+    - hiyashi|omelette curry
+  food: ^egg$
+  values: { role: piece, group: protein, shape: curd, prominence: 2 }
+- title: kaiserschmarrn
+  food: ^egg$
+  values: { role: piece, group: protein, shape: chunk, colour: "#f2c468", prominence: 8 }
+- title: (boiled|devilled|soft|tea|jammy|marinated|mayak|law) eggs?|(?<!fried )egg (curry|salad|masala|roast|halves)|ramen|nicoise
   food: ^egg$
   values: { role: piece, group: protein, shape: egg-half, solubility: 0 }
-- title: mash|champ\b|colcannon|shepherd|cottage|stamppot|parmentier|puree
+
+# Starches
+- title:
+    - mash|champ\b|colcannon|shepherd|cottage pie|stamppot|parmentier|puree|tatties|aligot|himmel und|mukimo
+    - kaerlighed|shore pie|rumbledethumps|tempeh au vin|onion gravy|scaloppine|pitika|skordalia|gatto|causa
   food: ^(potato|sweet-potato)$
   values: { role: base, group: mash }
-- title: polenta|grits|ugali|\bpap\b|sadza|mamaliga|banosh|cou-cou|kacamak
+- title: (squash|carrot|plantain|celeriac) mash|mangu|matoke|mofongo|pounded yam|^eto\b|escondidinho|lanttu
+  food: ^(butternut-squash|carrot|celeriac|yam|cassava|swede)$|plantain$
+  values: { role: base, group: mash, solubility: 0 }
+- title: bean (mash|puree)|edamame mash
+  food: ^(cannellini|butter)-beans|^edamame$
+  values: { role: base, group: mash }
+- title: polenta|grits|ugali|\bpap\b|sadza|mamaliga|banosh|cou-cou|kacamak|^angu\b|mayi|ghomi|elarji|swallow
   food: ^(polenta-dry|cornmeal)$
   values: { group: mash }
 - title: fries|chips|frites|poutine|saltado
@@ -33,7 +100,7 @@
 - title: crisps|gratin|dauphinois|hotpot|boulangere
   food: ^(potato|sweet-potato|beetroot|parsnip)$
   values: { shape: crisp }
-- title: \bmac\b|macaroni|minestrone|fagioli|sopas
+- title: \bmac\b|macaroni|pasta e |minestrone|fagioli|sopas
   food: pasta-dry$
   values: { shape: macaroni }
 - title: fusilli|pesto|pasta salad|trofie|rotini
@@ -51,6 +118,17 @@
 - title: vermicelli|singapore|bihon|bee hoon|\bbun\b|somen|angel hair
   food: (spaghetti|noodles)-dry$
   values: { shape: thin-noodle }
+
+# Proteins
 - title: mapo|sundubu|miso soup|silken|hiyayakko|agedashi
   food: ^silken-tofu$
   values: { role: piece, group: protein, solubility: 0 }
+- title: ricotta|whipped tofu|tofu cream|skagen|herby tofu
+  food: firm-tofu$
+  values: { role: sauce, group: yogurt, shape: dollop, colour: "#fffaec" }
+- title: sofritas|sisig|chorizo|keema|larb|laab|crumbs|ragu|bolognese|shredded tofu
+  food: (firm|smoked)-tofu$|^tempeh$
+  values: { shape: mince, colour: "#c98445" }
+- title: rubies
+  food: ^water-chestnuts$
+  values: { group: fruit, shape: cube, colour: "#e0355a" }

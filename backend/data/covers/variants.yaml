@@ -1,35 +1,65 @@
 # layout: {template: title pattern}. The first pattern found in the lower-case ASCII title replaces the
 # layout's own template.
 skillet:
-  omelette: omelet
+  omelette: omelet(?!-e)
+bars:
+  lollies: loll(y|ies)|popsicle|paleta|ice pop
+fritters:
+  rings: sel roti|picarones
+  sausages: sausages
+  cutlets: cutlet|schnitzel|milanes|parmo|country-fried|battered|crusted|kotlety|katsu|mendoan|tortang
+  croquettes: croquet|korokke|\btots\b|panisses|molotes|papa rellena|buthi|peixinhos|pazham|beetroot chop
+curry_rice:
+  sausages: bangers|sausages
+bites:
+  nibbles: wings|^tea eggs
+cookies:
+  sticks: grissini
+  rings: ciambelline|taralli|chakli
+  crescents: kipferl
+rolls:
+  sticks: churros|straws|sticks|festival
+loaf:
+  roulade: roly-poly|strudel|wellington|roulade|scaccia
 tacos:
   omelette: omelet|banh xeo
   quesadilla: quesadilla|gozleme|sincronizada
 wrap:
   crepes: dosa|crepe|pancake|pesarattu|blintz|nalesnik|palacsint|palacink|omelet|chilla|cheela
 sandwich:
-  burger: bagel|\b(buns?|baps?|muffins?|pav|arepas?|sliders?|sloppy)\b
-  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak
+  burger: bagel|\b(buns?|baps?|muffins?|pav|arepas?|bagnat|muffuletta|panelle|sliders?|sloppy)\b
+  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak|french dip|cubano|lomito|chopped cheese
   tacos: pitta|pocket|sabich
 pancakes:
   waffles: waffle
-  crepes: crepe|blintz|nalesnik|palacsint|palacink
+  crepes: crepe|blintz|nalesnik|palacsint|palacink|dosa
+  large_pancake: okonomiyaki|jeon|bindaetteok|uttapam|chilla|moonglet|omelet|hutazi|^adai|ko roti|dutch baby|matefaim|hoppers
 flatbread:
   focaccia: focaccia|schiacciata
+  quesadilla: gozleme
 dumplings:
   idli: idli
-  samosas: samosa|sambus|samoosa|fatayer|triangle|briouat|\bbrik|singara|samusa
+  samosas: samosa|sambus|samoosa|fatayer|triangle|briouat|\bbrik|singara|samusa|tetelas|elawalu
   pasties: empanad|past(y|ies|el|eis)|calzone|turnover|patt(y|ies)|\bpies\b|puffs?\b|pirozh|pyrizh|gujiya
   steamed_buns: momo|khinkali|\bbao|\bbuns?\b|modak|manti|siu mai
-  ravioli: ravioli|tortell|agnolotti|maultasch
+  ravioli: ravioli|tortell|agnolotti|maultasch|shish barak|wonton soup|culurgiones
+  round_dumplings: knodel|canederli|gnudi|kluski|kartacze|baati|litti|dahi (vada|phulki)|dan wake|topik|muthia
 porridge:
   granola: granola
 smoothie:
-  hot_drink: ^(?!.*\b(iced|cold|smoothie|shake|bubble)).*\b(hot|latte|chai|tea|coffee|mulled|warm|atole|champurrado|sahlab|salep|golden milk|doodh|cocoa)\b
+  hot_drink: ^(?!.*\b(iced|cold|smoothie|shake|bubble)).*\b(hot|latte|chai|tea|coffee|mulled|warm|atole|champurrado|sahlab|salep|golden (\w+ )?milk|steamer|bedtime|calda|doodh|cocoa)\b
 muffins:
   swirl_buns: cinnamon (bun|roll)|swirl|spiral|pinwheel|scroll|bullar|chelsea|cardamom bun
+  tartlets: pasteis|mince pies|tarts|tartlets|frittatas|egg cups
+  crescents: medialuna|croissant|cornett
+  rings: doughnut|simit|koulouri|pretzel
   buns: ^(?!.*(muffin|cupcake|cups|cakes|friand|magdalena))
 pudding:
-  ice_cream: ice cream|nice cream|sorbet|gelato|kulfi|frozen|granita
+  ice_cream: ice cream|nice cream|sorbet|gelato|kulfi|frozen|granita|\bice$
+  moulded_pudding: \bflan\b|panna cotta|tembleque|biancomangiare|gelo di|summer pudding|watalappan|sago gula|moi moi|toffee pudding|pelamushi
+  bowl: sticky rice
+  round_dumplings: tangyuan
 stuffed:
-  stuffed_round: pepper|tomato|pomodori|mushroom|apple|onion|pumpkin|gemista|acorn|portobello
+  stuffed_round: ^(?!.*marrow).*(farcis|shimla|zapallitos|tufahije|peaches|pesche|pepper|tomato|pomodori|mushroom|apple|onion|pumpkin|gemista|acorn|portobello)
+pie:
+  tartlets: (footy|scotch) pies

@@ -60,6 +60,8 @@ def test_piece_of_a_food_without_a_shape_is_an_error():
         ("Dal", {"red-lentils-dry": 280, "turmeric": 3, "spinach": 200}, "sauce", (30, 50)),
         ("Green smoothie", {"banana": 120, "spinach": 40, "oat-milk": 250}, "blend", (70, 130)),
         ("Palak paneer", {"spinach": 400, "paneer": 200, "tomato": 150}, "sauce", (70, 130)),
+        ("Green egg curry", {"coriander": 35, "coconut-milk": 350, "egg-boiled": 330}, "sauce", (70, 130)),
+        ("Pesto rosso", {"sun-dried-tomatoes": 90, "basil": 20, "spinach": 150}, "sauce", (0, 25)),
     ],
 )
 def test_hue_follows_the_ingredients(title, ingredients, mixture, hue_range):
@@ -79,6 +81,36 @@ def test_food_named_in_the_title_is_the_most_prominent():
     dish = build_dish("Blueberry porridge", [("banana", 120), ("blueberries", 60)])
 
     assert dish.foods[0].appearance.key == "blueberries"
+
+
+def test_food_named_in_the_title_precedes_much_heavier_foods():
+    dish = build_dish("Radish salad", [("potato", 900), ("radish", 20)])
+
+    assert dish.foods[0].appearance.key == "radish"
+
+
+def test_accompaniment_does_not_colour_the_blend():
+    dip = build_dish("Whipped cottage cheese", [("cottage-cheese", 200)])
+    platter = build_dish(
+        "Whipped cottage cheese with peppers", [("cottage-cheese", 200), ("red-pepper", 180)]
+    )
+
+    assert derive_colours(platter)["blend"] == derive_colours(dip)["blend"]
+
+
+def test_glaze_in_the_title_colours_the_pieces():
+    dish = build_dish("Yangnyeom cauliflower", [("cauliflower", 650)])
+    hue, _, _ = colorsys.rgb_to_hsv(*parse_colour(dish.foods[0].appearance.colour))
+
+    assert 360 * hue < 25
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_shape"),
+    [("Eggs on toast", "fried-egg"), ("Scrambled eggs", "curd"), ("Egg curry", "egg-half")],
+)
+def test_title_selects_the_shape_of_eggs(title, expected_shape):
+    assert build_dish(title, [("egg", 100)]).foods[0].appearance.shape == expected_shape
 
 
 def test_title_selects_a_variant():

@@ -5,7 +5,7 @@ import re
 from functools import cache
 from typing import Literal
 
-from pydantic import BaseModel, ConfigDict, TypeAdapter
+from pydantic import BaseModel, ConfigDict, TypeAdapter, field_validator
 
 from app.content.covers.assets import COVER_DIRECTORY, read_yaml
 
@@ -32,6 +32,11 @@ class TitleOverride(BaseModel):
     title: re.Pattern[str]
     food: re.Pattern[str]
     values: dict[str, str | float]
+
+    @field_validator("title", mode="before")
+    @classmethod
+    def join_alternatives(cls, value: str | list[str]) -> str:
+        return value if isinstance(value, str) else "|".join(value)
 
 
 @cache

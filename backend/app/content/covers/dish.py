@@ -17,6 +17,7 @@ DOUGH_GROUPS = ("flour", "bread", "flatbread", "oat")
 # Foods of other groups are taken to be a topping or filling, unless the title names them.
 BATTER_GROUPS = ("milk", "cream", "yogurt", "egg", "fat", "sugar", "cocoa", "chocolate", "paste", "dal")
 UNNAMED_SPICE_BATTER_SHARE = 0.4
+ACCOMPANIMENT_PATTERN = re.compile(r" (with|con) .*")
 
 
 @dataclass(frozen=True)
@@ -25,27 +26,33 @@ class DishFood:
     prominence: float
     tint: float
     is_named_in_title: bool
+    is_accompaniment: bool
+    """True for a piece that the title names only after "with"."""
+
+    @property
+    def selector_names(self) -> set[str]:
+        names = {self.appearance.role, self.appearance.group}
+        return names | {"accompaniment"} if self.is_accompaniment else names
 
 
 @dataclass(frozen=True)
 class Dish:
     title: str
     foods: Sequence[DishFood]
-    """In descending order of prominence."""
+    """The foods that the title names, then the others, each in descending order of prominence."""
 
     def select_foods(self, selector: str) -> list[DishFood]:
         """Select by role or group. `fruit | nut seed` gives the fruit or, if none, the nuts and seeds."""
         for alternative in selector.split("|"):
             names = set(alternative.split())
-            if foods := [
-                food for food in self.foods if names & {food.appearance.role, food.appearance.group}
-            ]:
+            if foods := [food for food in self.foods if names & food.selector_names]:
                 return foods
         return []
 
 
 def build_dish(title: str, ingredients: Sequence[tuple[str, float]]) -> Dish:
     title = convert_to_ascii(title)
+    main_title = ACCOMPANIMENT_PATTERN.sub("", title)
     foods = []
     for food_key, grams in ingredients:
         appearance = find_appearance(food_key, title)
@@ -56,8 +63,12 @@ def build_dish(title: str, ingredients: Sequence[tuple[str, float]]) -> Dish:
         if is_named_in_title:
             prominence *= TITLE_PROMINENCE_FACTOR
             tint *= TITLE_TINT_FACTOR
-        foods.append(DishFood(appearance, prominence, tint, is_named_in_title))
-    return Dish(title, sorted(foods, key=lambda food: (-food.prominence, food.appearance.key)))
+        is_accompaniment = (
+            appearance.role == "piece" and is_named_in_title and not _is_named_in_title(food_key, main_title)
+        )
+        foods.append(DishFood(appearance, prominence, tint, is_named_in_title, is_accompaniment))
+    foods.sort(key=lambda food: (not food.is_named_in_title, -food.prominence, food.appearance.key))
+    return Dish(title, foods)
 
 
 def derive_colours(dish: Dish) -> dict[str, str]:
@@ -73,6 +84,8 @@ def derive_colours(dish: Dish) -> dict[str, str]:
         colours[appearance.group] = colours[appearance.role] = appearance.colour
         dissolved_tint = food.tint * appearance.solubility
         mixtures["sauce"].append((appearance.colour, dissolved_tint))
+        if food.is_accompaniment:
+            continue
         mixtures["blend"].append(
             (appearance.colour, dissolved_tint if appearance.role == "base" else food.tint)
         )

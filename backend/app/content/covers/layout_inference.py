@@ -7,9 +7,8 @@ from pydantic import TypeAdapter
 
 from app.content.cover_layout import CoverLayout
 from app.content.covers.assets import read_yaml
+from app.content.covers.dish import ACCOMPANIMENT_PATTERN
 from app.content.recipe_record import convert_to_ascii
-
-ACCOMPANIMENT_PATTERN = re.compile(r" (with|con) .*")
 
 
 @cache

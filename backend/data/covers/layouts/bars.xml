@@ -13,6 +13,7 @@
       </g>
     </first>
     <path d="M-28 -26l14 -5l9 5M4 18l12 -6l12 3" stroke="{batter +22}" stroke-width="2"/>
+    <scatter if-title="lamington" shape="sesame" colour="#fffdf6" count="60" shadow="none" area="rect -38 -42 76 84"/>
     <include part="sprinkles" transform="translate(0 -5) scale(1.12)"/>
   </repeat>
 </g>

@@ -5,6 +5,9 @@
   <repeat at="0 -78; 68 -40; 68 38; 0 78; -68 40; -68 -38; 0 0">
     <include part="round-shadow" transform="translate(4 6) scale(0.39)"/>
     <first>
+      <include if-title="pkhali" part="sphere" main="{blend}"/>
+      <include if-has="chocolate" if-title="frozen|buckeye|dipped" part="sphere" main="{chocolate +10}"/>
+      <include if-title="fritule|loukoumades|puff-puff|fritter|gwaramari|vitumbua|gougeres|arancini" part="sphere" main="#e2a244"/>
       <include if-has="aromatic vegetable seasoning" part="sphere" main="{blend #d08a35 62}"/>
       <include if-has="dried_fruit" part="sphere" main="{blend batter 35}"/>
       <include part="sphere" main="{batter}"/>

@@ -10,6 +10,9 @@
     <path if-title="cross" d="M0 -38V38M-38 0H38" stroke="#fdf0d0" stroke-width="6"/>
     <circle if-title="bagel|simit|doughnut|ring" r="12" fill="#f1e2c6" stroke="{batter -22}" stroke-width="3"/>
     <scatter of="vegetable leaf" form="cooked" count="6" max-extent="8" area="circle 0 0 34"/>
+    <scatter if-has="jam" shape="dollop" colour="#fffaec" count="1" scale="2.2" area="circle 0 0 3"/>
+    <scatter of="jam" count="1" scale="1.4" area="circle 0 0 3"/>
+    <include if-title="gravy" part="spread" main="{sauce +30}" transform="scale(.42 .6)"/>
     <include part="sprinkles"/>
   </repeat>
 </g>

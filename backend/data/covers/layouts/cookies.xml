@@ -4,7 +4,7 @@
   <include part="sweet-props"/>
   <repeat at="-4 -78; 72 -28 40; 50 62 -20; -42 66 10; -78 -20 -30; 0 -2 0 1.08">
     <first>
-      <g if-title="cracker|crispbread|shortbread|biscotti|cantucci|thins">
+      <g if-title="cracker|crispbread|shortbread|biscotti|cantucci|fekkas|slices|thins">
         <rect x="-36" y="-27" width="78" height="62" rx="8" fill="#2b2118" fill-opacity=".2"/>
         <rect x="-38" y="-31" width="76" height="62" rx="7" fill="{batter #e2a650 25}" stroke="{batter #c9823a 45 -4}" stroke-width="4"/>
         <path d="M-20 -12H22M-20 12H22" stroke="{batter -30}" stroke-width="3.5" stroke-dasharray=".1 20"/>
@@ -16,6 +16,8 @@
         <path d="M-24 -12l10 -5l6 5M6 18l10 -6l9 2M4 -26l8 6M-20 16l7 4" stroke="{batter -18}" stroke-width="1.6"/>
       </g>
     </first>
+    <scatter if-food="cinnamon|ground-ginger" shape="speck" colour="#a8602c" count="22" scale=".8" shadow="none" area="circle 0 0 30"/>
+    <scatter if-food="icing-sugar" shape="dot" colour="#fffdf6" count="30" shadow="none" area="circle 0 0 30"/>
     <include part="sprinkles" transform="scale(1.08)"/>
   </repeat>
 </g>

@@ -1,6 +1,9 @@
 <g>
   <include part="table"/>
-  <include part="chopsticks"/>
+  <first>
+    <include if-food="pasta|spaghetti" part="spoon"/>
+    <include part="chopsticks"/>
+  </first>
   <include part="bowl" vessel="{glaze}"/>
   <include part="stew-surface"/>
   <include part="noodle-nest" main="{noodle +15}" transform="translate(-14 -12) scale(.86)"/>

@@ -1,7 +1,7 @@
 <g>
   <include part="table"/>
   <first>
-    <g if-title="frittata|tortilla|kuku|farinata|eggah|socca|omelet">
+    <g if-title="frittata|tortilla|kuku|farinata|eggah|socca|omelet|frico|sfougato|mayai|handvo|kalinti">
       <include part="pan"/>
       <circle r="122" fill="{batter #d08a35 60}"/>
     </g>
@@ -18,7 +18,14 @@
       <ring of="nut fruit | citrus chocolate" limit="1" radius="80" count="14" max-extent="17" scale="1.4" angle="90"/>
       <ring of="nut fruit" limit="1" radius="42" count="7" max-extent="17" scale="1.4" angle="90"/>
     </g>
-    <g if-title="\bpie\b|crostata|linzer|pita\b|pirog|pasqualina">
+    <g if-has="aromatic leaf vegetable" if-title="(?&lt;!homity )(?&lt;!cheese )\bpie\b|pita\b|pas[qc]ualina|empad|bastilla|scarola|erbazzone|byrek|krompirusa">
+      <circle r="110" fill="#e8b25e"/>
+      <scatter shape="spot" colour="#cf8d3a" count="20" scale="1.8" shadow="none" area="circle 0 0 104"/>
+      <path d="M-22 -16L-58 -42M4 -28L10 -72M-28 10L-70 24" stroke="#9a5a22" stroke-width="5"/>
+      <path d="M0 0L110 -14A111 111 0 0 1 38 104z" fill="{blend -10}" stroke="#f7dca0" stroke-width="5"/>
+      <scatter of="piece" form="cooked" coverage="1.2" max-extent="13" area="polygon 4 2 108 -10 94 58 40 100"/>
+    </g>
+    <g if-title="\bpie\b|crostata|linzer|pirog|lattice" unless-has="aromatic">
       <circle r="108" fill="{blend -12}"/>
       <scatter of="piece" form="cooked" coverage=".9" area="circle 0 0 108"/>
       <repeat at="0 0 30; 0 0 120">

@@ -13,5 +13,6 @@
   <scatter if-food="mozzarella|cheddar|cashews|ricotta|swiss" shape="flake" colour="#fdeebf" count="17" scale="2.4" shadow="none" area="circle 0 0 110"/>
   <scatter of="piece" coverage=".42" scale="1.1" area="circle 0 0 110"/>
   <include part="garnish"/>
+  <include part="fried-egg"/>
   <path d="M-130 -30L130 30M-39 -127L39 127M91 -97L-91 97" stroke="#6b3312" stroke-opacity=".5" stroke-width="2.4"/>
 </g>

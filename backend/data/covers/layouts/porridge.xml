@@ -15,9 +15,10 @@
   </first>
   <path if-has="syrup" d="M-20 -70Q70 -70 20 -40T50 -10T46 26T60 52" stroke="{syrup}" stroke-width="5" stroke-opacity=".7"/>
   <first>
-    <g if-has="aromatic dark_sauce chilli seasoning">
+    <g if-has="aromatic dark_sauce chilli seasoning grated fried_egg">
       <clusters of="vegetable leaf pulse protein cheese" form="cooked" limit="3" radius="98" coverage=".7"/>
       <include part="garnish" transform="scale(.85)"/>
+      <include part="fried-egg"/>
     </g>
     <random>
       <include part="porridge-toppings"/>

@@ -14,4 +14,5 @@
     <scatter of="piece pasta bread flatbread dal" limit="6" coverage="1.35" scale="1.2" area="circle 0 0 122"/>
   </first>
   <include part="garnish" transform="scale(1.08)"/>
+  <include part="fried-egg"/>
 </g>

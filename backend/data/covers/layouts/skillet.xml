@@ -2,7 +2,7 @@
   <include part="table"/>
   <include part="pan"/>
   <first>
-    <g if-title="shakshuka|purgatory|rancheros|baked eggs|ojja">
+    <g if-title="shakshuka|purgatory|rancheros|baked eggs|ojja|kefta|tomatada|chirbuli|flamenca|pizzaiola|saganaki|salsa verde|shkmeruli">
       <include part="liquid" main="{sauce}"/>
       <scatter of="piece" form="cooked" coverage=".4" coat="{sauce} 25" area="circle 0 0 114"/>
     </g>
@@ -11,7 +11,11 @@
       <scatter of="piece dal pasta snack | bread flatbread egg" form="cooked" limit="6" coverage="1.35" scale="1.2" coat="{sauce} 12" area="circle 0 0 123"/>
     </g>
   </first>
-  <scatter of="bread flatbread" limit="1" count="5" area="circle 0 0 116"/>
-  <ring if-food="^egg$" unless-title="scramble|bhurji|akuri|menemen|migas|perico|revuelto|strapatsada" shape="fried-egg" colour="#ffffff" radius="60" count="4" scale="1.05"/>
+  <first>
+    <scatter if-title="migas|chilaquiles|firfir|upma|kothu|acorda|chechebsa" of="bread flatbread" limit="1" coverage=".5" scale="1.3" max-extent="22" coat="#e9a63f 25" area="circle 0 0 118"/>
+    <include part="bread-side"/>
+  </first>
+  <scatter if-title="kefta|balls\b" shape="ball" colour="#96552a" count="9" area="circle 0 0 112"/>
+  <ring of="fried_egg" radius="60" count="4" scale="1.05"/>
   <include part="garnish"/>
 </g>

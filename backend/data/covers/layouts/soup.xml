@@ -11,6 +11,9 @@
     </g>
   </first>
   <scatter shape="droplet" colour="{fat}" count="12" shadow="none" area="circle 0 0 96"/>
+  <scatter of="accompaniment" form="cooked" limit="2" count="9" max-extent="24" area="circle -14 -8 62"/>
+  <scatter if-title="rice|pastina|vermicelli|orzo" of="grain pasta" limit="1" count="60" max-extent="7" shadow="none" area="circle 0 0 96"/>
   <scatter of="bread" coat="#e0a045 35" count="6" area="ellipse 48 28 38 52"/>
   <include part="garnish" transform="translate(10 10) scale(.88)"/>
+  <include part="fried-egg"/>
 </g>

@@ -14,8 +14,5 @@
   <scatter of="grain" limit="1" count="130" coat="{sauce} 25" shadow="none" area="circle 0 0 112"/>
   <include part="stew-pieces"/>
   <include part="garnish"/>
-  <first>
-    <include if-has="bread" part="bread-slice" transform="translate(-142 98) rotate(50) scale(.52)"/>
-    <scatter of="flatbread" count="2" scale="1.6" area="circle -138 92 40"/>
-  </first>
+  <include part="bread-side"/>
 </g>

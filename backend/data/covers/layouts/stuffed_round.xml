@@ -8,9 +8,13 @@
       <include if-title="pepper|tomato|gemista|apple" part="vegetable-cup" main="#df3d28"/>
       <include part="vegetable-cup" main="{piece}"/>
     </first>
-    <circle r="36" fill="{sauce -8}"/>
+    <first>
+      <circle if-title="herby tofu|ricotta" r="36" fill="#fdf5df"/>
+      <circle r="36" fill="{sauce #e9b35e 35 -8}"/>
+    </first>
     <scatter of="grain dal oat flour" coverage="1.2" coat="{sauce} 30" shadow="none" area="circle 0 0 39"/>
     <scatter of="piece" offset="1" form="cooked" coverage=".55" max-extent="10" area="circle 0 0 38"/>
+    <scatter of="fried_egg" count="1" area="circle 0 0 3"/>
     <scatter of="garnish" count="9" max-extent="9" area="circle 0 0 34"/>
   </repeat>
 </g>

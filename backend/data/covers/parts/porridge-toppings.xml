@@ -1,7 +1,10 @@
 <g>
   <first>
     <g if-has="fruit">
-      <scatter of="fruit" limit="1" coverage="1" scale="1.15" area="ellipse -50 0 54 90"/>
+      <first>
+        <scatter if-title="caramelised|roasted|seared" of="fruit" limit="1" coverage="1" scale="1.15" coat="#d98a2a 45" area="ellipse -50 0 54 90"/>
+        <scatter of="fruit" limit="1" coverage="1" scale="1.15" area="ellipse -50 0 54 90"/>
+      </first>
       <first>
         <scatter if-has="nut dried_fruit chocolate aril" of="nut dried_fruit chocolate aril" limit="2" count="15" scale="1.2" area="circle 38 54 46"/>
         <scatter of="jam yogurt" limit="1" count="1" scale="2" area="circle 40 44 6"/>
