@@ -62,8 +62,10 @@ class Vocabulary:
             start, stop = self._find_prefix_range(token[0])
             candidates, max_edits = self.words[start:stop], 1
         results = process.extract(token, candidates, scorer=OSA.distance, score_cutoff=max_edits)
+        min_edits = min((edits for _, edits, _ in results), default=0)
+        closest_words = [word for word, edits, _ in results if edits == min_edits]
         return [
-            match for word, edits, _ in results for match in self._match_word(word, edits * PENALTY_PER_EDIT)
+            match for word in closest_words for match in self._match_word(word, min_edits * PENALTY_PER_EDIT)
         ]
 
     def _match_misspelled_prefix(self, token: str) -> list[WordRange]:

@@ -46,6 +46,10 @@ def test_plain_food_precedes_compound_name():
     assert search_names(["Lentil soup", "Lentils, cooked"], "lentil")[0] == "Lentils, cooked"
 
 
+def test_typo_matches_only_the_closest_words():
+    assert search_names(["Bolo de laranja", "Spinach lasagna"], "lasanga") == ["Spinach lasagna"]
+
+
 def test_name_precedes_keyword():
     documents = [SearchDocument(("Dal",), ("spinach",)), SearchDocument(("Baked spinach and leek pie",))]
     assert TextIndex(documents).search("spinach") == [1, 0]
