@@ -1,6 +1,5 @@
 """Converts one OpenStreetMap element to a venue."""
 
-import re
 from enum import StrEnum
 from typing import Annotated, Literal, NamedTuple
 
@@ -12,8 +11,7 @@ from app.places.geometry import Position
 from app.places.osm_address import format_address
 from app.places.osm_tags import get_category, get_cuisines, get_diet, get_tagged_diet, is_closed_to_public
 from app.places.venue_fields import MAX_TEXT_LENGTH, build_search_text, normalize_website
-
-_LATIN_WORD = re.compile("[A-Za-z]{2}")
+from app.search.proper_names import normalize_name
 
 TagValue = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
@@ -60,6 +58,11 @@ class VenueRecord(NamedTuple):
     is_closed: bool = False
 
 
+def get_alternate_name(name: str, english_name: str) -> str:
+    """Return `english_name` unless `name` already contains it."""
+    return english_name if english_name and normalize_name(english_name) not in normalize_name(name) else ""
+
+
 def convert_element(raw_element: object, locator: CityLocator) -> VenueRecord | SkipReason:
     try:
         element = OsmElement.model_validate(raw_element)
@@ -79,13 +82,13 @@ def convert_element(raw_element: object, locator: CityLocator) -> VenueRecord | 
         return SkipReason.SERVES_MEAT if get_tagged_diet(tags) else SkipReason.NO_DIET
 
     locality = locator.find_locality(Position(element.lat, element.lng))
-    english_name = tags.get("name:en", "")
+    alternate_name = get_alternate_name(name, tags.get("name:en", ""))
     websites = tags.get("website") or tags.get("contact:website", "")
     return VenueRecord(
         osm_ref=f"{element.type}/{element.id}",
         name=name,
-        alternate_name="" if _LATIN_WORD.search(name) or english_name == name else english_name,
-        search_text=build_search_text(name, english_name),
+        alternate_name=alternate_name,
+        search_text=build_search_text(name, alternate_name),
         kind=category.kind,
         category=category,
         diet=diet,

@@ -1,6 +1,7 @@
 """Reads the JSON output of the Overpass API, plain or gzipped."""
 
 import gzip
+import json
 import zlib
 from pathlib import Path
 
@@ -31,7 +32,13 @@ def read_decompressed_bytes(path: Path) -> bytes:
 def read_elements(path: Path) -> list[object]:
     content = read_decompressed_bytes(path)
     try:
-        document = from_json(content)
+        # Windows tools add a byte order mark or write UTF-16. Unlike `json`, `from_json` reports truncation.
+        document = from_json(content.decode(json.detect_encoding(content)))
+    except UnicodeDecodeError as error:
+        cause = (
+            "is truncated" if error.end == len(error.object) else "is not UTF-8 text (query with [out:json])"
+        )
+        raise InvalidExtractError(path, f"{cause}: {error}") from error
     except ValueError as error:
         cause = "is truncated" if str(error).startswith("EOF") else "is not JSON (query with [out:json])"
         raise InvalidExtractError(path, f"{cause}: {error}") from error

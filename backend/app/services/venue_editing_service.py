@@ -21,6 +21,12 @@ from app.services.audit_service import AuditTarget
 from app.services.paging import decode_cursor, split_page
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Text, UUID])
+# Each group holds derived columns and their sources, which an import must update together or not at all.
+COLUMN_GROUPS = (
+    {"name", "alternate_name", "search_text"},
+    {"category", "kind"},
+    {"lat", "lng", "city_id", "country_code", "time_zone"},
+)
 
 
 class InvalidHoursError(InvalidFieldError):
@@ -52,7 +58,9 @@ async def apply_changes(session: AsyncSession, venue: Venue, columns: dict[str, 
     """Store `columns`, and protect those whose value changes from later imports."""
     previous_city_id = venue.city_id
     changes = {name: value for name, value in columns.items() if getattr(venue, name) != value}
-    venue.sqlmodel_update({**changes, "edited_columns": sorted({*venue.edited_columns, *changes})})
+    changed_groups = (group for group in COLUMN_GROUPS if not group.isdisjoint(changes))
+    edited_columns = set(venue.edited_columns).union(changes, *changed_groups)
+    venue.sqlmodel_update({**changes, "edited_columns": sorted(edited_columns)})
     await venue_city_service.update_venue_counts(session, {previous_city_id, venue.city_id})
 
 

@@ -89,6 +89,33 @@ async def test_second_import_updates_only_unedited_fields(
     assert (venue["name"], venue["hours"]) == ("Edited", "24/7")
 
 
+async def test_second_import_keeps_kind_of_edited_category(
+    client, moderator, import_elements, imported_venue_id
+):
+    await client.put(
+        f"/venues/{imported_venue_id}", json=build_venue(category="cafe"), headers=moderator.headers
+    )
+
+    await import_elements(build_element({"amenity": None, "shop": "bakery"}))
+
+    venue = await get_venue(client, moderator, imported_venue_id)
+    assert (venue["category"], venue["kind"]) == ("cafe", "restaurant")
+
+
+async def test_imported_venue_is_found_by_english_name(client, member, import_elements):
+    await import_elements(build_element({"name": "蘿蔔屋", "name:en": "Turnip House"}))
+
+    assert await list_venue_names(client, member, q="turnip") == ["蘿蔔屋"]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8-sig", "utf-16"])
+async def test_import_reads_windows_encoding(session, tmp_path, encoding):
+    path = tmp_path / "extract.json"
+    path.write_text(VALID_EXTRACT.decode(), encoding=encoding)
+
+    assert (await import_venues(session, [path], print)).added_count == 1
+
+
 async def test_second_import_keeps_moderator_closure(client, moderator, import_elements, imported_venue_id):
     await client.put(
         f"/venues/{imported_venue_id}/closure", json={"isClosed": True}, headers=moderator.headers
@@ -135,6 +162,8 @@ async def test_import_closes_missing_venues_on_request(
     [
         pytest.param(gzip.compress(VALID_EXTRACT)[:-20], "is truncated", id="truncated gzip"),
         pytest.param(VALID_EXTRACT[:-20], "is truncated", id="truncated JSON"),
+        pytest.param('{"name": "蘿'.encode()[:-1], "is truncated", id="truncated character"),
+        pytest.param('{"name": "Rübe"}'.encode("cp1252"), "is not UTF-8", id="legacy encoding"),
         pytest.param(b"\x1f\x8b" + VALID_EXTRACT, "corrupt gzip", id="corrupt gzip"),
         pytest.param(b"<?xml version='1.0'?><osm/>", "is not JSON", id="XML"),
         pytest.param(b'{"features": []}', 'no "elements" array', id="GeoJSON"),
