@@ -4,7 +4,10 @@ from sqlmodel import Field, SQLModel
 
 class City(SQLModel, table=True):
     __tablename__ = "cities"
-    __table_args__ = (Index(None, "venue_count", "population"),)
+    __table_args__ = (
+        Index(None, "venue_count", "population"),
+        Index(None, "search_names", postgresql_using="gin", postgresql_ops={"search_names": "gin_trgm_ops"}),
+    )
 
     # The GeoNames id, which is the same in every database.
     id: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})

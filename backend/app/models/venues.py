@@ -9,13 +9,24 @@ from sqlmodel import Field, SQLModel
 from app.models.columns import create_enum_type, get_timestamp
 from app.places.classification import VenueCategory, VenueDiet, VenueKind
 
+# The predicates of partial indexes. A prepared statement can use those only if it repeats the literals.
+IS_MEAT_FREE_SQL = f"diet <> '{VenueDiet.VEGAN_OPTIONS}'"
+IS_RATED_SQL = "review_count > 0"
+
 
 class Venue(SQLModel, table=True):
     __tablename__ = "venues"
     __table_args__ = (
         Index(None, "city_id", "diet"),
         Index("ix_venues_position", text("point(lng, lat)"), postgresql_using="gist"),
-        Index(None, "review_count", postgresql_where=text("review_count > 0")),
+        Index(
+            "ix_venues_meat_free_position",
+            text("point(lng, lat)"),
+            postgresql_using="gist",
+            postgresql_where=text(IS_MEAT_FREE_SQL),
+        ),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        Index("ix_venues_rated_city_id", "city_id", postgresql_where=text(IS_RATED_SQL)),
         Index(None, "name", "id", postgresql_where=text("is_closed")),
     )
 
@@ -23,7 +34,7 @@ class Venue(SQLModel, table=True):
     # The element's type and id, such as "node/42". None for a venue that a moderator added.
     osm_ref: str | None = Field(default=None, unique=True)
     name: str
-    # Shown under `name`: the English name of a venue whose own is in another script.
+    # Shown under `name`: the English name of a venue whose own is in another language.
     alternate_name: str = ""
     search_text: str
     kind: VenueKind = Field(sa_type=create_enum_type(VenueKind))

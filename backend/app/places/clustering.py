@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Iterable
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from uuid import UUID
 
 from app.places.geometry import Region
@@ -11,7 +11,7 @@ from app.places.geometry import Region
 MARKERS_PER_SIDE = 9
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class Cluster:
     lat: float
     lng: float
@@ -22,23 +22,17 @@ class Cluster:
 
 def get_cell_size(span: float) -> float:
     """A power of two keeps the grid, and so the markers, still while the map pans."""
-    return 2.0 ** math.floor(math.log2(span / MARKERS_PER_SIDE))
-
-
-def is_overlapping(first: Cluster, second: Cluster, region: Region) -> bool:
-    return (
-        abs(first.lat - second.lat) < region.lat_span / MARKERS_PER_SIDE
-        and abs(first.lng - second.lng) < region.lng_span / MARKERS_PER_SIDE
-    )
+    return 2.0 ** round(math.log2(span / MARKERS_PER_SIDE))
 
 
 def merge_overlapping_clusters(cells: Iterable[Cluster], region: Region) -> list[Cluster]:
-    """Add each cell to the first larger one that it overlaps, which keeps its position."""
+    """Add each cell's count to the first larger cell that it overlaps, and return the remaining cells."""
+    marker_height, marker_width = region.lat_span / MARKERS_PER_SIDE, region.lng_span / MARKERS_PER_SIDE
     clusters: list[Cluster] = []
-    for cell in sorted(cells, key=lambda cell: (-cell.venue_count, cell.venue_id)):
-        for index, cluster in enumerate(clusters):
-            if is_overlapping(cell, cluster, region):
-                clusters[index] = replace(cluster, venue_count=cluster.venue_count + cell.venue_count)
+    for cell in sorted(cells, key=lambda cell: (-cell.venue_count, cell.lat, cell.lng)):
+        for cluster in clusters:
+            if abs(cell.lat - cluster.lat) < marker_height and abs(cell.lng - cluster.lng) < marker_width:
+                cluster.venue_count += cell.venue_count
                 break
         else:
             clusters.append(cell)

@@ -1,5 +1,4 @@
 import math
-from dataclasses import dataclass
 from typing import NamedTuple
 
 # The mean radius that Turf uses, so that the app's distances agree with the server's order.
@@ -12,28 +11,10 @@ class Position(NamedTuple):
     lng: float
 
 
-class Box(NamedTuple):
-    west: float
-    south: float
-    east: float
-    north: float
-
-
-@dataclass(frozen=True)
-class Region:
+class Region(NamedTuple):
     center: Position
     lat_span: float
     lng_span: float
-
-    def get_boxes(self) -> list[Box]:
-        """Return one box, or two if the region crosses the antimeridian."""
-        west, east = self.center.lng - self.lng_span / 2, self.center.lng + self.lng_span / 2
-        south, north = self.center.lat - self.lat_span / 2, self.center.lat + self.lat_span / 2
-        return [
-            Box(west + offset, south, east + offset, north)
-            for offset in (0, -360, 360)
-            if west + offset <= 180 and east + offset >= -180
-        ]
 
 
 def create_enclosing_region(center: Position, radius_km: float) -> Region:

@@ -13,8 +13,7 @@ router = APIRouter(tags=["cities"])
 async def search_cities(
     query: Annotated[CityQuery, Query()], user: CurrentUser, session: Session
 ) -> list[CityRead]:
-    cities = await city_service.search_cities(session, query.q, query.limit)
-    return [CityRead.model_validate(city) for city in cities]
+    return await city_service.search_cities(session, query.q, query.limit)
 
 
 @router.get("/me/city")

@@ -41,6 +41,7 @@ class VenueSort(StrEnum):
 class VenueFilters(ApiModel):
     q: Text = Field(default="", max_length=100)
     kind: VenueKind | None = None
+    cuisine: VenueText = ""
     vegan_only: bool = False
     # Adds venues that also serve meat. `vegan_only` takes precedence.
     include_vegan_options: bool = False

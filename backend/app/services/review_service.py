@@ -2,9 +2,8 @@
 
 from uuid import UUID, uuid4
 
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select, tuple_
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
@@ -14,9 +13,8 @@ from app.schemas.common import Page, PageQuery
 from app.schemas.reviews import ReviewRead, ReviewWrite
 from app.services import posting_service, venue_rating_service, venue_service
 from app.services.content_visibility import create_visibility_filter
-from app.services.paging import decode_cursor, split_page
-
-CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
+from app.services.paging import split_page
+from app.services.timestamp_paging import apply_page_query
 
 
 def build_review(review: Review, author_name: str) -> ReviewRead:
@@ -26,27 +24,18 @@ def build_review(review: Review, author_name: str) -> ReviewRead:
 async def list_reviews(
     session: AsyncSession, viewer: User, venue_id: UUID, query: PageQuery
 ) -> Page[ReviewRead]:
-    venue = await venue_service.get_venue(session, venue_id)
     statement = (
         select(Review, User.display_name)
         .join(User)
-        .where(Review.venue_id == venue.id, create_visibility_filter(Review, viewer))
-        .order_by(col(Review.created_at).desc(), col(Review.id).desc())
-        .limit(query.limit + 1)
+        .where(Review.venue_id == venue_id, create_visibility_filter(Review, viewer))
     )
-    if query.cursor is not None:
-        last_key = decode_cursor(query.cursor, CURSOR_ADAPTER)
-        statement = statement.where(tuple_(Review.created_at, Review.id) < last_key)
+    statement = apply_page_query(statement, query, col(Review.created_at), col(Review.id), is_descending=True)
     rows, next_cursor = split_page(
         (await session.exec(statement)).all(), query.limit, lambda row: (row[0].created_at, row[0].id)
     )
+    if not rows:
+        await venue_service.get_venue(session, venue_id)
     return Page(items=[build_review(*row) for row in rows], next_cursor=next_cursor)
-
-
-async def find_own_review(session: AsyncSession, author: User, venue_id: UUID) -> ReviewRead | None:
-    statement = select(Review).where(Review.author_id == author.id, Review.venue_id == venue_id)
-    review = (await session.exec(statement)).first()
-    return None if review is None else build_review(review, author.display_name)
 
 
 async def save_review(

@@ -3,11 +3,18 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.venues import Review, Venue
 from app.schemas.reviews import MAX_STARS
+
+SELECT_STAR_COUNTS = (
+    select(Review.stars, func.count())
+    .where(Review.venue_id == bindparam("venue_id"), ~col(Review.is_hidden))
+    .group_by(col(Review.stars))
+)
 
 
 async def update_ratings(session: AsyncSession, venue_ids: Collection[UUID]) -> None:
@@ -31,11 +38,8 @@ async def update_ratings(session: AsyncSession, venue_ids: Collection[UUID]) -> 
     )
 
 
-async def count_stars(session: AsyncSession, venue_id: UUID) -> list[int]:
-    statement = (
-        select(Review.stars, func.count())
-        .where(Review.venue_id == venue_id, ~col(Review.is_hidden))
-        .group_by(col(Review.stars))
-    )
-    counts = dict((await session.exec(statement)).all())
+async def count_stars(session: AsyncSession, venue: Venue) -> list[int]:
+    if venue.review_count == 0:
+        return [0] * MAX_STARS
+    counts = dict((await session.exec(SELECT_STAR_COUNTS, params={"venue_id": venue.id})).all())
     return [counts.get(stars, 0) for stars in range(1, MAX_STARS + 1)]

@@ -14,6 +14,7 @@ async def search_cities(client, account, query):
         ("wien", "Vienna", "AT"),
         ("Londres", "London", "GB"),
         ("lond", "London", "GB"),
+        ("s", "Shanghai", "CN"),
         ("Nueva York", "New York City", "US"),
         ("York", "York", "GB"),
         ("臺北", "Taipei", "TW"),

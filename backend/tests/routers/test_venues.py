@@ -19,6 +19,22 @@ async def test_list_venues_sorts_every_page_by_distance(client, session, member,
     assert names == [str(distance) for distance in sorted(distances_km, key=abs)]
 
 
+async def test_list_venues_sorts_by_ground_distance_not_by_degrees(client, session, member):
+    for km_north in (1, 1.1, 1.2):
+        await create_venue(session, name="north", km_north=km_north)
+    await create_venue(session, name="0.9 km east", lng=BERLIN["lng"] + 0.0133)
+
+    assert (await list_venue_names(client, member, limit=1))[0] == "0.9 km east"
+
+
+async def test_list_venues_omits_nearby_venues_of_other_city(client, session, member):
+    await create_venue(session, name="Berlin")
+    for _ in range(2):
+        await create_venue(session, name="other city", km_north=35)
+
+    assert await list_venue_names(client, member, limit=1) == ["Berlin"]
+
+
 async def test_list_venues_pages_through_equal_positions(client, session, member):
     for name in "abcde":
         await create_venue(session, name=name, km_north=0.3)
@@ -66,13 +82,16 @@ async def test_list_venues_crosses_antimeridian(client, session, member):
         ({"veganOnly": True}, ["Café Rübe", "Bean Shop"]),
         ({"includeVeganOptions": True}, ["Café Rübe", "Paneer Stop", "Bean Shop", "Grill"]),
         ({"kind": "shop"}, ["Bean Shop"]),
+        ({"cuisine": "indian"}, ["Paneer Stop"]),
         ({"q": "RUBE cafe"}, ["Café Rübe"]),
         ({"q": "%"}, []),
     ],
 )
 async def test_list_venues_applies_filter(client, session, member, filters, expected_names):
     await create_venue(session, name="Café Rübe")
-    await create_venue(session, name="Paneer Stop", diet="vegetarian", km_north=1)
+    await create_venue(
+        session, name="Paneer Stop", diet="vegetarian", cuisines=["curry", "indian"], km_north=1
+    )
     await create_venue(session, name="Bean Shop", category="grocery", km_north=8)
     await create_venue(session, name="Grill", diet="vegan_options", km_north=9)
 
