@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden', justifyContent: 'center' },
   anchor: { position: 'absolute', width: 0, height: 0, alignItems: 'center', justifyContent: 'center' },
   raised: { zIndex: 1 },
-  zoomButtons: { position: 'absolute', right: 8, zIndex: 2 },
+  zoomButtons: { position: 'absolute', top: 64, right: 8, zIndex: 2 },
 });

@@ -44,6 +44,9 @@ test('city choice, list and filters', async ({ page, texts }) => {
   await pressButton(page, places.filters.title);
   await saveScreenshot(page, 'places-filters');
   await pressButton(page, common.done);
+  await pressButton(page, places.form.cuisines);
+  await saveScreenshotAtText(page, places.filters.anyCuisine, 'cuisines');
+  await page.getByRole('menuitem', { name: places.filters.anyCuisine }).click();
   await page.getByRole('searchbox').fill('Qqqq');
   await saveScreenshotAtText(page, places.list.noMatches, 'list-empty');
   await setApiReachable(page, false);

@@ -22,9 +22,24 @@ it('reads a formatted position back unchanged', () => {
   expect(parsePosition(formatPosition(position))).toEqual(position);
 });
 
-it.each(['', '52.5', '91, 0', '0, 181', 'Berlin', '52,5, 13,4'])('rejects the position "%s"', (text) => {
-  expect(parsePosition(text)).toBeNull();
+it.each([
+  ' 40.4,-3.7 ',
+  '40,4 -3,7',
+  '40,4, -3,7',
+  '40,4; −3,7',
+  '(40.4, -3.7)',
+  '40.4° N, 3.7° W',
+  '40,4°N 3,7°O',
+])('reads the position "%s"', (text) => {
+  expect(parsePosition(text)).toEqual({ lat: 40.4, lng: -3.7 });
 });
+
+it.each(['', '52.5', '52,5', '91, 0', '0, 181', 'Berlin', '13.4 E, 52.5 N'])(
+  'rejects the position "%s"',
+  (text) => {
+    expect(parsePosition(text)).toBeNull();
+  },
+);
 
 it('doubles the longitude span at 60 degrees of latitude', () => {
   expect(createRegion({ lat: 60, lng: 0 }, 1).lngSpan).toBeCloseTo(2);

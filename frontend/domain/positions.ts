@@ -4,7 +4,9 @@ import round from 'lodash/round';
 
 /** The API's limit on the size of a map region. */
 const MAX_SPAN_DEGREES = 3;
-const COORDINATE_PAIR = /^\s*(-?\d+(?:\.\d+)?)(?:\s*,\s*|\s+)(-?\d+(?:\.\d+)?)\s*$/;
+const COORDINATE_PAIR = /^\(?(-?\d+(?:\.\d+)?)°? ?([NS]?)[,;\s]+(-?\d+(?:\.\d+)?)°? ?([EWO]?)\)?$/;
+/** South, west, and the Spanish "oeste". */
+const NEGATIVE_HEMISPHERES = ['S', 'W', 'O'];
 
 export const CITY_SPAN_DEGREES = 0.045;
 export const STREET_SPAN_DEGREES = 0.004;
@@ -34,9 +36,15 @@ export function formatPosition({ lat, lng }: Position): string {
   return `${lat}, ${lng}`;
 }
 
+function parseCoordinate(degrees: string, hemisphere: string): number {
+  return NEGATIVE_HEMISPHERES.includes(hemisphere) ? -Math.abs(Number(degrees)) : Number(degrees);
+}
+
+/** Reads decimal degrees, as typed with either decimal separator or as copied from a map app. */
 export function parsePosition(text: string): Position | null {
-  const match = COORDINATE_PAIR.exec(text);
+  const pointText = text.includes('.') ? text : text.replace(/(\d),(\d)/g, '$1.$2');
+  const match = COORDINATE_PAIR.exec(pointText.trim().toUpperCase().replaceAll('−', '-'));
   if (!match) return null;
-  const [lat, lng] = [Number(match[1]), Number(match[2])];
+  const [lat, lng] = [parseCoordinate(match[1], match[2]), parseCoordinate(match[3], match[4])];
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }

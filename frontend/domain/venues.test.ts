@@ -1,5 +1,12 @@
 import { createCityArea, getAreaParameters } from './searchArea';
-import { applyFilterChange, DEFAULT_FILTERS, getPictureName, getWebsiteHost, isWebsiteInput } from './venues';
+import {
+  applyFilterChange,
+  DEFAULT_FILTERS,
+  formatShareText,
+  getPictureName,
+  getWebsiteHost,
+  isWebsiteInput,
+} from './venues';
 
 it.each([
   ['https://www.example.com/menu', 'example.com'],
@@ -40,4 +47,10 @@ it.each([
   const area = createCityArea({ id: 7, lat: 1, lng: 2, venueCount });
 
   expect(getAreaParameters(area)).toEqual(expectedParameters);
+});
+
+it('shares the coordinates of a venue without an address', () => {
+  const venue = { name: 'Turnip House', addressText: '', lat: 52.5, lng: 13.4 };
+
+  expect(formatShareText(venue)).toBe('Turnip House\n52.5, 13.4');
 });

@@ -1,3 +1,4 @@
+import { formatPosition } from './positions';
 import type { VenueCategory, VenueDiet, VenueKind, VenueSort, VenueSummary } from '../api/generated';
 import type { VenuePictureName } from '../constants/venuePictures';
 
@@ -14,6 +15,7 @@ export const MAX_CUISINE_COUNT = 5;
 export type VenueFilters = {
   q: string;
   kind?: VenueKind;
+  cuisine?: string;
   veganOnly: boolean;
   includeVeganOptions: boolean;
   openNow: boolean;
@@ -22,6 +24,7 @@ export type VenueFilters = {
 export const DEFAULT_FILTERS: VenueFilters = {
   q: '',
   kind: undefined,
+  cuisine: undefined,
   veganOnly: false,
   includeVeganOptions: false,
   openNow: false,
@@ -79,8 +82,13 @@ export function applyFilterChange(filters: VenueFilters, change: Partial<VenueFi
   };
 }
 
-export function hasNarrowingFilter({ q, kind, veganOnly, openNow }: VenueFilters): boolean {
-  return q !== '' || kind !== undefined || veganOnly || openNow;
+export function hasNarrowingFilter({ q, kind, cuisine, veganOnly, openNow }: VenueFilters): boolean {
+  return q !== '' || kind !== undefined || cuisine !== undefined || veganOnly || openNow;
+}
+
+/** The coordinates locate the many venues that have no address. */
+export function formatShareText(venue: Pick<VenueSummary, 'name' | 'addressText' | 'lat' | 'lng'>): string {
+  return [venue.name, venue.addressText, formatPosition(venue)].filter(Boolean).join('\n');
 }
 
 /** Returns the host of an http(s) URL without "www.", and null for any other address. */

@@ -6,12 +6,14 @@ import { type FilterProps, FilterSheet } from './FilterSheet';
 import { spacing } from '../../constants/theme';
 import type { SearchArea } from '../../domain/searchArea';
 import { VENUE_KINDS } from '../../domain/venues';
+import { useVenueFormatter } from '../../hooks/places/useVenueFormatter';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Button } from '../ui/Button';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { SearchField } from '../ui/SearchField';
+import { Select } from '../ui/Select';
 
 const QUICK_FILTER_NAMES = ['veganOnly', 'openNow'] as const;
 
@@ -25,6 +27,7 @@ type Props = FilterProps & {
 export function FilterBar({ area, isMapShown, onToggleMap, onAreaPress, ...filterProps }: Props): ReactNode {
   const { t } = useTranslation('places');
   const { getName } = useFormatter();
+  const { cuisineOptions } = useVenueFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { filters, sort, onFilterChange } = filterProps;
 
@@ -79,6 +82,13 @@ export function FilterBar({ area, isMapShown, onToggleMap, onAreaPress, ...filte
             onPress={() => onFilterChange({ kind: filters.kind === kind ? undefined : kind })}
           />
         ))}
+        <Select<string | null>
+          isFilter
+          label={t('form.cuisines')}
+          options={[{ value: null, label: t('filters.anyCuisine') }, ...cuisineOptions]}
+          value={filters.cuisine ?? null}
+          onChange={(cuisine) => onFilterChange({ cuisine: cuisine ?? undefined })}
+        />
       </ChipScroller>
       {isSheetOpen && <FilterSheet {...filterProps} onClose={() => setIsSheetOpen(false)} />}
     </Column>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { VenueDiet, VenueSummary } from '../../api/generated';
+import type { VenueCategory, VenueDiet, VenueSummary } from '../../api/generated';
 import { type ColorName, radii } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -12,6 +12,18 @@ const PIN_COLORS: Record<VenueDiet, ColorName> = {
   vegan: 'primary',
   vegetarian: 'low',
   vegan_options: 'neutral',
+};
+const PIN_ICONS: Record<VenueCategory, IconName> = {
+  restaurant: 'leaf',
+  cafe: 'cafe',
+  fast_food: 'fast-food',
+  ice_cream: 'ice-cream',
+  bar: 'beer',
+  bakery: 'storefront',
+  grocery: 'basket',
+  health_food: 'basket',
+  sweets: 'storefront',
+  shop: 'basket',
 };
 
 export function VenuePin({ venue, isSelected }: { venue: VenueSummary; isSelected?: boolean }): ReactNode {
@@ -23,7 +35,7 @@ export function VenuePin({ venue, isSelected }: { venue: VenueSummary; isSelecte
       collapsable={false}
       style={[styles.pin, { width: size, height: size, backgroundColor: colors[PIN_COLORS[venue.diet]] }]}
     >
-      <Icon name={venue.kind === 'shop' ? 'basket' : 'restaurant'} size={size / 2} color="onPrimary" />
+      <Icon name={PIN_ICONS[venue.category]} size={size / 2} color="onPrimary" />
     </View>
   );
 }

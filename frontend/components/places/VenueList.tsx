@@ -33,20 +33,19 @@ function NoVenues({ area, filters, onFilterChange }: Props): ReactNode {
     label: t('filters.clear'),
     onPress: () => onFilterChange({ ...DEFAULT_FILTERS, includeVeganOptions }),
   };
-  const widenAction = {
-    label: t('list.showVeganOptions'),
-    onPress: () => onFilterChange({ includeVeganOptions: true }),
-  };
 
   return (
     <Card isList>
       {hasNarrowingFilter(filters) ? (
         <EmptyState illustration="magnifyingGlass" title={t('list.noMatches')} action={clearAction} />
       ) : (
-        <EmptyState
-          illustration="worldMap"
-          title={t('list.empty')}
-          action={includeVeganOptions ? undefined : widenAction}
+        <EmptyState illustration="worldMap" title={t('list.empty')} />
+      )}
+      {!includeVeganOptions && (
+        <Button
+          variant="plain"
+          label={t('list.showVeganOptions')}
+          onPress={() => onFilterChange({ includeVeganOptions: true })}
         />
       )}
       <Button

@@ -20,6 +20,8 @@ import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 
 const CLUSTER_ZOOM_FACTOR = 3;
+/** How far above the map's centre a selected marker moves, as a share of the map's height. */
+const SELECTION_OFFSET_RATIO = 0.1;
 
 type Props = { area: SearchArea; filters: VenueFilters };
 
@@ -37,15 +39,23 @@ export function VenueMapSection({ area, filters }: Props): ReactNode {
   const selectedVenue = venues.find(({ id }) => id === selectedId);
   const isEmpty = query.isSuccess && !query.isPlaceholderData && venues.length + clusters.length === 0;
 
+  function selectVenue(venue: VenueSummary): void {
+    setSelectedId(venue.id);
+    // On a small phone, the card covers the lower half of the map.
+    if (venue.lat < region.lat) {
+      mapRef.current?.showRegion({ ...region, lat: venue.lat - region.latSpan * SELECTION_OFFSET_RATIO });
+    }
+  }
+
   function createVenueMarker(venue: VenueSummary): MapMarker {
     const isSelected = venue === selectedVenue;
     return {
-      key: [venue.id, venue.kind, venue.diet, isSelected].join(),
+      key: [venue.id, venue.category, venue.diet, isSelected].join(),
       position: venue,
       label: `${venue.name}, ${t(`diets.${venue.diet}`)}`,
       view: <VenuePin venue={venue} isSelected={isSelected} />,
       isRaised: isSelected,
-      onPress: () => setSelectedId(venue.id),
+      onPress: () => selectVenue(venue),
     };
   }
 

@@ -13,11 +13,9 @@ import { FormTextField } from '../ui/TextField';
 
 export function VenueModeratorFields({ control }: { control: VenueFormControl }): ReactNode {
   const { t } = useTranslation('places');
-  const { knownCuisines, formatCuisine } = useVenueFormatter();
+  const { cuisineOptions, formatCuisine } = useVenueFormatter();
   const { value: cuisines, onChange: setCuisines } = useController({ control, name: 'cuisines' }).field;
-  const options = difference(knownCuisines, cuisines)
-    .map((value) => ({ value, label: formatCuisine(value) }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const options = cuisineOptions.filter(({ value }) => !cuisines.includes(value));
 
   return (
     <>

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Share, StyleSheet, View } from 'react-native';
 
 import { DietBadge } from './DietBadge';
 import { VenuePin } from './MapPins';
 import type { VenueDetail } from '../../api/generated';
-import { radii, spacing } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { createRegion, formatPosition, STREET_SPAN_DEGREES } from '../../domain/positions';
-import { getWebsiteHost } from '../../domain/venues';
+import { formatShareText, getWebsiteHost } from '../../domain/venues';
 import { useLocationQuery } from '../../hooks/places/useLocation';
 import { useOpenWebsite } from '../../hooks/places/useOpenWebsite';
 import { useVenueFormatter } from '../../hooks/places/useVenueFormatter';
 import { useFormatter } from '../../hooks/shared/useFormatter';
+import { showToast } from '../../services/feedback';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
@@ -38,11 +40,16 @@ function AddressRow({ venue }: Props): ReactNode {
     return undefined;
   }
 
+  function shareVenue(): void {
+    Share.share({ message: formatShareText(venue) }).catch(() => showToast(t('venue.shareFailed')));
+  }
+
   return (
     <ListRow
       title={venue.addressText || locality.join(', ')}
       subtitle={describeDistance()}
       leading={<IconTile icon="location-outline" />}
+      action={<IconButton icon="share-outline" label={t('venue.share')} onPress={shareVenue} />}
     />
   );
 }
@@ -53,7 +60,7 @@ export function VenueOverviewCard({ venue }: Props): ReactNode {
   const openWebsite = useOpenWebsite();
   const websiteHost = getWebsiteHost(venue.website);
   const marker = {
-    key: [venue.kind, venue.diet].join(),
+    key: [venue.category, venue.diet].join(),
     position: venue,
     label: venue.name,
     view: <VenuePin venue={venue} isSelected />,
@@ -86,7 +93,11 @@ export function VenueOverviewCard({ venue }: Props): ReactNode {
             title={websiteHost}
             subtitle={t('form.website')}
             leading={<IconTile icon="globe-outline" />}
-            trailing={<Icon name="open-outline" size={18} />}
+            trailing={
+              <View style={styles.trailingIcon}>
+                <Icon name="open-outline" size={20} color="link" />
+              </View>
+            }
             onPress={() => openWebsite(venue.website)}
           />
         )}
@@ -97,5 +108,6 @@ export function VenueOverviewCard({ venue }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
+  trailingIcon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
   map: { height: 128, overflow: 'hidden', borderRadius: radii.button, pointerEvents: 'none' },
 });

@@ -25,6 +25,7 @@ it.each([
 });
 
 it.each([
+  [0, 'metric', '10 m'],
   [0.004, 'metric', '440 m'],
   [0.00898, 'metric', '1 km'],
   [0.02, 'metric', '2.2 km'],

@@ -8,8 +8,8 @@ import { calculateDistance, type Position } from '../../domain/positions';
 import { useFormatter } from '../shared/useFormatter';
 
 type VenueFormatter = {
-  /** The cuisines that have a translation. */
-  knownCuisines: string[];
+  /** The cuisines that have a translation, in alphabetical order. */
+  cuisineOptions: { value: string; label: string }[];
   formatCuisine: (cuisine: string) => string;
   /** "Café · Breakfast · Cake" */
   formatDescription: (venue: Pick<VenueSummary, 'category' | 'cuisines'>) => string;
@@ -33,7 +33,7 @@ export function useVenueFormatter(): VenueFormatter {
     const distance = calculateDistance(from, to, isImperial ? 'miles' : 'kilometers');
     const decimalCount = distance < 10 ? 1 : 0;
     if (isImperial) return `${formatNumber(Math.max(distance, 0.1), decimalCount)} mi`;
-    const meters = Math.round(distance * 100) * 10;
+    const meters = Math.max(1, Math.round(distance * 100)) * 10;
     return meters < 1000 ? `${meters} m` : `${formatNumber(distance, decimalCount)} km`;
   }
 
@@ -47,7 +47,9 @@ export function useVenueFormatter(): VenueFormatter {
   }
 
   return {
-    knownCuisines: [...cuisineNames.keys()],
+    cuisineOptions: [...cuisineNames]
+      .map(([value, label]) => ({ value, label }))
+      .sort((first, second) => first.label.localeCompare(second.label)),
     formatCuisine,
     formatDistance,
     formatOpenStatus,

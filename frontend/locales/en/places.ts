@@ -25,6 +25,7 @@ export const places = {
     veganOnly: 'Vegan only',
     includeVeganOptions: 'Places with vegan options',
     openNow: 'Open now',
+    anyCuisine: 'Any cuisine',
     hints: {
       veganOnly: 'No dairy, eggs or honey',
       includeVeganOptions: 'These also serve meat or fish',
@@ -69,6 +70,8 @@ export const places = {
     closedDown: 'This place has closed down.',
     fromYou: '{{distance}} from you',
     fromCentre: '{{distance}} from the centre of {{city}}',
+    share: 'Share this place',
+    shareFailed: 'The place couldn’t be shared.',
     websiteFailed: 'That page couldn’t be opened.',
   },
   hours: {

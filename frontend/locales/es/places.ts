@@ -27,6 +27,7 @@ export const places: typeof english = {
     veganOnly: 'Solo veganos',
     includeVeganOptions: 'Lugares con opciones veganas',
     openNow: 'Abierto ahora',
+    anyCuisine: 'Cualquier cocina',
     hints: {
       veganOnly: 'Sin lácteos, huevos ni miel',
       includeVeganOptions: 'También sirven carne o pescado',
@@ -71,6 +72,8 @@ export const places: typeof english = {
     closedDown: 'Este lugar ha cerrado definitivamente.',
     fromYou: 'A {{distance}} de ti',
     fromCentre: 'A {{distance}} del centro de {{city}}',
+    share: 'Compartir este lugar',
+    shareFailed: 'No se ha podido compartir el lugar.',
     websiteFailed: 'No se ha podido abrir la página.',
   },
   hours: {
