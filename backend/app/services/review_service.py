@@ -1,41 +1,52 @@
 """Members' reviews of venues."""
 
+from functools import cache
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select
+from sqlmodel import bindparam, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
 from app.models.accounts import User
+from app.models.safety import ReportTargetType
 from app.models.venues import Review
 from app.schemas.common import Page, PageQuery
 from app.schemas.reviews import ReviewRead, ReviewWrite
 from app.services import posting_service, venue_rating_service, venue_service
-from app.services.content_visibility import create_visibility_filter
-from app.services.paging import split_page
-from app.services.timestamp_paging import apply_page_query
+from app.services.case_deletion_service import delete_cases
+from app.services.content_visibility import VIEWER, create_visibility_filter, get_viewer_parameters
+from app.services.row_queries import RowSelect
+from app.services.timestamp_paging import TimestampOrder, fetch_page_rows
+
+NEWEST_FIRST = TimestampOrder(col(Review.created_at), col(Review.id), is_descending=True)
 
 
 def build_review(review: Review, author_name: str) -> ReviewRead:
     return ReviewRead(**review.model_dump(), author_name=author_name)
 
 
+@cache
+def select_review_page(*, has_cursor: bool) -> RowSelect:
+    review_columns = (getattr(Review, name) for name in Review.model_fields)
+    statement = (
+        RowSelect(*review_columns, col(User.display_name).label("author_name"))
+        .join_from(Review, User)
+        .where(col(Review.venue_id) == bindparam("venue_id"), create_visibility_filter(Review, VIEWER))
+    )
+    return NEWEST_FIRST.select_page(statement, has_cursor=has_cursor)
+
+
 async def list_reviews(
     session: AsyncSession, viewer: User, venue_id: UUID, query: PageQuery
 ) -> Page[ReviewRead]:
-    statement = (
-        select(Review, User.display_name)
-        .join(User)
-        .where(Review.venue_id == venue_id, create_visibility_filter(Review, viewer))
-    )
-    statement = apply_page_query(statement, query, col(Review.created_at), col(Review.id), is_descending=True)
-    rows, next_cursor = split_page(
-        (await session.exec(statement)).all(), query.limit, lambda row: (row[0].created_at, row[0].id)
-    )
+    statement = select_review_page(has_cursor=query.cursor is not None)
+    parameters = {**get_viewer_parameters(viewer), "venue_id": venue_id}
+    rows, next_cursor = await fetch_page_rows(session, statement, parameters, query)
     if not rows:
+        # This raises if the page is empty because the venue is absent.
         await venue_service.get_venue(session, venue_id)
-    return Page(items=[build_review(*row) for row in rows], next_cursor=next_cursor)
+    return Page[ReviewRead](items=rows, next_cursor=next_cursor)
 
 
 async def save_review(
@@ -57,9 +68,9 @@ async def save_review(
 
 
 async def delete_review(session: AsyncSession, author: User, venue_id: UUID) -> None:
-    await session.exec(
-        delete(Review).where(col(Review.author_id) == author.id, col(Review.venue_id) == venue_id)
-    )
+    is_own_review = (col(Review.author_id) == author.id) & (col(Review.venue_id) == venue_id)
+    await delete_cases(session, ReportTargetType.REVIEW, is_own_review)
+    await session.exec(delete(Review).where(is_own_review))
     await venue_rating_service.update_ratings(session, [venue_id])
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, select
+from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
@@ -16,9 +16,9 @@ from app.schemas.venue_suggestions import VenueSuggestionCreate, VenueSuggestion
 from app.schemas.venues import VenueDraft, VenueWrite
 from app.services import audit_service, posting_service, venue_editing_service, venue_service
 from app.services.audit_service import AuditTarget
-from app.services.paging import split_page
+from app.services.paging import decode_cursor, split_page
 from app.services.rate_limit_service import RateLimit
-from app.services.timestamp_paging import apply_page_query
+from app.services.timestamp_paging import SORT_KEY_ADAPTER
 
 SUGGESTION_LIMIT = RateLimit("venue_suggestion", 30, timedelta(hours=1))
 
@@ -48,12 +48,16 @@ async def count_suggestions(session: AsyncSession) -> int:
 
 
 async def list_suggestions(session: AsyncSession, query: PageQuery) -> Page[VenueSuggestionRead]:
+    sort_columns = (col(VenueSuggestion.created_at), col(VenueSuggestion.id))
     statement = (
         select(VenueSuggestion, User.display_name, Venue)
         .join(User, col(User.id) == VenueSuggestion.author_id)
         .outerjoin(Venue, col(Venue.id) == VenueSuggestion.venue_id)
+        .order_by(*sort_columns)
+        .limit(query.limit + 1)
     )
-    statement = apply_page_query(statement, query, col(VenueSuggestion.created_at), col(VenueSuggestion.id))
+    if query.cursor is not None:
+        statement = statement.where(tuple_(*sort_columns) > decode_cursor(query.cursor, SORT_KEY_ADAPTER))
     rows, next_cursor = split_page(
         (await session.exec(statement)).all(), query.limit, lambda row: (row[0].created_at, row[0].id)
     )

@@ -26,6 +26,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cities")),
     )
     op.create_index(
+        op.f("ix_cities_search_names"),
+        "cities",
+        ["search_names"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_names": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_cities_venue_count_population"), "cities", ["venue_count", "population"], unique=False
     )
     op.create_table(
@@ -202,6 +210,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_venues_city_id_diet"), "venues", ["city_id", "diet"], unique=False)
     op.create_index(
+        "ix_venues_meat_free_position",
+        "venues",
+        [sa.literal_column("point(lng, lat)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("diet <> 'vegan_options'"),
+    )
+    op.create_index(
         op.f("ix_venues_name_id"),
         "venues",
         ["name", "id"],
@@ -216,11 +232,19 @@ def upgrade() -> None:
         postgresql_using="gist",
     )
     op.create_index(
-        op.f("ix_venues_review_count"),
+        "ix_venues_rated_city_id",
         "venues",
-        ["review_count"],
+        ["city_id"],
         unique=False,
         postgresql_where=sa.text("review_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_venues_search_text"),
+        "venues",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "audit_entries",
@@ -862,10 +886,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_moderator_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(
-        op.f("ix_venues_review_count"), table_name="venues", postgresql_where=sa.text("review_count > 0")
+        op.f("ix_venues_search_text"),
+        table_name="venues",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_venues_rated_city_id", table_name="venues", postgresql_where=sa.text("review_count > 0")
     )
     op.drop_index("ix_venues_position", table_name="venues", postgresql_using="gist")
     op.drop_index(op.f("ix_venues_name_id"), table_name="venues", postgresql_where=sa.text("is_closed"))
+    op.drop_index(
+        "ix_venues_meat_free_position",
+        table_name="venues",
+        postgresql_using="gist",
+        postgresql_where=sa.text("diet <> 'vegan_options'"),
+    )
     op.drop_index(op.f("ix_venues_city_id_diet"), table_name="venues")
     op.drop_table("venues")
     op.drop_table("users")
@@ -882,4 +918,10 @@ def downgrade() -> None:
     op.drop_table("courses")
     op.drop_table("content_versions")
     op.drop_index(op.f("ix_cities_venue_count_population"), table_name="cities")
+    op.drop_index(
+        op.f("ix_cities_search_names"),
+        table_name="cities",
+        postgresql_using="gin",
+        postgresql_ops={"search_names": "gin_trgm_ops"},
+    )
     op.drop_table("cities")
