@@ -1,4 +1,4 @@
-# The pages against which the health figures were checked. Each was read as a stored excerpt from `url`.
+# The works against which the health figures were checked. Each was read as a stored excerpt of the page or of a copy.
 food-table:
   title: Sorrel’s food table, built mainly from USDA data, for the nutrients in foods
 reference-intakes:
@@ -7,14 +7,14 @@ alammar-peppermint:
   title: "Alammar and others (2019): The impact of peppermint oil on the irritable bowel syndrome"
   url: https://pmc.ncbi.nlm.nih.gov/articles/PMC6337770
 ata-iodine:
-  title: Report of the American Thyroid Association’s statement on iodine and kelp supplements
-  url: https://ign-site.bvssl.ch/american-thyroid-assn-cautions-on-overconsumption-with-supplements.htm
+  title: "American Thyroid Association (2013): The risks of excess iodine"
+  url: https://thyroid.org/american-thyroid-association-ata-issues-statement-on-the-potential-risks-of-excess-iodine-ingestion-and-exposure
 b12-symptoms:
-  title: "Family Nutrition Coach: Vitamin B12 in a vegan diet"
-  url: https://www.familynutritioncoach.com/vegan-diet-12/
-cfs-beans:
-  title: "Hong Kong Centre for Food Safety (2018): Natural toxins in raw or undercooked beans"
-  url: https://www.cfs.gov.hk/english/multimedia/multimedia_pub/multimedia_pub_fsf_139_04.html
+  title: "Bolt Pharmacy: Signs of low B12"
+  url: https://www.boltpharmacy.co.uk/guide/signs-of-low-b12
+bean-safety:
+  title: "Food Safety Information Council, Australia: Slow cookers and dried beans"
+  url: https://foodsafety.asn.au/topic/slow-cookers
 dilin-turmeric:
   title: "Halegoua-DeMarzio and others (2022): Liver injury associated with turmeric"
   url: https://pmc.ncbi.nlm.nih.gov/articles/PMC9892270/
@@ -22,8 +22,8 @@ ginger-umbrella-review:
   title: Umbrella review of ginger in pregnancy and lactation
   url: https://pmc.ncbi.nlm.nih.gov/articles/PMC11536023
 goyal-meditation:
-  title: "Summary of Goyal and others (2014): Meditation programs for psychological stress and well-being"
-  url: https://cerebraldefence.com/resources/meditation-programs-for-psychological-stress-and-well-being
+  title: "Goyal and others (2014): Meditation programs for psychological stress and well-being"
+  url: https://doi.org/10.1001/jamainternmed.2013.13018
 heaney-spinach:
   title: "Heaney, Weaver and Recker (1988): Calcium absorbability from spinach"
   url: https://www.pubmed.gov/3354496/
@@ -31,8 +31,8 @@ kopacz-probiotics:
   title: "Kopacz and Phadtare (2022): Probiotics for the prevention of antibiotic-associated diarrhea"
   url: https://pmc.ncbi.nlm.nih.gov/articles/PMC9408191
 leftovers-safety:
-  title: "Get Skill Online: Food safety and hygiene, on chilling and leftovers"
-  url: https://getskillonline.com/course/Food-Safety-and-Hygiene/lessons/494/read
+  title: "Healthily: How to store food and leftovers safely"
+  url: https://www.livehealthily.com/self-care/homehygiene-how-to-store-food-and-leftovers-safely
 livertox-turmeric:
   title: "LiverTox (US National Institutes of Health): Turmeric, as republished by StoryMD"
   url: https://storymd.com/amp/m8kdoe4fpm
@@ -46,35 +46,46 @@ mja-iron:
   title: "Saunders and others (2012): Iron and vegetarian diets"
   url: https://www.mja.com.au/open/2012/1/2/iron-and-vegetarian-diets
 mja-zinc:
-  title: Zinc and vegetarian diets (2012), abstract
-  url: https://core.ac.uk/works/17776473
+  title: "Saunders, Craig and Baines (2012): Zinc and vegetarian diets"
+  url: https://mja.com.au/journal/2013/199/4/zinc-and-vegetarian-diets
 msd-st-johns-wort:
   title: "MSD Manual: Some drug interactions with St John’s wort"
   url: https://www.msdmanuals.com/home/multimedia/table/some-drug-interactions-with-st-johns-wort
 nccih-detox:
-  title: "US National Center for Complementary and Integrative Health: Time for a detox? (republished newsletter)"
-  url: https://medical-and-health-news-for-you.blogspot.com/2019/02/time-for-detox-science-says-no.html
-nccih-mind-body:
-  title: "US National Center for Complementary and Integrative Health: Mind-body practices, as republished by BrainLine"
-  url: http://www.brainline.org/content/2009/06/mind-body-medicinean-overview.html
+  title: "US National Center for Complementary and Integrative Health: Detoxes and cleanses"
+  url: https://nccih.nih.gov/health/detoxes-cleanses
 nhs-food-labels:
   title: "NHS: Food labels"
   url: http://www.nhs.uk/LiveWell/goodfood/Pages/food-labelling-terms.aspx
 nhs-vegan-diet:
   title: "NHS: The vegan diet"
   url: http://www.nhs.uk/Livewell/Vegetarianhealth/Pages/Vegandiets.aspx
-peppermint-trials:
-  title: Table of five placebo-controlled trials of peppermint oil, 1997 to 2020
-  url: https://pmc.ncbi.nlm.nih.gov/articles/PMC7935509/table/T2
+phw-vitamin-d:
+  title: "Public Health Wales: How much vitamin D do I need?"
+  url: https://phw.nhs.wales/topics/latest-information-on-novel-coronavirus-covid-19/vitamin-d-and-covid-19-faqs/vitamin-d-and-covid-19-faqs/how-much-vitamin-d-do-i-need/
+phytate-iron:
+  title: "American Journal of Clinical Nutrition (1989): Iron absorption in man, ascorbic acid and phytate"
+  url: https://pubmed.ncbi.nlm.nih.gov/2911999/
+rheumatic-acupuncture:
+  title: "Review of acupuncture for rheumatic and musculoskeletal conditions"
+  url: https://pmc.ncbi.nlm.nih.gov/articles/PMC3691014
 rice-safety:
   title: NHS advice on leftover rice, as reported by Business Insider (2017)
   url: https://www.businessinsider.com.au/how-to-eat-leftover-rice-without-getting-sick-v2-2017-3
+rizzo-b12:
+  title: "Rizzo and others (2016): Vitamin B12 among vegetarians"
+  url: https://pmc.ncbi.nlm.nih.gov/articles/PMC5188422
+sherman-acupuncture:
+  title: "Sherman and Coeytaux (2009): Acupuncture for chronic back pain, osteoarthritis and headache"
+  url: https://pmc.ncbi.nlm.nih.gov/articles/PMC2863344
+siegenberg-vitamin-c:
+  title: "Siegenberg and others (1991): Ascorbic acid, polyphenols, phytates and iron absorption"
+  url: http://www.uptodate.com/contents/iron-requirements-and-iron-deficiency-in-adolescents/abstract/56
 stanford-fermented-foods:
   title: "Stanford University: Fermented-food diet increases microbiome diversity"
   url: https://humanbiology.stanford.edu/news/dr-christopher-gardner-co-authors-discover-fermented-food-diet-increases-microbiome-diversity
 titchenal-calcium:
-  title: "Titchenal and Dobbs (2007): A system to assess the quality of food sources of calcium"
-  url: https://it.scribd.com/document/184821832/1-s2-0-S0889157506001062-main
+  title: "Titchenal and Dobbs (2007): A system to assess the quality of food sources of calcium. Journal of Food Composition and Analysis 20, 717–724"
 vegan-society-b12:
   title: "The Vegan Society: Vitamin B12"
   url: https://www.vegansociety.com/resources/nutrition-and-health/nutrients/vitamin-b12
@@ -90,9 +101,9 @@ veganuary-iodine:
 viljoen-ginger:
   title: "Viljoen and others (2014): Ginger for nausea and vomiting in pregnancy, a systematic review"
   url: https://pmc.ncbi.nlm.nih.gov/articles/PMC3995184
-viva-iodine:
-  title: "Viva! Health: Iodine"
-  url: https://www.vivahealth.org.uk/a-z/iodine
 viva-vitamin-d:
-  title: "Viva! Health: Vitamin D, with the UK government’s advice"
-  url: https://viva.org.uk/health/vitamin-d/
+  title: "Viva! Health: Vitamin D"
+  url: https://www.vivahealth.org.uk/a-z/vitamin-d
+weerts-peppermint:
+  title: "Weerts and others (2020): Efficacy and safety of peppermint oil in irritable bowel syndrome"
+  url: https://cris.maastrichtuniversity.nl/en/publications/efficacy-and-safety-of-peppermint-oil-in-a-randomized-double-blin

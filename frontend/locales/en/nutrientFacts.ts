@@ -48,7 +48,7 @@ export const nutrientFacts = {
   vitamin_d: {
     role: 'Lets you absorb calcium, and keeps bones and muscles strong.',
     plantBased:
-      'Your skin makes it in summer sun, which this total can’t count. Few foods have much beyond fortified ones and mushrooms grown under UV light, so a supplement is widely advised in winter. D2 and D3 from lichen are vegan.',
+      'Your skin makes it in summer sun, which this total can’t count. Few foods have much beyond fortified ones and mushrooms grown under UV light, so a supplement is widely advised in winter. D2 is vegan, and so is D3 from lichen.',
   },
   vitamin_e: {
     role: 'An antioxidant that protects cell membranes and supports immunity.',
@@ -58,7 +58,7 @@ export const nutrientFacts = {
   vitamin_k: {
     role: 'Lets blood clot and helps build bone.',
     plantBased:
-      'One helping of cooked kale, spinach or broccoli covers a day. If you take warfarin, keep your intake steady and ask your doctor before changing it.',
+      'One helping of kale or spinach covers a day, and broccoli comes close. If you take warfarin, keep your intake steady and ask your doctor before changing it.',
   },
   thiamin: {
     role: 'Turns carbohydrate into energy, and keeps your nerves and heart working.',

@@ -49,7 +49,7 @@ export const nutrientFacts: typeof english = {
   vitamin_d: {
     role: 'Permite absorber el calcio y mantiene fuertes los huesos y los músculos.',
     plantBased:
-      'La piel la produce con el sol de verano, y eso no cuenta en este total. Aparte de los alimentos enriquecidos y las setas expuestas a luz UV, pocos la aportan, por lo que en invierno suele aconsejarse un suplemento. La D2 y la D3 de liquen son veganas.',
+      'La piel la produce con el sol de verano, y eso no cuenta en este total. Aparte de los alimentos enriquecidos y las setas expuestas a luz UV, pocos la aportan, por lo que en invierno suele aconsejarse un suplemento. La D2 es vegana, y también la D3 de liquen.',
   },
   vitamin_e: {
     role: 'Es un antioxidante que protege las membranas celulares y ayuda a las defensas.',
@@ -59,12 +59,12 @@ export const nutrientFacts: typeof english = {
   vitamin_k: {
     role: 'Permite que la sangre coagule y ayuda a formar hueso.',
     plantBased:
-      'Una ración de col rizada, espinacas o brócoli cocidos cubre un día. Si tomas warfarina o acenocumarol, mantén un consumo estable y consulta a tu médico antes de cambiarlo.',
+      'Una ración de col rizada o de espinacas cubre un día, y una de brócoli se acerca. Si tomas warfarina o acenocumarol, mantén un consumo estable y consulta a tu médico antes de cambiarlo.',
   },
   thiamin: {
     role: 'Convierte los hidratos en energía y mantiene en marcha los nervios y el corazón.',
     plantBased:
-      'Abunda en cereales integrales, legumbres, pipas de girasol y levadura nutricional. Al refinar un cereal se pierde casi toda, salvo que se enriquezca.',
+      'Abunda en cereales integrales, legumbres, pipas de girasol y levadura nutricional. Al refinar un cereal se pierde la mayor parte, salvo que se enriquezca.',
   },
   riboflavin: {
     role: 'Libera la energía de los alimentos y mantiene sanos la piel y los ojos.',
@@ -149,7 +149,7 @@ export const nutrientFacts: typeof english = {
   sodium: {
     role: 'Equilibra los líquidos y transmite los impulsos nerviosos. En exceso sube la tensión.',
     plantBased:
-      'Casi todo viene del pan, la salsa de soja, los caldos, el queso y los sustitutos de la carne. 2300 mg son más o menos una cucharadita de sal. Registra también la que usas al cocinar.',
+      'La mayor parte viene del pan, la salsa de soja, los caldos, el queso y los sustitutos de la carne. 2300 mg son más o menos una cucharadita de sal. Registra también la que usas al cocinar.',
   },
   ala: {
     role: 'Es el omega-3 esencial. El cuerpo convierte una pequeña parte en EPA y DHA.',

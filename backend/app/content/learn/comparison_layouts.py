@@ -14,6 +14,7 @@ from app.content.learn.style import (
     NOTE,
     PALETTES,
     SUBHEADING,
+    TRACK,
     WHITE,
     Palette,
 )
@@ -47,8 +48,9 @@ def draw_chart(scene: ChartScene, palette: Palette) -> list[Image.Image]:
             raise ValueError(f"label {bar.label!r} of chart {scene.heading!r} overlaps its value")
         draw_text(image, bar.label, NOTE, (PANEL_CONTENT_LEFT, top))
         draw_text(image, value, LABEL, (PANEL_CONTENT_LEFT + value_offset, top))
+        _draw_bar(image, top, 1, TRACK)
 
-    max_value = max(bar.value for bar in scene.bars)
+    max_value = max(scene.axis_maximum or 0, *(bar.value for bar in scene.bars))
     frames = [image]
     for frame_index in range(1, GROWTH_FRAME_COUNT + 1):
         growth = 1 - (1 - frame_index / GROWTH_FRAME_COUNT) ** 3
@@ -77,6 +79,10 @@ def draw_comparison(scene: ComparisonScene) -> Image.Image:
 
 
 def _draw_bar(image: Image.Image, row_top: int, share: float, colour: str) -> None:
-    width = max(2, round(share * PANEL_CONTENT_WIDTH))
-    box = (PANEL_CONTENT_LEFT, row_top + BAR_OFFSET, width, BAR_HEIGHT)
-    draw_rounded_box(image, box, min(width, BAR_HEIGHT) // 2, colour)
+    """A bar that is shorter than BAR_HEIGHT becomes a circle, which fits the rounded end of its track."""
+    width = round(share * PANEL_CONTENT_WIDTH)
+    if width == 0:
+        return
+    height = min(width, BAR_HEIGHT)
+    box = (PANEL_CONTENT_LEFT, row_top + BAR_OFFSET + (BAR_HEIGHT - height) // 2, width, height)
+    draw_rounded_box(image, box, height // 2, colour)

@@ -25,8 +25,13 @@ def measure_text_width(text: str, style: TextStyle) -> int:
 
 
 def wrap_text(text: str, style: TextStyle, width: int) -> list[str]:
+    """The last two words stay together if they fit one line, so that no word is left on its own."""
+    words = join_units(text).split(" ")
+    ending = " ".join(words[-2:])
+    if len(words) > 2 and measure_text_width(ending, style) <= width:
+        words[-2:] = [ending]
     lines: list[str] = []
-    for word in join_units(text).split(" "):
+    for word in words:
         if lines and measure_text_width(f"{lines[-1]} {word}", style) <= width:
             lines[-1] += f" {word}"
         else:

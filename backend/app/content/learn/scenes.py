@@ -75,6 +75,8 @@ class ChartScene(BaseScene):
     kind: Literal["chart"]
     unit: str
     bars: list[ChartBar] = Field(min_length=2, max_length=5)
+    # The value of a full bar, such as a daily target. By default it is the largest value.
+    axis_maximum: float | None = Field(default=None, gt=0)
 
     @model_validator(mode="before")
     @classmethod

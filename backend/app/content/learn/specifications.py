@@ -9,7 +9,7 @@ from pydantic import Field
 from app.content.learn.scenes import ArtReference, ContentRecord, DishScene, Scene
 
 # Increase it when a change to the drawing code or the artwork must replace the stored files.
-RENDERER_VERSION = 1
+RENDERER_VERSION = 2
 COVER_KEY_PREFIX = "learn-covers/"
 
 PaletteName = Literal["mint", "peach", "lavender", "rose", "sky", "butter"]

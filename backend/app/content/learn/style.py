@@ -13,6 +13,7 @@ WHITE = "#ffffff"
 MINT = "#6ee7b7"
 GRADIENT_START = "#065f46"
 GRADIENT_END = "#04855f"
+TRACK = "#f1f3f5"
 LIGHT_PLATE = "#f1f3f5"
 DARK_PLATE = "#26313f"
 

@@ -26,7 +26,7 @@ from app.content.learn.style import (
     Palette,
 )
 
-TITLE_ART_CENTRE = (540, 550)
+TITLE_ART_CENTRE = (508, 526)
 RECAP_ROW_HEIGHT = 144
 RECAP_ROW_GAP = 18
 RECAP_TEXT_INDENT = 116
@@ -35,8 +35,8 @@ FADE_FRAME_COUNT = 5
 
 def draw_title(scene: TitleScene, palette: Palette, course_title: str) -> Image.Image:
     image, heading_bottom = _draw_header(course_title, scene.heading)
-    draw_circle(image, TITLE_ART_CENTRE, 204, palette.shade)
-    draw_artwork(image, scene.art, TITLE_ART_CENTRE, 304)
+    draw_circle(image, TITLE_ART_CENTRE, 170, palette.shade)
+    draw_artwork(image, scene.art, TITLE_ART_CENTRE, 280)
     draw_text(image, scene.text, BODY, (MARGIN, heading_bottom + 14), width=440, colour=WHITE)
     draw_text(
         image, "Sorrel", SUBHEADING, (MARGIN, FRAME_SIZE - MARGIN - SUBHEADING.line_height), colour=MINT

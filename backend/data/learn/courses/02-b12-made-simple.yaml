@@ -5,7 +5,7 @@ premium: false
 cover:
   palette: lavender
   art: [dish/blueberry-almond-porridge, icon/pill]
-sources: [vegan-society-b12, b12-symptoms, food-table]
+sources: [vegan-society-b12, rizzo-b12, b12-symptoms, food-table]
 lessons:
   - title: Why B12 is different
     summary: Plants don’t make it, so you need a plan.
@@ -29,7 +29,8 @@ lessons:
           text: Spirulina, seaweed, mushrooms, fermented foods and unwashed vegetables.
       - kind: chart
         heading: Vegetarians, check too
-        text: Sorrel’s daily target is 4 µg. A little dairy won’t reach it.
+        text: A full bar is Sorrel’s daily target of 4 µg.
+        axis_maximum: 4
         nutrient: b12
         bars:
           - {label: 'Milk, 250 ml', food: semi-skimmed-milk, grams: 250}

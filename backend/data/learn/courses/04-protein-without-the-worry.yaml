@@ -101,7 +101,7 @@ lessons:
         text: A soup holding 150 g of cooked lentils, with two slices of wholemeal bread. The bread alone gives nearly 9 g.
         art: icon/bread
       - kind: figure
-        figure: 29 g
+        figure: 30 g
         heading: Dinner
         text: Stir-fry 100 g of tempeh with 150 g of broccoli, and serve it over 200 g of cooked brown rice.
         art: food/tempeh+broccoli

@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: rose
   art: [dish/beetroot-orange-and-lentil-salad, icon/blood]
-sources: [mja-iron, veganhealth-iron, reference-intakes, food-table]
+sources: [mja-iron, phytate-iron, siegenberg-vitamin-c, veganhealth-iron, reference-intakes, food-table]
 lessons:
   - title: Where the iron is
     summary: Think lentils before you think spinach.
@@ -39,7 +39,7 @@ lessons:
         art: icon/scale
       - kind: point
         heading: The reassuring part
-        text: A 2012 review found no greater risk of iron-deficiency anaemia in vegetarians who eat a varied, balanced diet.
+        text: Vegetarians tend to store less iron. But on a varied diet, a 2012 review found them at no greater risk of anaemia from it.
         art: icon/books
     recap:
       - Needs are highest if you have periods
@@ -52,12 +52,12 @@ lessons:
     scenes:
       - kind: point
         heading: Phytate holds iron back
-        text: This natural compound in grains and pulses binds iron. In one study it cut absorption by 10 to 50 per cent.
+        text: This compound in grains and pulses binds iron. In one study it cut absorption by 18 to 82 per cent, depending on the dose.
         art: icon/grain
       - kind: figure
         figure: 50 mg
-        heading: Vitamin C cancels that out
-        text: In the same study, this much vitamin C offset the phytate. It has to be eaten in the same meal as the iron.
+        heading: Vitamin C pushes back
+        text: Aim for this much in the same meal. In another study 30 mg offset the phytate, and meals rich in tannin needed 50 mg or more.
         art: icon/lemon
       - kind: chart
         heading: Easy ways to reach 50 mg

@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: butter
   art: [dish/maple-pecan-granola, icon/label]
-sources: [nhs-food-labels, vegan-society-b12, viva-vitamin-d]
+sources: [nhs-food-labels, vegan-society-b12, viva-vitamin-d, food-table]
 lessons:
   - title: Is it vegan?
     summary: A quick scan, always in the same order.

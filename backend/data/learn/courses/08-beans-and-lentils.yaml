@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: peach
   art: [dish/chana-masala, icon/beans]
-sources: [cfs-beans, food-table]
+sources: [bean-safety, food-table]
 lessons:
   - title: Know your lentils
     summary: Some melt and some hold. None needs soaking.

@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: sky
   art: [dish/turmeric-tofu-and-kale-bowl, icon/bone]
-sources: [nhs-vegan-diet, heaney-spinach, titchenal-calcium, viva-vitamin-d, reference-intakes, food-table]
+sources: [nhs-vegan-diet, heaney-spinach, titchenal-calcium, phw-vitamin-d, viva-vitamin-d, reference-intakes, food-table]
 lessons:
   - title: Reaching your target
     summary: Two dependable foods do most of the work.
@@ -88,7 +88,8 @@ lessons:
         art: icon/sun
       - kind: chart
         heading: Food gives only a little
-        text: Sorrel’s daily target for most adults is 15 µg.
+        text: A full bar is the usual daily target of 15 µg.
+        axis_maximum: 15
         nutrient: vitamin_d
         bars:
           - {label: 'Fortified soya milk, 250 ml', food: soya-milk, grams: 250}

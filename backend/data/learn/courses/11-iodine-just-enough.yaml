@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: mint
   art: [dish/avocado-and-cucumber-maki, icon/wave]
-sources: [viva-iodine, veganuary-iodine, ata-iodine, reference-intakes, food-table]
+sources: [veganuary-iodine, ata-iodine, reference-intakes, food-table]
 lessons:
   - title: The gap dairy leaves
     summary: Changing your milk can remove your main source.

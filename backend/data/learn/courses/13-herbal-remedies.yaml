@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: butter
   art: [dish/golden-turmeric-milk, icon/ginger]
-sources: [viljoen-ginger, ginger-umbrella-review, alammar-peppermint, peppermint-trials, mayo-peppermint, dilin-turmeric, livertox-turmeric]
+sources: [viljoen-ginger, ginger-umbrella-review, alammar-peppermint, weerts-peppermint, mayo-peppermint, dilin-turmeric, livertox-turmeric]
 lessons:
   - title: Ginger for nausea
     summary: Modest help, from imperfect studies.

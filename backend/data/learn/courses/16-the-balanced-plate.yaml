@@ -53,7 +53,7 @@ lessons:
         art: food/orange+strawberries+kiwi
       - kind: step
         heading: A spoonful of seeds
-        text: A tablespoon of chia or ground flaxseed covers the essential omega-3. Six walnut halves do the same job.
+        text: A tablespoon of chia or ground flaxseed covers the essential omega-3. So does a small handful of walnuts.
         art: icon/spoon
       - kind: step
         heading: What food may not cover

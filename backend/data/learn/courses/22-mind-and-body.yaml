@@ -5,7 +5,7 @@ premium: true
 cover:
   palette: lavender
   art: [dish/masala-chai, icon/lotus]
-sources: [goyal-meditation, nccih-mind-body]
+sources: [goyal-meditation, sherman-acupuncture, rheumatic-acupuncture]
 lessons:
   - title: What meditation can offer
     summary: Real effects, and smaller than the headlines.
@@ -82,10 +82,10 @@ lessons:
         heading: What the research suggests
         positive:
           label: May help
-          text: Long-term back, neck and knee pain, and how often headaches come.
+          text: Long-term back pain, osteoarthritis and headaches, by a modest amount.
         negative:
-          label: Uncertain
-          text: Its value for other health problems. Clinical guidelines disagree about it.
+          label: Not shown
+          text: That it clearly works better than a sham version of the treatment.
       - kind: point
         heading: Expectation plays a part
         text: Belief and the experience of being cared for seem to explain some of the relief, quite apart from the needles.
