@@ -37,4 +37,4 @@ async def receive_file(request: Request, _user: CurrentUser, session: Session) -
         raise ApiError("the connection closed before the end of the request body") from error
 
 
-UploadedFile = Annotated[UploadFile, Depends(receive_file)]
+UploadedFile = Annotated[UploadFile, Depends(receive_file, scope="function")]

@@ -1,20 +1,14 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
-from starlette.datastructures import UploadFile
+from fastapi import APIRouter, Depends
 
 from app.dependencies import AppResources, CurrentModerator, Session, get_current_moderator
-from app.errors import InvalidFieldError
 from app.models.learn import Lesson
 from app.schemas.learn_editing import EditableItem, EditableLesson, ItemOrder, LessonFields
 from app.services import learn_editing_service, lesson_video_service
+from app.uploads import UPLOAD_OPENAPI, UploadedFile
 
 MAX_UPLOAD_BODY_BYTES = lesson_video_service.MAX_VIDEO_BYTES + 16 * 1024
-UPLOAD_SCHEMA = {
-    "type": "object",
-    "required": ["file"],
-    "properties": {"file": {"type": "string", "format": "binary"}},
-}
 
 router = APIRouter(
     prefix="/moderation", tags=["learn editing"], dependencies=[Depends(get_current_moderator)]
@@ -52,24 +46,14 @@ async def delete_lesson(lesson_id: UUID, moderator: CurrentModerator, session: S
     await learn_editing_service.delete_item(session, moderator, Lesson, lesson_id)
 
 
-# FastAPI reads a declared UploadFile before it runs the dependencies. Parsing the form in the route
-# means that nobody but a moderator can make the server receive 500 MB.
-@router.put(
-    "/lessons/{lesson_id}/video",
-    max_body_size=MAX_UPLOAD_BODY_BYTES,
-    openapi_extra={
-        "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
-    },
-)
+@router.put("/lessons/{lesson_id}/video", max_body_size=MAX_UPLOAD_BODY_BYTES, openapi_extra=UPLOAD_OPENAPI)
 async def upload_lesson_video(
-    lesson_id: UUID, request: Request, moderator: CurrentModerator, session: Session, resources: AppResources
+    lesson_id: UUID,
+    file: UploadedFile,
+    moderator: CurrentModerator,
+    session: Session,
+    resources: AppResources,
 ) -> EditableLesson:
-    # Returns the database connection to the pool for the minutes that the transfer can take.
-    await session.commit()
-    async with request.form(max_files=1, max_fields=0) as form:
-        upload = form.get("file")
-        if not isinstance(upload, UploadFile):
-            raise InvalidFieldError("file", "must be a file in a multipart body")
-        storage = resources.integrations.media_storage
-        lesson = await lesson_video_service.replace_video(session, storage, moderator, lesson_id, upload.file)
+    storage = resources.integrations.media_storage
+    lesson = await lesson_video_service.replace_video(session, storage, moderator, lesson_id, file.file)
     return EditableLesson.model_validate(lesson)

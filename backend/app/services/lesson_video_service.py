@@ -2,13 +2,15 @@
 
 import asyncio
 import io
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import IO
 from uuid import UUID, uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.content.learn.filmed_video import VideoDetails, prepare_video
 from app.content.learn.specifications import COVER_KEY_PREFIX
-from app.content.learn.video_inspection import inspect_video
 from app.integrations.media_storage import MediaStorage
 from app.models.accounts import User
 from app.models.audit import AuditAction
@@ -28,10 +30,8 @@ async def replace_video(
 ) -> Lesson:
     """Store `file` as the lesson's video. A course without a cover gets a still from it."""
     lesson = await get_item(session, select_items(Lesson).with_for_update(key_share=True), lesson_id)
-    details = await asyncio.to_thread(inspect_video, file)
     video_key = f"{UPLOADED_VIDEO_PREFIX}{uuid4().hex}.mp4"
-    file.seek(0)
-    await asyncio.to_thread(storage.save_file, video_key, file)
+    details = await asyncio.to_thread(_store_video, storage, video_key, file)
 
     delete_uploaded_file(session, lesson)
     lesson.sqlmodel_update(
@@ -52,3 +52,12 @@ def delete_uploaded_file(session: AsyncSession, item: LearnItem) -> None:
         case Lesson(video_key=str(key)) | CatalogueItem(cover_key=str(key)):
             if key.startswith((UPLOADED_VIDEO_PREFIX, UPLOADED_COVER_PREFIX)):
                 schedule_file_deletion(session, [key])
+
+
+def _store_video(storage: MediaStorage, key: str, file: IO[bytes]) -> VideoDetails:
+    with TemporaryDirectory() as directory:
+        output_path = Path(directory) / "video.mp4"
+        details = prepare_video(file, output_path)
+        with output_path.open("rb") as output:
+            storage.save_file(key, output)
+    return details

@@ -2,8 +2,10 @@ import av
 import numpy as np
 import pytest
 
+from app.content.learn.drawing import measure_text_width, wrap_text
 from app.content.learn.library import load_courses
 from app.content.learn.scenes import ChartScene, PointScene
+from app.content.learn.style import BODY
 from app.content.learn.video import draw_scene, render_video
 
 
@@ -64,3 +66,9 @@ def test_scene_with_too_much_text_is_rejected(script):
 
     with pytest.raises(ValueError, match="overflows"):
         draw_scene(script, scene)
+
+
+def test_wrap_text_keeps_the_last_two_words_together():
+    width = measure_text_width("Pulses, calcium and vitamin", BODY)
+
+    assert wrap_text("Pulses, calcium and vitamin C", BODY, width) == ["Pulses, calcium and", "vitamin C"]

@@ -86,9 +86,13 @@ def generate_frames(script: LessonScript) -> Iterator[tuple[int, Image.Image]]:
     yield script.seconds * FRAMES_PER_SECOND - 1, frames[-1]
 
 
+def open_streamable_mp4(output_path: Path) -> av.container.OutputContainer:
+    """The file's index precedes its frames, so that playback starts before the download ends."""
+    return av.open(output_path, "w", format="mp4", options={"movflags": "+faststart"})
+
+
 def render_video(script: LessonScript, output_path: Path) -> None:
-    # "faststart" puts the index first, so that playback starts before the download ends.
-    with av.open(output_path, "w", format="mp4", options={"movflags": "+faststart"}) as container:
+    with open_streamable_mp4(output_path) as container:
         stream = container.add_stream("libx264", rate=FRAMES_PER_SECOND, options=ENCODER_OPTIONS)
         stream.cctx.width = stream.cctx.height = FRAME_SIZE
         stream.cctx.pix_fmt = "yuv420p"
