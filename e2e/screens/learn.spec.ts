@@ -42,9 +42,12 @@ test('catalogue, course, lesson and guide', async ({ page, texts }) => {
   await saveScreenshot(page, 'learn-lesson');
   await pressButton(page, texts.common.back);
   await page.getByRole('radio', { name: texts.learn.categories.beginners }).click();
-  await captureText(page, texts.learn.courses, 'category');
+  await captureText(page, 'The balanced plate', 'category');
   await openItem(page, FREE_COURSE);
   await captureText(page, texts.learn.continueCourse, 'course-started');
+  await openItem(page, lessons[0].title);
+  await captureText(page, texts.learn.lessonRecipes, 'lesson-done');
+  await pressButton(page, texts.common.back);
   await pressButton(page, texts.common.back);
 
   await page.getByRole('searchbox').fill('iron');

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from app.dependencies import CurrentModerator, Session, get_current_moderator
 from app.models.learn import Course
-from app.schemas.learn_editing import CourseFields, EditableCourse, EditableItem, ItemOrder
+from app.schemas.learn_editing import CourseFields, EditableCatalogueItem, EditableCourse, ItemOrder
 from app.services import learn_editing_service
 
 router = APIRouter(
@@ -13,10 +13,8 @@ router = APIRouter(
 
 
 @router.get("/courses")
-async def list_editable_courses(session: Session) -> list[EditableItem]:
-    return [
-        EditableItem.model_validate(item) for item in await learn_editing_service.list_items(session, Course)
-    ]
+async def list_editable_courses(session: Session) -> list[EditableCatalogueItem]:
+    return await learn_editing_service.list_catalogue_items(session, Course)
 
 
 @router.put("/course-order", status_code=204)

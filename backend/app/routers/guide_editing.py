@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from app.dependencies import CurrentModerator, Session, get_current_moderator
 from app.models.learn import Guide
-from app.schemas.learn_editing import EditableGuide, EditableItem, GuideFields, ItemOrder
+from app.schemas.learn_editing import EditableCatalogueItem, EditableGuide, GuideFields, ItemOrder
 from app.services import learn_editing_service
 
 router = APIRouter(
@@ -13,10 +13,8 @@ router = APIRouter(
 
 
 @router.get("/guides")
-async def list_editable_guides(session: Session) -> list[EditableItem]:
-    return [
-        EditableItem.model_validate(item) for item in await learn_editing_service.list_items(session, Guide)
-    ]
+async def list_editable_guides(session: Session) -> list[EditableCatalogueItem]:
+    return await learn_editing_service.list_catalogue_items(session, Guide)
 
 
 @router.put("/guide-order", status_code=204)

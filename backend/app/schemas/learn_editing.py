@@ -4,6 +4,7 @@ from pydantic import Field
 
 from app.models.learn import LearnCategory
 from app.schemas.common import ApiModel, Text
+from app.schemas.learn import CatalogueItemRead
 
 MAX_ORDERED_ITEM_COUNT = 2000
 
@@ -33,6 +34,10 @@ class LessonFields(LearnItemFields):
 
 class EditableItem(LearnItemFields):
     id: UUID
+
+
+class EditableCatalogueItem(CatalogueItemRead):
+    is_published: bool
 
 
 class EditableCourse(CourseFields):

@@ -9,11 +9,18 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import ApiError, ConflictError, NotFoundError
 from app.models.accounts import User
 from app.models.audit import AuditAction
-from app.models.learn import Course, Guide, LearnItem, Lesson
-from app.schemas.learn_editing import CourseFields, GuideFields, LearnItemFields, LessonFields
+from app.models.learn import CatalogueItem, Course, Guide, LearnItem, Lesson
+from app.schemas.learn_editing import (
+    CourseFields,
+    EditableCatalogueItem,
+    GuideFields,
+    LearnItemFields,
+    LessonFields,
+)
 from app.services import guide_service, lesson_video_service
 from app.services.learn_audit_service import record_change
-from app.services.learn_catalogue_service import ItemT, get_item, select_items
+from app.services.learn_catalogue_service import ItemT, describe_item, get_item, select_items
+from app.services.render_job_service import list_pending_keys
 
 
 class CourseHasNoLessonsError(ConflictError):
@@ -35,6 +42,16 @@ class BrokenLinkError(ApiError):
 
 async def list_items(session: AsyncSession, model: type[ItemT], **filters: UUID) -> Sequence[ItemT]:
     return (await session.exec(select_items(model).filter_by(**filters))).all()
+
+
+async def list_catalogue_items(
+    session: AsyncSession, model: type[CatalogueItem]
+) -> list[EditableCatalogueItem]:
+    pending_keys = await list_pending_keys(session)
+    return [
+        EditableCatalogueItem(**dict(describe_item(item, pending_keys)), is_published=item.is_published)
+        for item in await list_items(session, model)
+    ]
 
 
 async def get_editable_item(session: AsyncSession, model: type[ItemT], item_id: UUID) -> ItemT:

@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CourseCard } from './CourseCard';
@@ -9,15 +8,14 @@ import type { ProgressByLessonId } from '../../domain/lessonProgress';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-type Props = { courses: CourseSummary[]; progressById: ProgressByLessonId };
+type Props = { title: string; courses: CourseSummary[]; progressById: ProgressByLessonId };
 
-export function CourseGrid({ courses, progressById }: Props): ReactNode {
-  const { t } = useTranslation('learn');
+export function CourseGrid({ title, courses, progressById }: Props): ReactNode {
   if (courses.length === 0) return null;
   return (
     <Column gap="gap">
       <Text variant="heading" role="heading">
-        {t('courses')}
+        {title}
       </Text>
       {chunk(courses, 2).map((pair) => (
         <Row key={pair[0].id} style={styles.row}>

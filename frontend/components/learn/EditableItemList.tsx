@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditableItemRow } from './EditableItemRow';
 import type { IllustrationName } from '../../constants/illustrations';
 import type { EditableList } from '../../hooks/learn/useEditableLists';
 import { EmptyState } from '../shared/EmptyState';
@@ -8,7 +9,6 @@ import { QueryState } from '../shared/QueryState';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -81,19 +81,7 @@ export function EditableItemList({ list, title, emptyState, onOpen }: Props): Re
             }
           />
         ) : (
-          <ListRow
-            key={item.id}
-            title={item.title}
-            subtitle={item.isPublished ? t('editor.published') : t('editor.draft')}
-            leading={
-              item.isPublished ? (
-                <IconTile icon="eye-outline" />
-              ) : (
-                <IconTile icon="create-outline" tone="warning" />
-              )
-            }
-            onPress={() => onOpen(item.id)}
-          />
+          <EditableItemRow key={item.id} item={item} onPress={() => onOpen(item.id)} />
         ),
       )}
     </Card>

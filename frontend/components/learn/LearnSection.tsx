@@ -62,7 +62,11 @@ export function LearnSection(): ReactNode {
         }
       </QueryState>
       {isFiltered ? (
-        <CourseGrid courses={courses} progressById={progressById} />
+        <CourseGrid
+          title={filter.category ? t(`categories.${filter.category}`) : t('courses')}
+          courses={courses}
+          progressById={progressById}
+        />
       ) : (
         <>
           <ContinueWatchingCard courses={courses} progressById={progressById} />

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CourseRead, LessonSummary } from '../../api/generated';
+import type { CourseRead, LessonProgressRead, LessonSummary } from '../../api/generated';
 import { formatVideoTime } from '../../domain/transcript';
-import { useLessonProgress } from '../../hooks/learn/useLessonProgress';
 import { useLessonStatusText } from '../../hooks/learn/useLessonStatusText';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-type Props = { lesson: LessonSummary; course?: CourseRead };
+type Props = { lesson: LessonSummary; course?: CourseRead; progress?: LessonProgressRead };
 
-export function LessonHeading({ lesson, course }: Props): ReactNode {
+export function LessonHeading({ lesson, course, progress }: Props): ReactNode {
   const { t } = useTranslation('learn');
-  const progress = useLessonProgress().progressById[lesson.id];
   const status = useLessonStatusText()(lesson, progress);
   const lessons = course?.lessons ?? [];
   const number = lessons.findIndex(({ id }) => id === lesson.id) + 1;

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -75,16 +75,21 @@ function LessonVideo({ lesson, playerRef, onPositionChange }: Props): ReactNode 
   );
 }
 
-/** Opening another screen unmounts the video, which stops it and saves its progress. */
-export function LessonPlayer(props: Props): ReactNode {
+/** Without children it reserves the player's space while the lesson loads. */
+export function PlayerFrame({ children }: PropsWithChildren): ReactNode {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const isFocused = useIsFocused();
   return (
     <View style={{ height: Math.min(width, height * MAX_HEIGHT_SHARE), backgroundColor: colors.backdrop }}>
-      {isFocused && <LessonVideo {...props} />}
+      {children}
     </View>
   );
+}
+
+/** Opening another screen unmounts the video, which stops it and saves its progress. */
+export function LessonPlayer(props: Props): ReactNode {
+  const isFocused = useIsFocused();
+  return <PlayerFrame>{isFocused && <LessonVideo {...props} />}</PlayerFrame>;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tan
 
 import { LEARN_QUERY_KEY } from './useLearnContent';
 import {
+  type EditableCatalogueItem,
   type EditableItem,
   type ItemOrder,
   listEditableCourses,
@@ -14,15 +15,16 @@ import {
 import { playSelectionHaptic, showToast } from '../../services/feedback';
 import { useErrorMessage } from '../shared/useErrorMessage';
 
+export type EditableListItem = EditableItem | EditableCatalogueItem;
 export type EditableList = {
-  query: UseQueryResult<EditableItem[]>;
+  query: UseQueryResult<EditableListItem[]>;
   moveItem: (index: number, targetIndex: number) => void;
 };
 
 /** A move shows at once. Moves are sent in turn, and the list is fetched again after the last one. */
 function useEditableList(
   name: string,
-  fetchItems: () => Promise<{ data: EditableItem[] }>,
+  fetchItems: () => Promise<{ data: EditableListItem[] }>,
   saveOrder: (body: ItemOrder) => Promise<unknown>,
 ): EditableList {
   const queryClient = useQueryClient();

@@ -7,6 +7,7 @@ import { CoursePlayButton } from '../../components/learn/CoursePlayButton';
 import { CourseSourcesCard } from '../../components/learn/CourseSourcesCard';
 import { LearnCredits } from '../../components/learn/LearnCredits';
 import { LearnIntroductionSkeleton } from '../../components/learn/LearnIntroduction';
+import { LessonListCard } from '../../components/learn/LessonListCard';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { QueryState } from '../../components/shared/QueryState';
 import { Screen } from '../../components/shared/Screen';
@@ -27,7 +28,8 @@ export function CourseScreen({ route }: StaticScreenProps<{ courseId: string }>)
         {(course) => (
           <>
             <OfflineBanner message={t('offline')} />
-            <CourseOverview course={course} progressById={progressById} />
+            <CourseOverview course={course} />
+            <LessonListCard course={course} progressById={progressById} />
             <CourseSourcesCard sources={course.sources} />
             <LearnCredits />
           </>
