@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing, TAB_BAR_HEIGHT } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import type { ToastMessage } from '../../services/feedback';
-import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const FADE_DURATION_MS = 150;
 
 function Toast({ message: { message, action } }: { message: ToastMessage }): ReactNode {
   const styles = useStyles();
   return (
-    <Row role="status" style={styles.toast}>
+    <Animated.View role="status" entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.toast}>
       <Text variant="label" color="onPrimary" style={styles.text}>
         {message}
       </Text>
@@ -29,7 +31,7 @@ function Toast({ message: { message, action } }: { message: ToastMessage }): Rea
           </Text>
         </Touchable>
       )}
-    </Row>
+    </Animated.View>
   );
 }
 
@@ -42,7 +44,8 @@ export function ToastHost(): ReactNode {
       pointerEvents="box-none"
       style={[styles.host, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.lg }]}
     >
-      <FlashMessage position="bottom" hideOnPress={false} MessageComponent={Toast} />
+      {/* FlashMessage's own exit animation ends by clearing the message, even if a newer one replaced it. */}
+      <FlashMessage position="bottom" animated={false} hideOnPress={false} MessageComponent={Toast} />
     </KeyboardStickyView>
   );
 }
@@ -50,6 +53,9 @@ export function ToastHost(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   host: { position: 'absolute', top: 0, left: spacing.page, right: spacing.page },
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
     minHeight: 48,
     paddingHorizontal: spacing.page,
     borderRadius: radii.button,
