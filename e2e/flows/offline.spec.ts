@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from '../environment';
 import { type Account, createAccount } from '../support/accounts';
-import { expect, getVisibleText, openApp, pressButton, setApiReachable, test } from '../support/app';
+import {
+  expect,
+  fillField,
+  getVisibleText,
+  openApp,
+  pressButton,
+  setApiReachable,
+  test,
+} from '../support/app';
 import {
   getDate,
   getFoodRow,
@@ -88,6 +96,19 @@ test('a queued entry survives a restart and syncs later', async ({ page }) => {
   await waitForEmptyQueue(page);
 
   expect(await listEntries(account)).toHaveLength(1);
+});
+
+test('a past day that cannot be fetched accepts an entry and shows it', async ({ page }) => {
+  await openApp(page, await createAccount());
+  await waitForStoredFoods(page);
+  await setApiReachable(page, false);
+  await pressButton(page, 'Choose a date');
+  await fillField(page, 'Choose a date', getDate(-60));
+  await pressButton(page, 'Done');
+  await logLentilsInApp(page);
+
+  await expect(getVisibleText(page, /^This day couldn’t be loaded/)).toBeVisible();
+  await expect(getFoodRow(page, LENTILS)).toBeVisible();
 });
 
 test('an entry whose response is lost is stored once', async ({ page }) => {

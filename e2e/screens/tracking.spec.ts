@@ -76,7 +76,7 @@ test('a first day', async ({ page, texts }) => {
   await pressButton(page, texts.foods.addTo.snack);
   await saveScreenshot(page, 'tracking-add-starters');
   await Promise.all([
-    page.waitForResponse(/\/recipes(\?|$)/),
+    page.waitForResponse(/\/recipe-foods/),
     selectTab(page, texts.foods.search.tabs.library),
   ]);
   await saveScreenshot(page, 'tracking-add-library');
@@ -121,7 +121,7 @@ test('offline and failed states', async ({ page, texts }) => {
   await pressButton(page, texts.today.chooseDate);
   await fillField(page, texts.today.chooseDate, getDate(-401));
   await pressButton(page, texts.common.done);
-  await expect(getVisibleText(page, texts.common.errorTitle)).toBeVisible();
+  await expect(getVisibleText(page, texts.today.sync.partialDay)).toBeVisible();
   await saveScreenshot(page, 'tracking-past-day-error');
 });
 

@@ -18,6 +18,7 @@ export const today = {
   },
   sync: {
     offline: 'You’re offline. What you log is kept on your phone.',
+    partialDay: 'This day couldn’t be loaded, so entries may be missing. You can still add to it.',
     pending_one: '{{count}} change is saved on your phone and will sync when Sorrel can be reached.',
     pending_other: '{{count}} changes are saved on your phone and will sync when Sorrel can be reached.',
     rejectedTitle_one: 'A change wasn’t saved',

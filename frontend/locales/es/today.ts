@@ -20,6 +20,7 @@ export const today: typeof english = {
   },
   sync: {
     offline: 'Sin conexión. Lo que registres se guarda en tu teléfono.',
+    partialDay: 'No se ha podido cargar este día y pueden faltar registros. Aun así, puedes añadir más.',
     pending_one: '{{count}} cambio está guardado en tu teléfono y se sincronizará cuando haya conexión.',
     pending_other:
       '{{count}} cambios están guardados en tu teléfono y se sincronizarán cuando haya conexión.',

@@ -8,6 +8,7 @@ import { B12Card } from '../../components/supplements/B12Card';
 import { DueDosesCard } from '../../components/supplements/DueDosesCard';
 import { EmptyDayCard } from '../../components/today/EmptyDayCard';
 import { MealCards } from '../../components/today/MealCards';
+import { PartialDayNotice } from '../../components/today/PartialDayNotice';
 import { RejectedWritesCard } from '../../components/today/RejectedWritesCard';
 import { SummaryCard } from '../../components/today/SummaryCard';
 import { SyncNotice } from '../../components/today/SyncNotice';
@@ -23,31 +24,35 @@ export function TodayScreen(): ReactNode {
   const { date, selectDate } = useSelectedDate();
   const week = useLogWeek(date);
   const targetHistory = useTargetHistory();
-  const dayQuery = { ...week, data: week.missingDates.includes(date) ? undefined : week.days[date] };
+  const entries = week.days[date];
+  // A day that cannot be fetched still shows its queued entries, and accepts more.
+  const isPartial = week.missingDates.includes(date);
+  const isLoading = isPartial && entries.length === 0 && !week.isPaused && !week.error;
 
   return (
     <TabScrollView
       header={<TodayHeader date={date} days={week.days} onSelectDate={selectDate} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <QueryState query={dayQuery}>
-        {(entries) => (
-          <>
-            <QueryState query={targetHistory} skeleton={<ListSkeleton rowCount={3} />}>
-              {(history) => (
-                <SummaryCard date={date} entries={entries} targets={getTargetsForDate(history, date)} />
-              )}
-            </QueryState>
-            <RejectedWritesCard />
-            <SyncNotice />
-            <B12Card date={date} />
-            <DueDosesCard date={date} />
-            <PlannedMealsCard date={date} />
-            {entries.every((entry) => entry.isSupplement) && <EmptyDayCard date={date} />}
-            <MealCards date={date} entries={entries} />
-          </>
-        )}
-      </QueryState>
+      {isLoading ? (
+        <ListSkeleton />
+      ) : (
+        <>
+          <QueryState query={targetHistory} skeleton={<ListSkeleton rowCount={3} />}>
+            {(history) => (
+              <SummaryCard date={date} entries={entries} targets={getTargetsForDate(history, date)} />
+            )}
+          </QueryState>
+          {isPartial && <PartialDayNotice onRetry={week.refetch} />}
+          <RejectedWritesCard />
+          <SyncNotice />
+          <B12Card date={date} />
+          <DueDosesCard date={date} />
+          <PlannedMealsCard date={date} />
+          {!isPartial && entries.every((entry) => entry.isSupplement) && <EmptyDayCard date={date} />}
+          <MealCards date={date} entries={entries} />
+        </>
+      )}
     </TabScrollView>
   );
 }
