@@ -138,6 +138,17 @@ test('the "+" of a row logs the usual amount and stays in Add food', async ({ pa
   await expect.poll(() => listEntries(account)).toMatchObject([{ meal: 'dinner', grams: 120 }]);
 });
 
+test('a row keeps its tick in the results of another search', async ({ page }) => {
+  await openApp(page, await createAccount());
+  await pressButton(page, 'Add to snacks');
+  await pressButton(page, 'Add Walnuts');
+  await page.getByRole('searchbox').fill('lentils');
+  await pressButton(page, `Add ${LENTILS}`);
+  await page.getByRole('searchbox').fill('walnuts');
+
+  await expect(page.getByRole('button', { name: 'Added Walnuts. Remove it' })).toBeVisible();
+});
+
 test("a slow server's results follow the stored ones without moving them", async ({ page }) => {
   await openApp(page, await createAccount());
   await waitForStoredFoods(page);

@@ -15,6 +15,9 @@ import { FoodRow } from '../shared/FoodRow';
 import { ListSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
+/** Every keystroke renders all drawn rows again, so few are drawn beyond the viewport. */
+const DRAW_DISTANCE = 120;
+
 type Props = EntrySlot &
   FoodShortlists & {
     query: string;
@@ -59,16 +62,7 @@ export function FoodList({
     const hasDuplicateName = hasQuery && search.foods.find((food) => food.name === item.name) !== item;
     const detail = hasDuplicateName || isCustomFood(item) ? item.description : undefined;
     const amount = usualAmountsByFoodId.get(item.id);
-    return (
-      <FoodRow
-        food={item}
-        date={date}
-        meal={meal}
-        amount={amount}
-        detail={detail}
-        onPress={() => onSelect(item)}
-      />
-    );
+    return <FoodRow food={item} date={date} meal={meal} amount={amount} detail={detail} onPress={onSelect} />;
   }
 
   function renderEmptyState(): ReactElement {
@@ -86,6 +80,7 @@ export function FoodList({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       renderItem={({ item }) => renderItem(item)}

@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FoodThumbnail } from './FoodThumbnail';
-import type { FoodRead, LogEntryRead, Meal } from '../../api/generated';
+import type { FoodRead, Meal } from '../../api/generated';
+import { AddedEntriesContext } from '../../context/AddedEntriesContext';
 import type { CalendarDate } from '../../domain/dates';
 import { type FoodAmount, getDefaultAmount } from '../../domain/portions';
 import { useAvoidedAllergenNames } from '../../hooks/foods/useAvoidedAllergenNames';
@@ -22,20 +23,25 @@ type Props = {
   amount?: FoodAmount;
   /** Stands between the amount and the kcal: "+268 mg". */
   detail?: string;
-  onPress?: () => void;
+  onPress: (food: FoodRead) => void;
 };
 
 /** A food or recipe whose "+" logs it at once and becomes a tick. Pressing the tick removes that entry. */
-export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): ReactNode {
+export const FoodRow = memo(function FoodRow({
+  food,
+  date,
+  meal,
+  amount,
+  detail,
+  onPress,
+}: Props): ReactNode {
   const { t } = useTranslation('foods');
   const { getName } = useFormatter();
   const { formatAmount, formatKcal } = useAmountFormatter();
   const { logFood, deleteEntry } = useLogActions();
   const allergens = useAvoidedAllergenNames(food);
   const runWrite = useSingleFlight();
-  const [lastEntry, setLastEntry] = useState<LogEntryRead | null>(null);
-  // FlashList reuses a row, with its state, for other foods.
-  const addedEntry = lastEntry?.foodId === food.id ? lastEntry : null;
+  const addedEntry = use(AddedEntriesContext).find((entry) => entry.foodId === food.id);
 
   const name = getName(food);
   const rowAmount = amount ?? getDefaultAmount(food);
@@ -44,7 +50,7 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
 
   async function toggleEntry(): Promise<void> {
     if (addedEntry) await deleteEntry(addedEntry);
-    setLastEntry(addedEntry ? null : await logFood({ food, date, meal, ...rowAmount }));
+    else await logFood({ food, date, meal, ...rowAmount });
   }
 
   return (
@@ -53,7 +59,7 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
       subtitle={[formatAmount(rowAmount), detail, kcalText, allergenText].filter(Boolean).join(' · ')}
       leading={<FoodThumbnail thumbnail={food.thumbnail} />}
       trailing={allergens !== '' && <Icon name="warning" size={18} color="high" />}
-      onPress={onPress}
+      onPress={() => onPress(food)}
       action={
         <IconButton
           icon={addedEntry ? 'checkmark' : 'add'}
@@ -65,4 +71,4 @@ export function FoodRow({ food, date, meal, amount, detail, onPress }: Props): R
       }
     />
   );
-}
+});

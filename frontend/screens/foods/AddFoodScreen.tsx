@@ -11,6 +11,7 @@ import { QuickAddSheet } from '../../components/foods/QuickAddSheet';
 import { RecipeLogList } from '../../components/recipes/RecipeLogList';
 import { PortionSheet } from '../../components/shared/PortionSheet';
 import { Screen } from '../../components/shared/Screen';
+import { AddedEntriesContext } from '../../context/AddedEntriesContext';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
 import { useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
 import { useAddedEntries } from '../../hooks/log/useAddedEntries';
@@ -22,7 +23,7 @@ import { useFormatter } from '../../hooks/shared/useFormatter';
 type Props = StaticScreenProps<EntrySlot & { selectedFood?: FoodRead }>;
 
 export function AddFoodScreen({ route }: Props): ReactNode {
-  const { selectedFood, ...slot } = route.params;
+  const { date, meal, selectedFood } = route.params;
   const { t } = useTranslation('foods');
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
@@ -32,10 +33,11 @@ export function AddFoodScreen({ route }: Props): ReactNode {
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const query = searchText.trim();
   const search = useFoodSearch(tab === 'foods' ? query : '');
-  const shortlists = useFoodShortlists(slot.meal);
+  const shortlists = useFoodShortlists(meal);
   const addedEntries = useAddedEntries();
+  const slot = { date, meal };
   const isOffline = tab === 'foods' && search.isOffline;
-  const title = t(`addTo.${slot.meal}`);
+  const title = t(`addTo.${meal}`);
 
   function selectFood(food?: FoodRead): void {
     navigation.dispatch(CommonActions.setParams({ selectedFood: food }));
@@ -45,7 +47,7 @@ export function AddFoodScreen({ route }: Props): ReactNode {
     <Screen
       isPlain
       isScrollable={false}
-      title={slot.date === today ? title : `${title} · ${formatDate(slot.date, 'short')}`}
+      title={date === today ? title : `${title} · ${formatDate(date, 'short')}`}
       header={
         <AddFoodHeader
           {...slot}
@@ -61,18 +63,20 @@ export function AddFoodScreen({ route }: Props): ReactNode {
         )
       }
     >
-      {tab === 'foods' ? (
-        <FoodList
-          {...slot}
-          {...shortlists}
-          query={query}
-          search={search}
-          actions={<FoodActions slot={slot} query={query} onQuickAdd={() => setIsQuickAddOpen(true)} />}
-          onSelect={selectFood}
-        />
-      ) : (
-        <RecipeLogList {...slot} source={tab} searchText={searchText} onSaved={navigation.goBack} />
-      )}
+      <AddedEntriesContext value={addedEntries}>
+        {tab === 'foods' ? (
+          <FoodList
+            {...slot}
+            {...shortlists}
+            query={query}
+            search={search}
+            actions={<FoodActions slot={slot} query={query} onQuickAdd={() => setIsQuickAddOpen(true)} />}
+            onSelect={selectFood}
+          />
+        ) : (
+          <RecipeLogList {...slot} source={tab} searchText={searchText} onSaved={navigation.goBack} />
+        )}
+      </AddedEntriesContext>
       {selectedFood && (
         <PortionSheet
           {...slot}
