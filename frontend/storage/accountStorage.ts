@@ -12,6 +12,8 @@ export type AccountStorage = {
   essential: JsonStorage;
   /** Copies of server data that are dropped when the phone's storage is full. */
   cache: JsonStorage;
+  /** The foods of offline search. They are dropped if the storage is still full without `cache`. */
+  foods: JsonStorage;
 };
 
 function getAccountScope(userId: string): JsonStorage {
@@ -26,6 +28,7 @@ export function getAccountStorage(userId: string): AccountStorage {
     settings: scope.createScope('settings'),
     essential: scope.createScope('essential'),
     cache: scope.createScope('cache'),
+    foods: scope.createScope('foods'),
   };
 }
 
@@ -39,8 +42,8 @@ export async function writeServerCopy(storage: JsonStorage, key: string, value: 
 }
 
 export async function removeServerCopies(userId: string): Promise<void> {
-  const storage = getAccountStorage(userId);
-  await Promise.all([storage.essential.removeAllValues(), storage.cache.removeAllValues()]);
+  const { essential, cache, foods } = getAccountStorage(userId);
+  await Promise.all([essential, cache, foods].map((tier) => tier.removeAllValues()));
 }
 
 export async function removeAccountData(userId: string): Promise<void> {

@@ -19,7 +19,7 @@ it('uses the stored common foods after a restart without fetching', async () => 
 });
 
 it('keeps stale foods when their refresh fails', async () => {
-  await storage.essential.writeValue('foods:common', { foods: [commonFood], fetchedAt: 1 });
+  await storage.foods.writeValue('common', { foods: [commonFood], fetchedAt: 1 });
   const cache = createCache(() => Promise.reject(new Error('offline')));
   await expect(cache.refreshCommonFoodsIfStale()).rejects.toThrow('offline');
   expect(cache.store.getState().commonFoods).toEqual([commonFood]);

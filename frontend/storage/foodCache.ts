@@ -12,6 +12,7 @@ import { FoodIndex } from '../domain/search/foodIndex';
 export const MAX_COMMON_FOOD_COUNT = 1200;
 export const MAX_LOGGED_FOOD_COUNT = 200;
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const INDEX_BATCH_SIZE = 20;
 
 type StoredCommonFoods = { foods: FoodRead[]; fetchedAt: number };
 export type CachedFoods = {
@@ -20,6 +21,18 @@ export type CachedFoods = {
   /** The other bundled foods and the recipes that the member logged on this phone, latest first. */
   loggedFoods: FoodRead[];
 };
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Indexing all common foods in one task would block touches just as Today appears. */
+async function completeIndexInBatches(index: FoodIndex): Promise<void> {
+  while (!index.isComplete) {
+    await yieldToEventLoop();
+    index.indexNextFoods(INDEX_BATCH_SIZE);
+  }
+}
 
 /** The foods that search finds at once and offline. */
 export class FoodCache {
@@ -35,11 +48,12 @@ export class FoodCache {
     storage: AccountStorage,
     private readonly fetchCommonFoods: () => Promise<FoodRead[]>,
   ) {
-    this.storage = storage.essential.createScope('foods');
+    this.storage = storage.foods;
   }
 
   /** Parses and indexes about 1 MB, so it is not part of the app's start. */
   readonly loadFoods = once(async (): Promise<void> => {
+    await yieldToEventLoop();
     const storedCommonFoods = await this.storage.readValue<StoredCommonFoods>('common');
     const loggedFoods = await this.storage.readValue<FoodRead[]>('logged');
     if (storedCommonFoods) this.setCommonFoods(storedCommonFoods);
@@ -67,6 +81,8 @@ export class FoodCache {
 
   private setCommonFoods({ foods, fetchedAt }: StoredCommonFoods): void {
     this.fetchedAt = fetchedAt;
-    this.store.setState({ commonFoods: foods, commonIndex: new FoodIndex(foods) });
+    const commonIndex = new FoodIndex(foods);
+    this.store.setState({ commonFoods: foods, commonIndex });
+    void completeIndexInBatches(commonIndex);
   }
 }

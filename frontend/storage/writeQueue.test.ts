@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
+import times from 'lodash/times';
 
 import { getAccountStorage, removeServerCopies } from './accountStorage';
 import { buildWrite, listQueuedIds, loadQueue } from '../tests/writeFactories';
@@ -35,20 +36,30 @@ it('outlives a sign-out, for its own account only', async () => {
   expect(listQueuedIds(await loadQueue('user-1'))).toEqual(['entry']);
 });
 
-it('drops the cache to store a write when the storage is full', async () => {
-  const { cache } = getAccountStorage('user-1');
-  await cache.writeValue('recipe', {});
-  const queue = await loadQueue();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
-  await queue.enqueueWrite(buildWrite('entry'));
-  expect(listQueuedIds(await loadQueue())).toEqual(['entry']);
-  expect(await cache.readAllValues()).toEqual({});
-});
+describe('when the storage is full', () => {
+  const { cache, foods } = getAccountStorage('user-1');
 
-it('does not show a write that cannot be stored', async () => {
-  const queue = await loadQueue();
-  const error = new Error('disk is full');
-  AsyncStorage.setItem.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
-  await expect(queue.enqueueWrite(buildWrite('entry'))).rejects.toBe(error);
-  expect(listQueuedIds(queue)).toEqual([]);
+  async function enqueueWithFailures(queue, failureCount) {
+    await Promise.all([cache.writeValue('recipe', {}), foods.writeValue('common', [])]);
+    times(failureCount, () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full')));
+    await queue.enqueueWrite(buildWrite('entry'));
+  }
+
+  it('drops the cache to store a write, and keeps the foods', async () => {
+    await enqueueWithFailures(await loadQueue(), 1);
+    expect(listQueuedIds(await loadQueue())).toEqual(['entry']);
+    expect([await cache.readAllValues(), await foods.readAllValues()]).toEqual([{}, { common: [] }]);
+  });
+
+  it('drops the foods if the write still does not fit', async () => {
+    await enqueueWithFailures(await loadQueue(), 2);
+    expect(listQueuedIds(await loadQueue())).toEqual(['entry']);
+    expect(await foods.readAllValues()).toEqual({});
+  });
+
+  it('does not show a write that cannot be stored', async () => {
+    const queue = await loadQueue();
+    await expect(enqueueWithFailures(queue, 3)).rejects.toThrow('disk is full');
+    expect(listQueuedIds(queue)).toEqual([]);
+  });
 });

@@ -49,14 +49,21 @@ export class WriteQueue {
   }
 
   private async saveWrite(write: QueuedWrite): Promise<void> {
-    try {
-      await this.storage.queue.writeValue(String(write.sequence), write);
-    } catch {
-      // The storage is probably full. The cache can be fetched again; the write cannot.
-      await this.storage.cache.removeAllValues();
-      await this.storage.queue.writeValue(String(write.sequence), write);
-    }
+    await this.storeWrite(write);
     this.setWrites([...this.listOtherWrites(write), write]);
+  }
+
+  private async storeWrite(write: QueuedWrite): Promise<void> {
+    const { queue, cache, foods } = this.storage;
+    for (const evictableTier of [cache, foods]) {
+      try {
+        return await queue.writeValue(String(write.sequence), write);
+      } catch {
+        // The storage is probably full. `evictableTier` can be fetched again; the write cannot.
+        await evictableTier.removeAllValues();
+      }
+    }
+    await queue.writeValue(String(write.sequence), write);
   }
 
   private listOtherWrites({ sequence }: QueuedWrite): QueuedWrite[] {

@@ -28,29 +28,36 @@ function calculateStemShares(name: string): Map<string, number> {
   ]);
 }
 
-/** Finds the foods that have a word. `searchLocalFoods` ranks them. */
+/** Finds the foods that have a word. `searchLocalFoods` ranks them. The first search completes the index. */
 export class FoodIndex {
-  private readonly indexedFoods: IndexedFood[];
+  private readonly indexedFoods: IndexedFood[] = [];
   private readonly miniSearch = new MiniSearch({ fields: ['words', 'stems'] });
 
-  constructor(foods: FoodRead[]) {
-    this.indexedFoods = foods.map((food) => ({
-      food,
-      stemSharesByName: listNames(food).map(calculateStemShares),
-    }));
-    foods.forEach((food, id) => {
+  constructor(private readonly foods: FoodRead[]) {}
+
+  get isComplete(): boolean {
+    return this.indexedFoods.length === this.foods.length;
+  }
+
+  indexNextFoods(maxFoodCount = Infinity): void {
+    const startIndex = this.indexedFoods.length;
+    for (const food of this.foods.slice(startIndex, startIndex + maxFoodCount)) {
+      const id = this.indexedFoods.length;
       const words = tokenizeText([...listNames(food), food.description].join(' '));
       this.miniSearch.add({ id, words: words.join(' '), stems: words.map(stemToken).join(' ') });
-    });
+      this.indexedFoods.push({ food, stemSharesByName: listNames(food).map(calculateStemShares) });
+    }
   }
 
   matchStem(stem: string): FoodMatch[] {
+    this.indexNextFoods();
     return this.miniSearch
       .search(stem, { fields: ['stems'] })
       .map(({ id }) => ({ indexedFood: this.indexedFoods[id], stems: [stem] }));
   }
 
   matchWord(word: string, options: Pick<SearchOptions, 'prefix' | 'fuzzy'>): FoodMatch[] {
+    this.indexNextFoods();
     return this.miniSearch
       .search(word, { fields: ['words'], ...options })
       .map(({ id, terms }) => ({ indexedFood: this.indexedFoods[id], stems: terms.map(stemToken) }));
