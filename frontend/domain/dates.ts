@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, format, parseISO, startOfWeek } from 'date-fns';
+import { addDays, differenceInCalendarDays, formatISO, parseISO, startOfWeek } from 'date-fns';
 
 /** A calendar date as YYYY-MM-DD. It has no time zone, so it never shifts. Such strings sort by date. */
 export type CalendarDate = string;
@@ -7,7 +7,7 @@ export type CalendarDate = string;
 export const EARLIEST_DATE: CalendarDate = '2000-01-01';
 
 export function toCalendarDate(instant: Date): CalendarDate {
-  return format(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -16,8 +16,9 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
-  const length = differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
-  return Array.from({ length }, (_, index) => addCalendarDays(startDate, index));
+  const start = parseISO(startDate);
+  const length = differenceInCalendarDays(parseISO(endDate), start) + 1;
+  return Array.from({ length }, (_, index) => toCalendarDate(addDays(start, index)));
 }
 
 export function getWeekStart(date: CalendarDate): CalendarDate {

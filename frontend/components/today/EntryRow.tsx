@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,10 +20,10 @@ import { Text } from '../ui/Text';
 const DELETE_SWIPE_DISTANCE = 120;
 const QUICK_ADD_THUMBNAIL = 'lightning';
 
-type Props = { entry: LogEntryRead; isUnsynced: boolean; onPress: () => void };
+type Props = { entry: LogEntryRead; isUnsynced: boolean; onPress: (entry: LogEntryRead) => void };
 
 /** An entry of a meal. A swipe to the left deletes it. */
-export function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
   const { t } = useTranslation('today');
   const styles = useStyles();
   const { getName, formatNumber } = useFormatter();
@@ -47,7 +47,7 @@ export function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
         title={getName(entry)}
         subtitle={isWeighedEntry(entry) ? formatAmountWithGrams(entry) : undefined}
         leading={<FoodThumbnail thumbnail={entry.thumbnail ?? QUICK_ADD_THUMBNAIL} />}
-        onPress={onPress}
+        onPress={() => onPress(entry)}
         trailing={
           <Row gap="sm">
             {isUnsynced && (
@@ -63,7 +63,7 @@ export function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
       />
     </Swipeable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginHorizontal: -spacing.sm, borderRadius: radii.button },

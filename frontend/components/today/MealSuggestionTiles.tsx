@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SuggestionTile } from './SuggestionTile';
+import { UsualFoodTile } from './UsualFoodTile';
 import type { LogEntryRead } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { sumKcal } from '../../domain/logDays';
-import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
 import { type EntrySlot, useLogActions } from '../../hooks/log/useLogActions';
 import type { MealSuggestions } from '../../hooks/log/useMealSuggestions';
 import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { FoodThumbnail } from '../shared/FoodThumbnail';
 import { ChipScroller } from '../ui/Chip';
 import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
@@ -22,10 +21,9 @@ type Props = EntrySlot & { entries: LogEntryRead[]; suggestions: MealSuggestions
 
 /** An empty meal offers the previous day's meal. It and today's meals offer the usual foods that they lack. */
 export function MealSuggestionTiles({ date, meal, entries, suggestions }: Props): ReactNode {
-  const { t } = useTranslation(['today', 'foods']);
+  const { t } = useTranslation('today');
   const { getName, formatNutrient } = useFormatter();
-  const { formatAmount } = useAmountFormatter();
-  const { logFood, copyEntry } = useLogActions();
+  const { copyEntry } = useLogActions();
   const today = useToday();
 
   const repeatableEntries = entries.length === 0 ? suggestions.previousDayEntries : [];
@@ -51,15 +49,7 @@ export function MealSuggestionTiles({ date, meal, entries, suggestions }: Props)
       {usualFoods.length > 0 && (
         <ChipScroller>
           {usualFoods.map(({ food, usualAmount }) => (
-            <View key={food.id} style={styles.usualFood}>
-              <SuggestionTile
-                title={getName(food)}
-                subtitle={formatAmount(usualAmount)}
-                accessibilityLabel={`${t('foods:row.add', { name: getName(food) })}, ${formatAmount(usualAmount)}`}
-                leading={<FoodThumbnail thumbnail={food.thumbnail} size={36} />}
-                logEntries={async () => [await logFood({ food, date, meal, ...usualAmount })]}
-              />
-            </View>
+            <UsualFoodTile key={food.id} food={food} date={date} meal={meal} {...usualAmount} />
           ))}
         </ChipScroller>
       )}
@@ -69,5 +59,4 @@ export function MealSuggestionTiles({ date, meal, entries, suggestions }: Props)
 
 const styles = StyleSheet.create({
   tiles: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  usualFood: { maxWidth: 230 },
 });

@@ -17,12 +17,11 @@ export function TodayHeader({ date, days, onSelectDate }: Props): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const { formatDate } = useFormatter();
   const today = useToday();
-  const relativeDayNames: Partial<Record<CalendarDate, string>> = {
-    [addCalendarDays(today, -1)]: t('common:yesterday'),
-    [today]: t('common:today'),
-    [addCalendarDays(today, 1)]: t('common:tomorrow'),
-  };
-  const relativeDayName = relativeDayNames[date];
+  const relativeDayName = new Map([
+    [addCalendarDays(today, -1), t('common:yesterday')],
+    [today, t('common:today')],
+    [addCalendarDays(today, 1), t('common:tomorrow')],
+  ]).get(date);
 
   return (
     <TabHeader

@@ -15,6 +15,43 @@ import { Touchable } from '../ui/Touchable';
 const MIN_SWIPE_DISTANCE = 24;
 const MAX_FONT_SCALE = 1.3;
 
+type DayButtonProps = {
+  date: CalendarDate;
+  isSelected: boolean;
+  isDisabled: boolean;
+  hasEntries: boolean;
+  onSelect: (date: CalendarDate) => void;
+};
+
+function DayButton({ date, isSelected, isDisabled, hasEntries, onSelect }: DayButtonProps): ReactNode {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const { formatDate } = useFormatter();
+  const dateText = formatDate(date, 'long');
+  const textProps = {
+    color: isSelected ? 'primary' : 'onPrimary',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={hasEntries ? t('dayWithEntries', { date: dateText }) : dateText}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onSelect(date)}
+      style={[styles.day, isSelected && styles.selectedDay]}
+    >
+      <Text variant="small" {...textProps}>
+        {formatDate(date, 'weekdayInitial')}
+      </Text>
+      <Text variant="button" {...textProps}>
+        {formatDate(date, 'day')}
+      </Text>
+      <View style={[styles.dot, hasEntries && (isSelected ? styles.selectedDot : styles.loggedDot)]} />
+    </Touchable>
+  );
+}
+
 type Props = {
   selectedDate: CalendarDate;
   /** The week's log. A date that it lacks cannot be selected. */
@@ -24,9 +61,7 @@ type Props = {
 
 /** The days of one week, with a dot under each that has entries. A swipe changes the week. */
 export function WeekStrip({ selectedDate, days, onSelect }: Props): ReactNode {
-  const { t } = useTranslation('today');
   const styles = useStyles();
-  const { formatDate } = useFormatter();
 
   function selectDate(date: CalendarDate): void {
     playSelectionHaptic();
@@ -42,36 +77,16 @@ export function WeekStrip({ selectedDate, days, onSelect }: Props): ReactNode {
   return (
     <GestureDetector gesture={swipeGesture}>
       <View role="radiogroup" collapsable={false} style={styles.strip}>
-        {listWeekDates(selectedDate).map((date) => {
-          const isSelected = date === selectedDate;
-          const hasEntries = days[date]?.length > 0;
-          const dateText = formatDate(date, 'long');
-          const textProps = {
-            color: isSelected ? 'primary' : 'onPrimary',
-            maxFontSizeMultiplier: MAX_FONT_SCALE,
-          } as const;
-          return (
-            <Touchable
-              key={date}
-              role="radio"
-              aria-label={hasEntries ? t('dayWithEntries', { date: dateText }) : dateText}
-              aria-checked={isSelected}
-              disabled={!(date in days)}
-              onPress={() => selectDate(date)}
-              style={[styles.day, isSelected && styles.selectedDay]}
-            >
-              <Text variant="small" {...textProps}>
-                {formatDate(date, 'weekdayInitial')}
-              </Text>
-              <Text variant="button" {...textProps}>
-                {formatDate(date, 'day')}
-              </Text>
-              <View
-                style={[styles.dot, hasEntries && (isSelected ? styles.selectedDot : styles.loggedDot)]}
-              />
-            </Touchable>
-          );
-        })}
+        {listWeekDates(selectedDate).map((date) => (
+          <DayButton
+            key={date}
+            date={date}
+            isSelected={date === selectedDate}
+            isDisabled={!(date in days)}
+            hasEntries={days[date]?.length > 0}
+            onSelect={selectDate}
+          />
+        ))}
       </View>
     </GestureDetector>
   );

@@ -5,9 +5,8 @@ import type { LogEntryRead } from '../../api/generated';
 import { useAccountData } from '../../context/AccountContext';
 import { type CalendarDate, listDates } from '../../domain/dates';
 import { applyChangesToDay, LOG_LIST_NAME, type LogDays } from '../../domain/logDays';
-import { getPendingChanges } from '../../storage/writeQueue';
 import { useToday } from '../shared/useClock';
-import { useQueuedWrites } from '../shared/useWriteQueue';
+import { usePendingChanges } from '../shared/useWriteQueue';
 
 export type LogRange = {
   /** Has every date of the range. Queued writes are applied. */
@@ -31,7 +30,7 @@ export function useLogDays(
   const { logStore } = useAccountData();
   const today = useToday();
   const confirmedDays = useStore(logStore.store, (state) => state.days);
-  const changes = getPendingChanges<LogEntryRead>(useQueuedWrites(), LOG_LIST_NAME);
+  const changes = usePendingChanges<LogEntryRead>(LOG_LIST_NAME);
 
   // The query only schedules the refresh. The entries go to `logStore`.
   const { isFetching, isPaused, error, refetch } = useQuery({

@@ -1,9 +1,9 @@
 import pick from 'lodash/pick';
-import { useTranslation } from 'react-i18next';
 
 import { type EntryEdit, useLogActions } from './useLogActions';
 import { useSingleFlight } from './useSingleFlight';
 import type { LogEntryRead } from '../../api/generated';
+import { i18n } from '../../locales/i18n';
 import { showToast } from '../../services/feedback';
 import { useFormatter } from '../shared/useFormatter';
 
@@ -16,27 +16,28 @@ type UndoableActions = {
 
 /** Log actions that show a toast with Undo. */
 export function useUndoableActions(): UndoableActions {
-  const { t } = useTranslation(['today', 'foods', 'common']);
   const { getName } = useFormatter();
   const { editEntry, deleteEntry, restoreEntry } = useLogActions();
   const runWrite = useSingleFlight();
 
   function offerUndo(message: string, undoChange: () => Promise<unknown>): void {
-    showToast(message, { label: t('common:undo'), onPress: () => runWrite(undoChange) });
+    showToast(message, { label: i18n.t('undo'), onPress: () => runWrite(undoChange) });
   }
 
   return {
     announceAddedEntries: (entries) =>
-      offerUndo(t(`foods:addedTo.${entries[0].meal}`), () => Promise.all(entries.map(deleteEntry))),
+      offerUndo(i18n.t(`addedTo.${entries[0].meal}`, { ns: 'foods' }), () =>
+        Promise.all(entries.map(deleteEntry)),
+      ),
     editEntryWithUndo: async (entry, edit) => {
       const editedEntry = await editEntry(entry, edit);
-      offerUndo(t('entry.updated', { name: getName(editedEntry) }), () =>
+      offerUndo(i18n.t('entry.updated', { ns: 'today', name: getName(editedEntry) }), () =>
         editEntry(editedEntry, pick(entry, Object.keys(edit))),
       );
     },
     deleteEntryWithUndo: async (entry) => {
       await deleteEntry(entry);
-      offerUndo(t('entry.deleted', { name: getName(entry) }), () => restoreEntry(entry));
+      offerUndo(i18n.t('entry.deleted', { ns: 'today', name: getName(entry) }), () => restoreEntry(entry));
     },
   };
 }
