@@ -15,6 +15,7 @@ import {
 import { ROOT_DIRECTORY } from '../dev/scripts/python';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
+const BENCHMARK_TIMEOUT_MS = 1_200_000;
 
 function createWebServers() {
   const sharedOptions = {
@@ -66,6 +67,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
+    { name: 'benchmark', testDir: 'benchmarks', fullyParallel: false, timeout: BENCHMARK_TIMEOUT_MS },
     { name: 'light', testDir: 'screens', use: { deviceScaleFactor: 2 } },
     { name: 'dark', testDir: 'screens', use: { colorScheme: 'dark', viewport: { width: 430, height: 932 } } },
     {
