@@ -253,6 +253,9 @@ ROUTE_RULES = [
     Rule(MODERATOR, "DELETE /venue-suggestions/$suggestion"),
 ]
 
+# The first rule of a route holds its ordinary request.
+RULES_BY_ROUTE = {normalize_request_line(rule.request): rule for rule in reversed(ROUTE_RULES)}
+
 # A socket without a valid token is not connected, so it can send no event.
 REFUSED = "connection_refused"
 NOT_JOINED = "not_channel_member"

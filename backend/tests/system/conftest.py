@@ -4,6 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.resources import Resources
 from tests.conftest import create_client, create_test_integrations
+from tests.system.savepoints import roll_back_changes
 from tests.system.scenario import create_scenario
 
 
@@ -28,6 +29,5 @@ async def module_scenario(app, settings, connection, tmp_path_factory):
 @pytest.fixture
 async def scenario(module_scenario, connection):
     """The module's scenario. The test's changes to the database are rolled back."""
-    savepoint = await connection.begin_nested()
-    yield module_scenario
-    await savepoint.rollback()
+    async with roll_back_changes(connection):
+        yield module_scenario
