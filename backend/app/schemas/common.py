@@ -12,6 +12,8 @@ from app.nutrition.entry_limits import EARLIEST_DATE, MAX_NUTRIENT_AMOUNT
 ItemT = TypeVar("ItemT")
 
 TIME_ZONES = available_timezones()
+# One microgram. Dividing by an arbitrarily small weight overflows.
+MIN_GRAMS = 0.000_001
 MAX_GRAMS = 5000
 # PostgreSQL cannot store the NUL character.
 NUL_FREE_PATTERN = r"^[^\x00]*$"
@@ -66,6 +68,6 @@ def validate_nutrient_code(code: str) -> str:
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NUL_FREE_PATTERN)]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
 CalendarDate = Annotated[datetime.date, Field(ge=EARLIEST_DATE, lt=datetime.date(2200, 1, 1))]
-Grams = Annotated[float, Field(gt=0, le=MAX_GRAMS)]
+Grams = Annotated[float, Field(ge=MIN_GRAMS, le=MAX_GRAMS)]
 NutrientCode = Annotated[str, StringConstraints(max_length=40), AfterValidator(validate_nutrient_code)]
 NutrientMap = dict[NutrientCode, Annotated[float, Field(ge=0, le=MAX_NUTRIENT_AMOUNT)]]
