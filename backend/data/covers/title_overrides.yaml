@@ -4,8 +4,8 @@
 
 # Sauces and batters
 - title: &green
-    - palak|saag|pesto(?! rosso| alla trapanese)|pistou|verdes?\b|ghormeh|callaloo|hariyali|aguadito|seco de|isombe
-    - green (?!bean|pea|mango|lentil|banana)(\w+ )?(curry|sauce|goddess|smoothie|soup|shakshuka|borshch|rice)
+    - palak|saag|pesto(?! rosso| alla trapanese)|verdes?\b|ghormeh|callaloo|hariyali|aguadito|seco de|isombe
+    - green (?!bean|pea|mango|lentil|banana)(\w+ )?(curry|sauce|goddess|smoothie|soup|shakshuka|borshch|rice|risotto)
     - spenot|parsley sauce|cafreal|lei cha|molokhia
   food: spinach|-greens$|^(kale|rocket|chard|watercress)$
   values: { tint: 5, solubility: 1 }
@@ -30,12 +30,15 @@
 - title: chocolate?\b(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|gianduia|cioccolat|caprese|chocolat\b|champ[ou]rr?ado
   food: -chocolate$
   values: { tint: 9 }
+- title: horchata|ajoblanco|thandai|almond milk
+  food: ^almonds$
+  values: { colour: "#fbf0da", tint: 1 }
 
 # Coatings
 - title: roast|crisp|charred|fried|tray bake|taco|wrap|dry pot|shawarma|wings
   food: ^cauliflower$
   values: { colour: "#efc87a", accent: "#b9772f" }
-- title: gobi|turmeric|curried
+- title: gobi|curried
   food: ^cauliflower$
   values: { colour: "#f5c94e", accent: "#c98a22" }
 - title:
@@ -52,6 +55,9 @@
 - title: cafreal|hariyali
   food: *coated
   values: { colour: "#8fb04a", accent: "#52772c" }
+- title: turmeric
+  food: *coated
+  values: { colour: "#f7cb45", accent: "#d9962a" }
 
 # Eggs and scrambles
 - title: scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|migas|strapazz|ackee|iri dofu|\beggs?\b
@@ -91,6 +97,15 @@
 - title: polenta|grits|ugali|\bpap\b|sadza|mamaliga|banosh|cou-cou|kacamak|^angu\b|mayi|ghomi|elarji|swallow
   food: ^(polenta-dry|cornmeal)$
   values: { group: mash }
+- title: yellow rice|saffron rice|caramelised rice|kuning|khichri
+  food: -rice-dry$
+  values: { colour: "#f7d25e" }
+- title: pea mash
+  food: ^split-peas
+  values: { role: base, group: mash }
+- title: with (spatzle|nokedli)
+  food: ^plain-flour$
+  values: { group: grain, shape: shred, colour: "#f9dd8e" }
 - title: fries|chips|frites|poutine|saltado
   food: ^(potato|sweet-potato|cassava|parsnip)$
   values: { shape: chip }
@@ -123,12 +138,26 @@
 - title: mapo|sundubu|miso soup|silken|hiyayakko|agedashi
   food: ^silken-tofu$
   values: { role: piece, group: protein, solubility: 0 }
-- title: ricotta|whipped tofu|tofu cream|skagen|herby tofu
+- title: ricotta|whipped tofu|tofu cream|skagen|schmear|herby tofu
   food: firm-tofu$
   values: { role: sauce, group: yogurt, shape: dollop, colour: "#fffaec" }
 - title: sofritas|sisig|chorizo|keema|larb|laab|crumbs|ragu|bolognese|shredded tofu
   food: (firm|smoked)-tofu$|^tempeh$
   values: { shape: mince, colour: "#c98445" }
+- title: falafel|ta.ameya|bean ball
+  food: ^(chickpeas|fava-beans|\w+-beans-cooked)
+  values: { group: protein, shape: ball, colour: "#a8642c", prominence: 4 }
+- title: da+l\b
+  food: -dal-dry$
+  values: { prominence: 4 }
+
+# Fruit and vegetables
+- title: green mango|goi xoai
+  food: ^mango$
+  values: { shape: julienne, colour: "#dfe38a" }
+- title: cipolline|stifado|tatin
+  food: ^(shallot|onion)$
+  values: { shape: ball, colour: "#c9823a", prominence: 0.6 }
 - title: rubies
   food: ^water-chestnuts$
   values: { group: fruit, shape: cube, colour: "#e0355a" }

@@ -27,13 +27,13 @@ tacos:
 wrap:
   crepes: dosa|crepe|pancake|pesarattu|blintz|nalesnik|palacsint|palacink|omelet|chilla|cheela
 sandwich:
-  burger: bagel|\b(buns?|baps?|muffins?|pav|arepas?|bagnat|muffuletta|panelle|sliders?|sloppy)\b
-  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak|french dip|cubano|lomito|chopped cheese
-  tacos: pitta|pocket|sabich
+  burger: bagel|\b(buns?|baps?|muffins?|pav|arepas?|bagnat|muffuletta|panelle|bifana|sliders?|sloppy)\b
+  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak|french dip|cubano|lomito|panino|chopped cheese
+  tacos: pitta|pocket|sabich|flatbread|doner
 pancakes:
   waffles: waffle
   crepes: crepe|blintz|nalesnik|palacsint|palacink|dosa
-  large_pancake: okonomiyaki|jeon|bindaetteok|uttapam|chilla|moonglet|omelet|hutazi|^adai|ko roti|dutch baby|matefaim|hoppers
+  large_pancake: okonomiyaki|jeon|bindaetteok|uttapam|chilla|moonglet|omelet|hutazi|^adai|ko roti|dutch baby|matefaim|hoppers|patties
 flatbread:
   focaccia: focaccia|schiacciata
   quesadilla: gozleme
@@ -60,6 +60,6 @@ pudding:
   bowl: sticky rice
   round_dumplings: tangyuan
 stuffed:
-  stuffed_round: ^(?!.*marrow).*(farcis|shimla|zapallitos|tufahije|peaches|pesche|pepper|tomato|pomodori|mushroom|apple|onion|pumpkin|gemista|acorn|portobello)
+  stuffed_round: ^(?!.*(marrow|potato|aubergine|squash halves)).*(farcis|shimla|zapallitos|tufahije|peaches|pesche|pepper|tomato|pomodori|mushroom|apple|onion|pumpkin|gemista|acorn|portobello)
 pie:
   tartlets: (footy|scotch) pies

@@ -7,11 +7,12 @@
     <first>
       <include if-title="pkhali" part="sphere" main="{blend}"/>
       <include if-has="chocolate" if-title="frozen|buckeye|dipped" part="sphere" main="{chocolate +10}"/>
-      <include if-title="fritule|loukoumades|puff-puff|fritter|gwaramari|vitumbua|gougeres|arancini" part="sphere" main="#e2a244"/>
+      <include if-title="fritule|loukoumades|puff-puff|fritter|gwaramari|vitumbua|gougeres|pao de queijo|arancini" part="sphere" main="#e2a244"/>
       <include if-has="aromatic vegetable seasoning" part="sphere" main="{blend #d08a35 62}"/>
       <include if-has="dried_fruit" part="sphere" main="{blend batter 35}"/>
       <include part="sphere" main="{batter}"/>
     </first>
+    <scatter if-title="rice balls|sticky rice" of="grain" limit="1" count="50" scale="1.2" shadow="none" area="circle 0 0 38"/>
     <scatter of="seed oat nut | herb flakes cocoa" limit="2" count="26" max-extent="5" area="circle 0 0 34"/>
   </repeat>
 </g>

@@ -24,7 +24,7 @@
   </first>
   <first>
     <scatter if-has="fried_egg" unless-has="vegetable leaf" of="fruit pulse protein" coverage="1" scale="1.15" area="ellipse 0 66 80 42"/>
-    <clusters of="vegetable leaf fruit pulse protein cheese dal | piece" radius="116" coverage="1.35"/>
+    <clusters of="vegetable leaf fruit pulse protein cheese dal accompaniment | piece" radius="116" coverage="1.35"/>
   </first>
   <scatter unless-has="fried_egg" of="citrus" limit="1" count="1" area="circle 0 0 6"/>
   <include part="garnish" transform="scale(.9)"/>

@@ -10,4 +10,5 @@
   </repeat>
   <include part="dipping-sauce" transform="translate(62 62)"/>
   <scatter of="herb" count="8" area="circle 0 0 112"/>
+  <include part="props" transform="scale(-1 1)"/>
 </g>

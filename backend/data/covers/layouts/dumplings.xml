@@ -7,4 +7,5 @@
   </repeat>
   <include part="dipping-sauce"/>
   <scatter of="herb seed chilli" limit="3" count="22" area="circle 0 0 116"/>
+  <include part="props" transform="scale(-1 1)"/>
 </g>

@@ -8,7 +8,15 @@
     <scatter shape="spot" colour="#8f4c1c" count="22" scale=".8" shadow="none" area="circle 0 0 92"/>
   </repeat>
   <scatter if-food="zaatar" shape="crumb" colour="#6f7434" count="260" scale=".8" shadow="none" area="circle 14 12 78"/>
-  <scatter of="piece" form="cooked" coverage=".22" max-extent="12" area="circle 14 12 82"/>
+  <first>
+    <g if-title="with .*(roti|rotla|kita)|bhakri|talkari" transform="translate(52 44) scale(.58)">
+      <include part="bowl" vessel="#ffffff"/>
+      <include part="stew-surface"/>
+      <include part="stew-pieces"/>
+    </g>
+    <scatter if-title="tacos|doubles|sopes|picadas|tlacoyos|gorditas|arepas|musakhan|sfiha|coca" of="piece" form="cooked" coverage=".7" max-extent="14" area="circle 14 12 80"/>
+    <scatter of="piece" form="cooked" coverage=".22" max-extent="12" area="circle 14 12 82"/>
+  </first>
   <include part="garnish" transform="translate(14 12) scale(.85)"/>
   <include if-has="yogurt dark_sauce" part="dipping-sauce" transform="translate(112 96)"/>
 </g>

@@ -2,6 +2,7 @@
   <include part="table"/>
   <first>
     <include if-food="pasta|spaghetti" part="spoon"/>
+    <include if-title="suppe|rishta|reshteh|sopa" part="spoon"/>
     <include part="chopsticks"/>
   </first>
   <include part="bowl" vessel="{glaze}"/>

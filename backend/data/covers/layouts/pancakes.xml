@@ -9,7 +9,7 @@
   </repeat>
   <ellipse cx="-4" cy="-27" rx="78" ry="61" fill="{batter #d0852c 70}"/>
   <first>
-    <g if-has="aromatic herb chilli seasoning">
+    <g if-has="aromatic herb chilli seasoning vegetable leaf" unless-has="syrup fruit">
       <scatter shape="spot" colour="#a85f22" count="16" shadow="none" area="ellipse -4 -26 82 64"/>
       <scatter of="piece" form="cooked" coverage=".3" max-extent="13" area="ellipse -4 -26 84 66"/>
       <include part="garnish" transform="translate(-4 -26) scale(.72)"/>

@@ -2,8 +2,9 @@
   <include part="table"/>
   <include part="fork"/>
   <include part="plate" main="{tint}"/>
-  <circle r="104" fill="{sauce}"/>
-  <ring shape="ravioli" colour="#f7d888" radius="74" count="7" angle="20" scale="1.1"/>
-  <scatter shape="ravioli" colour="#f7d888" count="1" scale="1.1" area="circle 0 0 4"/>
+  <circle r="112" fill="{sauce #b9691f 45}"/>
+  <ring shape="ravioli" colour="#f7d888" radius="76" count="6" angle="20" scale=".95"/>
+  <scatter shape="ravioli" colour="#f7d888" count="1" scale=".95" area="circle 0 0 4"/>
   <include part="garnish"/>
+  <include part="props" transform="scale(-1 1)"/>
 </g>

@@ -2,11 +2,15 @@
   <include part="table"/>
   <include part="utensil"/>
   <include part="plate" main="{tint}"/>
+  <include if-has="puree" unless-has="wrapper flour flatbread" part="liquid" main="{puree +10}" transform="scale(.96)"/>
   <g transform="rotate(-24)">
     <repeat at="-78 -14 0 .92; -30 -22; 18 -26; 66 -40 0 .82">
       <first>
         <include if-food="vine-leaves" part="roll" main="#66793a"/>
-        <include if-title="cabbage|sarma|golabki|holubtsi|chard|lettuce|leaf" part="roll" main="#bcd182"/>
+        <include if-title="cabbage|sarma|golabki|holubtsi|chard|lettuce|leaf|courgette|spring green|lahano|pepes" unless-has="wrapper" part="roll" main="#bcd182"/>
+        <include if-title="aubergine|melanzane" part="roll" main="#a86a48"/>
+        <include if-title="tamagoyaki|khandvi|tamales|humitas" part="roll" main="#f7d662"/>
+        <include if-title="rice (noodle |breakfast )?rolls" part="roll" main="#f8f2e2"/>
         <g if-food="rice-paper">
           <include part="roll" main="#f3f0e0"/>
           <scatter of="piece herb" coverage="1.2" max-extent="17" coat="#f8f5e8 32" shadow="none" area="rect -21 -72 42 144"/>

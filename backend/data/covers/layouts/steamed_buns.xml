@@ -15,4 +15,5 @@
     <circle r="5" fill="#e2cda0"/>
   </repeat>
   <scatter of="herb seed" count="14" area="circle 0 0 108"/>
+  <include part="props" transform="scale(-1 1)"/>
 </g>

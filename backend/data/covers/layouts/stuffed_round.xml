@@ -4,7 +4,7 @@
   <include part="plate" main="{vessel}"/>
   <repeat at="-44 -60; 60 -44 20; 44 60 50; -60 44 -20">
     <first>
-      <include if-title="mushroom|portobello" part="vegetable-cup" main="#7d5233"/>
+      <include if-title="mushroom|portobello" unless-title="pepper|tomatoes" part="vegetable-cup" main="#7d5233"/>
       <include if-title="pepper|tomato|gemista|apple" part="vegetable-cup" main="#df3d28"/>
       <include part="vegetable-cup" main="{piece}"/>
     </first>

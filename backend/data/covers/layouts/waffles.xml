@@ -12,6 +12,9 @@
       </repeat>
     </repeat>
   </repeat>
-  <include part="sweet-topping" transform="translate(28 22) scale(.9)"/>
+  <first>
+    <scatter if-has="vegetable" unless-has="fruit" of="piece" coverage=".9" coat="#d9913a 25" area="circle 28 22 58"/>
+    <include part="sweet-topping" transform="translate(28 22) scale(.9)"/>
+  </first>
   <scatter of="fruit | herb" count="4" area="circle -68 78 30"/>
 </g>

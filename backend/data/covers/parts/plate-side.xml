@@ -10,5 +10,8 @@
     <scatter if-food="potato" shape="new-potato" colour="#f7df94" accent="#d9ab5a" coverage="1" area="circle -50 -44 62"/>
     <scatter of="accompaniment | vegetable leaf | citrus" limit="2" coverage="1.1" area="circle -54 -40 58"/>
   </first>
-  <scatter of="leaf | citrus | herb" limit="2" coverage="1" max-extent="22" area="circle -62 56 44"/>
+  <first>
+    <scatter if-food="potato" if-has="accompaniment" unless-title="potato" of="accompaniment" limit="2" coverage="1" max-extent="22" area="circle -62 56 44"/>
+    <scatter of="leaf | citrus | herb" limit="2" coverage="1" max-extent="22" area="circle -62 56 44"/>
+  </first>
 </g>

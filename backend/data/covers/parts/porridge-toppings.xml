@@ -12,7 +12,7 @@
       <scatter of="fruit" offset="1" limit="2" coverage="1.1" scale="1.1" area="circle 42 -42 54"/>
     </g>
     <g>
-      <scatter of="nut dried_fruit chocolate aril snack vegetable" limit="3" count="30" scale="1.3" max-extent="16" area="ellipse -34 0 66 92"/>
+      <scatter of="nut dried_fruit chocolate aril snack vegetable pulse protein" limit="3" count="30" scale="1.3" max-extent="16" area="ellipse -34 0 66 92"/>
       <scatter of="jam yogurt" limit="1" count="1" scale="2.2" area="circle 36 0 6"/>
     </g>
   </first>
