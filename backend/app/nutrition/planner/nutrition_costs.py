@@ -16,7 +16,7 @@ SAFETY_MARGIN = 0.002
 # The plan's average aims slightly above each minimum, and each day aims above the "low" indicator.
 AVERAGE_TARGET_RATIO = 1.03
 DAY_TARGET_RATIO = 0.75
-AVERAGE_SHORTFALL_WEIGHT = 14.0
+AVERAGE_SHORTFALL_WEIGHT = 30.0
 DAY_SHORTFALL_WEIGHT = 4.0
 MACRO_EXCESS_WEIGHT = 40.0
 MEAL_SIZE_WEIGHT = 8.0

@@ -21,8 +21,8 @@ REHEATABLE_DISH_TYPES = (
 # The cost of a similar dish on the same day, on an adjacent day, and elsewhere within a week.
 SIMILARITY_COSTS = np.array([2.0, 0.7, *[0.35] * (REPEAT_INTERVAL_DAYS - 2), 0])
 SECOND_WEEK_REPEAT_COST = 1.0
-NEW_PERISHABLE_COST = 0.7
-NEW_STAPLE_COST = 0.45
+NEW_PERISHABLE_COST = 2.2
+NEW_STAPLE_COST = 1.3
 
 
 class PracticalCosts:
@@ -41,18 +41,25 @@ class PracticalCosts:
 
     def calculate_costs(self, options: DishOptions) -> FloatArray:
         menu, table = self.menu, self.menu.table
-        used_rows = menu.rows[menu.servings > 0]
         costs: FloatArray = (
             self.effort_costs[menu.get_meal(options.dish)][options.rows]
             + self._calculate_similarity_costs(options, table.dish_types)
             + self._calculate_similarity_costs(options, table.protein_sources)
             + self._calculate_similarity_costs(options, table.main_produce)
-            + self._calculate_shopping_costs(options, used_rows)
+            + self.calculate_shopping_costs(options.rows)
         )
         if len(options.dish) > 1:
             costs += self.leftover_costs[table.dish_types[options.rows]]
         if menu.request.day_count > REPEAT_INTERVAL_DAYS:
-            costs += SECOND_WEEK_REPEAT_COST * np.isin(options.rows, used_rows)
+            costs += SECOND_WEEK_REPEAT_COST * np.isin(options.rows, menu.rows[menu.servings > 0])
+        return costs
+
+    def calculate_shopping_costs(self, rows: IndexArray) -> FloatArray:
+        """Return the cost of the ingredients that each of `rows` would add to the menu."""
+        menu, ingredients = self.menu, self.menu.table.ingredients
+        new_ingredient_costs = self.ingredient_costs.copy()
+        new_ingredient_costs[ingredients[menu.rows[menu.servings > 0]]] = 0
+        costs: FloatArray = np.einsum("ij->i", new_ingredient_costs.take(ingredients.take(rows, axis=0)))
         return costs
 
     def _calculate_similarity_costs(self, options: DishOptions, labels: IndexArray) -> FloatArray:
@@ -62,10 +69,3 @@ class PracticalCosts:
         option_labels = labels[options.rows]
         label_costs = np.bincount(labels[menu.rows], slot_costs, minlength=option_labels.max(initial=0) + 1)
         return np.asarray(label_costs[option_labels], dtype=float)
-
-    def _calculate_shopping_costs(self, options: DishOptions, used_rows: IndexArray) -> FloatArray:
-        ingredients = self.menu.table.ingredients
-        new_ingredient_costs = self.ingredient_costs.copy()
-        new_ingredient_costs[ingredients[used_rows]] = 0
-        costs: FloatArray = new_ingredient_costs.take(ingredients.take(options.rows, axis=0)).sum(axis=1)
-        return costs

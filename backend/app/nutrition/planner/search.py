@@ -11,7 +11,11 @@ from app.nutrition.planner.recipe_table import RecipeTable
 from app.nutrition.planner.request import PlannedMeal, PlanRequest
 
 # Sampling makes the time of a step independent of the size of the library.
-SAMPLE_SIZE = 200
+CANDIDATE_COUNT = 800
+# Of the candidates, a step scores this many: the SHORTLIST_SIZE that add least to the shopping list, and
+# random others.
+SAMPLE_SIZE = 160
+SHORTLIST_SIZE = 110
 MIN_SWEEP_COUNT = 8
 MAX_SWEEP_COUNT = 20
 # Early sweeps may break a bound to escape a poor start. The weight grows until no gain outweighs that.
@@ -75,12 +79,14 @@ class MenuSearch:
     def _sample_options(self, dish: list[int], generator: np.random.Generator) -> DishOptions:
         """Empty `dish` and return options for it. They include its previous recipe."""
         menu = self.menu
+        previous_rows = menu.rows[dish[:1]][menu.servings[dish[:1]] > 0]
+        menu.clear_dish(dish)
         rows = menu.allowed_rows[menu.get_meal(dish)]
         if len(rows) > SAMPLE_SIZE:
-            rows = generator.choice(rows, SAMPLE_SIZE, replace=False)
-            if menu.servings[dish[0]] > 0:
-                rows[0] = menu.rows[dish[0]]
-        menu.clear_dish(dish)
+            candidates = generator.choice(rows, min(len(rows), CANDIDATE_COUNT), replace=False)
+            random_rows, other_rows = np.split(candidates, [SAMPLE_SIZE - SHORTLIST_SIZE])
+            order = self.practical.calculate_shopping_costs(other_rows).argpartition(SHORTLIST_SIZE)
+            rows = np.concatenate([previous_rows, random_rows, other_rows[order[:SHORTLIST_SIZE]]])
         return menu.list_options(dish, rows)
 
     def _is_dish_valid(self, dish: list[int]) -> bool:
