@@ -33,6 +33,10 @@ async def test_first_page_has_a_different_kind_of_dish_in_each_position(client, 
         ({"richIn": "iron"}, lambda recipe: "iron" in recipe["richIn"]),
         ({"maxKcal": 300}, lambda recipe: recipe["kcal"] <= 300),
         ({"maxMinutes": 15}, lambda recipe: recipe["minutes"] <= 15),
+        ({"q": "gluten free bread"}, lambda recipe: "gluten" not in recipe["allergens"]),
+        ({"q": "vegan pancakes"}, lambda recipe: recipe["dietType"] == "vegan"),
+        ({"q": "high protein"}, lambda recipe: "protein" in recipe["richIn"]),
+        ({"q": "quick dinner"}, lambda recipe: recipe["mealType"] == "dinner" and recipe["minutes"] <= 30),
         ({"q": "soup", "maxMinutes": 30}, lambda recipe: recipe["minutes"] <= 30),
         (
             {"excludedAllergens": ["soy", "nuts"]},
@@ -60,6 +64,36 @@ async def test_search_finds_recipe_by_title_and_ingredient_despite_typos(client,
     recipes = await list_items(client, member, q=query)
 
     assert recipes[0]["title"] == LIBRARY_RECIPE_TITLE
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_words"),
+    [
+        ("lasaña", ["lasagne"]),
+        ("veggie burger", ["burger"]),
+        ("tortilla de patatas", ["española"]),
+        ("ensalada de lentejas", ["lentil", "salad"]),
+        ("crema de calabaza", ["soup"]),
+        ("batido", ["smoothie"]),
+        ("easy pasta recipes", ["pasta"]),
+    ],
+)
+async def test_search_ranks_named_dish_first(client, member, query, expected_words):
+    title = (await list_items(client, member, q=query))[0]["title"].lower()
+
+    assert [word for word in expected_words if word in title] == expected_words
+
+
+async def test_search_finds_desserts_without_the_word_in_their_title(client, member):
+    recipes = await list_items(client, member, q="italian dessert", limit=100)
+
+    assert any("Tiramisu" in recipe["title"] for recipe in recipes)
+
+
+async def test_search_finds_title_that_names_another_meal(client, member, moderator):
+    await create_approved_recipe(client, member, moderator, title="Dinner rolls", mealType="snack")
+
+    assert len(await list_items(client, member, origin="community", q="dinner rolls")) == 1
 
 
 async def test_search_results_do_not_depend_on_page_size(client, member):
