@@ -45,8 +45,7 @@ async def describe_enrolment(session: AsyncSession, user: User, enrolment: PlanE
     plan = await session.get_one(Plan, enrolment.plan_id)
     plan_copy = Plan.model_validate(plan, update=enrolment.model_dump(include=COPIED_PLAN_FIELDS))
     meals = plan_meal_service.parse_meals(enrolment.day_meals) if is_active else []
-    recipes = await plan_meal_service.load_recipes(session, meals)
-    enrolled_recipes, shopping_foods = await shopping_service.describe_purchases(session, recipes)
+    enrolled_recipes, shopping_foods = await shopping_service.describe_purchases(session, meals)
     return EnrolmentRead(
         **dict(enrolment),
         plan=await plan_service.describe_plan(session, user, plan_copy),

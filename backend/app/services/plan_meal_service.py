@@ -1,15 +1,18 @@
 """Converts between a plan's stored meals, their recipes and the API's meals."""
 
 from collections.abc import Iterable, Mapping, Sequence
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.plans import StoredMeals
 from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus
-from app.nutrition.diet import DietType, FoodDietType, Meal
+from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.diet import Allergen, DietType, FoodDietType, Meal
 from app.nutrition.planner.request import PlannedMeal
 from app.schemas.plans import PlanMealRead
 
@@ -17,7 +20,25 @@ IS_PUBLISHED_RECIPE = (col(Recipe.origin) == RecipeOrigin.LIBRARY) & (
     col(Recipe.status) == RecipeStatus.APPROVED
 )
 
-RecipesById = Mapping[str, Recipe]
+
+class PlanRecipe(NamedTuple):
+    """The columns of a recipe that a plan shows or measures."""
+
+    id: UUID
+    title: str
+    photo_url: str
+    thumbnail_url: str
+    diet_type: FoodDietType
+    allergens: list[Allergen] | None
+    kcal: float
+    per_serving: NutrientAmounts
+
+
+SELECT_PLAN_RECIPES = select(*(getattr(Recipe, name) for name in PlanRecipe._fields)).where(
+    col(Recipe.id) == any_(bindparam("recipe_ids", type_=ARRAY(Uuid))), IS_PUBLISHED_RECIPE
+)
+
+RecipesById = Mapping[str, PlanRecipe]
 meals_adapter = TypeAdapter(list[PlannedMeal])
 
 
@@ -33,8 +54,8 @@ def serialize_meals(meals: list[PlannedMeal]) -> StoredMeals:
 async def load_recipes(session: AsyncSession, meals: Iterable[PlannedMeal]) -> RecipesById:
     """Return the recipes of `meals`, except those that have left the published library."""
     recipe_ids = {UUID(meal.recipe_id) for meal in meals}
-    recipes = await session.exec(select(Recipe).where(col(Recipe.id).in_(recipe_ids), IS_PUBLISHED_RECIPE))
-    return {str(recipe.id): recipe for recipe in recipes}
+    rows = await session.exec(SELECT_PLAN_RECIPES, params={"recipe_ids": list(recipe_ids)})
+    return {str(row.id): PlanRecipe(*row) for row in rows}
 
 
 def derive_diet_type(recipes: RecipesById) -> DietType:

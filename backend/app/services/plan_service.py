@@ -22,7 +22,7 @@ class PlanNotFoundError(NotFoundError):
         super().__init__(f"plan {plan_id} does not exist")
 
 
-def get_cover_fields(cover: Recipe | None) -> dict[str, str | None]:
+def get_cover_fields(cover: Recipe | plan_meal_service.PlanRecipe | None) -> dict[str, str | None]:
     return {
         "photo_url": cover.photo_url if cover else None,
         "thumbnail_url": cover.thumbnail_url if cover else None,
@@ -78,7 +78,9 @@ async def describe_plan(session: AsyncSession, user: User, plan: Plan) -> PlanRe
     meals = plan_meal_service.parse_meals(plan.day_meals)
     recipes = await plan_meal_service.load_recipes(session, meals)
     day_meals = plan_meal_service.describe_meals(meals, recipes)
-    cover = await session.get(Recipe, plan.cover_recipe_id) if plan.cover_recipe_id else None
+    cover: Recipe | plan_meal_service.PlanRecipe | None = recipes.get(str(plan.cover_recipe_id))
+    if cover is None and plan.cover_recipe_id:
+        cover = await session.get(Recipe, plan.cover_recipe_id)
 
     coverage = None
     if targets := await target_service.find_current_targets(session, user):

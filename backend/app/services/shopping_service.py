@@ -1,17 +1,21 @@
 """Describes recipes' ingredients as shops sell them. The app adds them up, so that its list works offline."""
 
 import asyncio
+from collections.abc import Iterable
+from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.content.shopping_units import ShoppingRules, load_shopping_rules
 from app.models.foods import Food
+from app.models.recipes import Recipe
 from app.nutrition.aisle import Aisle
+from app.nutrition.planner.request import PlannedMeal
 from app.nutrition.shopping_unit import ShoppingUnit
 from app.schemas.plans import EnrolledRecipe, ShoppingFood
 from app.services.plan_ingredient_service import load_ingredient_lists
-from app.services.plan_meal_service import RecipesById
+from app.services.plan_meal_service import IS_PUBLISHED_RECIPE
 from app.services.recipe_columns import build_recipe_food
 
 SPOON_UNITS = {Aisle.SPICES: ShoppingUnit.TEASPOON, Aisle.OILS_SAUCES: ShoppingUnit.TABLESPOON}
@@ -36,20 +40,21 @@ def describe_food(key: str, food: Food, rules: ShoppingRules) -> ShoppingFood:
 
 
 async def describe_purchases(
-    session: AsyncSession, recipes: RecipesById
+    session: AsyncSession, meals: Iterable[PlannedMeal]
 ) -> tuple[dict[str, EnrolledRecipe], list[ShoppingFood]]:
-    """Return what one serving of each recipe needs, and those foods in aisle order."""
+    """Return what one serving of each published recipe of `meals` needs, and those foods in aisle order."""
+    recipe_ids = {UUID(meal.recipe_id) for meal in meals}
+    statement = select(Recipe).where(col(Recipe.id).in_(recipe_ids), IS_PUBLISHED_RECIPE)
+    recipes = (await session.exec(statement)).all()
     rules = await asyncio.to_thread(load_shopping_rules)
     substitute_keys = [key for key, _ in rules.bought_as.values()]
     substitutes = await session.exec(select(Food).where(col(Food.key).in_(substitute_keys)))
     substitutes_by_key = {food.key: food for food in substitutes}
-    ingredient_lists = await load_ingredient_lists(
-        session, [recipe.ingredients for recipe in recipes.values()]
-    )
+    ingredient_lists = await load_ingredient_lists(session, [recipe.ingredients for recipe in recipes])
 
     enrolled_recipes = {}
     foods_by_key = {}
-    for (recipe_id, recipe), ingredients in zip(recipes.items(), ingredient_lists, strict=True):
+    for recipe, ingredients in zip(recipes, ingredient_lists, strict=True):
         shopping_grams: dict[str, float] = {}
         for food, grams in ingredients:
             if food.key in rules.bought_as:
@@ -60,7 +65,7 @@ async def describe_purchases(
                 foods_by_key[key] = food
                 shopping_grams[key] = round(shopping_grams.get(key, 0) + grams / recipe.servings, 3)
         per100g = build_recipe_food(recipe).per100g
-        enrolled_recipes[recipe_id] = EnrolledRecipe(
+        enrolled_recipes[str(recipe.id)] = EnrolledRecipe(
             serving_grams=recipe.serving_grams,
             per100g={code: round(amount, NUTRIENT_DECIMAL_PLACES) for code, amount in per100g.items()},
             shopping_grams=shopping_grams,

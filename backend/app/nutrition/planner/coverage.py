@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import groupby
 from statistics import fmean
 
-from app.nutrition.amounts import scale_amounts, sum_amounts
+from app.nutrition.amounts import sum_amounts
 from app.nutrition.catalogue import NutrientAmounts
 from app.nutrition.intake import get_intake
 from app.nutrition.planner.goals import COVERAGE_CODES, LIMITED_FORMS, MACRO_CODES, PlanGoals
@@ -46,7 +46,10 @@ def sum_days(
 ) -> list[NutrientAmounts]:
     """Total `meals`, which are in day order. `per_serving` is keyed by recipe id."""
     return [
-        sum_amounts(scale_amounts(per_serving[meal.recipe_id], meal.servings) for meal in day_meals)
+        sum_amounts(
+            {code: amount * meal.servings for code, amount in per_serving[meal.recipe_id].items()}
+            for meal in day_meals
+        )
         for _, day_meals in groupby(meals, key=lambda meal: meal.day)
     ]
 
