@@ -1,8 +1,9 @@
-import { buildShoppingList, listUpcomingDays, roundUpAmount } from './shoppingList';
+import { buildShoppingList, calculatePurchase, listUpcomingDays } from './shoppingList';
 import { buildEnrolment } from '../tests/planFactories';
 
 function getAmounts(days) {
-  return Object.fromEntries(buildShoppingList(buildEnrolment(), days).map((item) => [item.key, item.amount]));
+  const items = buildShoppingList(buildEnrolment(), days);
+  return Object.fromEntries(items.map((item) => [item.key, calculatePurchase(item, 'metric').amount]));
 }
 
 it('merges a food across recipes before rounding', () => {
@@ -24,8 +25,18 @@ it.each([
   [1.04, 'tin', 1],
   [1.2, 'tin', 2],
   [0.1, 'tsp', 0.5],
-])('rounds %d %s to %d', (amount, unit, expected) => {
-  expect(roundUpAmount(amount, unit)).toBe(expected);
+])('rounds %d %s to %d', (grams, unit, expected) => {
+  expect(calculatePurchase({ grams, unit, unitGrams: 1 }, 'metric')).toEqual({ amount: expected, unit });
+});
+
+it.each([
+  [200, 'g', { amount: 8, unit: 'oz' }],
+  [454, 'g', { amount: 16, unit: 'oz' }],
+  [500, 'g', { amount: 20, unit: 'oz' }],
+  [946, 'ml', { amount: 32, unit: 'fl oz' }],
+  [2, 'tin', { amount: 2, unit: 'tin' }],
+])('converts %d %s to imperial %j', (grams, unit, expected) => {
+  expect(calculatePurchase({ grams, unit, unitGrams: 1 }, 'imperial')).toEqual(expected);
 });
 
 it.each([

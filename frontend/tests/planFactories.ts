@@ -12,9 +12,13 @@ export function buildEnrolment(fields = {}) {
         { index: 2, day: 3, meal: 'dinner', recipeId: 'soup', servings: 2, isLeftover: false },
       ],
     },
-    recipes: { dal: { shoppingGrams: { lentils: 70, onion: 40 } }, soup: { shoppingGrams: { onion: 75 } } },
+    recipes: {
+      dal: { shoppingGrams: { lentils: 70, onion: 40, cumin: 1 } },
+      soup: { shoppingGrams: { onion: 75 } },
+    },
     shoppingFoods: [
       { key: 'onion', name: 'Onion', aisle: 'fruit_vegetables', unit: 'piece', unitGrams: 110 },
+      { key: 'cumin', name: 'Cumin', aisle: 'spices', unit: 'tsp', unitGrams: 2.5 },
       { key: 'lentils', name: 'Lentils', aisle: 'pulses', unit: 'g', unitGrams: 1 },
     ],
     ...fields,

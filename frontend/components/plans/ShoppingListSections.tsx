@@ -1,21 +1,22 @@
+import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShoppingAisleCards } from './ShoppingAisleCards';
 import { ShoppingDayChips } from './ShoppingDayChips';
-import { ShoppingItemRow } from './ShoppingItemRow';
 import { ShoppingProgressCard } from './ShoppingProgressCard';
+import { ShoppingStaplesHeading } from './ShoppingStaplesHeading';
 import type { EnrolmentRead } from '../../api/generated';
+import { isStaple } from '../../domain/shoppingList';
 import { useShoppingList } from '../../hooks/plans/useShoppingList';
-import { useShoppingTexts } from '../../hooks/plans/useShoppingTexts';
 import { EmptyState } from '../shared/EmptyState';
-import { Card } from '../ui/Card';
 
 type Props = { enrolment: EnrolmentRead };
 
 export function ShoppingListSections({ enrolment }: Props): ReactNode {
   const { t } = useTranslation('plans');
-  const { groupByAisle } = useShoppingTexts();
   const list = useShoppingList(enrolment);
+  const [staples, groceries] = partition(list.items, isStaple);
   return (
     <>
       <ShoppingDayChips enrolment={enrolment} selectedDays={list.days} onToggle={list.toggleDay} />
@@ -28,18 +29,14 @@ export function ShoppingListSections({ enrolment }: Props): ReactNode {
           message={t('shopping.emptyMessage')}
         />
       )}
-      {groupByAisle(list.items).map(({ title, items }) => (
-        <Card key={title} isList title={title}>
-          {items.map((item) => (
-            <ShoppingItemRow
-              key={item.key}
-              item={item}
-              isChecked={list.isChecked(item)}
-              onToggle={() => list.toggleItem(item)}
-            />
-          ))}
-        </Card>
-      ))}
+      <ShoppingAisleCards list={list} items={groceries} />
+      {staples.length > 0 && (
+        <ShoppingStaplesHeading
+          areAllChecked={staples.every(list.isChecked)}
+          onChange={(areAllChecked) => list.setChecked(staples, areAllChecked)}
+        />
+      )}
+      <ShoppingAisleCards list={list} items={staples} />
     </>
   );
 }

@@ -2,16 +2,22 @@ import xor from 'lodash/xor';
 
 import { useStoredState } from './useStoredState';
 import type { EnrolmentRead } from '../../api/generated';
+import { useUser } from '../../context/AccountContext';
 import { getCurrentDay } from '../../domain/plans';
-import { buildShoppingList, listUpcomingDays, type ShoppingItem } from '../../domain/shoppingList';
+import {
+  buildShoppingList,
+  calculatePurchase,
+  listUpcomingDays,
+  type ShoppingItem,
+} from '../../domain/shoppingList';
 import { playSelectionHaptic } from '../../services/feedback';
 import { useToday } from '../shared/useClock';
 
 type ListState = {
   enrolmentId: string;
   chosenDays: number[] | null;
-  /** The amount of each food when it was ticked. It is unticked again if the list comes to need more. */
-  checkedAmounts: Record<string, number>;
+  /** The weight of each food when it was ticked. It is unticked again if the list comes to need more. */
+  checkedGrams: Record<string, number>;
 };
 
 export type ShoppingList = {
@@ -19,13 +25,14 @@ export type ShoppingList = {
   items: ShoppingItem[];
   isChecked: (item: ShoppingItem) => boolean;
   toggleDay: (day: number) => void;
-  toggleItem: (item: ShoppingItem) => void;
+  setChecked: (items: ShoppingItem[], areChecked: boolean) => void;
   uncheckItems: () => void;
 };
 
 export function useShoppingList(enrolment: EnrolmentRead): ShoppingList {
+  const { unitSystem } = useUser();
   const currentDay = getCurrentDay(enrolment, useToday());
-  const initialState: ListState = { enrolmentId: enrolment.id, chosenDays: null, checkedAmounts: {} };
+  const initialState: ListState = { enrolmentId: enrolment.id, chosenDays: null, checkedGrams: {} };
   const [storedState, updateStoredState] = useStoredState('shoppingList', initialState);
 
   /** A list starts again for another plan, and once all of its days have passed. */
@@ -34,20 +41,23 @@ export function useShoppingList(enrolment: EnrolmentRead): ShoppingList {
     return state.enrolmentId !== enrolment.id || isPast ? initialState : state;
   }
 
-  const { chosenDays, checkedAmounts } = discardIfOutdated(storedState);
+  const { chosenDays, checkedGrams } = discardIfOutdated(storedState);
   const days = chosenDays ?? listUpcomingDays(currentDay, enrolment.plan.days);
 
   function isChecked(item: ShoppingItem): boolean {
-    return checkedAmounts[item.key] >= item.amount;
+    const grams = checkedGrams[item.key];
+    if (!grams) return false;
+    const checkedAmount = calculatePurchase({ ...item, grams }, unitSystem).amount;
+    return checkedAmount >= calculatePurchase(item, unitSystem).amount;
   }
 
-  function toggleItem(item: ShoppingItem): void {
+  function setChecked(items: ShoppingItem[], areChecked: boolean): void {
     playSelectionHaptic();
-    const change = { [item.key]: isChecked(item) ? 0 : item.amount };
+    const change = Object.fromEntries(items.map((item) => [item.key, areChecked ? item.grams : 0]));
     updateStoredState((state) => ({
       ...initialState,
       chosenDays: days,
-      checkedAmounts: { ...discardIfOutdated(state).checkedAmounts, ...change },
+      checkedGrams: { ...discardIfOutdated(state).checkedGrams, ...change },
     }));
   }
 
@@ -55,9 +65,9 @@ export function useShoppingList(enrolment: EnrolmentRead): ShoppingList {
     days,
     items: buildShoppingList(enrolment, days),
     isChecked,
-    toggleItem,
+    setChecked,
     toggleDay: (day) =>
-      updateStoredState(() => ({ ...initialState, checkedAmounts, chosenDays: xor(days, [day]) })),
+      updateStoredState(() => ({ ...initialState, checkedGrams, chosenDays: xor(days, [day]) })),
     uncheckItems: () => updateStoredState(() => ({ ...initialState, chosenDays })),
   };
 }

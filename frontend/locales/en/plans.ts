@@ -141,6 +141,12 @@ export const plans = {
     notShared: 'The list wasn’t shared',
     emptyTitle: 'Which days are you shopping for?',
     emptyMessage: 'Choose them above and we’ll add up the ingredients.',
+    staples: {
+      title: 'Check your cupboard',
+      message: 'You may have these already',
+      checkAll: 'Tick all',
+      uncheckAll: 'Untick all',
+    },
   },
   units: {
     tin_one: 'can',

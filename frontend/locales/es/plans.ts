@@ -145,6 +145,12 @@ export const plans: typeof english = {
     notShared: 'La lista no se ha enviado',
     emptyTitle: '¿Para qué días vas a comprar?',
     emptyMessage: 'Elígelos arriba y sumaremos los ingredientes.',
+    staples: {
+      title: 'Revisa tu despensa',
+      message: 'Puede que ya lo tengas',
+      checkAll: 'Marcar todo',
+      uncheckAll: 'Desmarcar',
+    },
   },
   units: {
     tin_one: 'lata',
