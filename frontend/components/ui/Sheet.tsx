@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       accessibilityLabel={t('close')}
       accessibilityHint=""
     />
+  );
+}
+
+/** Keeps VoiceOver off the screen behind the sheet. iOS hides only the siblings of a modal view. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -69,6 +79,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - spacing.lg}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -95,6 +106,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.card,
