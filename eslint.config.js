@@ -17,6 +17,15 @@ const LAYERS = [
   ['constants'],
 ];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'frontend/tests/**', 'frontend/jest.setup.js'];
+// TypeScript, Node and the browser preview have these, so only a phone would show that Hermes does not.
+const UNSUPPORTED_INTL_CLASSES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
 
 function resolveDirectories(names) {
   return names.map((name) => `frontend/${name}`);
@@ -62,6 +71,14 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_INTL_CLASSES.map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes does not implement it.',
+        })),
+      ],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [{ target: 'frontend', from: 'dev' }, ...layerZones, ...sectionZones] },
