@@ -89,7 +89,7 @@ def test_published_value_replaces_the_value_of_a_similar_food():
 
 
 def test_missing_value_is_absent_instead_of_zero():
-    assert "iodine" not in FOODS_BY_ID["16070"].per100g
+    assert "iodine" not in FOODS_BY_ID["16114"].per100g
 
 
 def test_dha_is_in_milligrams():
