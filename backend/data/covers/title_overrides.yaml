@@ -55,6 +55,9 @@
 - title: cafreal|hariyali
   food: *coated
   values: { colour: "#8fb04a", accent: "#52772c" }
+- title: baked beans|gigantes|plaki|prebranac|gravce|fasolka|loubia|pizza beans|bruna bonor
+  food: ^(haricot|butter|cannellini)-beans
+  values: { colour: "#e0914a" }
 - title: turmeric
   food: *coated
   values: { colour: "#f7cb45", accent: "#d9962a" }
@@ -78,7 +81,9 @@
 - title: kaiserschmarrn
   food: ^egg$
   values: { role: piece, group: protein, shape: chunk, colour: "#f2c468", prominence: 8 }
-- title: (boiled|devilled|soft|tea|jammy|marinated|mayak|law) eggs?|(?<!fried )egg (curry|salad|masala|roast|halves)|ramen|nicoise
+- title:
+    - (boiled|devilled|soft|tea|jammy|marinated|mayak|law) eggs?
+    - (?<!fried )egg (curry|salad|masala|roast|halves)|ramen(?! salad)|nicoise|dukkah
   food: ^egg$
   values: { role: piece, group: protein, shape: egg-half, solubility: 0 }
 
@@ -155,6 +160,12 @@
 - title: green mango|goi xoai
   food: ^mango$
   values: { shape: julienne, colour: "#dfe38a" }
+- title: porridge|oats|slaw|bircher
+  food: ^(courgette|carrot|beetroot)$
+  values: { shape: julienne, cooked_shape: julienne }
+- title: bharta|bhorta|mirza|thee thoke|makhuea|ensaladang|choka
+  food: ^(aubergine|turnip)$
+  values: { shape: curd, cooked_shape: curd, colour: "#cf9850" }
 - title: cipolline|stifado|tatin
   food: ^(shallot|onion)$
   values: { shape: ball, colour: "#c9823a", prominence: 0.6 }

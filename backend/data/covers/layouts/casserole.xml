@@ -11,8 +11,9 @@
       </g>
       <g unless-has="vegetable aromatic leaf pulse pasta mash wrapper puree">
         <include part="baked-top" main="{batter #eab765 30}" edge="{batter #c98234 60}"/>
-        <scatter of="oat bread grain" limit="1" coverage=".4" area="rect -130 -102 260 204"/>
-        <scatter of="fruit nut dried_fruit chocolate" coverage=".3" scale="1.15" area="rect -128 -100 256 200"/>
+        <scatter of="oat grain" limit="1" coverage=".4" area="rect -130 -102 260 204"/>
+        <scatter of="bread" shape="triangle" limit="1" count="14" scale="1.7" coat="#e0a045 30" area="rect -134 -106 268 212"/>
+        <scatter of="fruit nut dried_fruit chocolate" coverage=".16" scale="1.15" area="rect -128 -100 256 200"/>
       </g>
       <g>
         <first>

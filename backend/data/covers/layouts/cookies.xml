@@ -9,6 +9,10 @@
         <rect x="-38" y="-31" width="76" height="62" rx="7" fill="{batter #e2a650 25}" stroke="{batter #c9823a 45 -4}" stroke-width="4"/>
         <path d="M-20 -12H22M-20 12H22" stroke="{batter -30}" stroke-width="3.5" stroke-dasharray=".1 20"/>
       </g>
+      <g if-title="navettes|madeleines|makroudh">
+        <path d="M-46 0Q0 -48 46 0Q0 48 -46 0" fill="{batter #e2a650 25}" stroke="{batter #c9823a 45 -4}" stroke-width="4"/>
+        <path d="M-26 0H26" stroke="{batter -22}" stroke-width="4"/>
+      </g>
       <g>
         <circle cx="2" cy="5" r="44" fill="#2b2118" fill-opacity=".2"/>
         <path d="M-43 0C-45 -24 -24 -44 0 -43C26 -45 44 -22 43 0C45 26 22 44 0 43C-24 45 -44 24 -43 0" fill="{batter #c9823a 38 -5}"/>

@@ -3,7 +3,7 @@
   <include part="plate" main="{tint}"/>
   <repeat at="-22 -20 30; 14 12 -10">
     <path d="M-100 0C-104 -60 -50 -98 4 -96C64 -98 102 -52 100 2C102 60 52 98 -2 96C-60 98 -98 56 -100 0" fill="#3a1d05" fill-opacity=".18" transform="translate(3 4)"/>
-    <path d="M-100 0C-104 -60 -50 -98 4 -96C64 -98 102 -52 100 2C102 60 52 98 -2 96C-60 98 -98 56 -100 0" fill="{dough batter 35}" stroke="{dough batter 35 -12}" stroke-width="4"/>
+    <path d="M-100 0C-104 -60 -50 -98 4 -96C64 -98 102 -52 100 2C102 60 52 98 -2 96C-60 98 -98 56 -100 0" fill="{dough batter 15}" stroke="{dough batter 15 -12}" stroke-width="4"/>
     <scatter shape="spot" colour="{dough #d08a35 70}" count="16" scale="2" shadow="none" area="circle 0 0 94"/>
     <scatter shape="spot" colour="#8f4c1c" count="22" scale=".8" shadow="none" area="circle 0 0 92"/>
   </repeat>

@@ -2,7 +2,7 @@
   <include part="table"/>
   <include part="pan"/>
   <first>
-    <g if-title="shakshuka|purgatory|rancheros|baked eggs|ojja|kefta|tomatada|chirbuli|flamenca|pizzaiola|saganaki|salsa verde|shkmeruli">
+    <g if-title="shakshuka|purgatory|rancheros|baked eggs|ojja|egg roast|kefta|tomatada|chirbuli|flamenca|pizzaiola|saganaki|salsa verde|shkmeruli">
       <include part="liquid" main="{sauce}"/>
       <scatter of="piece" form="cooked" coverage=".4" coat="{sauce} 25" area="circle 0 0 114"/>
     </g>

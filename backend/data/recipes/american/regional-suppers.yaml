@@ -19,7 +19,7 @@
     - Boil the pasta for 7 minutes, drain and stir in the cream cheese until melted.
     - Layer in a dish with the cheddar and pour over the milk beaten with the eggs and salt.
     - Dust with the paprika and bake at 180°C (350°F) for 35 minutes, until just set.
-    - Boil the greens for 5 minutes, drain, toss with the vinegar and serve alongside.
+    - Meanwhile, boil the greens for 5 minutes, drain, toss with the vinegar and serve alongside.
 - title: Stovetop cashew mac with broccoli
   description: Macaroni in a glossy orange sauce of potato, carrot and cashews.
   cuisine: american
@@ -164,7 +164,7 @@
   steps:
     - Cook the vegan butter and flour over medium heat for 6 minutes, until the colour of toffee.
     - Add the shallot, celery and mushrooms and stir for 6 minutes.
-    - Add the tomato purée, cayenne, stock and chickpeas, cover and simmer for 12 minutes, boiling the rice alongside.
+    - Add the tomato purée, cayenne, stock and chickpeas, cover and simmer for 12 minutes. Meanwhile, boil the rice for 11 minutes.
     - Drain the rice, smother it and sprinkle with the parsley.
 - title: Cajun dirty rice
   description: Rice speckled dark with minced mushrooms, lentils and plenty of pepper.
@@ -440,7 +440,7 @@
     - Mix the cornmeal, baking powder, soya milk and half the oil and bake in a lined tin at 200°C (400°F) for 20 minutes.
     - Fry the tempeh, onion and celery in the remaining oil for 10 minutes and add the sage.
     - Crumble in the cornbread, add the pecans, moisten with the stock and bake in a dish for 32 minutes, until crisp on top.
-    - Cook the cranberries and sugar, covered, over low heat for 10 minutes, until burst, and serve alongside.
+    - Meanwhile, cook the cranberries and sugar, covered, over low heat for 10 minutes, until burst, and serve alongside.
 - title: Mushroom Tetrazzini
   description: A retro spaghetti bake in white wine cream with peas and an almond crust.
   cuisine: american

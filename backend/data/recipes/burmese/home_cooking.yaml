@@ -247,7 +247,7 @@
     lime-juice: 22
     salt: 2
   steps:
-    - Char the aubergines over a flame or under the grill for 15 minutes, then peel and shred. Boil the rice for 11 minutes.
+    - Char the aubergines over a flame or under the grill for 15 minutes, then peel and shred. Meanwhile boil the rice for 11 minutes.
     - Fry the garlic in the oil over medium-low heat until crisp.
     - Mix the flesh with the garlic and its oil, the shallot, sesame, lime juice and salt, and serve warm with the rice.
 - title: Kyazan hinga

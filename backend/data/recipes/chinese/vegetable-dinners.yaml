@@ -18,7 +18,7 @@
     black-vinegar: 22
     spring-onion: 40, sliced
   steps:
-    - Toss the aubergine in two thirds of the oil and roast at 220°C (425°F) for 20 minutes, until golden. Boil the rice for 11 minutes and drain.
+    - Toss the aubergine in two thirds of the oil and roast at 220°C (425°F) for 20 minutes, until golden. Meanwhile boil the rice for 11 minutes and drain.
     - Fry the doubanjiang, garlic and ginger in the remaining oil over medium heat for 1 minute.
     - Add the sugar and cornflour stirred into the water, then the aubergine, and simmer for 2 minutes.
     - Fold in the vinegar and spring onion and serve with the rice.

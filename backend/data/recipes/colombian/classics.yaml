@@ -349,7 +349,7 @@
   steps:
     - Boil the coconut milk over medium heat for 15 minutes, stirring, until it splits into oil and brown crumbs. Add the sugar for the last minute.
     - Add the rice, raisins, water and half the salt, cover and cook on low for 18 minutes.
-    - Fry the onion and red pepper in the oil for 6 minutes, add the tomato, beans and remaining salt and stew for 10 minutes.
+    - Meanwhile, fry the onion and red pepper in the oil for 6 minutes, add the tomato, beans and remaining salt and stew for 10 minutes.
     - Serve the beans beside the fluffed rice.
 - title: Arroz atollado
   description: Cali's sticky, spoonable rice with potato, mushrooms and smoked tofu.

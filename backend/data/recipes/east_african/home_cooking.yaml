@@ -463,7 +463,7 @@
     basmati-rice-dry: 150
   steps:
     - Char the sweetcorn in a dry, hot pan for 5 minutes.
-    - Blend the onion, tomato, chilli and turmeric, add to the pan and cook for 7 minutes. Add the coconut milk and salt and simmer for 10 minutes, while the rice boils.
+    - Blend the onion, tomato, chilli and turmeric, add to the pan and cook for 7 minutes. Add the coconut milk and salt and simmer for 10 minutes. Meanwhile boil the rice for 10 minutes and drain.
     - Warm the eggs in the sauce, add the lemon juice and serve with the rice.
 - title: Kenyan minji stew
   description: Garden peas, potatoes and carrots in a simple tomato gravy with rice.

@@ -334,7 +334,7 @@
     coconut-oil: 12
     urad-dal-dry: 10
   steps:
-    - Simmer the mung dal and chayote with the salt and most of the water for 22 minutes. Boil the rice separately for 11 minutes.
+    - Simmer the mung dal and chayote with the salt and most of the water for 22 minutes. Meanwhile boil the rice separately for 11 minutes.
     - Grind the coconut, cumin and chilli with the remaining water, stir in and cook for 3 minutes.
     - Fry the urad dal in the oil until brown, scatter over for crunch and serve with the rice.
 - title: Mamidikaya pappu (green mango dal)
@@ -701,7 +701,7 @@
   steps:
     - Knead the gram flour and coriander seeds with half the salt and oil and enough yogurt to make a firm dough. Roll into ropes, boil for 12 minutes and slice.
     - Fry the cumin and garlic in the remaining oil for 1 minute, until golden. Whisk the rest of the yogurt with the chilli, water and remaining salt, add and stir until it boils.
-    - Simmer the dumplings in the gravy for 10 minutes, as long as the rice takes to boil.
+    - Simmer the dumplings in the gravy for 10 minutes. Meanwhile boil the rice for 10 minutes and drain.
 - title: Tok dal with tomatoes and greens
   description: A cooling, sour Bengali summer dal with garlicky fried chard.
   cuisine: indian

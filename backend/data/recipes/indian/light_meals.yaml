@@ -409,7 +409,7 @@
     spring-onion: 30, sliced
     coriander: 10, chopped
   steps:
-    - Boil the potato and chillies for 10 minutes, add the broad beans and bamboo shoots for 5 minutes more and drain. Boil the rice for 12 minutes.
+    - Boil the potato and chillies for 10 minutes, add the broad beans and bamboo shoots for 5 minutes more and drain. Meanwhile boil the rice for 12 minutes.
     - Pound the softened chillies with the natto and salt, then mash in the vegetables, leaving some lumps.
     - Cover with the spring onion and coriander and eat with the rice.
 - title: Dai nei iong (Khasi black sesame dal)
@@ -735,7 +735,7 @@
     coconut-oil: 10
     curry-leaves: 2
   steps:
-    - Simmer the pumpkin with the turmeric, water and salt for 12 minutes and crush it. Boil the rice for 11 minutes.
+    - Simmer the pumpkin with the turmeric, water and salt for 12 minutes and crush it. Meanwhile boil the rice for 11 minutes.
     - Grind two-thirds of the coconut with the cumin and chilli, add to the pumpkin with the beans and cook for 5 minutes.
     - Fry the remaining coconut and the curry leaves in the oil until chestnut brown, scatter over and serve with the rice.
 - title: Vazhakkai fry with lemon dal

@@ -740,7 +740,7 @@
   steps:
     - Pulse the peas, coriander, ginger and chilli to a coarse paste.
     - Fry the potato and bay in the oil over medium-high heat for 6 minutes, add the paste and garam masala and stir for 6 minutes more, until it dries.
-    - Add the water and salt and simmer for 10 minutes, while the rice boils. Serve ladled over it.
+    - Add the water and salt and simmer for 10 minutes. Meanwhile boil the rice for 10 minutes and drain. Serve ladled over it.
 - title: Gajar matar with missi roti
   description: Sweet carrots and peas with nutty gram flour and onion flatbreads.
   cuisine: indian

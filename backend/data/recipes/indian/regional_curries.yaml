@@ -722,7 +722,7 @@
     white-rice-dry: 160
   steps:
     - Lightly brown the paneer in the oil and remove, then fry the potato and bay for 5 minutes.
-    - Add the ginger, cumin and tomato and cook for 4 minutes. Add the water, sugar and salt and simmer for 10 minutes, while the rice boils.
+    - Add the ginger, cumin and tomato and cook for 4 minutes. Add the water, sugar and salt and simmer for 10 minutes. Meanwhile boil the rice for 11 minutes and drain.
     - Return the paneer for 4 minutes, until spongy, and serve with the drained rice.
 - title: Niramish kosha with soya
   description: Soya chunks and potato slow-fried in a dark, sweet-spiced Bengali masala.
@@ -860,7 +860,7 @@
     basmati-rice-dry: 170
   steps:
     - Blend the cashews, coriander, chilli, garlic and coconut milk until no specks of nut remain.
-    - Fry the cumin in the oil, add the sauce and salt and stir over low heat for 10 minutes, while the rice boils.
+    - Fry the cumin in the oil, add the sauce and salt and stir over low heat for 10 minutes. Meanwhile boil the rice for 10 minutes and drain.
     - Settle the eggs in, yolks up, for 3 minutes, add the lime juice and serve with the rice.
 - title: Parsi aubergine patio with dhan dar
   description: A hot, sweet and sour aubergine relish over plain yellow dal and rice.

@@ -324,7 +324,7 @@
     pak-choi: 200, quartered
     spring-onion: 25, finely sliced
   steps:
-    - Steep the kombu in the water in a casserole for 15 minutes. Boil the rice separately for 12 minutes and drain.
+    - Steep the kombu in the water in a casserole for 15 minutes. Meanwhile boil the rice separately for 12 minutes and drain.
     - Mix the tamari, lemon juice, orange juice and spring onion in dipping bowls.
     - Bring the casserole to a simmer with the shiitake, slide in the tofu and pak choi and cook on low for 6 minutes, until the tofu begins to sway.
     - Lift pieces into the ponzu and eat with the rice.
@@ -490,7 +490,7 @@
     nori: 3, torn
     sichuan-pepper: 0.5, ground
   steps:
-    - Steam the whole aubergines for 10 minutes, until soft. Boil the rice for 12 minutes, with the edamame for the last 4 minutes, and drain.
+    - Steam the whole aubergines for 10 minutes, until soft. Meanwhile boil the rice for 12 minutes, with the edamame for the last 4 minutes, and drain.
     - Slit each aubergine, open it like a book, rake the flesh with a fork and dust with the cornflour.
     - Fry in the oil over medium-high heat for 3 minutes a side. Add the tamari, mirin and sugar and baste until dark and sticky.
     - Cover the rice with the nori, lay the aubergine over it and dust with the Sichuan pepper.

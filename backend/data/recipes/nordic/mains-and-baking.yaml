@@ -88,7 +88,7 @@
     allspice: 2
     white-pepper: 1
   steps:
-    - Fry the cabbage in the oil over medium-high heat for 20 minutes, adding the golden syrup halfway, until brown. Boil the rice for 12 minutes and drain.
+    - Fry the cabbage in the oil over medium-high heat for 20 minutes, adding the golden syrup halfway, until brown. Meanwhile boil the rice for 12 minutes and drain.
     - Mash the lentils roughly with the rice, onion, oat milk, soy sauce, allspice and white pepper.
     - Sandwich this between layers of cabbage in a dish and bake at 180°C (350°F) for 40 minutes, until dark on top.
 - title: Beetroot biff à la Lindström
@@ -267,7 +267,7 @@
   steps:
     - Boil the swede for 30 minutes and drain. Mash with the soya cream, golden syrup, ginger, nutmeg, half the salt and most of the breadcrumbs.
     - Spread in a dish, dent all over with a spoon and top with the remaining crumbs and half the oil. Bake at 175°C (350°F) for 55 minutes, until browned.
-    - Soften the leek in the remaining oil over medium heat, add the lentils, thyme and remaining salt and heat for 5 minutes. Serve alongside.
+    - Towards the end, soften the leek in the remaining oil over medium heat, add the lentils, thyme and remaining salt and heat for 5 minutes. Serve alongside.
 - title: Green pea Wallenbergare
   description: Light, bright green patties in a thin crumb, with crushed potatoes and cranberries.
   cuisine: nordic

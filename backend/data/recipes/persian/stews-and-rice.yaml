@@ -397,7 +397,7 @@
     tomato-puree: 45
     tamarind-paste: 30
   steps:
-    - Simmer the lentils and potato in the water with the salt for 18 minutes, until soft. Boil the rice separately for 10 minutes and drain.
+    - Simmer the lentils and potato in the water with the salt for 18 minutes, until soft. Meanwhile boil the rice separately for 10 minutes and drain.
     - Meanwhile, brown the onion in the oil over medium heat for 10 minutes. Add the garlic, turmeric, cayenne and tomato purée and fry for 2 minutes.
     - Stir this into the lentils with the tamarind, simmer for 5 minutes and serve with the rice.
 - title: Yatimcheh, aubergine and potato stew

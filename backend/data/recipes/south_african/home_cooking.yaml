@@ -334,7 +334,7 @@
   steps:
     - Brown the onion in the oil with the cinnamon and allspice for 12 minutes.
     - Add the tomato, sugar, salt and potato, cover and braise on low for 30 minutes.
-    - Add the beans and reduce uncovered for 12 minutes, while the rice boils.
+    - Add the beans and reduce uncovered for 12 minutes. Meanwhile boil the rice for 11 minutes and drain.
 - title: Cape Malay curry with yellow rice
   description: Mild sweet potato and chickpea curry with apricots and raisin-studded rice.
   cuisine: south_african

@@ -433,7 +433,7 @@
   steps:
     - Boil the soya chunks for 4 minutes and press dry. Roast the curry powder and pepper in a dry pan over low heat until the shade of dark wood.
     - Fry the onion, lemongrass and chunks in the oil for 7 minutes, then add the roasted spice, tamarind, coconut milk and salt.
-    - Simmer for 12 minutes, while the rice boils, and serve together.
+    - Simmer for 12 minutes. Meanwhile boil the rice for 11 minutes, drain and serve together.
 - title: Bonchi curry with potatoes
   description: Green beans and potato in a pale, fenugreek-scented coconut sauce.
   cuisine: sri_lankan
@@ -698,7 +698,7 @@
     split-peas-cooked: 240
     mustard-powder: 3
   steps:
-    - Simmer the cucumber, shallot, chilli, turmeric, coconut milk and salt, covered, for 10 minutes, as the rice boils in another pan.
+    - Simmer the cucumber, shallot, chilli, turmeric, coconut milk and salt, covered, for 10 minutes. Meanwhile boil the rice for 10 minutes.
     - Stir in the split peas and mustard powder and cook uncovered for 5 minutes, until lightly thickened.
     - Ladle over the drained rice.
 - title: Nelum ala curry

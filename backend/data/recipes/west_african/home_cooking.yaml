@@ -432,7 +432,7 @@
   steps:
     - Marinate the tofu and onion in the lemon juice, mustard and scotch bonnet for 20 minutes.
     - Sear the tofu in half the oil and set aside. Cook the onion in the rest over medium heat for 20 minutes, until golden.
-    - Add the marinade, bay, olives, water and tofu and simmer for 10 minutes, while the rice boils.
+    - Add the marinade, bay, olives, water and tofu and simmer for 10 minutes. Meanwhile boil the rice for 10 minutes and drain.
 - title: Asaro (yam pottage)
   description: Yam simmered in pepper sauce until half melted, with kale.
   cuisine: west_african
