@@ -22,7 +22,7 @@ export type VideoUpload = {
 };
 
 export function useVideoUpload(): VideoUpload {
-  const { fileExchange, createUploadPart } = useServices();
+  const { fileExchange, createUploadPart, streamingUploadAdapter } = useServices();
   const [file, setFile] = useState<PickedFile | null>(null);
   const [pickErrorCode, setPickErrorCode] = useState<string | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
@@ -48,6 +48,7 @@ export function useVideoUpload(): VideoUpload {
     return uploadLessonVideo({
       path: { lesson_id: lessonId },
       body,
+      adapter: streamingUploadAdapter,
       signal: abortControllerRef.current.signal,
       onUploadProgress: ({ loaded }) =>
         setProgress((share) => (share === null ? null : Math.min(1, loaded / videoFile.size))),
