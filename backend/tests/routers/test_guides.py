@@ -31,6 +31,14 @@ async def test_draft_guide_is_hidden(client, moderator, member):
     assert (await get_guide(client, member)).status_code == 404
 
 
+async def test_moderators_list_includes_a_draft_guide(client, moderator):
+    await save_guide(client, moderator, isPublished=False)
+
+    guide = (await client.get("/moderation/guides", headers=moderator.headers)).json()[-1]
+
+    assert (guide["id"], guide["category"], guide["isPublished"]) == (GUIDE_ID, "cooking", False)
+
+
 async def test_deleted_guide_is_hidden(client, moderator, member):
     await save_guide(client, moderator)
 

@@ -7,6 +7,7 @@ from typing import Any
 
 import yaml
 
+from app.content.food_table import FOOD_TABLE_PATH
 from app.content.learn import LEARN_DIRECTORY
 from app.content.learn.scenes import ArtReference, ContentRecord, RecapScene, Scene, TitleScene
 from app.content.learn.specifications import CoverDesign, LessonScript
@@ -57,7 +58,13 @@ class CourseRecord(LibraryRecord):
 
 
 def list_library_paths() -> list[Path]:
-    return [SOURCES_PATH, *LEARN_DIRECTORY.glob(COURSE_PATTERN), *LEARN_DIRECTORY.glob(GUIDE_PATTERN)]
+    """Includes the food table, from which the charts are calculated."""
+    return [
+        FOOD_TABLE_PATH,
+        SOURCES_PATH,
+        *LEARN_DIRECTORY.glob(COURSE_PATTERN),
+        *LEARN_DIRECTORY.glob(GUIDE_PATTERN),
+    ]
 
 
 def load_courses() -> list[CourseRecord]:
