@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from app.dependencies import AppResources, CurrentUser, Session
@@ -8,6 +8,7 @@ from app.models.images import ImageSize
 from app.responses import create_webp_response
 from app.schemas.images import ImageRead
 from app.services import image_service, image_upload_service
+from app.uploads import UPLOAD_OPENAPI, UploadedFile
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
@@ -15,10 +16,13 @@ router = APIRouter(prefix="/images", tags=["images"])
 
 
 @router.post(
-    "", status_code=201, max_body_size=image_upload_service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+    "",
+    status_code=201,
+    max_body_size=image_upload_service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
+    openapi_extra=UPLOAD_OPENAPI,
 )
 async def upload_image(
-    file: UploadFile, user: CurrentUser, session: Session, resources: AppResources
+    file: UploadedFile, user: CurrentUser, session: Session, resources: AppResources
 ) -> ImageRead:
     storage = resources.integrations.media_storage
     return ImageRead.model_validate(

@@ -1,11 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, UploadFile
+from fastapi import APIRouter, Query
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.imports import ImportSummary
 from app.services import import_service
 from app.transfer.dates import DateOrder
+from app.uploads import UPLOAD_OPENAPI, UploadedFile
 
 MAX_FILE_BYTES = 20_000_000
 MULTIPART_OVERHEAD_BYTES = 2_000
@@ -17,18 +18,18 @@ router = APIRouter(
 DateOrderQuery = Annotated[DateOrder | None, Query(alias="dateOrder")]
 
 
-@router.post("/preview")
+@router.post("/preview", openapi_extra=UPLOAD_OPENAPI)
 async def preview_import(
-    file: UploadFile, user: CurrentUser, session: Session, date_order: DateOrderQuery = None
+    file: UploadedFile, user: CurrentUser, session: Session, date_order: DateOrderQuery = None
 ) -> ImportSummary:
     """Report what importing the CSV `file` would do, without storing anything."""
     pending_import = await import_service.prepare_import(session, user, await file.read(), date_order)
     return import_service.summarize_import(pending_import)
 
 
-@router.post("")
+@router.post("", openapi_extra=UPLOAD_OPENAPI)
 async def import_file(
-    file: UploadFile, user: CurrentUser, session: Session, date_order: DateOrderQuery = None
+    file: UploadedFile, user: CurrentUser, session: Session, date_order: DateOrderQuery = None
 ) -> ImportSummary:
     pending_import = await import_service.prepare_import(session, user, await file.read(), date_order)
     await import_service.store_import(session, user, pending_import)
