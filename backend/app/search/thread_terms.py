@@ -12,5 +12,10 @@ def build_search_vector(text: str) -> str:
 
 
 def build_search_query(text: str) -> str:
-    """Require each token of `text`, as a prefix or by its stem. The result is empty if there is no token."""
-    return " & ".join(f"({token}:* | {stem_token(token)})" for token in tokenize_text(text))
+    """Require the stem of each token of `text`. The result is empty if there is no token."""
+    tokens = tokenize_text(text)
+    terms = [stem_token(token) for token in tokens]
+    if tokens:
+        # Only the last word can be unfinished, and the index reads every match of a prefix.
+        terms[-1] = f"({terms[-1]} | {tokens[-1]}:*)"
+    return " & ".join(terms)

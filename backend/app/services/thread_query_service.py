@@ -25,7 +25,8 @@ from app.services.timestamp_paging import ROW_LIMIT, TimestampOrder, fetch_page_
 
 MAX_SCANNED_THREAD_COUNT = 1000
 NEWEST_FIRST = TimestampOrder(col(Thread.created_at), col(Thread.id), is_descending=True)
-SEARCH_QUERY = cast(bindparam("search_query"), TSQUERY)
+# The subquery gives every word the same plan. A common word's cost estimate would trigger JIT compilation.
+SEARCH_QUERY = select(cast(bindparam("search_query"), TSQUERY)).scalar_subquery()
 SELECT_THREADS = RowSelect(
     col(Thread.id),
     col(Thread.category),
