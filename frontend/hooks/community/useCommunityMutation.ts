@@ -9,23 +9,25 @@ export const ALL_QUERIES_KEY = [];
 
 export type Mutation<Variables, Data = unknown> = UseMutationResult<Data, Error, Variables>;
 
-type Options<Variables> = {
+type Options<Variables, Data> = {
   /** The prefix of the queries that the request makes stale. */
   staleKey: QueryKey;
   getSuccessToast?: (variables: Variables) => string;
   /** For an action that has no form in which to show its error. */
   hasErrorToast?: boolean;
+  onSuccess?: (data: Data) => void;
 };
 
 export function useCommunityMutation<Variables, Data>(
   sendRequest: (variables: Variables) => Promise<{ data: Data }>,
-  { staleKey, getSuccessToast, hasErrorToast }: Options<Variables>,
+  { staleKey, getSuccessToast, hasErrorToast, onSuccess }: Options<Variables, Data>,
 ): Mutation<Variables, Data> {
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
   return useMutation({
     mutationFn: async (variables) => (await sendRequest(variables)).data,
-    onSuccess: (_data, variables) => {
+    onSuccess: (data, variables) => {
+      onSuccess?.(data);
       playSaveHaptic();
       if (getSuccessToast) showToast(getSuccessToast(variables));
     },

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type InfiniteData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ALL_QUERIES_KEY, COMMUNITY_KEY, type Mutation, useCommunityMutation } from './useCommunityMutation';
@@ -59,12 +59,30 @@ export function usePostVisibilityMutation({
   targetId,
 }: ReportTarget): Mutation<{ hidden: boolean }> {
   const { t } = useTranslation('community');
+  const queryClient = useQueryClient();
+
+  /** The moderator returns to the queue before its refetch ends. */
+  function removeOpenCase(): void {
+    queryClient.setQueryData<InfiniteData<{ items: CaseRead[] }>>(
+      [...CASES_KEY, 'open'],
+      (data) =>
+        data && {
+          ...data,
+          pages: data.pages.map((page) => ({
+            ...page,
+            items: page.items.filter(({ target }) => target.id !== targetId),
+          })),
+        },
+    );
+  }
+
   return useCommunityMutation(
     (body: { hidden: boolean }) =>
       setPostVisibility({ path: { target_type: targetType, target_id: targetId }, body }),
     {
       staleKey: ALL_QUERIES_KEY,
       getSuccessToast: ({ hidden }) => t(hidden ? 'moderation.hiddenToast' : 'moderation.restoredToast'),
+      onSuccess: removeOpenCase,
       hasErrorToast: true,
     },
   );
