@@ -1,8 +1,19 @@
 import type { Page } from '@playwright/test';
 
+import { en } from '../../frontend/locales/en';
 import { createAccount } from '../support/accounts';
 import { expect, fillField, getVisibleText, openApp, pressButton, test } from '../support/app';
-import { addPhoto, createEvent, openChannel, openSegment, sendMessages } from '../support/community';
+import {
+  addPhoto,
+  createEvent,
+  createUniqueTitle,
+  openChannel,
+  openSegment,
+  selectCity,
+  sendMessages,
+} from '../support/community';
+
+const MADRID_ID = 3117735;
 
 async function arrangeChannel(page: Page) {
   const organiser = await createAccount({ displayName: 'Lena Vogt' });
@@ -23,6 +34,35 @@ test('unread counts rise live and clear after reading', async ({ page }) => {
   await pressButton(page, 'Back');
 
   await expect(page.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
+});
+
+test('unread counts rise live for an event that was joined on an open socket', async ({ page }) => {
+  const organiser = await createAccount();
+  const event = await createEvent(organiser, [], { title: createUniqueTitle('Tapas'), cityId: MADRID_ID });
+  await openApp(page, await createAccount());
+  await openSegment(page, 'events');
+  await pressButton(page, 'All cities');
+  await selectCity(page, 'Madrid');
+  await getVisibleText(page, event.title).click();
+  await pressButton(page, 'RSVP');
+  await expect(getVisibleText(page, en.community.events.openChat)).toBeVisible();
+  await pressButton(page, 'Back');
+  await openSegment(page, 'chat');
+  await expect(getVisibleText(page, en.community.chat.eventDescription)).toBeVisible();
+
+  await sendMessages(organiser, event.chatChannelId, ['Welcome']);
+
+  await expect(page.getByRole('tab', { name: 'Chat · 1' })).toBeVisible();
+});
+
+test('a message above the length limit stays whole and cannot be sent', async ({ page }) => {
+  const { event } = await arrangeChannel(page);
+  await openChannel(page, event.title);
+
+  await fillField(page, 'Message', 'a'.repeat(2001));
+
+  await expect(getVisibleText(page, 'Use at most 2,000 characters')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
 test('older history loads without moving the visible messages', async ({ page }) => {

@@ -29,7 +29,7 @@ export function ChannelListItem({ channel }: { channel: ChannelRead }): ReactNod
   return (
     <ChannelRow
       picture={channelPictures[topic ?? kind]}
-      title={getName(channel)}
+      title={getName(channel) || t('events.erasedTitle')}
       subtitle={getSubtitle()}
       time={
         lastMessage

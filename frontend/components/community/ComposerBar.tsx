@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useDiscardGuard } from '../../hooks/shared/useDiscardGuard';
+import { useFormatter } from '../../hooks/shared/useFormatter';
+import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Row } from '../ui/Layout';
@@ -23,30 +25,45 @@ type Props = {
 };
 
 /** The text field and send button below a conversation. */
-export function ComposerBar({ canSend, hasAttachment, leading, onSend, ...inputProps }: Props): ReactNode {
-  const { t } = useTranslation('community');
+export function ComposerBar({
+  canSend,
+  maxLength,
+  hasAttachment,
+  leading,
+  onSend,
+  ...inputProps
+}: Props): ReactNode {
+  const { t } = useTranslation(['community', 'common']);
+  const { formatNumber } = useFormatter();
   const styles = useStyles();
   const hasContent = hasAttachment || inputProps.value.trim() !== '';
+  // The input's own `maxLength` would cut pasted text without a message.
+  const isTooLong = inputProps.value.trim().length > maxLength;
   useDiscardGuard(hasContent);
   return (
-    <Row gap="sm" style={styles.bar}>
-      {leading}
-      <Input
-        aria-label={inputProps.placeholder}
-        multiline
-        numberOfLines={inputProps.value === '' ? 1 : undefined}
-        style={styles.input}
-        {...inputProps}
-      />
-      <IconButton
-        icon="arrow-up"
-        variant="primary"
-        size={42}
-        label={t('post.send')}
-        isDisabled={!canSend || !hasContent}
-        onPress={onSend}
-      />
-    </Row>
+    <>
+      {isTooLong && (
+        <FieldError message={t('common:validation.maxLength', { max: formatNumber(maxLength) })} />
+      )}
+      <Row gap="sm" style={styles.bar}>
+        {leading}
+        <Input
+          aria-label={inputProps.placeholder}
+          multiline
+          numberOfLines={inputProps.value === '' ? 1 : undefined}
+          style={styles.input}
+          {...inputProps}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          size={42}
+          label={t('post.send')}
+          isDisabled={!canSend || !hasContent || isTooLong}
+          onPress={onSend}
+        />
+      </Row>
+    </>
   );
 }
 

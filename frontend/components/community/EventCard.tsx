@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EventStatusBadge } from './EventStatusBadge';
@@ -15,6 +16,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function EventCard({ event }: { event: EventRead }): ReactNode {
+  const { t } = useTranslation('community');
   const { formatDate, getName } = useFormatter();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -37,7 +39,7 @@ export function EventCard({ event }: { event: EventRead }): ReactNode {
         </View>
         <Column isFlexible gap="xs">
           <Text variant="heading" numberOfLines={2}>
-            {event.title}
+            {event.title || t('events.erasedTitle')}
           </Text>
           {details.map(({ icon, text }) => (
             <Row key={icon} gap="xs">

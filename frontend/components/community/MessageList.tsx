@@ -29,6 +29,7 @@ export function MessageList({
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const isAtEndRef = useRef(true);
+  const lastOffsetRef = useRef(0);
   const [selectedMessage, setSelectedMessage] = useState<MessageRead | null>(null);
   const lastPendingId = messages.filter(isPendingMessage).at(-1)?.id;
 
@@ -36,13 +37,17 @@ export function MessageList({
     if (lastPendingId) listRef.current?.scrollToEnd();
   }, [lastPendingId]);
 
+  /** Only scrolling up leaves the end: a scroll event can report a smaller list before `onLayout` does. */
   function trackPosition({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    isAtEndRef.current = contentSize.height - layoutMeasurement.height - contentOffset.y < MAX_END_DISTANCE;
+    const endDistance = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    if (endDistance < MAX_END_DISTANCE) isAtEndRef.current = true;
+    else if (contentOffset.y < lastOffsetRef.current) isAtEndRef.current = false;
+    lastOffsetRef.current = contentOffset.y;
   }
 
   /** The keyboard or a notice shrinks the list, which would cover the newest message. */
   function keepEndVisible(): void {
-    if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+    if (isAtEndRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   return (

@@ -1,8 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import { useTranslation } from 'react-i18next';
 
 import { useClientId } from './useClientId';
 import { COMMUNITY_KEY, type Mutation, useCommunityMutation } from './useCommunityMutation';
+import { sendChatRequest } from '../../api/chatSocket';
 import {
   cancelEvent,
   createEvent,
@@ -16,9 +18,15 @@ import {
   listEvents,
   updateEvent,
 } from '../../api/generated';
+import { getChatSocket } from '../../services/chatConnection';
 import { type PagedQuery, usePagedQuery } from '../shared/usePagedQuery';
 
 const EVENTS_KEY = [...COMMUNITY_KEY, 'events'];
+
+/** An open socket gets a new channel's messages only after `join`. A closed one gets them on connecting. */
+function subscribeToEventChannel({ chatChannelId }: EventDetail): void {
+  sendChatRequest(getChatSocket(), 'join', { channelId: chatChannelId }).catch(noop);
+}
 
 export function useEventsQuery(filters: { cityId?: number; isMine?: boolean }): PagedQuery<EventRead> {
   return usePagedQuery([...EVENTS_KEY, filters], (cursor) => listEvents({ query: { ...filters, cursor } }));
@@ -37,7 +45,7 @@ export function useSaveEventMutation(eventId?: string): Mutation<EventUpdate, Ev
   return useCommunityMutation(
     (body: EventUpdate) =>
       eventId ? updateEvent({ path: { event_id: eventId }, body }) : sendCreateRequest(body),
-    { staleKey: COMMUNITY_KEY },
+    { staleKey: COMMUNITY_KEY, onSuccess: subscribeToEventChannel },
   );
 }
 
@@ -53,6 +61,7 @@ export function useCreateRsvpMutation(eventId: string): Mutation<void> {
   return useCommunityMutation(() => createRsvp({ path: { event_id: eventId } }), {
     staleKey: COMMUNITY_KEY,
     getSuccessToast: () => t('events.rsvpConfirmed'),
+    onSuccess: subscribeToEventChannel,
   });
 }
 

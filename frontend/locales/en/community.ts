@@ -126,6 +126,7 @@ export const community = {
   },
   events: {
     title: 'Event',
+    erasedTitle: 'A former member’s event',
     everywhere: 'All cities',
     mine: 'My events',
     create: 'New event',

@@ -128,6 +128,7 @@ export const community: typeof english = {
   },
   events: {
     title: 'Evento',
+    erasedTitle: 'Evento de un antiguo miembro',
     everywhere: 'Todas las ciudades',
     mine: 'Mis eventos',
     create: 'Nuevo evento',

@@ -23,7 +23,7 @@ export function ChannelScreen({ route }: StaticScreenProps<{ channelId: string }
   const getErrorMessage = useErrorMessage();
   const { data: channel, error } = useChannelQuery(route.params.channelId);
   const conversation = useConversation(route.params.channelId);
-  const title = channel ? getName(channel) : t('segments.chat');
+  const title = (channel && getName(channel)) || t('segments.chat');
   const accessErrorCode = ACCESS_ERROR_CODES.find(
     (code) => code === getErrorCode(error) || code === conversation.errorCode,
   );

@@ -24,7 +24,7 @@ export function EventScreen({ route }: StaticScreenProps<{ eventId: string }>): 
         query.data && (
           <Column gap="sm">
             <Text variant="title" color="onPrimary" role="heading">
-              {query.data.title}
+              {query.data.title || t('events.erasedTitle')}
             </Text>
             <EventStatusBadge event={query.data} />
           </Column>
