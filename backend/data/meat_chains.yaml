@@ -4,7 +4,8 @@
 # These match anywhere in a name or brand.
 distinctive_names:
   [
-    "Applebee's", Burger King, Caffè Nero, "Carl's Jr", Chick-fil-A, Costa Coffee, "Domino's", Five Guys,
+    "Applebee's", Burger King, Caffè Nero, "Carl's Jr", Chick-fil-A, Costa Coffee,
+    District Chicken and Gyro, "Domino's", Five Guys,
     Honest Burgers, Jollibee, KFC, Kentucky Fried Chicken, LongHorn Steakhouse, "McDonald's", "Mc Donald's",
     McCafé, MOS Burger, "Nando's", Panda Express, Panera Bread, "Papa John's", Pizza Hut, Pret A Manger,
     Shake Shack, Starbucks, Taco Bell, Tim Hortons, Wagamama, Whataburger, Бургер Кинг, Додо Пицца, Макдоналдс,

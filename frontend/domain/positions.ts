@@ -8,7 +8,7 @@ const COORDINATE_PAIR = /^\(?(-?\d+(?:\.\d+)?)°? ?([NS]?)[,;\s]+(-?\d+(?:\.\d+)
 /** South, west, and the Spanish "oeste". */
 const NEGATIVE_HEMISPHERES = ['S', 'W', 'O'];
 
-export const CITY_SPAN_DEGREES = 0.045;
+export const CITY_SPAN_DEGREES = 0.028;
 export const STREET_SPAN_DEGREES = 0.004;
 
 export type Position = { lat: number; lng: number };

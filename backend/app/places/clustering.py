@@ -22,7 +22,7 @@ class Cluster:
 
 def get_cell_size(span: float) -> float:
     """A power of two keeps the grid, and so the markers, still while the map pans."""
-    return 2.0 ** round(math.log2(span / MARKERS_PER_SIDE))
+    return 2.0 ** math.floor(math.log2(span / MARKERS_PER_SIDE))
 
 
 def merge_overlapping_clusters(cells: Iterable[Cluster], region: Region) -> list[Cluster]:

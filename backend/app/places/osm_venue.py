@@ -13,7 +13,7 @@ from app.places.osm_tags import get_category, get_cuisines, get_diet, get_tagged
 from app.places.venue_fields import MAX_TEXT_LENGTH, build_search_text, normalize_website
 from app.search.proper_names import normalize_name
 
-TagValue = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+TagValue = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 
 
 class OsmElement(BaseModel):
@@ -70,7 +70,7 @@ def convert_element(raw_element: object, locator: CityLocator) -> VenueRecord | 
         is_position_error = {"lat", "lon"} & set(error.errors()[0]["loc"])
         return SkipReason.NO_POSITION if is_position_error else SkipReason.MALFORMED
 
-    tags = {key: value[:MAX_TEXT_LENGTH] for key, value in element.tags.items()}
+    tags = {key: " ".join(value.split())[:MAX_TEXT_LENGTH] for key, value in element.tags.items()}
     name, category, diet = tags.get("name") or tags.get("name:en"), get_category(tags), get_diet(tags)
     if is_closed_to_public(tags):
         return SkipReason.CLOSED

@@ -46,6 +46,11 @@ def test_convert_element_names_skip_reason(element, expected_reason):
     assert convert_element(element, LOCATOR) == expected_reason
 
 
+@pytest.mark.parametrize("name", [" Turnip  House ", "Turnip\u00a0House", "Turnip\nHouse"])
+def test_convert_element_collapses_whitespace(name):
+    assert convert_element(build_element({"name": name}), LOCATOR).name == "Turnip House"
+
+
 @pytest.mark.parametrize(
     ("tags", "expected_diet"),
     [

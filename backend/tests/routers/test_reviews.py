@@ -2,8 +2,9 @@ import asyncio
 from uuid import UUID
 
 import pytest
-from sqlmodel import delete
+from sqlmodel import delete, select
 
+from app.models.safety import ModerationCase
 from app.models.venues import Review, Venue
 from app.services import review_service
 from tests.factories import create_account
@@ -181,3 +182,13 @@ async def test_simultaneous_saves_and_deletions_keep_rating_exact(
     await asyncio.gather(*requests)
 
     assert await get_rating(client, writer, venue_id) == (8, 4)
+
+
+async def test_delete_review_deletes_its_moderation_case(client, session, member, other_member, venue_id):
+    review = (await save_review(client, member, venue_id)).json()
+    report = {"targetType": "review", "targetId": review["id"], "reason": "spam"}
+    (await client.post("/reports", json=report, headers=other_member.headers)).raise_for_status()
+
+    await client.delete(f"/venues/{venue_id}/review", headers=member.headers)
+
+    assert (await session.exec(select(ModerationCase))).all() == []
