@@ -1,9 +1,5 @@
 """The lists that include unapproved recipes: an author's own, and the moderators'."""
 
-from datetime import datetime
-from uuid import UUID
-
-from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,11 +9,10 @@ from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus
 from app.schemas.common import Page, PageQuery
 from app.schemas.recipes import RecipeSearchQuery, RecipeSubmission
 from app.services.paging import decode_cursor, split_page
+from app.services.timestamp_paging import SORT_KEY_ADAPTER
 
 IS_PENDING = (col(Recipe.origin) == RecipeOrigin.COMMUNITY) & (col(Recipe.status) == RecipeStatus.PENDING)
 IS_UNPUBLISHED = (col(Recipe.origin) == RecipeOrigin.LIBRARY) & (col(Recipe.status) == RecipeStatus.DRAFT)
-
-sort_key_adapter: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 async def list_submissions(
@@ -32,7 +27,7 @@ async def list_submissions(
         .limit(query.limit + 1)
     )
     if query.cursor:
-        sort_key, last_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_key_adapter)
+        sort_key, last_key = tuple_(*sort_columns), decode_cursor(query.cursor, SORT_KEY_ADAPTER)
         statement = statement.where(sort_key > last_key if is_oldest_first else sort_key < last_key)
     submissions = [
         RecipeSubmission(**dict(recipe), author_name=author_name)

@@ -1,3 +1,6 @@
+import json
+from base64 import urlsafe_b64encode
+
 import pytest
 
 from app.models.recipes import Recipe
@@ -116,6 +119,14 @@ async def test_list_recipes_names_invalid_parameter(client, member, params):
     response = await client.get("/recipes", params=params, headers=member.headers)
 
     assert response.json()["fields"].keys() == params.keys()
+
+
+async def test_list_own_recipes_rejects_cursor_with_out_of_range_timestamp(client, member):
+    cursor = urlsafe_b64encode(json.dumps(["0001-01-01T00:00:00+23:00", str(LIBRARY_RECIPE_ID)]).encode())
+
+    response = await client.get("/me/recipes", params={"cursor": cursor.decode()}, headers=member.headers)
+
+    assert list(response.json()["fields"]) == ["cursor"]
 
 
 async def test_get_recipe_names_ingredients_in_both_languages(client, member):
