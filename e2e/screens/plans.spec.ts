@@ -12,6 +12,7 @@ import {
 } from '../support/app';
 import {
   createPlanFollower,
+  endSubscription,
   getSwapButtons,
   openPlanModeration,
   openPlansTab,
@@ -77,6 +78,8 @@ test('following a ready-made plan', async ({ page, texts }) => {
   await pressRow(page, plans.shopping.title);
   await page.getByRole('checkbox', { name: ': ' }).nth(1).click();
   await saveScreenshot(page, 'plans-shopping');
+  await pressButton(page, plans.shopping.staples.checkAll);
+  await saveScreenshot(page, 'plans-shopping-staples');
   for (let index = 0; index < 7; index++) await page.getByRole('checkbox').nth(index).click();
   await saveScreenshot(page, 'plans-shopping-empty');
   await pressButton(page, common.back);
@@ -97,6 +100,18 @@ test('following a ready-made plan', async ({ page, texts }) => {
   await selectTab(page, common.tabs.Plans);
   await expect(getVisibleText(page, plans.invitation.completedTitle)).toBeVisible();
   await saveScreenshot(page, 'plans-completed');
+});
+
+test('a lapsed subscriber with imperial units', async ({ page, texts }) => {
+  const { plans } = texts;
+  const { account } = await createPlanFollower();
+  await account.api.patch('/me', { unitSystem: 'imperial' });
+  endSubscription(account);
+  await openPlansTab(page, account, texts);
+  await expect(getVisibleText(page, plans.active.lapsed)).toBeVisible();
+  await saveScreenshot(page, 'plans-lapsed');
+  await pressRow(page, plans.shopping.title);
+  await saveScreenshot(page, 'plans-shopping-imperial');
 });
 
 test('editing plans', async ({ page, texts }) => {

@@ -1,9 +1,13 @@
+import { execFileSync } from 'node:child_process';
+
 import type { Page } from '@playwright/test';
 
 import { type Account, createAccount, signInModerator } from './accounts';
 import { openApp, pressButton, selectTab } from './app';
+import { BACKEND_DIRECTORY, PYTHON_PATH } from '../../dev/scripts/python';
 import type { EnrolmentRead, PlanSummary } from '../../frontend/api/generated';
 import type { en } from '../../frontend/locales/en';
+import { getDatabaseUrl } from '../environment';
 
 /** Creates a subscriber who has started "Your first vegan week". */
 export async function createPlanFollower() {
@@ -12,6 +16,14 @@ export async function createPlanFollower() {
   const [plan] = plans.filter(({ title }) => title === 'Your first vegan week');
   const enrolment: EnrolmentRead = (await account.api.post('/me/plan-enrolment', { planId: plan.id })).data;
   return { account, enrolment };
+}
+
+/** Uses the operator's command, since no route ends a subscription. */
+export function endSubscription({ email }: Account) {
+  execFileSync(PYTHON_PATH, ['-m', 'dev.cli', 'set-subscription', email, '0'], {
+    cwd: BACKEND_DIRECTORY,
+    env: process.env.E2E_REUSE_SERVERS ? process.env : { ...process.env, DATABASE_URL: getDatabaseUrl() },
+  });
 }
 
 export async function openPlansTab(page: Page, account: Account, texts: typeof en) {
