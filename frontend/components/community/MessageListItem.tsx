@@ -22,7 +22,8 @@ function DayLabel({ timestamp }: { timestamp: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const relativeLabels = { [today]: t('today'), [addCalendarDays(today, -1)]: t('yesterday') };
+  const yesterday = addCalendarDays(today, -1);
+  const relativeLabels = { [today]: t('today'), [yesterday]: t('yesterday') };
   const label = relativeLabels[toCalendarDate(parseISO(timestamp))] ?? formatDate(timestamp, 'medium');
   return (
     <Row justify="center" style={styles.dayLabel}>
