@@ -6,8 +6,8 @@
 - title: &green
     - palak|saag|pesto(?! rosso| alla trapanese)|verdes?\b|ghormeh|callaloo|hariyali|aguadito|seco de|isombe
     - green (?!bean|pea|mango|lentil|banana)(\w+ )?(curry|sauce|goddess|smoothie|soup|shakshuka|borshch|rice|risotto)
-    - spenot|parsley sauce|cafreal|lei cha|molokhia
-  food: spinach|-greens$|^(kale|rocket|chard|watercress)$
+    - spenot|cavolo nero sauce|parsley sauce|cafreal|lei cha|molokhia
+  food: spinach|-greens$|^(kale|cavolo-nero|rocket|chard|watercress)$
   values: { tint: 5, solubility: 1 }
 - title: *green
   food: ^(basil|coriander|parsley|mint|sorrel|chives|green-curry-paste)$
@@ -30,12 +30,21 @@
 - title: chocolate?\b(?![- ](chip|chunk|dipped))|brownie|truffle|mocha|fudge|sacher|brigadeiro|gianduia|cioccolat|caprese|chocolat\b|champ[ou]rr?ado
   food: -chocolate$
   values: { tint: 9 }
+- title: milk\b|lassi|drinking yogurt|chlodnik|latte
+  food: (milk|yogurt|kefir)$
+  values: { tint: 1.1 }
+- title: soya broth|moutabal|cashew queso
+  food: tomato|pomegranate|red-pepper|salsa
+  values: { tint: 0.1 }
+- title: ginger nuts|gingerbread|pepparkakor|lebkuchen|pain d.epices
+  food: ^ground-ginger$
+  values: { colour: "#a85f22", tint: 30 }
 - title: horchata|ajoblanco|thandai|almond milk
   food: ^almonds$
   values: { colour: "#fbf0da", tint: 1 }
 
 # Coatings
-- title: roast|crisp|charred|fried|tray bake|taco|wrap|dry pot|shawarma|wings
+- title: roast|crisp|charred|fried|tray bake|taco|wrap|dry pot|shawarma|wings|steaks|siniyeh
   food: ^cauliflower$
   values: { colour: "#efc87a", accent: "#b9772f" }
 - title: gobi|curried
@@ -49,9 +58,12 @@
 - title:
     - yangnyeom|buffalo|barbecue|burnt ends|general tso|char siu|gochujang|gangjeong|dakgalbi|manchurian|\b65\b
     - tandoori|tikka|sweet and sour|hot sauce|chilli (tofu|tempeh|paneer)|devilled tofu|ghee roast|tocino
-    - sticky orange|sambal|balado|harissa|al pastor|tinga|piri.piri|awaze
+    - sticky orange|sambal|balado|harissa|al pastor|tinga|piri.piri|awaze|currywurst|nashville
   food: *coated
   values: { colour: "#e2602c", accent: "#a52e16" }
+- title: ^tteokbokki|dakgalbi|gochujang|harissa chickpeas
+  food: ^korean-rice-cakes$|^chickpeas
+  values: { colour: "#ee8a48" }
 - title: cafreal|hariyali
   food: *coated
   values: { colour: "#8fb04a", accent: "#52772c" }
@@ -78,6 +90,9 @@
     - hiyashi|omelette curry
   food: ^egg$
   values: { role: piece, group: protein, shape: curd, prominence: 2 }
+- title: scramble|zunka
+  food: ^gram-flour$
+  values: { role: piece, group: protein, shape: curd, prominence: 8 }
 - title: kaiserschmarrn
   food: ^egg$
   values: { role: piece, group: protein, shape: chunk, colour: "#f2c468", prominence: 8 }
@@ -114,6 +129,12 @@
 - title: fries|chips|frites|poutine|saltado
   food: ^(potato|sweet-potato|cassava|parsnip)$
   values: { shape: chip }
+- title: tofu fries|yuca fries|mogo
+  food: firm-tofu$|^cassava$
+  values: { shape: chip, colour: "#f5d582", accent: "#d99a3a" }
+- title: crispy polenta
+  food: ^polenta
+  values: { role: piece, shape: slab, accent: "#d99a3a", prominence: 4 }
 - title: wedges
   food: ^(potato|sweet-potato)$
   values: { shape: wedge }
@@ -143,6 +164,9 @@
 - title: mapo|sundubu|miso soup|silken|hiyayakko|agedashi
   food: ^silken-tofu$
   values: { role: piece, group: protein, solubility: 0 }
+- title: agedashi|steamed silken
+  food: tofu$
+  values: { shape: tofu, colour: "#f5d595", accent: "#d98f3a" }
 - title: ricotta|whipped tofu|tofu cream|skagen|schmear|herby tofu
   food: firm-tofu$
   values: { role: sauce, group: yogurt, shape: dollop, colour: "#fffaec" }
@@ -157,6 +181,9 @@
   values: { prominence: 4 }
 
 # Fruit and vegetables
+- title: mac and cheese|rarebit|dauphinois|kibbeh
+  food: -greens$|lettuce|^(salad-leaves|watercress|spinach)$
+  values: { role: invisible }
 - title: green mango|goi xoai
   food: ^mango$
   values: { shape: julienne, colour: "#dfe38a" }

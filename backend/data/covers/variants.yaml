@@ -7,7 +7,7 @@ bars:
 fritters:
   rings: sel roti|picarones
   sausages: sausages
-  cutlets: cutlet|schnitzel|milanes|parmo|country-fried|battered|crusted|kotlety|katsu|mendoan|tortang
+  cutlets: cutlet|schnitzel|milanes|parmo|country-fried|battered|crusted|kotlety|katsu|tortang
   croquettes: croquet|korokke|\btots\b|panisses|molotes|papa rellena|buthi|peixinhos|pazham|beetroot chop
 curry_rice:
   sausages: bangers|sausages
@@ -27,8 +27,8 @@ tacos:
 wrap:
   crepes: dosa|crepe|pancake|pesarattu|blintz|nalesnik|palacsint|palacink|omelet|chilla|cheela
 sandwich:
-  burger: bagel|\b(buns?|baps?|muffins?|pav|arepas?|bagnat|muffuletta|panelle|bifana|sliders?|sloppy)\b
-  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak|french dip|cubano|lomito|panino|chopped cheese
+  burger: ^(?!.*\bdogs?\b).*(bagel|\b(buns?|baps?|muffins?|pav|arepas?|bagnat|muffuletta|sliders?|sloppy)\b)
+  baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak
   tacos: pitta|pocket|sabich|flatbread|doner
 pancakes:
   waffles: waffle
@@ -41,8 +41,8 @@ dumplings:
   idli: idli
   samosas: samosa|sambus|samoosa|fatayer|triangle|briouat|\bbrik|singara|samusa|tetelas|elawalu
   pasties: empanad|past(y|ies|el|eis)|calzone|turnover|patt(y|ies)|\bpies\b|puffs?\b|pirozh|pyrizh|gujiya
-  steamed_buns: momo|khinkali|\bbao|\bbuns?\b|modak|manti|siu mai
-  ravioli: ravioli|tortell|agnolotti|maultasch|shish barak|wonton soup|culurgiones
+  steamed_buns: momo|khinkali|\bbao|\bbuns?\b|modak|siu mai
+  ravioli: ravioli|tortell|agnolotti|maultasch|shish barak|mant[i ]|wonton soup|culurgiones
   round_dumplings: knodel|canederli|gnudi|kluski|kartacze|baati|litti|dahi (vada|phulki)|dan wake|topik|muthia
 porridge:
   granola: granola
@@ -53,13 +53,14 @@ muffins:
   tartlets: pasteis|mince pies|tarts|tartlets|frittatas|egg cups
   crescents: medialuna|croissant|cornett
   rings: doughnut|simit|koulouri|pretzel
-  buns: ^(?!.*(muffin|cupcake|cups|cakes|friand|magdalena))
+  buns: ^(?!.*(muffin|cupcake|cups|(?<!rock )cakes|friand|magdalena))
 pudding:
   ice_cream: ice cream|nice cream|sorbet|gelato|kulfi|frozen|granita|\bice$
   moulded_pudding: \bflan\b|panna cotta|tembleque|biancomangiare|gelo di|summer pudding|watalappan|sago gula|moi moi|toffee pudding|pelamushi
   bowl: sticky rice
   round_dumplings: tangyuan
 stuffed:
+  tartlets: vol-au-vent
   stuffed_round: ^(?!.*(marrow|potato|aubergine|squash halves)).*(farcis|shimla|zapallitos|tufahije|peaches|pesche|pepper|tomato|pomodori|mushroom|apple|onion|pumpkin|gemista|acorn|portobello)
 pie:
   tartlets: (footy|scotch) pies

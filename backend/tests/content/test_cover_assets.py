@@ -26,7 +26,7 @@ def get_attribute_values(*names):
 @pytest.fixture(params=LAYOUT_NAMES)
 def layout(request, monkeypatch):
     """Each layout template in turn, including those that only a title can select."""
-    monkeypatch.setattr(renderer, "select_template_name", lambda layout, title: layout)
+    monkeypatch.setattr(renderer, "select_template_name", lambda layout, dish: layout)
     return request.param
 
 

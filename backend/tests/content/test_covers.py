@@ -114,7 +114,11 @@ def test_title_selects_the_shape_of_eggs(title, expected_shape):
 
 
 def test_title_selects_a_variant():
-    assert select_template_name("pancakes", "oat waffles") == "waffles"
+    assert select_template_name("pancakes", build_dish("Oat waffles", [])) == "waffles"
+
+
+def test_bread_selects_a_sandwich_variant():
+    assert select_template_name("sandwich", build_dish("Gatsby", [("baguette", 200)])) == "baguette"
 
 
 def test_colour_expression_mixes_by_percent():

@@ -27,12 +27,12 @@ class DishFood:
     tint: float
     is_named_in_title: bool
     is_accompaniment: bool
-    """True for a piece that the title names only after "with"."""
+    """True for a piece or garnish that the title names only after "with"."""
 
     @property
     def selector_names(self) -> set[str]:
         names = {self.appearance.role, self.appearance.group}
-        return names | {"accompaniment"} if self.is_accompaniment else names
+        return names | {"accompaniment"} if self.is_accompaniment and "piece" in names else names
 
 
 @dataclass(frozen=True)
@@ -64,7 +64,9 @@ def build_dish(title: str, ingredients: Sequence[tuple[str, float]]) -> Dish:
             prominence *= TITLE_PROMINENCE_FACTOR
             tint *= TITLE_TINT_FACTOR
         is_accompaniment = (
-            appearance.role == "piece" and is_named_in_title and not _is_named_in_title(food_key, main_title)
+            appearance.role in ("piece", "garnish")
+            and is_named_in_title
+            and not _is_named_in_title(food_key, main_title)
         )
         foods.append(DishFood(appearance, prominence, tint, is_named_in_title, is_accompaniment))
     foods.sort(key=lambda food: (not food.is_named_in_title, -food.prominence, food.appearance.key))

@@ -52,9 +52,11 @@ def render_piece(food_key: str, size: int) -> Image.Image:
     return _rasterise_markup(sheet.format_definitions() + markup, sprite.extent, size)
 
 
-def select_template_name(layout: str, title: str) -> str:
+def select_template_name(layout: str, dish: Dish) -> str:
+    """Select a variant by the title or the food key of the bread, which shapes a sandwich."""
+    text = " ".join([dish.title, *(food.appearance.key for food in dish.select_foods("bread flatbread"))])
     for template_name, pattern in load_variants().get(layout, {}).items():
-        if re.search(pattern, title):
+        if re.search(pattern, text):
             return template_name
     return layout if layout in list(CoverLayout) else CoverLayout.BOWL
 
@@ -64,7 +66,7 @@ def _compose_dish(slug: str, layout: str, dish: Dish, *, has_background: bool) -
     scenes = load_palettes().scenes
     colours = derive_colours(dish) | scenes[generator.integers(len(scenes))]
     expander = TemplateExpander(dish, generator, has_background)
-    template = load_template("layouts", select_template_name(layout, dish.title))
+    template = load_template("layouts", select_template_name(layout, dish))
     markup = expander.expand_element(template, colours)
     return expander.sheet.format_definitions() + markup
 

@@ -8,6 +8,11 @@
       <rect if-title="millionaire|nanaimo|tiffin|chocolate.*(bar|slice|square)|bark" if-has="chocolate cocoa" x="-39" y="-43" width="78" height="76" rx="6" fill="{chocolate +6}"/>
       <rect if-title="yogurt" x="-39" y="-43" width="78" height="76" rx="6" fill="#fbe6e4"/>
       <rect if-title="lemon bars" x="-39" y="-43" width="78" height="76" rx="6" fill="#fad84e"/>
+      <g if-title="brittle|chikki|palanquetas|nut snack|kashata">
+        <rect x="-39" y="-43" width="78" height="76" rx="6" fill="#cf8a32"/>
+        <scatter of="nut seed" coverage=".6" max-extent="8" shadow="none" area="rect -38 -42 76 74"/>
+      </g>
+      <rect if-title="adzuki" x="-39" y="-43" width="78" height="90" rx="6" fill="#74302c"/>
       <rect if-has="jam" x="-39" y="-43" width="78" height="76" rx="6" fill="{jam}"/>
       <g>
         <rect x="-39" y="-43" width="78" height="76" rx="6" fill="{batter #d9993f 16}"/>

@@ -13,6 +13,7 @@
       <include part="sphere" main="{batter}"/>
     </first>
     <scatter if-title="rice balls|sticky rice" of="grain" limit="1" count="50" scale="1.2" shadow="none" area="circle 0 0 38"/>
-    <scatter of="seed oat nut | herb flakes cocoa" limit="2" count="26" max-extent="5" area="circle 0 0 34"/>
+    <scatter if-title="scotch egg" shape="egg-half" colour="#ffffff" count="1" scale="1.3" area="circle 0 0 2"/>
+    <scatter unless-title="scotch egg" of="seed oat nut | herb flakes cocoa" limit="2" count="26" max-extent="5" area="circle 0 0 34"/>
   </repeat>
 </g>

@@ -10,8 +10,8 @@
     </g>
     <include if-has="mash" part="liquid" main="{mash}"/>
     <g>
-      <circle r="118" fill="{sauce +45}"/>
-      <scatter of="leaf | piece" limit="1" coverage="1" area="circle 0 0 120"/>
+      <circle r="118" fill="#f6e7c4"/>
+      <scatter of="leaf" limit="1" coverage=".5" area="circle 0 0 120"/>
     </g>
   </first>
   <first>

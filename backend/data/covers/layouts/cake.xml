@@ -12,11 +12,11 @@
   <first>
     <include if-has="jam" part="cake-filling" main="{jam}"/>
     <include if-has="cocoa" part="cake-filling" main="#3f2216"/>
-    <include if-food="icing-sugar|double-cream" part="cake-filling" main="#fff8e6"/>
+    <include if-food="icing-sugar|double-cream" unless-title="caprese|szarlotka|santiago" part="cake-filling" main="#fff8e6"/>
   </first>
   <first>
     <include if-has="cocoa" part="cake-top" main="#57301e"/>
-    <include if-food="icing-sugar|cream-cheese|double-cream" part="cake-top" main="#fff8e8"/>
+    <include if-food="icing-sugar|cream-cheese|double-cream" unless-title="caprese|szarlotka|santiago" part="cake-top" main="#fff8e8"/>
     <include part="cake-top" main="{batter #dc9a42 40}"/>
   </first>
   <scatter of="fruit | nut chocolate dried_fruit" limit="2" coverage=".55" max-extent="18" scale="1.1" area="ellipse 4 -66 84 31"/>

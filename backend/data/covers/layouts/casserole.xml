@@ -23,6 +23,10 @@
               <path d="M-112 -6q28 -12 56 0t56 0t56 0t56 0M-112 6q28 -12 56 0t56 0t56 0t56 0" stroke="{mash #c9782a 45}" stroke-width="3.5"/>
             </repeat>
           </g>
+          <g if-title="alla romana">
+            <rect x="-136" y="-108" width="272" height="216" rx="20" fill="#d79a48"/>
+            <scatter shape="crisp" colour="#f7d888" accent="#cf8d3a" coverage="1.2" scale="1.6" area="rect -136 -108 272 216"/>
+          </g>
           <g if-title="toad in">
             <include part="baked-top" main="#f3cd7a" edge="#c98234"/>
             <repeat at="-62 0; 62 0">

@@ -9,6 +9,7 @@
         <rect x="-38" y="-31" width="76" height="62" rx="7" fill="{batter #e2a650 25}" stroke="{batter #c9823a 45 -4}" stroke-width="4"/>
         <path d="M-20 -12H22M-20 12H22" stroke="{batter -30}" stroke-width="3.5" stroke-dasharray=".1 20"/>
       </g>
+      <rect if-food="^nori$" x="-38" y="-31" width="76" height="62" rx="4" fill="#2c4636" stroke="#22352a" stroke-width="2"/>
       <g if-title="navettes|madeleines|makroudh">
         <path d="M-46 0Q0 -48 46 0Q0 48 -46 0" fill="{batter #e2a650 25}" stroke="{batter #c9823a 45 -4}" stroke-width="4"/>
         <path d="M-26 0H26" stroke="{batter -22}" stroke-width="4"/>
@@ -21,6 +22,7 @@
       </g>
     </first>
     <scatter if-food="cinnamon|ground-ginger" shape="speck" colour="#a8602c" count="22" scale=".8" shadow="none" area="circle 0 0 30"/>
+    <circle if-title="kourabiedes|maamoul" r="39" fill="#fffaf0"/>
     <scatter if-food="icing-sugar" shape="dot" colour="#fffdf6" count="30" shadow="none" area="circle 0 0 30"/>
     <include part="sprinkles" transform="scale(1.08)"/>
   </repeat>

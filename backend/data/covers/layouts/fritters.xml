@@ -2,6 +2,7 @@
   <include part="table"/>
   <include part="utensil"/>
   <include part="plate" main="{vessel}"/>
+  <include if-title="ragda|chaat|in broth|in tomato sauce|with gravy" part="stew-surface" transform="scale(1.08)"/>
   <first>
     <g if-title="with .*(mash|potato|rice|salad)">
       <include part="plate-side"/>

@@ -6,7 +6,11 @@
   <circle r="108" fill="{glaze}"/>
   <circle r="107" stroke="{glaze}" stroke-width="9" stroke-dasharray=".1 11.9"/>
   <first>
-    <include if-title="mousse|fool|jelly|kissel|kisiel|compote|whip|mango|cream" part="liquid" main="{blend}" transform="scale(.8)"/>
+    <g if-title="khoshaf|oshav">
+      <include part="liquid" main="#d08a35" transform="scale(.8)"/>
+      <scatter of="dried_fruit fruit" coverage=".8" scale="2" max-extent="18" area="circle 0 0 90"/>
+    </g>
+    <include if-title="mousse|fool|gajar|grutze|jelly|kissel|kisiel|compote|whip|mango|cream" part="liquid" main="{blend}" transform="scale(.8)"/>
     <include if-has="fruit" unless-has="milk cream yogurt flour oat" part="liquid" main="{blend}" transform="scale(.8)"/>
     <include if-title="flan|creme caramel|brulee|catalana|toffee" part="liquid" main="#cf8228" transform="scale(.8)"/>
     <g>
@@ -27,5 +31,6 @@
   <scatter of="cocoa spice" shape="speck" count="40" scale=".8" shadow="none" area="circle 0 0 56"/>
   <include if-title="cocotte" part="fried-egg"/>
   <scatter if-title="hiyayakko|pumpkin|sweet potato|sweetcorn" of="protein vegetable" coverage=".7" scale="1.3" area="circle 0 0 66"/>
+  <scatter unless-has="fruit" if-title="lime|lemon" of="citrus" shape="citrus-slice" limit="1" count="1" scale="1.6" area="circle 0 0 6"/>
   <scatter of="herb" count="2" area="circle 0 0 22"/>
 </g>

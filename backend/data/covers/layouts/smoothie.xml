@@ -10,6 +10,7 @@
   <path d="M38 -78L28 114Q40 112 48 108L62 -78z" fill="{blend -8}"/>
   <ellipse cy="-78" rx="62" ry="17" fill="{blend +28}"/>
   <scatter shape="dot" colour="{blend -20}" count="36" shadow="none" area="polygon -54 -54 54 -54 44 106 -44 106"/>
+  <scatter if-food="tapioca-pearls" shape="pea" colour="#3f2216" count="26" scale="1.3" shadow="none" area="rect -48 60 96 54"/>
   <path d="M16 -78L34 -136" stroke="{glaze}" stroke-width="10"/>
   <path d="M16 -78L34 -136" stroke="#fff" stroke-width="10" stroke-dasharray="7 10" stroke-linecap="butt" stroke-opacity=".85"/>
   <path d="M-47 -46L-38 84" stroke="#fff" stroke-opacity=".4" stroke-width="8"/>

@@ -5,9 +5,9 @@
   <repeat at="-52 -6 12; 54 8 14">
     <first>
       <include if-title="aubergine|imam|karniyarik|papoutsakia|sheikh|vangi" part="boat" main="#e6c88c" skin="#4d2652"/>
-      <include if-title="courgette|marrow|kousa|avocado|chile|gourd" unless-title="potato" part="boat" main="#dbe59c" skin="#3d8436"/>
+      <include if-title="courgette|marrow|kousa|avocado|chile|jalapeno|gourd" unless-title="potato" part="boat" main="#dbe59c" skin="#3d8436"/>
       <include if-title="sweet potato|squash" part="boat" main="#f59a36" skin="#ad5530"/>
-      <include if-title="potato|jacket|kumpir" part="boat" main="#fae6a6" skin="#b47a3e"/>
+      <include if-title="potato|jacket|kumpir|bunny chow" part="boat" main="#fae6a6" skin="#b47a3e"/>
       <include part="boat" main="{vegetable +25}" skin="{vegetable -22}"/>
     </first>
     <scatter shape="curd" colour="{sauce -4}" coverage="1.7" scale="1.2" shadow="none" area="ellipse 0 0 39 80"/>

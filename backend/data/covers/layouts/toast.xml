@@ -11,6 +11,7 @@
       <include if-has="cocoa" part="spread" main="{chocolate +8}"/>
       <include if-food="hummus|(nut|almond|seed)-butter|refried" part="spread" main="{paste}"/>
       <include if-has="puree jam grated" part="spread" main="{sauce}"/>
+      <include if-title="torrijas|french toast|pain perdu|eggy" part="spread" main="#e2a650"/>
       <include if-has="pulse vegetable" part="spread" main="{blend}"/>
     </first>
     <scatter of="piece" limit="3" coverage=".85" max-extent="28" area="ellipse 0 0 80 50"/>

@@ -9,7 +9,7 @@
     <scatter shape="spot" colour="{dough #a85f22 65}" count="11" scale=".8" shadow="none" area="rect -42 -10 84 96"/>
     <ellipse cy="-58" rx="49" ry="42" fill="{blend -14}" stroke="{dough +25}" stroke-width="7"/>
     <scatter of="grain leaf" limit="2" coverage="1" max-extent="18" area="ellipse 0 -59 47 41"/>
-    <scatter of="vegetable pulse protein cheese fruit egg dal | piece" limit="4" coverage="1.1" max-extent="15" area="ellipse 0 -59 46 39"/>
+    <scatter of="vegetable pulse protein cheese fruit egg fried_egg dal | piece" limit="4" coverage="1.1" max-extent="15" area="ellipse 0 -59 46 39"/>
     <scatter of="herb" count="3" max-extent="9" area="ellipse 0 -59 40 32"/>
   </repeat>
   <include part="props"/>

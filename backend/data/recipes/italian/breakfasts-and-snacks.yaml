@@ -572,7 +572,7 @@
   meal: snack
   servings: 4
   minutes: 15
-  cover: dip
+  cover: bowl
   ingredients:
     fennel: 200
     carrot: 200
