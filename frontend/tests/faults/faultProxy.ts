@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, request as sendRequest } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { buffer, text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 
 import { type ApiProcess, HOST } from './apiProcess';
 
@@ -14,7 +14,7 @@ export type Fault =
   | 'killApiDuringRequest'
   | 'killApiAfterCommit';
 
-type ApiResponse = { status: number; body: string };
+type ApiResponse = { status: number; headers?: IncomingMessage['headers']; body: Buffer | string };
 type Options = { api: ApiProcess; restartApp: () => Promise<unknown>; getNextFault: () => Fault | undefined };
 
 /** Forwards the app's requests to the API, and injects the faults that `getNextFault` names. */
@@ -25,7 +25,7 @@ export class FaultProxy {
 
   private readonly server = createServer(async (request, response) => {
     const result = await this.handleRequest(request);
-    if (result) response.writeHead(result.status, { 'Content-Type': 'application/json' }).end(result.body);
+    if (result) response.writeHead(result.status, result.headers).end(result.body);
     else response.destroy();
   });
 
@@ -88,6 +88,6 @@ export class FaultProxy {
     });
     const [response] = await once(apiRequest.end(body, onSent), 'response');
     this.apiStatuses.push(response.statusCode);
-    return { status: response.statusCode, body: await text(response) };
+    return { status: response.statusCode, headers: response.headers, body: await buffer(response) };
   }
 }
