@@ -1,4 +1,5 @@
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { Button } from 'frontend/components/ui/Button';
 import { Sheet } from 'frontend/components/ui/Sheet';
 import { fontFamilies, radii, spacing } from 'frontend/constants/theme';

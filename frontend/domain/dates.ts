@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, formatISO, parseISO, startOfWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 /** A calendar date as YYYY-MM-DD. It has no time zone, so it never shifts. Such strings sort by date. */
 export type CalendarDate = string;

@@ -1,4 +1,7 @@
-import { addWeeks, getISODay, parseISO, set } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 

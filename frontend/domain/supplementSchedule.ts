@@ -1,4 +1,5 @@
-import { getISODay, parseISO } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarDate } from './dates';
 import type { LogEntryRead, SupplementRead } from '../api/generated';

@@ -1,6 +1,9 @@
-import { format, formatDistanceToNowStrict, type Locale, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import type { Locale } from 'date-fns/locale';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
+import { parseISO } from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 
