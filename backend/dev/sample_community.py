@@ -75,7 +75,9 @@ async def upload_cover(session: AsyncSession, author: User, recipe_slug: str) ->
     cover = specify_recipe_cover(recipe, await load_ingredients(session, recipe))
     file = io.BytesIO(await render_cover_file(cover, COVER_SIDES[ImageSize.FULL]))
     storage = FileSystemMediaStorage(DevSettings().media_directory)
-    return (await image_upload_service.create_image(session, storage, author, file)).url
+    image, encoded_image = await image_upload_service.create_image(session, author, file)
+    await image_upload_service.save_image_files(storage, image.id, encoded_image)
+    return image.url
 
 
 async def seed_thread(session: AsyncSession, members: Members, sample: Sample) -> None:

@@ -24,10 +24,10 @@ router = APIRouter(prefix="/images", tags=["images"])
 async def upload_image(
     file: UploadedFile, user: CurrentUser, session: Session, resources: AppResources
 ) -> ImageRead:
-    storage = resources.integrations.media_storage
-    return ImageRead.model_validate(
-        await image_upload_service.create_image(session, storage, user, file.file)
-    )
+    image, encoded_image = await image_upload_service.create_image(session, user, file.file)
+    await session.commit()
+    await image_upload_service.save_image_files(resources.integrations.media_storage, image.id, encoded_image)
+    return ImageRead.model_validate(image)
 
 
 @router.get("/{image_id}/{size}.webp", response_class=FileResponse)

@@ -3,9 +3,10 @@
 import asyncio
 import io
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
 from datetime import timedelta
 from typing import IO
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -35,8 +36,14 @@ class InvalidImageError(ApiError):
     code = "invalid_image"
 
 
-def save_image_files(storage: MediaStorage, image_id: UUID, source: IO[bytes]) -> tuple[int, int]:
-    """Return the width and height of the full size."""
+@dataclass(frozen=True)
+class EncodedImage:
+    width: int
+    height: int
+    contents: dict[ImageSize, bytes]
+
+
+def encode_image(source: IO[bytes]) -> EncodedImage:
     if (byte_count := source.seek(0, io.SEEK_END)) > MAX_FILE_BYTES:
         raise ImageTooLargeError(f"file must have at most {MAX_FILE_BYTES} bytes, got {byte_count}")
     try:
@@ -45,17 +52,19 @@ def save_image_files(storage: MediaStorage, image_id: UUID, source: IO[bytes]) -
         raise ImageTooLargeError(str(error)) from error
     except UndecodableImageError as error:
         raise InvalidImageError(str(error)) from error
-    for size, max_side in MAX_SIDES.items():
-        storage.save_file(get_storage_key(image_id, size), io.BytesIO(encode_webp(pixels, max_side)))
-    return pixels.size
+    contents = {size: encode_webp(pixels, max_side) for size, max_side in MAX_SIDES.items()}
+    return EncodedImage(pixels.width, pixels.height, contents)
 
 
-async def create_image(session: AsyncSession, storage: MediaStorage, user: User, source: IO[bytes]) -> Image:
+async def create_image(session: AsyncSession, user: User, source: IO[bytes]) -> tuple[Image, EncodedImage]:
+    """Commit the row before `save_image_files`: no deletion could find a file that has no row."""
     await rate_limit_service.record_attempt(session, UPLOAD_LIMIT, str(user.id))
-    image_id = uuid4()
-    width, height = await asyncio.wrap_future(
-        encoding_executor.submit(save_image_files, storage, image_id, source)
-    )
-    image = Image(id=image_id, owner_id=user.id, width=width, height=height)
+    encoded_image = await asyncio.wrap_future(encoding_executor.submit(encode_image, source))
+    image = Image(owner_id=user.id, width=encoded_image.width, height=encoded_image.height)
     session.add(image)
-    return image
+    return image, encoded_image
+
+
+async def save_image_files(storage: MediaStorage, image_id: UUID, encoded_image: EncodedImage) -> None:
+    for size, content in encoded_image.contents.items():
+        await asyncio.to_thread(storage.save_file, get_storage_key(image_id, size), io.BytesIO(content))

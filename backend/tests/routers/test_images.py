@@ -1,5 +1,7 @@
 import pytest
 from PIL import ExifTags, Image
+from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError
 
 from app.services.image_upload_service import MAX_FILE_BYTES
 from app.tasks.unused_files import delete_unused_files
@@ -121,3 +123,13 @@ async def test_task_deletes_files_of_removed_photo(client, resources, member):
     await delete_unused_files(resources)
 
     assert list_stored_files(resources.integrations) == []
+
+
+async def test_upload_whose_commit_fails_leaves_no_file(client, session, integrations, member):
+    await session.exec(text("ALTER TABLE images ADD CHECK (false) NOT VALID"))
+    await session.commit()
+
+    with pytest.raises(IntegrityError):
+        await post_image(client, member, encode_picture())
+
+    assert list_stored_files(integrations) == []
