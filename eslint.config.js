@@ -27,6 +27,16 @@ const UNSUPPORTED_INTL_CLASSES = [
   'Segmenter',
 ];
 
+// Metro does not tree-shake, so each of these adds unused code to the bundle.
+const OVERSIZED_IMPORTS = [
+  ...['date-fns', 'date-fns/locale', 'lodash', '@expo/vector-icons'].map((name) => ({
+    name,
+    message: `Import from ${name}/<name>.`,
+    allowTypeImports: true,
+  })),
+  { name: '@hookform/resolvers/yup', message: 'Use useValidatedForm.' },
+];
+
 function resolveDirectories(names) {
   return names.map((name) => `frontend/${name}`);
 }
@@ -42,6 +52,14 @@ const sectionZones = readdirSync(`${__dirname}/frontend/components`).map((area) 
   from: 'frontend/components',
   except: area === 'ui' ? ['./ui'] : [...new Set([`./${area}`, './shared', './ui'])],
 }));
+
+const boundaryZones = [
+  { target: 'frontend', from: ['dev', 'e2e', 'frontend/tests'] },
+  // Only entry points choose implementations.
+  { target: 'frontend/App.tsx', from: 'frontend/adapters' },
+  // The domain is pure. It reads the contract's types and nutrient catalogue, and sends no request.
+  { target: 'frontend/domain', from: 'frontend/api', except: ['./generated'] },
+];
 
 module.exports = defineConfig([
   globalIgnores(['backend', '**/dist', '**/.expo', 'e2e/output', 'frontend/api/generated']),
@@ -70,6 +88,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }],
       'no-nested-ternary': 'error',
       'no-restricted-properties': [
         'error',
@@ -81,7 +100,7 @@ module.exports = defineConfig([
       ],
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [{ target: 'frontend', from: 'dev' }, ...layerZones, ...sectionZones] },
+        { basePath: __dirname, zones: [...boundaryZones, ...layerZones, ...sectionZones] },
       ],
     },
   },

@@ -1,12 +1,30 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { toNestErrors } from '@hookform/resolvers';
 import {
   type DefaultValues,
+  type FieldError,
   type FieldValues,
   type Resolver,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { AnyObjectSchema, InferType } from 'yup';
+import { type AnyObjectSchema, type InferType, ValidationError } from 'yup';
+
+/** Metro resolves `@hookform/resolvers/yup` to its CommonJS build, which bundles react-hook-form a second time. */
+function createResolver<Values extends FieldValues, Schema extends AnyObjectSchema>(
+  schema: Schema,
+): Resolver<Values, unknown, InferType<Schema>> {
+  return async (values, _context, options) => {
+    try {
+      return { values: await schema.validate(values, { abortEarly: false }), errors: {} };
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      const errorsByPath: Record<string, FieldError> = {};
+      for (const { path = '', type = 'validate', message } of error.inner)
+        errorsByPath[path] ??= { type, message };
+      return { values: {}, errors: toNestErrors(errorsByPath, options) };
+    }
+  };
+}
 
 /**
  * A form that holds `Values` as typed, and submits what `schema` converts them to.
@@ -17,8 +35,7 @@ export function useValidatedForm<Values extends FieldValues, Schema extends AnyO
   defaultValues: Values,
 ): UseFormReturn<Values, unknown, InferType<Schema>> {
   return useForm({
-    // yup's types describe only a schema's output, while a number field's input is text.
-    resolver: yupResolver(schema) as Resolver<Values, unknown, InferType<Schema>>,
+    resolver: createResolver<Values, Schema>(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
 }
