@@ -84,7 +84,7 @@ matcha:
 # Foods that are salted differently from the SR28 row that they resemble
 smoked-tofu:
   ingredients: {"16160": 100}
-  values: {sodium: 295}
+  values: {sodium: 295, calcium: 62}
   source: Anses Ciqual 2020, food 20912
 dijon-mustard:
   ingredients: {yellow-mustard: 100}
