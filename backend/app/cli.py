@@ -7,16 +7,16 @@ import typer
 from app import commands
 from app.errors import ApiError
 from app.modules import import_submodules
-from app.settings import Settings
+from app.settings import Settings, load_settings
 
 
 def create_cli(settings_class: type[Settings]) -> typer.Typer:
     cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
     @cli.callback()
-    def load_settings(context: typer.Context) -> None:
+    def store_settings(context: typer.Context) -> None:
         """Manage a Sorrel server."""
-        context.obj = settings_class()
+        context.obj = load_settings(settings_class)
 
     for module in import_submodules(commands):
         cli.add_typer(module.cli)

@@ -7,10 +7,12 @@ from app.integrations.mail import SmtpMailer
 from app.integrations.media_storage import FileSystemMediaStorage
 from app.integrations.receipts import RejectingReceiptVerifier
 from app.integrations.task_queue import CeleryTaskQueue, create_celery_app
-from app.settings import Settings
+from app.migrations import require_current_schema
+from app.settings import Settings, load_settings
 from app.worker import register_tasks
 
-settings = Settings()
+settings = load_settings(Settings)
+require_current_schema(settings.database_url)
 celery_app = create_celery_app(settings)
 integrations = Integrations(
     google_verifier=GoogleAuthVerifier(settings.google_client_ids),

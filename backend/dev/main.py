@@ -4,11 +4,12 @@ from app.application import create_app
 from app.integrations import Integrations
 from app.integrations.media_storage import FileSystemMediaStorage
 from app.integrations.task_queue import CeleryTaskQueue, create_celery_app
+from app.settings import load_settings
 from app.worker import register_tasks
 from dev.settings import DevSettings
 from dev.stand_ins import ConsoleMailer, SandboxGoogleVerifier, SandboxReceiptVerifier
 
-settings = DevSettings()
+settings = load_settings(DevSettings)
 celery_app = create_celery_app(settings)
 integrations = Integrations(
     google_verifier=SandboxGoogleVerifier(),

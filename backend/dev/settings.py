@@ -9,4 +9,5 @@ class DevSettings(Settings):
     database_url: str = "postgresql://localhost:5432/sorrel"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
     cors_origins: list[str] = ["*"]  # noqa: RUF012 (pydantic copies the default)
+    mail_from: str = "sorrel@example.com"
     address_requests_per_hour: int = 1_000_000

@@ -8,7 +8,7 @@ from sqlmodel.sql.sqltypes import AutoString, UTCDateTime
 
 from app import models
 from app.modules import import_submodules
-from app.settings import Settings
+from app.settings import DatabaseSettings
 
 
 def include_name(name: str | None, object_type: str, _parent_names: object) -> bool:
@@ -28,7 +28,7 @@ def render_item(_object_type: str, item: object, _context: AutogenContext) -> st
 
 
 import_submodules(models)
-database_url = context.config.attributes.get("database_url") or Settings().database_url
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 
 with create_engine(database_url, poolclass=NullPool).connect() as connection:
     context.configure(

@@ -7,6 +7,7 @@ from typing import TypeVar
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.database import open_transaction
+from app.migrations import require_current_schema
 from app.settings import Settings
 
 ResultT = TypeVar("ResultT")
@@ -19,4 +20,5 @@ def run_in_transaction(
         async with open_transaction(settings) as session:
             return await operation(session)
 
+    require_current_schema(settings.database_url)
     return asyncio.run(run_operation())

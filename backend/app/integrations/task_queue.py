@@ -28,5 +28,5 @@ class CeleryTaskQueue:
     def enqueue_task(self, task_name: str) -> None:
         try:
             self.celery_app.send_task(task_name)
-        except OperationalError:
-            logger.exception("task %s was not enqueued and waits for its periodic run", task_name)
+        except OperationalError as error:
+            logger.error("task %s was not enqueued and waits for its periodic run: %s", task_name, error)

@@ -18,8 +18,8 @@ async def send_pending_email_codes(resources: Resources) -> None:
                 await email_code_service.send_code(
                     session, resources.settings, resources.integrations.mailer, code_id
                 )
-        except MailDeliveryError:
-            logger.exception("e-mail code %s was not delivered and stays pending", code_id)
+        except MailDeliveryError as error:
+            logger.error("e-mail code %s was not delivered and stays pending: %s", code_id, error)
 
 
 task = PeriodicTask(send_pending_email_codes, interval=timedelta(minutes=1))
