@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import httpx
 import pytest
 from sqlalchemy.ext.asyncio import async_sessionmaker
-from sqlmodel import select
+from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
@@ -13,6 +13,10 @@ from app.integrations import Integrations
 from app.integrations.media_storage import FileSystemMediaStorage
 from app.migrations import migrate_database
 from app.models.accounts import Role, User
+from app.models.audit import AuditEntry
+from app.models.images import ObsoleteFile
+from app.models.rate_limits import RateLimitCounter
+from app.models.safety import ModerationCase
 from app.resources import Resources
 from app.services.account_deletion_service import delete_account
 from app.services.seed_service import seed_content
@@ -99,6 +103,8 @@ async def concurrent_client(app, settings, integrations, session_factory):
     async with session_factory.begin() as session:
         for user in (await session.exec(select(User))).all():
             await delete_account(session, user)
+        for model in (AuditEntry, ModerationCase, ObsoleteFile, RateLimitCounter):
+            await session.exec(delete(model))
 
 
 @pytest.fixture
