@@ -15,8 +15,8 @@ from app.nutrition.planner.request import PlannedMeal
 from app.nutrition.planner.search import MenuSearch
 from app.schemas.plans import MealAlternative, PlannerOptions
 from app.services import personal_plan_service, plan_coverage_service, plan_meal_service, target_service
-from app.services.plan_ingredient_service import get_recipe_table
 from app.services.plan_service import PlanNotFoundError
+from app.services.recipe_table_service import get_recipe_table
 
 ALTERNATIVE_COUNT = 6
 

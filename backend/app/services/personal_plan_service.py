@@ -18,9 +18,9 @@ from app.nutrition.planner.request import PlanRequest
 from app.schemas.plans import PlannerOptions
 from app.search.food_forms import select_food_forms
 from app.services import plan_coverage_service, plan_meal_service, target_service
-from app.services.plan_ingredient_service import get_recipe_table
 from app.services.rate_limit_service import RateLimit, record_attempt
 from app.services.recipe_ingredient_service import load_foods
+from app.services.recipe_table_service import get_recipe_table
 
 PLANNING_LIMIT = RateLimit("personal_plans", 120, timedelta(hours=1))
 

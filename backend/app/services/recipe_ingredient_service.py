@@ -24,19 +24,23 @@ async def load_foods(session: AsyncSession, food_ids: Iterable[UUID]) -> Sequenc
     return (await session.exec(select(Food).where(col(Food.id).in_(list(food_ids))))).all()
 
 
+def parse_ingredient(item: StoredIngredient, foods_by_id: dict[str, Food]) -> Ingredient:
+    food = Food.model_validate(item["custom_food"]) if "custom_food" in item else foods_by_id[item["food_id"]]
+    return Ingredient(food, item["grams"], item["note"])
+
+
+async def load_ingredient_lists(
+    session: AsyncSession, stored_lists: Sequence[list[StoredIngredient]]
+) -> list[list[Ingredient]]:
+    """Load the ingredients of many recipes with one query."""
+    food_ids = {item["food_id"] for items in stored_lists for item in items}
+    foods_by_id = {str(food.id): food for food in await load_foods(session, map(UUID, food_ids))}
+    return [[parse_ingredient(item, foods_by_id) for item in items] for items in stored_lists]
+
+
 async def load_ingredients(session: AsyncSession, recipe: Recipe) -> list[Ingredient]:
-    foods = await load_foods(session, (UUID(item["food_id"]) for item in recipe.ingredients))
-    foods_by_id = {str(food.id): food for food in foods}
-    return [
-        Ingredient(
-            Food.model_validate(item["custom_food"])
-            if "custom_food" in item
-            else foods_by_id[item["food_id"]],
-            item["grams"],
-            item["note"],
-        )
-        for item in recipe.ingredients
-    ]
+    [ingredients] = await load_ingredient_lists(session, [recipe.ingredients])
+    return ingredients
 
 
 def serialize_ingredient(ingredient: Ingredient) -> StoredIngredient:

@@ -14,9 +14,9 @@ from app.nutrition.aisle import Aisle
 from app.nutrition.planner.request import PlannedMeal
 from app.nutrition.shopping_unit import ShoppingUnit
 from app.schemas.plans import EnrolledRecipe, ShoppingFood
-from app.services.plan_ingredient_service import load_ingredient_lists
 from app.services.plan_meal_service import IS_PUBLISHED_RECIPE
 from app.services.recipe_columns import build_recipe_food
+from app.services.recipe_ingredient_service import load_ingredient_lists
 
 SPOON_UNITS = {Aisle.SPICES: ShoppingUnit.TEASPOON, Aisle.OILS_SAUCES: ShoppingUnit.TABLESPOON}
 # The phone stores the active plan, and uses these amounts only until the server confirms a log entry.
@@ -56,7 +56,8 @@ async def describe_purchases(
     foods_by_key = {}
     for recipe, ingredients in zip(recipes, ingredient_lists, strict=True):
         shopping_grams: dict[str, float] = {}
-        for food, grams in ingredients:
+        for ingredient in ingredients:
+            food, grams = ingredient.food, ingredient.grams
             if food.key in rules.bought_as:
                 substitute_key, factor = rules.bought_as[food.key]
                 food, grams = substitutes_by_key[substitute_key], grams * factor

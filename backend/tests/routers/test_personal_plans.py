@@ -8,6 +8,7 @@ from app.models.supplements import Supplement
 from app.services.recipe_ingredient_service import load_foods
 from tests.factories import COOKED_LENTILS_ID, PROFILE, create_account
 from tests.plan_factories import FREE_PLAN_ID, get_enrolment, get_plan, list_day_kcal, start_plan
+from tests.recipe_requests import create_recipe
 
 
 async def create_plan(client, account, **options):
@@ -113,3 +114,13 @@ async def test_swap_rejects_a_plan_that_is_not_the_members(client, subscriber):
 
 async def test_alternatives_reject_an_unknown_meal(client, subscriber, plan):
     assert (await list_alternatives(client, subscriber, plan["id"], meal_index=99))["code"] == "not_found"
+
+
+async def test_planner_works_after_custom_food_of_library_recipe_is_deleted(client, moderator, subscriber):
+    food_id = str(uuid4())
+    food = {"name": "Market seitan", "dietType": "vegan", "per100g": {"kcal": 140}}
+    await client.put(f"/custom-foods/{food_id}", json=food, headers=moderator.headers)
+    await create_recipe(client, moderator, origin="library", ingredients=[{"foodId": food_id, "grams": 400}])
+    await client.delete("/me", headers=moderator.headers)
+
+    assert (await create_plan(client, subscriber))["days"] == 2

@@ -1,30 +1,18 @@
-"""Loads the ingredients of many recipes at once, and holds the planner's table of the library."""
+"""The planner's table of the published library, which each API process holds in memory."""
 
 import asyncio
-from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.foods import Food
-from app.models.recipes import Recipe, RecipeOrigin, StoredIngredient
+from app.models.recipes import Recipe, RecipeOrigin
 from app.nutrition.planner.recipe_table import RecipeTable
 from app.nutrition.planner.recipes import PlannerRecipe
 from app.services.plan_meal_service import IS_PUBLISHED_RECIPE
 from app.services.process_cache import ProcessCache
 from app.services.recipe_catalogue_service import get_catalogue_version
-from app.services.recipe_ingredient_service import load_foods
-
-
-async def load_ingredient_lists(
-    session: AsyncSession, stored_lists: Sequence[list[StoredIngredient]]
-) -> list[list[tuple[Food, float]]]:
-    """Return the (food, grams) pairs of each list, with one query."""
-    food_ids = {item["food_id"] for items in stored_lists for item in items}
-    foods = {str(food.id): food for food in await load_foods(session, map(UUID, food_ids))}
-    return [[(foods[item["food_id"]], item["grams"]) for item in items] for items in stored_lists]
+from app.services.recipe_ingredient_service import load_ingredient_lists
 
 
 async def load_recipe_table(session: AsyncSession) -> RecipeTable:
@@ -41,7 +29,14 @@ async def load_recipe_table(session: AsyncSession) -> RecipeTable:
     rows = (await connection.execute(statement)).all()
     ingredient_lists = await load_ingredient_lists(session, [row.ingredients for row in rows])
     recipes = [
-        PlannerRecipe(str(row.id), row.meal_type, row.minutes, row.servings, row.cover_layout, ingredients)
+        PlannerRecipe(
+            str(row.id),
+            row.meal_type,
+            row.minutes,
+            row.servings,
+            row.cover_layout,
+            [(item.food, item.grams) for item in ingredients],
+        )
         for row, ingredients in zip(rows, ingredient_lists, strict=True)
     ]
     return await asyncio.to_thread(RecipeTable, recipes)
