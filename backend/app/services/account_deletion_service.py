@@ -1,18 +1,23 @@
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.accounts import User
+from app.models.venues import Review
 from app.services import (
     audit_service,
     community_erasure_service,
     recipe_erasure_service,
-    review_erasure_service,
+    review_service,
 )
 
 
 async def delete_account(session: AsyncSession, user: User) -> None:
     """Delete `user`. Foreign keys cascade to every row that is theirs alone."""
-    await community_erasure_service.erase_member_content(session, user)
-    await review_erasure_service.erase_member_reviews(session, user)
+    # FOR UPDATE conflicts with foreign key checks, so no row of `user` can appear during the erasure.
+    await session.exec(select(User.id).where(User.id == user.id).with_for_update())
+    await community_erasure_service.erase_member_events(session, user)
+    await community_erasure_service.erase_member_posts(session, user)
+    await review_service.delete_reviews(session, col(Review.author_id) == user.id)
     await recipe_erasure_service.erase_member_recipes(session, user)
     await audit_service.erase_member_labels(session, user)
     await session.delete(user)

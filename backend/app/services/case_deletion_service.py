@@ -1,18 +1,19 @@
-from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, select
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, literal
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.report_targets import TARGET_MODELS
 from app.models.safety import ModerationCase, ReportTargetType
 
 
 async def delete_cases(
-    session: AsyncSession, target_type: ReportTargetType, target_filter: ColumnElement[bool]
+    session: AsyncSession, target_type: ReportTargetType, target_ids: Iterable[UUID]
 ) -> None:
-    """Delete the cases of items that are about to be erased, since their reports can quote them."""
-    target_ids = select(TARGET_MODELS[target_type].id).where(target_filter)
-    await session.exec(
-        delete(ModerationCase)
-        .filter_by(target_type=target_type)
-        .where(col(ModerationCase.target_id).in_(target_ids))
-    )
+    """Delete the cases of erased items, since their reports can quote them.
+
+    The caller must have locked, updated or deleted the items. A report also locks the item before its case.
+    """
+    is_target = col(ModerationCase.target_id) == any_(literal(list(target_ids), ARRAY(Uuid)))
+    await session.exec(delete(ModerationCase).filter_by(target_type=target_type).where(is_target))

@@ -15,6 +15,7 @@ from app.models.foods import Food, FoodSource
 from app.nutrition.diet import FoodDietType
 from app.schemas.custom_foods import CustomFoodWrite
 from app.search.tokenizer import stem_token, tokenize_text
+from app.services.locks import lock_user
 
 # The app stores the whole list under one key.
 MAX_CUSTOM_FOOD_COUNT = 1000
@@ -83,7 +84,7 @@ async def save_custom_food(
 ) -> Food:
     """Create or replace a food. A deleted food stays deleted and unchanged."""
     # The lock on the user serialises the count and the barcode transfer.
-    await session.exec(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    await lock_user(session, user)
     food = await find_own_food(session, user, food_id) or await insert_blank_food(session, user, food_id)
     if food.deleted_at is not None:
         return food

@@ -16,6 +16,7 @@ from app.models.events import Event, EventState, Rsvp
 from app.schemas.events import EventCreate, EventUpdate
 from app.services import audit_service, channel_access_service, city_service, posting_service
 from app.services.audit_service import AuditTarget
+from app.services.locks import lock_key
 
 MAX_LEAD_TIME = timedelta(days=5 * 365)
 
@@ -65,7 +66,7 @@ def require_organiser(event: Event, user: User) -> None:
 
 async def create_event(session: AsyncSession, user: User, request: EventCreate) -> None:
     """Store the event with its chat channel. A resent `request.id` changes nothing."""
-    await posting_service.lock_client_id(session, request.id)
+    await lock_key(session, request.id)
     resent_event = await session.get(Event, request.id)
     if resent_event is not None:
         require_organiser(resent_event, user)

@@ -16,6 +16,7 @@ from app.models.targets import WeightEntry
 from app.schemas.imports import ImportSample, ImportSummary, SkippedRowRead
 from app.services import weight_service
 from app.services.entry_dates import get_latest_entry_date
+from app.services.locks import lock_user
 from app.transfer.dates import DateOrder
 from app.transfer.errors import SkipReason
 from app.transfer.file_parser import parse_import_file
@@ -83,6 +84,7 @@ async def prepare_import(
 
 async def store_import(session: AsyncSession, user: User, pending_import: PendingImport) -> None:
     """Store the new records. An entry that the member deleted, and now imports again, is replaced."""
+    await lock_user(session, user)
     now = clock.get_now()
     # Entries are listed by `created_at`, so the offsets keep the order of the file.
     rows = [

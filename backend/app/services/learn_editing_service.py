@@ -20,6 +20,7 @@ from app.schemas.learn_editing import (
 from app.services import guide_service, lesson_video_service
 from app.services.learn_audit_service import record_change
 from app.services.learn_catalogue_service import ItemT, describe_item, get_item, select_items
+from app.services.locks import lock_key
 from app.services.render_job_service import list_pending_keys
 
 
@@ -99,7 +100,7 @@ async def delete_item(session: AsyncSession, moderator: User, model: type[LearnI
 async def reorder_items(
     session: AsyncSession, model: type[LearnItem], ids: list[UUID], **filters: UUID
 ) -> None:
-    await _lock_table(session, model)
+    await lock_key(session, model.__name__)
     items = await list_items(session, model, **filters)
     if sorted(ids) != sorted(item.id for item in items):
         raise OutdatedOrderError(f"ids must list each of the {len(items)} items exactly once")
@@ -107,17 +108,12 @@ async def reorder_items(
         item.position = ids.index(item.id)
 
 
-async def _lock_table(session: AsyncSession, model: type[LearnItem]) -> None:
-    """Make simultaneous saves and reorderings of `model` run in turn."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"learn:{model.__name__}"))))
-
-
 async def _save_item(
     session: AsyncSession, moderator: User, new_item: ItemT, fields: LearnItemFields
 ) -> ItemT:
     """Apply `fields` to the stored item with the id of `new_item`, or append `new_item` if there is none."""
     model = type(new_item)
-    await _lock_table(session, model)
+    await lock_key(session, model.__name__)
     item = await session.get(model, new_item.id)
     if item is None:
         item, action = new_item, AuditAction.CREATE

@@ -15,6 +15,7 @@ from app.nutrition.planner.request import PlannedMeal
 from app.nutrition.planner.search import MenuSearch
 from app.schemas.plans import MealAlternative, PlannerOptions
 from app.services import personal_plan_service, plan_coverage_service, plan_meal_service, target_service
+from app.services.locks import lock_user
 from app.services.plan_service import PlanNotFoundError
 from app.services.recipe_table_service import get_recipe_table
 
@@ -74,7 +75,7 @@ async def swap_meal(
     session: AsyncSession, user: User, plan_id: UUID, meal_index: int, recipe_id: UUID
 ) -> Plan:
     # The lock serialises simultaneous swaps, so that each sees the result of the previous one.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user)
     plan = await get_personal_plan(session, user, plan_id)
     menus = await find_menus(session, user, plan, meal_index)
     # The current menu is included, so that a repeated request succeeds.

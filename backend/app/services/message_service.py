@@ -107,5 +107,5 @@ async def update_read_position(session: AsyncSession, user: User, request: ReadP
 async def delete_message(session: AsyncSession, user: User, message_id: UUID) -> Message:
     message = await posting_service.lock_own_post(session, user, Message, message_id)
     await posting_service.set_post_image(session, user, message, None)
-    await delete_cases(session, ReportTargetType.MESSAGE, col(Message.id) == message_id)
+    await delete_cases(session, ReportTargetType.MESSAGE, [message_id])
     return message.sqlmodel_update(ERASED_MESSAGE_VALUES)

@@ -18,6 +18,7 @@ from app.nutrition.planner.request import PlanRequest
 from app.schemas.plans import PlannerOptions
 from app.search.food_forms import select_food_forms
 from app.services import plan_coverage_service, plan_meal_service, target_service
+from app.services.locks import lock_user
 from app.services.rate_limit_service import RateLimit, record_attempt
 from app.services.recipe_ingredient_service import load_foods
 from app.services.recipe_table_service import get_recipe_table
@@ -65,7 +66,7 @@ async def create_plan(session: AsyncSession, user: User, options: PlannerOptions
         raise UnsatisfiablePlanError(error) from error
 
     # Starting a plan takes the same lock, so this cannot delete a plan that is being started.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user)
     was_started = exists().where(col(PlanEnrolment.plan_id) == Plan.id)
     await session.exec(delete(Plan).where(col(Plan.owner_id) == user.id, ~was_started))
     plan = Plan(

@@ -15,6 +15,7 @@ from app.nutrition.planner.goals import KCAL_TOLERANCE
 from app.nutrition.planner.request import PlannedMeal
 from app.schemas.plans import MAX_MEALS_PER_DAY, PlanWrite
 from app.services import audit_service, plan_meal_service
+from app.services.locks import lock_key
 from app.services.plan_meal_service import RecipesById
 from app.services.plan_service import PlanNotFoundError
 
@@ -71,7 +72,7 @@ async def save_plan(session: AsyncSession, moderator: User, plan_id: UUID, reque
     cover = recipes.get(str(request.cover_recipe_id), recipes[meals[0].recipe_id] if meals else None)
 
     # The lock serialises a repeated request, which would otherwise insert `plan_id` twice.
-    await session.refresh(moderator, with_for_update={"key_share": True})
+    await lock_key(session, plan_id)
     previous_plan = await find_ready_made_plan(session, plan_id)
     was_published = previous_plan is not None and previous_plan.is_published
     plan = Plan(

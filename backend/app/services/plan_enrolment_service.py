@@ -7,6 +7,7 @@ from app.models.accounts import User
 from app.models.plans import EnrolmentState, Plan, PlanEnrolment
 from app.schemas.plans import EnrolmentCreate, EnrolmentRead
 from app.services import plan_meal_service, plan_service, shopping_service, target_service
+from app.services.locks import lock_user
 from app.services.plan_state_service import find_latest_enrolment
 
 COPIED_PLAN_FIELDS = {"days", "kcal_per_day", "day_meals"}
@@ -14,7 +15,7 @@ COPIED_PLAN_FIELDS = {"days", "kcal_per_day", "day_meals"}
 
 async def stop_plan(session: AsyncSession, user: User) -> None:
     """Stop the active plan, if any. The lock on `user` serialises simultaneous starts and stops."""
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user)
     enrolment = await find_latest_enrolment(session, user)
     if enrolment is None:
         return

@@ -4,13 +4,14 @@ from datetime import timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlmodel import func, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ForbiddenError, NotFoundError
 from app.models.accounts import User
 from app.models.posts import Post, PostWithImage
 from app.services import image_service, rate_limit_service, suspension_service
+from app.services.locks import lock_key
 from app.services.rate_limit_service import RateLimit
 
 PostT = TypeVar("PostT", bound=Post)
@@ -31,16 +32,11 @@ async def authorize_post(session: AsyncSession, user: User, limit: RateLimit = P
     await rate_limit_service.record_attempt(session, limit, str(user.id))
 
 
-async def lock_client_id(session: AsyncSession, client_id: UUID) -> None:
-    """Serialise the transactions that use `client_id`, so that a resend sees the first attempt's row."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(str(client_id), 0))))
-
-
 async def find_resent_post(
     session: AsyncSession, user: User, model: type[PostT], post_id: UUID
 ) -> PostT | None:
     """Return the post that `user` already stored under `post_id`, or None if the id is unused."""
-    await lock_client_id(session, post_id)
+    await lock_key(session, post_id)
     post = await session.get(model, post_id)
     if post is not None and post.author_id != user.id:
         raise ConflictError(f"id {post_id} belongs to a deleted post or to another member's")

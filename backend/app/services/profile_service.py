@@ -9,7 +9,7 @@ from app.models.accounts import User
 from app.nutrition.body_profile import MAX_AGE_YEARS, MIN_AGE_YEARS
 from app.schemas.users import ProfileUpdate, UserUpdate
 from app.services import target_service, weight_service
-from app.services.user_locks import lock_user
+from app.services.locks import lock_user
 
 
 def update_user(user: User, update: UserUpdate) -> None:

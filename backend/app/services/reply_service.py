@@ -3,7 +3,8 @@
 from functools import cache
 from uuid import UUID
 
-from sqlmodel import bindparam, col, exists
+from sqlalchemy import ColumnElement
+from sqlmodel import bindparam, col, delete, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
@@ -103,7 +104,11 @@ async def update_reply(session: AsyncSession, user: User, reply_id: UUID, reques
     return build_reply_read(reply, user)
 
 
+async def delete_replies(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    result = await session.exec(delete(Reply).where(condition).returning(col(Reply.id)))
+    await delete_cases(session, ReportTargetType.REPLY, result.scalars())
+
+
 async def delete_reply(session: AsyncSession, user: User, reply_id: UUID) -> None:
-    reply = await posting_service.lock_own_post(session, user, Reply, reply_id)
-    await delete_cases(session, ReportTargetType.REPLY, col(Reply.id) == reply_id)
-    await session.delete(reply)
+    await posting_service.lock_own_post(session, user, Reply, reply_id)
+    await delete_replies(session, col(Reply.id) == reply_id)

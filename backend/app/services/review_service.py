@@ -3,6 +3,7 @@
 from functools import cache
 from uuid import UUID, uuid4
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import bindparam, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -67,11 +68,15 @@ async def save_review(
     return build_review(result.scalar_one(), author.display_name)
 
 
+async def delete_reviews(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    statement = delete(Review).where(condition).returning(col(Review.id), col(Review.venue_id))
+    rows = (await session.exec(statement)).all()
+    await delete_cases(session, ReportTargetType.REVIEW, [row.id for row in rows])
+    await venue_rating_service.update_ratings(session, [row.venue_id for row in rows])
+
+
 async def delete_review(session: AsyncSession, author: User, venue_id: UUID) -> None:
-    is_own_review = (col(Review.author_id) == author.id) & (col(Review.venue_id) == venue_id)
-    await delete_cases(session, ReportTargetType.REVIEW, is_own_review)
-    await session.exec(delete(Review).where(is_own_review))
-    await venue_rating_service.update_ratings(session, [venue_id])
+    await delete_reviews(session, (col(Review.author_id) == author.id) & (col(Review.venue_id) == venue_id))
 
 
 async def set_review_hidden(session: AsyncSession, review: Review, is_hidden: bool) -> None:

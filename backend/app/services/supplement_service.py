@@ -12,6 +12,7 @@ from app.models.supplements import Supplement
 from app.nutrition.amounts import sum_amounts
 from app.nutrition.catalogue import NutrientAmounts
 from app.schemas.supplements import SupplementWrite
+from app.services.locks import lock_user
 
 MAX_SUPPLEMENT_COUNT = 20
 ISO_WEEKDAYS = range(1, 8)
@@ -42,7 +43,7 @@ async def save_supplement(
 ) -> Supplement:
     """Create the supplement `supplement_id`, or replace it if it exists."""
     # The row lock serialises the user's writes, so that simultaneous requests cannot exceed the limit.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await lock_user(session, user)
     supplements_by_id = {supplement.id: supplement for supplement in await list_supplements(session, user)}
     if supplement_id in supplements_by_id:
         return supplements_by_id[supplement_id].sqlmodel_update(request.model_dump())

@@ -16,7 +16,7 @@ from app.nutrition.catalogue import NutrientAmounts
 from app.nutrition.editable_targets import EditableTarget, get_editable_targets
 from app.nutrition.targets import calculate_daily_targets
 from app.schemas.targets import TargetSettings
-from app.services.user_locks import lock_user
+from app.services.locks import lock_user
 
 
 class ProfileRequiredError(ConflictError):

@@ -11,7 +11,7 @@ from app.models.forum import Reply, Thread
 from app.models.safety import ReportTargetType
 from app.schemas.forum import ThreadCreate, ThreadRead, ThreadUpdate
 from app.search.thread_terms import build_search_vector
-from app.services import posting_service
+from app.services import posting_service, reply_service
 from app.services.case_deletion_service import delete_cases
 from app.services.thread_query_service import get_thread
 
@@ -49,10 +49,10 @@ async def delete_thread(session: AsyncSession, user: User, thread_id: UUID) -> N
     """Delete the thread, or only erase its text and author if other members have replied."""
     thread = await posting_service.lock_own_post(session, user, Thread, thread_id)
     await posting_service.set_post_image(session, user, thread, None)
-    await delete_cases(session, ReportTargetType.THREAD, col(Thread.id) == thread_id)
+    await delete_cases(session, ReportTargetType.THREAD, [thread_id])
     has_other_replies = exists().where(col(Reply.thread_id) == thread_id, col(Reply.author_id) != user.id)
     if await session.scalar(select(has_other_replies)):
         thread.sqlmodel_update(ERASED_THREAD_VALUES)
     else:
-        await delete_cases(session, ReportTargetType.REPLY, col(Reply.thread_id) == thread_id)
+        await reply_service.delete_replies(session, col(Reply.thread_id) == thread_id)
         await session.delete(thread)

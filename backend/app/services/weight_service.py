@@ -14,7 +14,7 @@ from app.models.targets import WeightEntry
 from app.schemas.weight_entries import WeightEntryCreate
 from app.services import target_service
 from app.services.entry_dates import validate_entry_date
-from app.services.user_locks import lock_user
+from app.services.locks import lock_user
 
 RECALCULATION_THRESHOLD_KG = 2
 
