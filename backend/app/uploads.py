@@ -14,6 +14,7 @@ from starlette.requests import ClientDisconnect
 from app.dependencies import CurrentUser, Session
 from app.errors import ApiError, InvalidFieldError
 
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOAD_SCHEMA = {
     "type": "object",
     "required": ["file"],

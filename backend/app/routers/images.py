@@ -1,23 +1,27 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from fastapi.responses import FileResponse
 
 from app.dependencies import AppResources, CurrentUser, Session
 from app.models.images import ImageSize
 from app.responses import create_webp_response
 from app.schemas.images import ImageRead
-from app.services import image_service, image_upload_service
-from app.uploads import UPLOAD_OPENAPI, UploadedFile
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
+from app.services import image_service, image_upload_service, rate_limit_service
+from app.uploads import MULTIPART_OVERHEAD_BYTES, UPLOAD_OPENAPI, UploadedFile
 
 router = APIRouter(prefix="/images", tags=["images"])
+
+
+async def count_upload(user: CurrentUser, session: Session) -> None:
+    """`UploadedFile` commits the count, so a rejected file counts too and encoding holds no connection."""
+    await rate_limit_service.record_attempt(session, image_upload_service.UPLOAD_LIMIT, str(user.id))
 
 
 @router.post(
     "",
     status_code=201,
+    dependencies=[Depends(count_upload)],
     max_body_size=image_upload_service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
     openapi_extra=UPLOAD_OPENAPI,
 )

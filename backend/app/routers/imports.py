@@ -6,10 +6,9 @@ from app.dependencies import CurrentUser, Session
 from app.schemas.imports import ImportSummary
 from app.services import import_service
 from app.transfer.dates import DateOrder
-from app.uploads import UPLOAD_OPENAPI, UploadedFile
+from app.uploads import MULTIPART_OVERHEAD_BYTES, UPLOAD_OPENAPI, UploadedFile
 
 MAX_FILE_BYTES = 20_000_000
-MULTIPART_OVERHEAD_BYTES = 2_000
 
 router = APIRouter(
     prefix="/me/imports", tags=["imports"], max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES

@@ -6,9 +6,9 @@ from app.dependencies import AppResources, CurrentModerator, Session, get_curren
 from app.models.learn import Lesson
 from app.schemas.learn_editing import EditableItem, EditableLesson, ItemOrder, LessonFields
 from app.services import learn_editing_service, lesson_video_service
-from app.uploads import UPLOAD_OPENAPI, UploadedFile
+from app.uploads import MULTIPART_OVERHEAD_BYTES, UPLOAD_OPENAPI, UploadedFile
 
-MAX_UPLOAD_BODY_BYTES = lesson_video_service.MAX_VIDEO_BYTES + 16 * 1024
+MAX_UPLOAD_BODY_BYTES = lesson_video_service.MAX_VIDEO_BYTES + MULTIPART_OVERHEAD_BYTES
 
 router = APIRouter(
     prefix="/moderation", tags=["learn editing"], dependencies=[Depends(get_current_moderator)]

@@ -1,5 +1,6 @@
 """Search over the bundled foods, which each API process holds in memory, and the member's custom foods."""
 
+import asyncio
 from collections.abc import Sequence
 
 from sqlmodel import col, select
@@ -35,7 +36,7 @@ async def load_bundled_food_index(session: AsyncSession) -> FoodIndex:
         .where(col(Food.external_id).is_not(None), col(Food.deleted_at).is_(None))
         .order_by(col(Food.search_rank), col(Food.name))
     )
-    return FoodIndex((await session.exec(statement)).all())
+    return await asyncio.to_thread(FoodIndex, (await session.exec(statement)).all())
 
 
 # The bundled foods change only when a release is seeded, which precedes the restart of the API.

@@ -58,7 +58,6 @@ def encode_image(source: IO[bytes]) -> EncodedImage:
 
 async def create_image(session: AsyncSession, user: User, source: IO[bytes]) -> tuple[Image, EncodedImage]:
     """Commit the row before `save_image_files`: no deletion could find a file that has no row."""
-    await rate_limit_service.record_attempt(session, UPLOAD_LIMIT, str(user.id))
     encoded_image = await asyncio.wrap_future(encoding_executor.submit(encode_image, source))
     image = Image(owner_id=user.id, width=encoded_image.width, height=encoded_image.height)
     session.add(image)

@@ -1,8 +1,11 @@
+from dataclasses import replace
+
 import pytest
 from PIL import ExifTags, Image
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
+from app.services import image_upload_service
 from app.services.image_upload_service import MAX_FILE_BYTES
 from app.tasks.unused_files import delete_unused_files
 from tests.recipe_requests import (
@@ -133,3 +136,12 @@ async def test_upload_whose_commit_fails_leaves_no_file(client, session, integra
         await post_image(client, member, encode_picture())
 
     assert list_stored_files(integrations) == []
+
+
+async def test_rejected_upload_counts_toward_the_rate_limit(client, member, monkeypatch):
+    monkeypatch.setattr(
+        image_upload_service, "UPLOAD_LIMIT", replace(image_upload_service.UPLOAD_LIMIT, max_attempts=1)
+    )
+    await post_image(client, member, b"<svg/>")
+
+    assert (await post_image(client, member, encode_picture())).status_code == 429
