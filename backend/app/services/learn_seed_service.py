@@ -13,6 +13,7 @@ from app.content.learn.specifications import RENDERER_VERSION, CoverDesign, Less
 from app.content.recipe_record import build_slug
 from app.models.learn import Course, Guide, LearnItem, Lesson, RenderJob
 from app.services.content_version_service import update_content_version
+from app.services.file_cleanup_service import schedule_file_deletion
 
 LEARN_ID_NAMESPACE = UUID("3c9a7e52-41d6-4b0f-8a27-d5f0b6e1c384")
 
@@ -96,13 +97,13 @@ def _order_specifications(
 async def _replace_render_jobs(
     session: AsyncSession, specifications: list[LessonScript | CoverDesign]
 ) -> None:
-    """Add the new jobs, and delete those whose file no item uses."""
+    """Add the new jobs, and delete the jobs and files that no item uses."""
     rows = [
         {"storage_key": item.storage_key, "priority": priority, "specification": item.model_dump(mode="json")}
         for priority, item in enumerate(specifications)
     ]
     await session.exec(insert(RenderJob).on_conflict_do_nothing(), params=rows)
     key_columns = [Lesson.video_key, Course.cover_key, Guide.cover_key]
-    await session.exec(
-        delete(RenderJob).where(*(~exists().where(col(key) == RenderJob.storage_key) for key in key_columns))
-    )
+    is_unused = [~exists().where(col(key) == RenderJob.storage_key) for key in key_columns]
+    result = await session.exec(delete(RenderJob).where(*is_unused).returning(col(RenderJob.storage_key)))
+    schedule_file_deletion(session, result.scalars())

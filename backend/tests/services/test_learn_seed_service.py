@@ -1,8 +1,12 @@
+import io
+
 import pytest
 from sqlmodel import delete
 
 from app.content.learn import library
 from app.models.content_versions import ContentVersion
+from app.models.learn import RenderJob
+from app.services.file_cleanup_service import delete_obsolete_files
 from app.services.learn_seed_service import get_bundled_id, seed_learning_content
 from tests.learn_factories import build_guide
 
@@ -52,3 +56,14 @@ async def test_seeding_keeps_the_order(client, moderator, seed_guides):
     await client.put("/moderation/guide-order", json={"ids": ids}, headers=moderator.headers)
 
     assert list(await seed_guides(GUIDES)) == ids
+
+
+async def test_seeding_deletes_a_rendered_file_that_no_item_uses(session, integrations, seed_guides):
+    storage, key = integrations.media_storage, "lessons/previous-release.mp4"
+    storage.save_file(key, io.BytesIO(b"video"))
+    session.add(RenderJob(storage_key=key, priority=0, specification={}, is_complete=True))
+
+    await seed_guides(GUIDES)
+    await delete_obsolete_files(session, storage)
+
+    assert storage.find_file(key) is None
