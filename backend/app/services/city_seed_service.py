@@ -7,8 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.content.city_table import CITY_TABLE_PATH, CityRecord
 from app.models.cities import City
+from app.services.bulk_writes import create_staging_table, open_copy
 from app.services.content_version_service import update_content_version
-from app.services.staging_table import create_staging_table, open_copy
 
 
 async def seed_cities(session: AsyncSession) -> None:

@@ -3,13 +3,13 @@
 from dataclasses import asdict
 from uuid import UUID, uuid5
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
 from app.content.food_table import FOOD_TABLE_PATH, load_food_table
 from app.models.foods import Food
+from app.services.bulk_writes import upsert_rows
 from app.services.content_version_service import update_content_version
 
 FOOD_ID_NAMESPACE = UUID("6f1d2c3e-8b1a-4f57-9d0c-5a7e4b2f9c11")
@@ -31,8 +31,4 @@ async def seed_foods(session: AsyncSession) -> None:
     await session.exec(
         update(Food).where(col(Food.external_id).is_not(None)).values(deleted_at=clock.get_now())
     )
-    statement = insert(Food)
-    upsert = statement.on_conflict_do_update(
-        index_elements=["id"], set_={column: statement.excluded[column] for column in rows[0]}
-    )
-    await session.exec(upsert.execution_options(render_nulls=True), params=rows)
+    await upsert_rows(session, Food, rows)

@@ -2,8 +2,7 @@
 
 from uuid import UUID, uuid5
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import SQLModel, col, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.content.covers.assets import list_artwork_paths
@@ -12,6 +11,7 @@ from app.content.recipe_library import RECIPE_DIRECTORY, RecipeRecord, load_reci
 from app.content.recipe_order import FEATURED_RECIPES_PATH, sort_for_browsing
 from app.models.foods import Food
 from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus
+from app.services.bulk_writes import upsert_rows
 from app.services.content_version_service import update_content_version
 from app.services.recipe_catalogue_service import invalidate_catalogue
 from app.services.recipe_columns import Columns, derive_food_columns, derive_ingredient_columns
@@ -44,14 +44,6 @@ def build_recipe_row(record: RecipeRecord, position: int, foods_by_key: dict[str
         **derive_ingredient_columns(ingredients, record.servings),
         **derive_picture_columns(RecipeOrigin.LIBRARY, recipe_id, cover),
     }
-
-
-async def upsert_rows(session: AsyncSession, table: type[SQLModel], rows: list[Columns]) -> None:
-    statement = insert(table)
-    upsert = statement.on_conflict_do_update(
-        index_elements=["id"], set_={column: statement.excluded[column] for column in rows[0]}
-    )
-    await session.exec(upsert.execution_options(render_nulls=True), params=rows)
 
 
 async def store_library(session: AsyncSession, records: list[RecipeRecord]) -> None:

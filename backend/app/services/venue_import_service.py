@@ -18,7 +18,7 @@ from app.places.extract import ProgressReporter, load_extract
 from app.places.geometry import Position
 from app.places.osm_venue import SkipReason, VenueRecord
 from app.services import venue_city_service
-from app.services.staging_table import create_staging_table, open_copy
+from app.services.bulk_writes import create_staging_table, open_copy
 
 STORED_COLUMNS = ("osm_ref", "name", "lat", "lng", "city_id", "is_closed", "edited_columns")
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, select, tuple_
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import NotFoundError
@@ -16,11 +16,16 @@ from app.schemas.venue_suggestions import VenueSuggestionCreate, VenueSuggestion
 from app.schemas.venues import VenueDraft, VenueWrite
 from app.services import audit_service, posting_service, venue_editing_service, venue_service
 from app.services.audit_service import AuditTarget
-from app.services.paging import decode_cursor, split_page
 from app.services.rate_limit_service import RateLimit
-from app.services.timestamp_paging import SORT_KEY_ADAPTER
+from app.services.row_queries import RowSelect
+from app.services.timestamp_paging import TimestampOrder, fetch_page_rows
 
 SUGGESTION_LIMIT = RateLimit("venue_suggestion", 30, timedelta(hours=1))
+OLDEST_FIRST = TimestampOrder(col(VenueSuggestion.created_at), col(VenueSuggestion.id))
+SELECT_SUGGESTIONS = RowSelect(
+    *(getattr(VenueSuggestion, name) for name in VenueSuggestion.model_fields),
+    col(User.display_name).label("author_name"),
+).join_from(VenueSuggestion, User)
 
 
 class SuggestionNotFoundError(NotFoundError):
@@ -48,27 +53,11 @@ async def count_suggestions(session: AsyncSession) -> int:
 
 
 async def list_suggestions(session: AsyncSession, query: PageQuery) -> Page[VenueSuggestionRead]:
-    sort_columns = (col(VenueSuggestion.created_at), col(VenueSuggestion.id))
-    statement = (
-        select(VenueSuggestion, User.display_name, Venue)
-        .join(User, col(User.id) == VenueSuggestion.author_id)
-        .outerjoin(Venue, col(Venue.id) == VenueSuggestion.venue_id)
-        .order_by(*sort_columns)
-        .limit(query.limit + 1)
-    )
-    if query.cursor is not None:
-        statement = statement.where(tuple_(*sort_columns) > decode_cursor(query.cursor, SORT_KEY_ADAPTER))
-    rows, next_cursor = split_page(
-        (await session.exec(statement)).all(), query.limit, lambda row: (row[0].created_at, row[0].id)
-    )
-    items = [
-        VenueSuggestionRead(
-            **suggestion.model_dump(),
-            author_name=author_name,
-            venue=venue and venue_service.build_summary(venue),
-        )
-        for suggestion, author_name, venue in rows
-    ]
+    statement = OLDEST_FIRST.select_page(SELECT_SUGGESTIONS, has_cursor=query.cursor is not None)
+    rows, next_cursor = await fetch_page_rows(session, statement, {}, query)
+    venues = await session.exec(select(Venue).where(col(Venue.id).in_([row["venue_id"] for row in rows])))
+    summaries = {venue.id: venue_service.build_summary(venue) for venue in venues}
+    items = [VenueSuggestionRead(**row, venue=summaries.get(row["venue_id"])) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 

@@ -1,12 +1,23 @@
-"""Bulk loading. COPY is far faster than INSERT but cannot upsert, so rows pass through a temporary table."""
+"""Bulk loading. COPY is far faster than INSERT but cannot upsert, so its rows go to a staging table."""
 
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
-from typing import cast
+from typing import Any, cast
 
 from psycopg import AsyncConnection, AsyncCopy
 from sqlalchemy import TableClause, column, table
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+
+async def upsert_rows(session: AsyncSession, model: type[SQLModel], rows: list[dict[str, Any]]) -> None:
+    """Insert `rows`, or update those whose id is stored. All rows have the same columns."""
+    statement = insert(model)
+    upsert = statement.on_conflict_do_update(
+        index_elements=["id"], set_={name: statement.excluded[name] for name in rows[0]}
+    )
+    await session.exec(upsert.execution_options(render_nulls=True), params=rows)
 
 
 async def create_staging_table(
