@@ -37,6 +37,7 @@ class Food(SQLModel, table=True):
             unique=True,
             postgresql_where=text("barcode IS NOT NULL"),
         ),
+        Index(None, "key", postgresql_where=text("key IS NOT NULL")),
     )
 
     id: UUID = Field(primary_key=True)

@@ -1,7 +1,7 @@
 import datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -13,7 +13,7 @@ from app.nutrition.diet import Meal
 
 class LogEntry(SQLModel, table=True):
     __tablename__ = "log_entries"
-    __table_args__ = (Index(None, "user_id", "date"),)
+    __table_args__ = (Index(None, "user_id", "date"), CheckConstraint("grams > 0", name="positive_grams"))
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     # Chosen by the phone, and the idempotency key of the create request.

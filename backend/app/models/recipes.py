@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any, NotRequired
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, CheckConstraint, Index
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 from typing_extensions import TypedDict
@@ -42,6 +42,8 @@ class Recipe(SQLModel, table=True):
     __table_args__ = (
         Index(None, "origin", "status", "updated_at", "id"),
         Index(None, "author_id", "updated_at", "id"),
+        CheckConstraint("servings > 0", name="positive_servings"),
+        CheckConstraint("(origin = 'community') = (author_id IS NOT NULL)", name="community_author"),
     )
 
     # Also the id of the food through which the recipe is logged.

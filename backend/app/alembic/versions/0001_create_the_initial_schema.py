@@ -385,6 +385,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_foods")),
         sa.UniqueConstraint("external_id", name=op.f("uq_foods_external_id")),
     )
+    op.create_index(
+        op.f("ix_foods_key"), "foods", ["key"], unique=False, postgresql_where=sa.text("key IS NOT NULL")
+    )
     op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
     op.create_index(
         "ix_foods_owner_id_barcode",
@@ -572,6 +575,7 @@ def upgrade() -> None:
         sa.Column("plan_day_ref", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("grams > 0", name=op.f("ck_log_entries_positive_grams")),
         sa.ForeignKeyConstraint(
             ["food_id"], ["foods.id"], name=op.f("fk_log_entries_food_id"), ondelete="SET NULL"
         ),
@@ -637,6 +641,10 @@ def upgrade() -> None:
         sa.Column("cover_version", sa.String(), nullable=False),
         sa.Column("photo_url", sa.String(), nullable=False),
         sa.Column("thumbnail_url", sa.String(), nullable=False),
+        sa.CheckConstraint(
+            "(origin = 'community') = (author_id IS NOT NULL)", name=op.f("ck_recipes_community_author")
+        ),
+        sa.CheckConstraint("servings > 0", name=op.f("ck_recipes_positive_servings")),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_recipes_author_id"), ondelete="CASCADE"
         ),
@@ -870,6 +878,7 @@ def downgrade() -> None:
         "ix_foods_owner_id_barcode", table_name="foods", postgresql_where=sa.text("barcode IS NOT NULL")
     )
     op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
+    op.drop_index(op.f("ix_foods_key"), table_name="foods", postgresql_where=sa.text("key IS NOT NULL"))
     op.drop_table("foods")
     op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
     op.drop_index(op.f("ix_events_organiser_id"), table_name="events")
