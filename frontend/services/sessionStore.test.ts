@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+
 import { SessionStore } from './sessionStore';
 import { getAccountStorage } from '../storage/accountStorage';
 import { buildUser } from '../tests/factories';
@@ -96,6 +98,24 @@ it('signs out offline', async () => {
   await session.signOut();
 
   expect(await restoreUser()).toBeNull();
+});
+
+it('signs out when the stored token cannot be read', async () => {
+  stubApi({ 'POST /auth/logout': () => null });
+  const readToken = jest.spyOn(tokenStorage, 'readToken').mockRejectedValue(new Error('decryption failed'));
+
+  await session.signOut();
+
+  readToken.mockRestore();
+  expect(await restoreUser()).toBeNull();
+});
+
+it('clears cached photos when the session ends', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
+  await session.endSession();
+
+  expect(clearDiskCache).toHaveBeenCalled();
 });
 
 it('keeps queued writes when the session ends', async () => {

@@ -1,7 +1,8 @@
+import { Image } from 'expo-image';
 import { createStore } from 'zustand/vanilla';
 
 import type { TokenStorage } from './platform';
-import { setSessionToken } from '../api/client';
+import { getSessionToken, setSessionToken } from '../api/client';
 import { type AuthResult, renewToken, revokeToken, type UserRead } from '../api/generated';
 import { removeAccountData, removeServerCopies, writeServerCopy } from '../storage/accountStorage';
 import { deviceStorage } from '../storage/jsonStorage';
@@ -68,12 +69,15 @@ export class SessionStore {
       this.tokenStorage.removeToken(),
       deviceStorage.removeValue(USER_KEY),
       removeServerCopies(user.id),
+      // These caches hold the account's private photos, and serve them without a token.
+      Image.clearDiskCache(),
+      Image.clearMemoryCache(),
     ]);
   }
 
   /** Signs out at once, offline too. A token that could not be revoked is erased and expires by itself. */
   async signOut(): Promise<void> {
-    const auth = (await this.tokenStorage.readToken()) ?? undefined;
+    const auth = getSessionToken() ?? undefined;
     await this.endSession();
     await revokeToken({ auth }).catch((error: unknown) =>
       console.warn('failed to revoke the token', String(error)),
