@@ -5,7 +5,7 @@ import { isRejection } from './errors';
 declare module '@tanstack/react-query' {
   interface Register {
     /** `storageTier` stores a query's data on the phone, for offline use. */
-    queryMeta: { storageTier?: 'essential' | 'cache' };
+    queryMeta: { storageTier?: 'settings' | 'essential' | 'cache' };
   }
 }
 

@@ -1,10 +1,11 @@
-import { getAccountStorage } from './accountStorage';
+import { getAccountStorage, removeServerCopies } from './accountStorage';
 import {
   cachedQueryOptions,
   essentialQueryOptions,
   MAX_CACHED_QUERY_COUNT,
   persistQueries,
   restoreQueries,
+  settingsQueryOptions,
 } from './queryStorage';
 import { createQueryClient } from '../api/queryClient';
 
@@ -35,6 +36,12 @@ it('restores a stored query as stale data', async () => {
     data: 'data',
     isInvalidated: true,
   });
+});
+
+it('restores a query of the settings tier after a sign-out', async () => {
+  await fetchQueries([{ queryKey: ['shoppingList'], ...settingsQueryOptions }]);
+  await removeServerCopies('user-1');
+  expect((await restoreClient()).getQueryData(['shoppingList'])).toBe('data');
 });
 
 it('does not store a query without a tier', async () => {

@@ -3,7 +3,7 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { type AccountStorage, writeServerCopy } from './accountStorage';
 
-const TIERS = ['essential', 'cache'] as const;
+const TIERS = ['settings', 'essential', 'cache'] as const;
 /** The bound of the cache tier. Its queries, such as an opened recipe, are about 5 KB each. */
 export const MAX_CACHED_QUERY_COUNT = 150;
 
@@ -46,5 +46,6 @@ export function persistQueries(queryClient: QueryClient, storage: AccountStorage
 }
 
 /** Spread one of these into a query's options to keep its data on the phone. */
+export const settingsQueryOptions = { gcTime: Infinity, meta: { storageTier: 'settings' } } as const;
 export const essentialQueryOptions = { gcTime: Infinity, meta: { storageTier: 'essential' } } as const;
 export const cachedQueryOptions = { gcTime: Infinity, meta: { storageTier: 'cache' } } as const;
