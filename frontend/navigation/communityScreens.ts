@@ -20,7 +20,11 @@ export const communityScreens = {
   EditThread: EditThreadScreen,
   EditReply: EditReplyScreen,
   PostPhoto: PostPhotoScreen,
-  Channel: ChannelScreen,
+  // Without `getId`, opening another channel would reuse the open screen and its message history.
+  Channel: {
+    screen: ChannelScreen,
+    getId: ({ params }: { params: { channelId?: string } | undefined }) => params?.channelId,
+  },
   Event: EventScreen,
   EventEditor: EventEditorScreen,
   CommunityRules: CommunityRulesScreen,
