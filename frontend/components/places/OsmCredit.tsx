@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useOpenWebsite } from '../../hooks/places/useOpenWebsite';
+import { useOpenWebsite } from '../../hooks/shared/useOpenWebsite';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -5,16 +5,17 @@ import type { EnrolmentRead, PlanMealRead } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
 import { getPlanDayRef } from '../../domain/plans';
 import { useLogActions } from '../../hooks/log/useLogActions';
-import { useSingleFlight } from '../../hooks/log/useSingleFlight';
-import { showToast } from '../../services/feedback';
+import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
+import { useUndoToast } from '../../hooks/shared/useUndoToast';
 import { Button } from '../ui/Button';
 
 type Props = { enrolment: EnrolmentRead; meal: PlanMealRead; date: CalendarDate };
 
 export function LogMealButton({ enrolment, meal, date }: Props): ReactNode {
-  const { t } = useTranslation(['plans', 'common']);
+  const { t } = useTranslation('plans');
   const { logFood, deleteEntry } = useLogActions();
   const runWrite = useSingleFlight();
+  const showUndoToast = useUndoToast();
 
   async function logMeal(): Promise<void> {
     const { servingGrams, per100g } = enrolment.recipes[meal.recipeId];
@@ -26,7 +27,7 @@ export function LogMealButton({ enrolment, meal, date }: Props): ReactNode {
       portion: { name: 'serving', grams: servingGrams },
       planDayRef: getPlanDayRef(enrolment, meal),
     });
-    showToast(t('log.added'), { label: t('common:undo'), onPress: () => runWrite(() => deleteEntry(entry)) });
+    showUndoToast(t('log.added'), () => deleteEntry(entry));
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { useOpenWebsite } from '../../hooks/shared/useOpenWebsite';
 import type { profile } from '../../locales/en/profile';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -22,6 +22,7 @@ type Props = { title: string; names: CreditName[] };
 
 export function CreditsCard({ title, names }: Props): ReactNode {
   const { t } = useTranslation('profile');
+  const openWebsite = useOpenWebsite();
 
   function renderCredit(name: CreditName): ReactNode {
     const url = SOURCE_URLS[name];
@@ -31,7 +32,7 @@ export function CreditsCard({ title, names }: Props): ReactNode {
         title={t(`credits.items.${name}.title`)}
         subtitle={t(`credits.items.${name}.description`)}
         trailing={url ? <Icon name="open-outline" size={18} color="link" /> : undefined}
-        onPress={url ? () => void Linking.openURL(url) : undefined}
+        onPress={url ? () => openWebsite(url) : undefined}
       />
     );
   }

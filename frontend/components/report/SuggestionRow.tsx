@@ -8,10 +8,10 @@ import { getMealForHour } from '../../domain/logDays';
 import { getNutrient, type NutrientCode, scaleAmounts } from '../../domain/nutrients';
 import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
 import { useLogActions } from '../../hooks/log/useLogActions';
-import { useSingleFlight } from '../../hooks/log/useSingleFlight';
+import { useUndoableActions } from '../../hooks/log/useUndoableActions';
 import { useCurrentHour } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { showToast } from '../../services/feedback';
+import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { FoodThumbnail } from '../shared/FoodThumbnail';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -26,10 +26,11 @@ type Props = {
 };
 
 export function SuggestionRow({ suggestion, date, focusCode, isDisabled }: Props): ReactNode {
-  const { t } = useTranslation(['foods', 'common']);
+  const { t } = useTranslation('foods');
   const { formatNutrient, getName } = useFormatter();
   const { formatAmount } = useAmountFormatter();
-  const { logFood, deleteEntry } = useLogActions();
+  const { logFood } = useLogActions();
+  const { announceAddedEntries } = useUndoableActions();
   const runWrite = useSingleFlight();
   const meal = getMealForHour(useCurrentHour());
 
@@ -49,8 +50,7 @@ export function SuggestionRow({ suggestion, date, focusCode, isDisabled }: Props
   }
 
   async function logSuggestion(): Promise<void> {
-    const entry = await logFood({ food, date, meal, ...amount });
-    showToast(t(`addedTo.${meal}`), { label: t('common:undo'), onPress: () => void deleteEntry(entry) });
+    announceAddedEntries([await logFood({ food, date, meal, ...amount })]);
   }
 
   return (

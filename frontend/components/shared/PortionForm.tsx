@@ -11,8 +11,8 @@ import type { CalendarDate } from '../../domain/dates';
 import { scaleAmounts } from '../../domain/nutrients';
 import { type FoodAmount, isValidAmount, MAX_GRAMS } from '../../domain/portions';
 import { useAmountInput } from '../../hooks/log/useAmountInput';
-import { useSingleFlight } from '../../hooks/log/useSingleFlight';
 import { useFormatter } from '../../hooks/shared/useFormatter';
+import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 

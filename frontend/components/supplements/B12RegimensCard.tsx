@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { useOpenWebsite } from '../../hooks/shared/useOpenWebsite';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -18,6 +18,7 @@ const REGIMENS = [
 
 export function B12RegimensCard(): ReactNode {
   const { t } = useTranslation('supplements');
+  const openWebsite = useOpenWebsite();
   return (
     <Card title={t('regimens.title')}>
       <Column>
@@ -38,7 +39,7 @@ export function B12RegimensCard(): ReactNode {
         variant="neutral"
         icon="open-outline"
         label={t('regimens.source')}
-        onPress={() => void Linking.openURL(SOURCE_URL)}
+        onPress={() => openWebsite(SOURCE_URL)}
       />
     </Card>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WeightEntryRead } from '../../api/generated';
 import { useFormatter } from '../../hooks/shared/useFormatter';
+import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { useWeightActions } from '../../hooks/weight/useWeightEntries';
 import { useWeightFormatter } from '../../hooks/weight/useWeightFormatter';
 import { Button } from '../ui/Button';
@@ -20,6 +21,7 @@ export function WeightHistoryCard({ entries }: Props): ReactNode {
   const { formatDate } = useFormatter();
   const formatWeight = useWeightFormatter();
   const { deleteEntry } = useWeightActions();
+  const runWrite = useSingleFlight();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   function renderEntry(entry: WeightEntryRead): ReactNode {
@@ -31,7 +33,7 @@ export function WeightHistoryCard({ entries }: Props): ReactNode {
         variant="muted"
         size={32}
         label={t('weight.delete', { weight, date })}
-        onPress={() => deleteEntry(entry)}
+        onPress={() => runWrite(() => deleteEntry(entry))}
       />
     );
     return <ListRow key={entry.id} title={weight} subtitle={date} action={deleteButton} />;

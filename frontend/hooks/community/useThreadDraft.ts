@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ThreadUpdate } from '../../api/generated';
 import { useAccountData } from '../../context/AccountContext';
+import { showToast } from '../../services/feedback';
 
 const DRAFT_KEY = 'threadDraft';
 
@@ -16,16 +18,18 @@ type ThreadDraft = {
 
 /** The unpublished thread, which stays on the phone through restarts and sign-outs. */
 export function useThreadDraft(): ThreadDraft {
+  const { t } = useTranslation('errors');
   const storage = useAccountData().storage.drafts;
   const [initialDraft, setInitialDraft] = useState<ThreadValues | null>();
 
   useEffect(() => {
-    void storage.readValue<ThreadValues>(DRAFT_KEY).then(setInitialDraft);
+    storage.readValue<ThreadValues>(DRAFT_KEY).then(setInitialDraft, () => setInitialDraft(null));
   }, [storage]);
 
   function saveDraft(values: ThreadValues): void {
     const hasContent = Boolean(values.title || values.body || values.imageUrl);
-    void (hasContent ? storage.writeValue(DRAFT_KEY, values) : storage.removeValue(DRAFT_KEY));
+    const write = hasContent ? storage.writeValue(DRAFT_KEY, values) : storage.removeValue(DRAFT_KEY);
+    write.catch(() => showToast(t('storage_failed')));
   }
 
   function discardDraft(): void {

@@ -32,7 +32,7 @@ export function useImportFlow(): ImportFlow {
   const { createUploadPart, fileExchange } = useServices();
   const queryClient = useQueryClient();
   const [uploadProgress, setUploadProgress] = useState(0);
-  const [isFileTooLarge, setIsFileTooLarge] = useState(false);
+  const [pickErrorCode, setPickErrorCode] = useState<string | null>(null);
 
   const {
     mutate,
@@ -61,12 +61,15 @@ export function useImportFlow(): ImportFlow {
     },
   });
 
+  function showPickError(errorCode: string): void {
+    reset();
+    setPickErrorCode(errorCode);
+  }
+
   async function pickFile(): Promise<void> {
-    const file = await fileExchange.pickFile(CSV_MIME_TYPES);
+    const file = await fileExchange.pickFile(CSV_MIME_TYPES).catch(() => showPickError('unexpected'));
     if (!file) return;
-    const isTooLarge = file.size > MAX_FILE_BYTES;
-    setIsFileTooLarge(isTooLarge);
-    if (isTooLarge) reset();
+    if (file.size > MAX_FILE_BYTES) showPickError('import_too_large');
     else mutate({ file, isPreview: true });
   }
 
@@ -75,7 +78,7 @@ export function useImportFlow(): ImportFlow {
   }
 
   function getStep(): ImportStep {
-    if (!request) return { name: 'start', error: isFileTooLarge ? 'import_too_large' : null };
+    if (!request) return { name: 'start', error: pickErrorCode };
     const { file, isPreview } = request;
     if (isPending) return { name: 'sending', fileName: file.name, isPreview, uploadProgress };
     if (summary) return { name: isPreview ? 'preview' : 'finished', fileName: file.name, summary };

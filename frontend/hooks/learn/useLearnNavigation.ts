@@ -18,7 +18,7 @@ export function useOpenLesson(): (courseId: string, lesson: LessonSummary) => vo
 
 /** Returns a function that follows a Markdown link: recipe:<slug>, nutrient:<code> or a web address. */
 export function useOpenLink(recipes: LinkedRecipe[]): (url: string) => void {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'common']);
   const navigation = useNavigation();
   const today = useToday();
   return (url) => {
@@ -26,7 +26,8 @@ export function useOpenLink(recipes: LinkedRecipe[]): (url: string) => void {
     const code = REPORT_CODES.find((reportCode) => url === `nutrient:${reportCode}`);
     if (recipe) navigation.navigate('RecipeDetail', { recipeId: recipe.id });
     else if (code) navigation.navigate('NutrientDetail', { code, period: 'week', date: today });
-    else if (/^https?:\/\//i.test(url)) void openBrowserAsync(url);
+    else if (/^https?:\/\//i.test(url))
+      openBrowserAsync(url).catch(() => showToast(t('common:websiteFailed')));
     else showToast(t('not_found'));
   };
 }

@@ -1,11 +1,10 @@
 import pick from 'lodash/pick';
 
 import { type EntryEdit, useLogActions } from './useLogActions';
-import { useSingleFlight } from './useSingleFlight';
 import type { LogEntryRead } from '../../api/generated';
 import { i18n } from '../../locales/i18n';
-import { showToast } from '../../services/feedback';
 import { useFormatter } from '../shared/useFormatter';
+import { useUndoToast } from '../shared/useUndoToast';
 
 type UndoableActions = {
   /** `entries` are newly logged for one meal. */
@@ -18,26 +17,24 @@ type UndoableActions = {
 export function useUndoableActions(): UndoableActions {
   const { getName } = useFormatter();
   const { editEntry, deleteEntry, restoreEntry } = useLogActions();
-  const runWrite = useSingleFlight();
-
-  function offerUndo(message: string, undoChange: () => Promise<unknown>): void {
-    showToast(message, { label: i18n.t('undo'), onPress: () => runWrite(undoChange) });
-  }
+  const showUndoToast = useUndoToast();
 
   return {
     announceAddedEntries: (entries) =>
-      offerUndo(i18n.t(`addedTo.${entries[0].meal}`, { ns: 'foods' }), () =>
+      showUndoToast(i18n.t(`addedTo.${entries[0].meal}`, { ns: 'foods' }), () =>
         Promise.all(entries.map(deleteEntry)),
       ),
     editEntryWithUndo: async (entry, edit) => {
       const editedEntry = await editEntry(entry, edit);
-      offerUndo(i18n.t('entry.updated', { ns: 'today', name: getName(editedEntry) }), () =>
+      showUndoToast(i18n.t('entry.updated', { ns: 'today', name: getName(editedEntry) }), () =>
         editEntry(editedEntry, pick(entry, Object.keys(edit))),
       );
     },
     deleteEntryWithUndo: async (entry) => {
       await deleteEntry(entry);
-      offerUndo(i18n.t('entry.deleted', { ns: 'today', name: getName(entry) }), () => restoreEntry(entry));
+      showUndoToast(i18n.t('entry.deleted', { ns: 'today', name: getName(entry) }), () =>
+        restoreEntry(entry),
+      );
     },
   };
 }

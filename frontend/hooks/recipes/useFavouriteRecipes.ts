@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { getRecipeQueryOptions } from './useRecipes';
 import { listFavouriteRecipes, type RecipeSummary } from '../../api/generated';
 import { playSelectionHaptic } from '../../services/feedback';
-import { useSingleFlight } from '../log/useSingleFlight';
+import { useSingleFlight } from '../shared/useSingleFlight';
 import { type SyncedList, useEnqueueWrite, useSyncedList } from '../shared/useWriteQueue';
 
 export const FAVOURITES_LIST_NAME = 'favouriteRecipes';

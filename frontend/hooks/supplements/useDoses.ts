@@ -5,11 +5,11 @@ import type { LogEntryRead, SupplementRead } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
 import { getMealForHour } from '../../domain/logDays';
 import { listDueSupplements } from '../../domain/supplementSchedule';
-import { showToast } from '../../services/feedback';
 import { useLogActions } from '../log/useLogActions';
 import { useLogDays } from '../log/useLogDays';
-import { useSingleFlight } from '../log/useSingleFlight';
 import { useCurrentHour } from '../shared/useClock';
+import { useSingleFlight } from '../shared/useSingleFlight';
+import { useUndoToast } from '../shared/useUndoToast';
 
 type DayDoses = { dueSupplements: SupplementRead[]; loggedDoses: LogEntryRead[] };
 
@@ -30,14 +30,11 @@ export function useDayDoses(date: CalendarDate): DayDoses {
 
 /** Both actions offer Undo. */
 export function useDoseActions(): DoseActions {
-  const { t } = useTranslation(['supplements', 'common']);
+  const { t } = useTranslation('supplements');
   const { logNutrients, deleteEntry, restoreEntry } = useLogActions();
   const runWrite = useSingleFlight();
+  const showUndoToast = useUndoToast();
   const meal = getMealForHour(useCurrentHour());
-
-  function showUndoToast(message: string, undoWrite: () => Promise<void>): void {
-    showToast(message, { label: t('common:undo'), onPress: () => runWrite(undoWrite) });
-  }
 
   return {
     logDose: ({ id, name, nutrients }, date) =>

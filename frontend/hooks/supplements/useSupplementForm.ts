@@ -15,9 +15,9 @@ import {
 } from '../../domain/supplementLabels';
 import { SUPPLEMENT_PRESETS } from '../../domain/supplementPresets';
 import { ISO_WEEKDAYS } from '../../domain/supplementSchedule';
-import { useSingleFlight } from '../log/useSingleFlight';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { useFormatter } from '../shared/useFormatter';
+import { useSingleFlight } from '../shared/useSingleFlight';
 import { useValidatedForm } from '../shared/useValidatedForm';
 
 const NAME_BOUNDS = { min: 1, max: 60 };

@@ -5,7 +5,8 @@ import { v4 as createUuid } from 'uuid';
 import { useWeightFormatter } from './useWeightFormatter';
 import { listWeightEntries, type WeightEntryRead } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
-import { playSaveHaptic, showToast } from '../../services/feedback';
+import { playSaveHaptic } from '../../services/feedback';
+import { useUndoToast } from '../shared/useUndoToast';
 import { type SyncedList, useEnqueueWrite, useSyncedList } from '../shared/useWriteQueue';
 
 export const WEIGHT_LIST_NAME = 'weightEntries';
@@ -23,9 +24,10 @@ type WeightActions = {
 };
 
 export function useWeightActions(): WeightActions {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation('profile');
   const enqueueWrite = useEnqueueWrite();
   const formatWeight = useWeightFormatter();
+  const showUndoToast = useUndoToast();
 
   async function addEntry(date: CalendarDate, kg: number): Promise<void> {
     const body = { id: createUuid(), date, kg };
@@ -47,7 +49,7 @@ export function useWeightActions(): WeightActions {
       change: { listName: WEIGHT_LIST_NAME, itemId: id, item: null },
       label: formatWeight(kg),
     });
-    showToast(t('weight.deleted'), { label: t('common:undo'), onPress: () => void addEntry(date, kg) });
+    showUndoToast(t('weight.deleted'), () => addEntry(date, kg));
   }
 
   return { addEntry, deleteEntry };

@@ -10,6 +10,7 @@ export const common = {
   edit: 'Edit',
   loading: 'Loading',
   openProfile: 'Profile',
+  websiteFailed: 'That page couldn’t be opened.',
   openSettings: 'Open settings',
   retry: 'Retry',
   save: 'Save',

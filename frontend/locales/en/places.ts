@@ -72,7 +72,6 @@ export const places = {
     fromCentre: '{{distance}} from the centre of {{city}}',
     share: 'Share this place',
     shareFailed: 'The place couldn’t be shared.',
-    websiteFailed: 'That page couldn’t be opened.',
   },
   hours: {
     allDay: 'Open 24 hours',

@@ -12,6 +12,7 @@ export const common: typeof english = {
   edit: 'Editar',
   loading: 'Cargando',
   openProfile: 'Perfil',
+  websiteFailed: 'No se ha podido abrir la página.',
   openSettings: 'Abrir ajustes',
   retry: 'Reintentar',
   save: 'Guardar',

@@ -74,7 +74,6 @@ export const places: typeof english = {
     fromCentre: 'A {{distance}} del centro de {{city}}',
     share: 'Compartir este lugar',
     shareFailed: 'No se ha podido compartir el lugar.',
-    websiteFailed: 'No se ha podido abrir la página.',
   },
   hours: {
     allDay: 'Abierto 24 horas',

@@ -16,8 +16,8 @@ import { useConfirmation } from '../../context/ConfirmationContext';
 import { useCustomFoodForm } from '../../hooks/foods/useCustomFoodForm';
 import { useCustomFoodActions } from '../../hooks/foods/useCustomFoods';
 import type { EntrySlot } from '../../hooks/log/useLogActions';
-import { useSingleFlight } from '../../hooks/log/useSingleFlight';
 import { useDiscardGuard } from '../../hooks/shared/useDiscardGuard';
+import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { showToast } from '../../services/feedback';
 
 /** A `food` without an id is new. With a `slot`, saving returns to Add food and opens the Portion sheet. */

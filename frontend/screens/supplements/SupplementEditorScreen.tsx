@@ -10,8 +10,8 @@ import { SupplementFields } from '../../components/supplements/SupplementFields'
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { useConfirmation } from '../../context/ConfirmationContext';
-import { useSingleFlight } from '../../hooks/log/useSingleFlight';
 import { useDiscardGuard } from '../../hooks/shared/useDiscardGuard';
+import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { type SupplementFormSubject, useSupplementForm } from '../../hooks/supplements/useSupplementForm';
 import { useSupplementActions } from '../../hooks/supplements/useSupplements';
 
