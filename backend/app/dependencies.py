@@ -12,7 +12,7 @@ from app.errors import FailedAttemptError, ForbiddenError, SubscriptionRequiredE
 from app.models.accounts import Role, User
 from app.resources import Resources
 from app.security import decode_auth_session_id
-from app.services import auth_session_service
+from app.services.accounts import auth_session_service
 
 bearer_scheme = HTTPBearer(auto_error=False)
 

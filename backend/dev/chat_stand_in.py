@@ -19,9 +19,9 @@ from app.schemas.chat import ChannelRequest, HistoryRequest, MessageCreate, Mess
 from app.schemas.common import Page
 from app.schemas.members import MemberRead
 from app.schemas.reports import ReportCreate
-from app.services.channel_access_service import NotChannelMemberError
-from app.services.message_service import build_history_page
-from app.services.report_service import AUTO_HIDE_REPORT_COUNT
+from app.services.community.channel_access_service import NotChannelMemberError
+from app.services.community.message_service import build_history_page
+from app.services.community.report_service import AUTO_HIDE_REPORT_COUNT
 
 
 class InMemoryChatNamespace(socketio.AsyncNamespace):  # type: ignore[misc]

@@ -10,7 +10,7 @@ from app.nutrition.body_profile import Activity, Goal, Sex
 from app.nutrition.diet import DietType
 from app.schemas.users import ProfileUpdate
 from app.security import hash_password
-from app.services import auth_service, profile_service
+from app.services.accounts import auth_service, profile_service
 
 PASSWORD = "sorrel-dev"
 MEMBER_EMAIL = "member@example.com"

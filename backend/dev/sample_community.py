@@ -22,17 +22,17 @@ from app.schemas.chat import ReadPositionUpdate
 from app.schemas.events import EventCreate
 from app.schemas.forum import ThreadUpdate
 from app.schemas.reports import ReportCreate
-from app.services import (
+from app.services.accounts import operator_service
+from app.services.community import (
     channel_access_service,
     event_service,
-    image_upload_service,
     message_service,
-    operator_service,
     report_service,
     thread_service,
 )
-from app.services.recipe_cover_service import COVER_SIDES, specify_recipe_cover
-from app.services.recipe_ingredient_service import load_ingredients
+from app.services.media import image_upload_service
+from app.services.recipes.recipe_cover_service import COVER_SIDES, specify_recipe_cover
+from app.services.recipes.recipe_ingredient_service import load_ingredients
 from dev.sample_accounts import MEMBER_EMAIL, MODERATOR_EMAIL, SUBSCRIBER_EMAIL
 from dev.settings import DevSettings
 

@@ -13,7 +13,7 @@ from app.models.foods import Food
 from app.nutrition.diet import Meal
 from app.schemas.foods import Portion
 from app.schemas.log_entries import LogEntryCreate
-from app.services import log_service
+from app.services.tracking import log_service
 from dev.sample_accounts import SUBSCRIBER_EMAIL
 
 DAY_COUNT = 30

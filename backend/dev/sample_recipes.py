@@ -10,9 +10,9 @@ from app.content.food_table import load_food_table
 from app.models.recipes import RecipeStatus
 from app.nutrition.diet import DietType
 from app.schemas.recipes import RecipeCreate
-from app.services import recipe_editing_service, recipe_review_service
-from app.services.food_seed_service import get_bundled_food_id
-from app.services.operator_service import get_user_by_email
+from app.services.accounts.operator_service import get_user_by_email
+from app.services.recipes import recipe_editing_service, recipe_review_service
+from app.services.tracking.food_seed_service import get_bundled_food_id
 from dev.sample_accounts import MODERATOR_EMAIL
 
 SAMPLES_PATH = Path(__file__).with_suffix(".yaml")

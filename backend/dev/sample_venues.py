@@ -17,7 +17,7 @@ from app.models.venues import Review, Venue, VenueSuggestion
 from app.places.classification import VenueCategory, VenueDiet
 from app.places.geometry import KM_PER_DEGREE
 from app.schemas.venues import VenueDraft, VenueWrite
-from app.services import city_service, venue_city_service, venue_editing_service, venue_rating_service
+from app.services.places import city_service, venue_city_service, venue_editing_service, venue_rating_service
 from dev.sample_accounts import MEMBER_EMAIL
 
 SAMPLES_PATH = Path(__file__).with_suffix(".yaml")

@@ -18,7 +18,7 @@ from app.models.images import ObsoleteFile
 from app.models.rate_limits import RateLimitCounter
 from app.models.safety import ModerationCase
 from app.resources import Resources
-from app.services.account_deletion_service import delete_account
+from app.services.accounts.account_deletion_service import delete_account
 from app.services.seed_service import seed_content
 from dev.databases import add_database_suffix, create_database_if_absent, drop_database
 from dev.settings import DevSettings

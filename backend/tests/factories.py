@@ -5,8 +5,8 @@ from uuid import uuid4
 from app.models.accounts import AuthSession, Role, User
 from app.schemas.users import ProfileUpdate
 from app.security import encode_token, password_context
-from app.services import profile_service
-from app.services.food_seed_service import get_bundled_food_id
+from app.services.accounts import profile_service
+from app.services.tracking.food_seed_service import get_bundled_food_id
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = password_context.hash(PASSWORD)

@@ -1,4 +1,4 @@
-from app.services.plan_seed_service import get_bundled_plan_id
+from app.services.plans.plan_seed_service import get_bundled_plan_id
 
 FREE_PLAN_ID = str(get_bundled_plan_id("first-vegan-week"))
 PREMIUM_PLAN_ID = str(get_bundled_plan_id("high-protein"))

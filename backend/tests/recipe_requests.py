@@ -3,8 +3,8 @@ import io
 from PIL import Image
 
 from app.content.food_table import load_food_table
-from app.services.food_seed_service import get_bundled_food_id
-from app.services.recipe_seed_service import get_library_recipe_id
+from app.services.recipes.recipe_seed_service import get_library_recipe_id
+from app.services.tracking.food_seed_service import get_bundled_food_id
 from tests.factories import COOKED_LENTILS_ID
 
 LIBRARY_RECIPE_TITLE = "Pasta alla Norma"

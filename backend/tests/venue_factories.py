@@ -5,7 +5,7 @@ import json
 from app.models.venues import Venue
 from app.places.geometry import KM_PER_DEGREE
 from app.schemas.venues import VenueWrite
-from app.services.venue_editing_service import build_columns
+from app.services.places.venue_editing_service import build_columns
 
 BERLIN_ID = 2950159
 BERLIN = {"lat": 52.5244, "lng": 13.4105}

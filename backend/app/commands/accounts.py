@@ -4,7 +4,7 @@ import typer
 
 from app.commands import run_in_transaction
 from app.models.accounts import Role
-from app.services import operator_service
+from app.services.accounts import operator_service
 
 cli = typer.Typer()
 

@@ -4,8 +4,8 @@ from typing import Annotated
 import typer
 
 from app.commands import run_in_transaction
-from app.services import city_seed_service, venue_export_service, venue_import_service
-from app.services.venue_import_service import ImportSummary
+from app.services.places import city_seed_service, venue_export_service, venue_import_service
+from app.services.places.venue_import_service import ImportSummary
 
 cli = typer.Typer()
 

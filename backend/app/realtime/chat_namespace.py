@@ -22,13 +22,8 @@ from app.schemas.chat import (
 from app.schemas.common import Page
 from app.schemas.reports import ReportCreate, ReportRead
 from app.security import decode_auth_session_id
-from app.services import (
-    auth_session_service,
-    channel_access_service,
-    channel_service,
-    message_service,
-    report_service,
-)
+from app.services.accounts import auth_session_service
+from app.services.community import channel_access_service, channel_service, message_service, report_service
 
 
 class ChatNamespace(socketio.AsyncNamespace):  # type: ignore[misc]

@@ -8,7 +8,7 @@ from uuid import UUID
 import socketio
 
 from app.resources import Resources
-from app.services import channel_access_service
+from app.services.community import channel_access_service
 
 NAMESPACE = "/"
 CHANNEL_ROOM_PREFIX = "channel:"

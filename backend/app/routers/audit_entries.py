@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentModerator, Session
 from app.schemas.audit import AuditEntryRead
 from app.schemas.common import Page, PageQuery
-from app.services import audit_service
+from app.services.shared import audit_service
 
 router = APIRouter(prefix="/moderation/audit-entries", tags=["moderation"])
 

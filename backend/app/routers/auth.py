@@ -3,7 +3,7 @@ from fastapi import APIRouter, BackgroundTasks
 from app.dependencies import AppResources, AuthSessionId, ClientAddress, CurrentUser, Session
 from app.schemas.auth import AuthResult, Credentials, EmailConfirmation, GoogleCredentials, Registration
 from app.schemas.users import UserRead
-from app.services import auth_service, auth_session_service, email_code_service
+from app.services.accounts import auth_service, auth_session_service, email_code_service
 from app.tasks import email_codes
 
 router = APIRouter(prefix="/auth", tags=["auth"])

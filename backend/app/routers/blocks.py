@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.members import MemberRead
-from app.services import member_service
+from app.services.community import member_service
 
 router = APIRouter(prefix="/me/blocks", tags=["blocks"])
 

@@ -7,7 +7,7 @@ from app.realtime.broadcaster import Broadcaster
 from app.schemas.chat import ChannelRead
 from app.schemas.cities import CityId
 from app.schemas.reports import VisibilityUpdate
-from app.services import channel_access_service, channel_service, message_service
+from app.services.community import channel_access_service, channel_service, message_service
 
 router = APIRouter(tags=["chat"])
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.cities import CityQuery, CityRead, MemberCityRead, MemberCityUpdate
-from app.services import city_service
+from app.services.places import city_service
 
 router = APIRouter(tags=["cities"])
 

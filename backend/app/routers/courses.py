@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.dependencies import AppResources, CurrentUser, Session
 from app.schemas.learn import CourseRead, CourseSummary
-from app.services import course_service
+from app.services.learn import course_service
 
 router = APIRouter(prefix="/courses", tags=["learn"])
 

@@ -9,7 +9,7 @@ from app.dependencies import AppResources, CurrentUser, Session
 from app.models.images import ImageSize
 from app.models.recipes import RecipeOrigin
 from app.responses import create_webp_response
-from app.services import recipe_cover_service, recipe_service
+from app.services.recipes import recipe_cover_service, recipe_service
 
 router = APIRouter(prefix="/covers", tags=["recipes"])
 

@@ -5,7 +5,7 @@ from pydantic import UUID4
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.custom_foods import CustomFoodRead, CustomFoodWrite
-from app.services import custom_food_service
+from app.services.tracking import custom_food_service
 
 router = APIRouter(prefix="/custom-foods", tags=["custom foods"])
 

@@ -7,7 +7,7 @@ from app.dependencies import CurrentUser, Session
 from app.realtime.broadcaster import Broadcaster
 from app.schemas.common import Page
 from app.schemas.events import EventCreate, EventDetail, EventQuery, EventRead, EventUpdate
-from app.services import event_query_service, event_service
+from app.services.community import event_query_service, event_service
 
 router = APIRouter(prefix="/events", tags=["events"])
 

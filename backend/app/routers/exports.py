@@ -3,7 +3,7 @@ from typing import Any
 from fastapi import APIRouter, Response
 
 from app.dependencies import CurrentUser, Session
-from app.services import export_service
+from app.services.accounts import export_service
 
 router = APIRouter(prefix="/me/export", tags=["exports"])
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.recipes import RecipeSummary
-from app.services import favourite_recipe_service
+from app.services.recipes import favourite_recipe_service
 
 router = APIRouter(prefix="/me/favourite-recipes", tags=["recipes"])
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentSubscriber, Session
 from app.schemas.food_suggestions import FoodSuggestionRead, FoodSuggestionRequest
-from app.services import food_suggestion_service
+from app.services.tracking import food_suggestion_service
 
 router = APIRouter(prefix="/food-suggestions", tags=["food suggestions"])
 

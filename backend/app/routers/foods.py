@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentUser, Session
 from app.schemas.common import Text
 from app.schemas.foods import FoodRead
-from app.services import food_search_service
+from app.services.tracking import food_search_service
 
 router = APIRouter(prefix="/foods", tags=["foods"])
 

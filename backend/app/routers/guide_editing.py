@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 from app.dependencies import CurrentModerator, Session, get_current_moderator
 from app.models.learn import Guide
 from app.schemas.learn_editing import EditableCatalogueItem, EditableGuide, GuideFields, ItemOrder
-from app.services import learn_editing_service
+from app.services.learn import learn_editing_service
 
 router = APIRouter(
     prefix="/moderation", tags=["learn editing"], dependencies=[Depends(get_current_moderator)]

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from app.dependencies import Session, get_current_user
 from app.schemas.learn import GuideRead, GuideSummary
-from app.services import guide_service
+from app.services.learn import guide_service
 
 router = APIRouter(prefix="/guides", tags=["learn"], dependencies=[Depends(get_current_user)])
 

@@ -7,7 +7,8 @@ from app.dependencies import AppResources, CurrentUser, Session
 from app.models.images import ImageSize
 from app.responses import create_webp_response
 from app.schemas.images import ImageRead
-from app.services import image_service, image_upload_service, rate_limit_service
+from app.services.media import image_service, image_upload_service
+from app.services.shared import rate_limit_service
 from app.uploads import MULTIPART_OVERHEAD_BYTES, UPLOAD_OPENAPI, UploadedFile
 
 router = APIRouter(prefix="/images", tags=["images"])

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.imports import ImportSummary
-from app.services import import_service
+from app.services.tracking import import_service
 from app.transfer.dates import DateOrder
 from app.uploads import MULTIPART_OVERHEAD_BYTES, UPLOAD_OPENAPI, UploadedFile
 

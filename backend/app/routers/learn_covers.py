@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse
 from app.content.learn.specifications import COVER_KEY_PREFIX
 from app.dependencies import AppResources
 from app.responses import create_webp_response
-from app.services.learn_catalogue_service import get_media_file
+from app.services.learn.learn_catalogue_service import get_media_file
 
 router = APIRouter(tags=["learn"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 from app.dependencies import AppResources, CurrentModerator, Session, get_current_moderator
 from app.models.learn import Lesson
 from app.schemas.learn_editing import EditableItem, EditableLesson, ItemOrder, LessonFields
-from app.services import learn_editing_service, lesson_video_service
+from app.services.learn import learn_editing_service, lesson_video_service
 from app.uploads import MULTIPART_OVERHEAD_BYTES, UPLOAD_OPENAPI, UploadedFile
 
 MAX_UPLOAD_BODY_BYTES = lesson_video_service.MAX_VIDEO_BYTES + MULTIPART_OVERHEAD_BYTES

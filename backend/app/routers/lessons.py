@@ -6,7 +6,7 @@ from fastapi.responses import FileResponse
 
 from app.dependencies import AppResources, CurrentUser, Session
 from app.schemas.learn import LessonProgressRead, LessonProgressUpdate, LessonRead, VideoUrlQuery
-from app.services import lesson_progress_service, lesson_service
+from app.services.learn import lesson_progress_service, lesson_service
 
 router = APIRouter(tags=["learn"])
 

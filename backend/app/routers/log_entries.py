@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.log_entries import DateRangeQuery, LogEntryCreate, LogEntryRead, LogEntryUpdate
-from app.services import log_service
+from app.services.tracking import log_service
 
 router = APIRouter(prefix="/log-entries", tags=["log entries"])
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.dependencies import AppResources, CurrentUser, Session
 from app.schemas.users import ProfileUpdate, SubscriptionReceipt, UserRead, UserUpdate
-from app.services import account_deletion_service, profile_service
+from app.services.accounts import account_deletion_service, profile_service
 
 router = APIRouter(prefix="/me", tags=["me"])
 

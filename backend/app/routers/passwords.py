@@ -8,7 +8,7 @@ from app.schemas.auth import (
     PasswordResetCode,
     PasswordResetRequest,
 )
-from app.services import auth_session_service, password_service
+from app.services.accounts import auth_session_service, password_service
 from app.tasks import email_codes
 
 router = APIRouter(tags=["passwords"])

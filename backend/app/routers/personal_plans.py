@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path
 
 from app.dependencies import CurrentSubscriber, Session
 from app.schemas.plans import MealAlternative, MealSwap, PlannerOptions, PlanRead
-from app.services import meal_swap_service, personal_plan_service, plan_service
+from app.services.plans import meal_swap_service, personal_plan_service, plan_service
 
 router = APIRouter(prefix="/personal-plans", tags=["plans"])
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentSubscriber, CurrentUser, Session
 from app.schemas.plans import EnrolmentCreate, EnrolmentRead, LatestEnrolment
-from app.services import plan_enrolment_service, plan_state_service
+from app.services.plans import plan_enrolment_service, plan_state_service
 
 router = APIRouter(prefix="/me/plan-enrolment", tags=["plans"])
 

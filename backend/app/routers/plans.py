@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from app.dependencies import CurrentModerator, CurrentUser, Session
 from app.schemas.plans import PlanQuery, PlanRead, PlanSummary, PlanWrite
-from app.services import plan_editing_service, plan_service
+from app.services.plans import plan_editing_service, plan_service
 
 router = APIRouter(tags=["plans"])
 

@@ -8,7 +8,7 @@ from app.dependencies import CurrentUser, Session
 from app.schemas.common import Page
 from app.schemas.foods import FoodRead
 from app.schemas.recipes import RecipeQuery, RecipeSearchQuery
-from app.services import recipe_catalogue_service, recipe_service, recipe_submission_service
+from app.services.recipes import recipe_catalogue_service, recipe_service, recipe_submission_service
 
 router = APIRouter(tags=["recipes"])
 

@@ -12,7 +12,7 @@ from app.schemas.recipes import (
     RecipeRejection,
     RecipeSubmission,
 )
-from app.services import recipe_review_service, recipe_service, recipe_submission_service
+from app.services.recipes import recipe_review_service, recipe_service, recipe_submission_service
 
 router = APIRouter(prefix="/moderation/recipes", tags=["moderation"])
 

@@ -14,7 +14,7 @@ from app.schemas.recipes import (
     RecipeSummary,
     RecipeUpdate,
 )
-from app.services import (
+from app.services.recipes import (
     recipe_catalogue_service,
     recipe_editing_service,
     recipe_service,

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentUser, Session
 from app.schemas.common import Page, PageQuery
 from app.schemas.forum import ReplyCreate, ReplyRead, ReplyUpdate
-from app.services import reply_service
+from app.services.community import reply_service
 
 router = APIRouter(tags=["forum"])
 

@@ -8,7 +8,7 @@ from app.models.safety import ReportTargetType
 from app.realtime.broadcaster import Broadcaster
 from app.schemas.common import Page
 from app.schemas.reports import CaseDetail, CaseQuery, CaseRead, ReportCreate, ReportRead, VisibilityUpdate
-from app.services import moderation_case_service, report_service
+from app.services.community import moderation_case_service, report_service
 
 router = APIRouter(tags=["reports"])
 

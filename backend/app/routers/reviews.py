@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentUser, Session
 from app.schemas.common import Page, PageQuery
 from app.schemas.reviews import ReviewRead, ReviewWrite
-from app.services import review_service
+from app.services.places import review_service
 
 router = APIRouter(prefix="/venues/{venue_id}", tags=["reviews"])
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.supplements import SupplementRead, SupplementWrite
-from app.services import supplement_service
+from app.services.tracking import supplement_service
 
 router = APIRouter(prefix="/me/supplements", tags=["supplements"])
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentModerator, CurrentUser, Session
 from app.schemas.common import Page, PageQuery
 from app.schemas.members import PostingStatus, SuspendedMember, SuspensionCreate
-from app.services import suspension_service
+from app.services.community import suspension_service
 
 router = APIRouter(tags=["suspensions"])
 

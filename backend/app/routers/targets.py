@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.targets import EditableTargetRead, TargetSettings, TargetsRead
-from app.services import target_service
+from app.services.tracking import target_service
 
 router = APIRouter(prefix="/me/targets", tags=["targets"])
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentUser, Session
 from app.schemas.common import Page
 from app.schemas.forum import ThreadCreate, ThreadQuery, ThreadRead, ThreadUpdate
-from app.services import thread_query_service, thread_service
+from app.services.community import thread_query_service, thread_service
 
 router = APIRouter(prefix="/threads", tags=["forum"])
 

@@ -12,8 +12,8 @@ from app.schemas.venue_suggestions import (
     VenueSuggestionRead,
 )
 from app.schemas.venues import VenueSummary, VenueWrite
-from app.services import venue_suggestion_service
-from app.services.venue_service import build_summary
+from app.services.places import venue_suggestion_service
+from app.services.places.venue_service import build_summary
 
 router = APIRouter(tags=["venue suggestions"])
 

@@ -14,8 +14,13 @@ from app.schemas.venues import (
     VenueSummary,
     VenueWrite,
 )
-from app.services import venue_detail_service, venue_editing_service, venue_list_service, venue_map_service
-from app.services.venue_service import build_summary
+from app.services.places import (
+    venue_detail_service,
+    venue_editing_service,
+    venue_list_service,
+    venue_map_service,
+)
+from app.services.places.venue_service import build_summary
 
 router = APIRouter(prefix="/venues", tags=["venues"])
 

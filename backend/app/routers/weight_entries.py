@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from app.dependencies import CurrentUser, Session
 from app.schemas.weight_entries import WeightEntryCreate, WeightEntryRead
-from app.services import weight_service
+from app.services.tracking import weight_service
 
 router = APIRouter(prefix="/me/weight-entries", tags=["weight entries"])
 

@@ -1,14 +1,11 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.services import (
-    city_seed_service,
-    community_seed_service,
-    food_seed_service,
-    learn_seed_service,
-    plan_seed_service,
-    recipe_seed_service,
-    venue_seed_service,
-)
+from app.services.community import community_seed_service
+from app.services.learn import learn_seed_service
+from app.services.places import city_seed_service, venue_seed_service
+from app.services.plans import plan_seed_service
+from app.services.recipes import recipe_seed_service
+from app.services.tracking import food_seed_service
 from app.settings import Settings
 
 

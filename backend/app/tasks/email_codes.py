@@ -3,7 +3,7 @@ from datetime import timedelta
 
 from app.integrations.mail import MailDeliveryError
 from app.resources import Resources
-from app.services import email_code_service
+from app.services.accounts import email_code_service
 from app.tasks import PeriodicTask
 
 logger = logging.getLogger(__name__)

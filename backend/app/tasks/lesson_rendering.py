@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from app.resources import Resources
-from app.services import render_job_service
+from app.services.learn import render_job_service
 from app.tasks import PeriodicTask
 
 # After this time the task goes to the back of the queue, so that e-mails are sent even by a single process.

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from app.resources import Resources
-from app.services import file_cleanup_service, image_service
+from app.services.media import file_cleanup_service, image_service
 from app.tasks import PeriodicTask
 
 

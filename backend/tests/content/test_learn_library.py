@@ -5,8 +5,8 @@ from app.content.learn import LEARN_DIRECTORY, picture_layouts
 from app.content.learn.library import load_courses, load_guides
 from app.content.learn.video import draw_scene
 from app.models.learn import LearnCategory
-from app.services.guide_service import list_broken_links
-from app.services.learn_catalogue_service import list_linked_recipes
+from app.services.learn.guide_service import list_broken_links
+from app.services.learn.learn_catalogue_service import list_linked_recipes
 
 COURSES = load_courses()
 GUIDES = load_guides()

@@ -10,9 +10,9 @@ from sqlmodel import func, select
 from app.models.venues import Venue
 from app.places.osm_venue import SkipReason
 from app.places.overpass_file import InvalidExtractError
-from app.services.venue_export_service import export_venues
-from app.services.venue_import_service import import_venues
-from app.services.venue_seed_service import seed_venues
+from app.services.places.venue_export_service import export_venues
+from app.services.places.venue_import_service import import_venues
+from app.services.places.venue_seed_service import seed_venues
 from tests.venue_factories import (
     BERLIN,
     build_element,

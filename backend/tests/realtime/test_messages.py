@@ -2,7 +2,7 @@ import asyncio
 from dataclasses import replace
 from uuid import uuid4
 
-from app.services import posting_service
+from app.services.community import posting_service
 from tests.community_factories import (
     create_accounts,
     get_json,

@@ -3,7 +3,7 @@ import json
 
 import pytest
 
-from app.services.auth_service import SIGN_IN_LIMIT, find_user_by_email
+from app.services.accounts.auth_service import SIGN_IN_LIMIT, find_user_by_email
 from tests.account_requests import (
     EMAIL,
     get_error,

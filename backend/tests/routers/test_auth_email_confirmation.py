@@ -2,7 +2,7 @@ import pytest
 from sqlmodel import select
 
 from app.models.accounts import EmailCode
-from app.services.email_code_service import CODE_REQUEST_LIMIT, MAX_FAILED_ATTEMPTS
+from app.services.accounts.email_code_service import CODE_REQUEST_LIMIT, MAX_FAILED_ATTEMPTS
 from tests.account_requests import get_error, get_wrong_code, receive_code, register_user
 
 

@@ -1,5 +1,5 @@
 from app.models.chat import ChannelTopic
-from app.services.community_seed_service import seed_channels
+from app.services.community.community_seed_service import seed_channels
 from tests.community_factories import BERLIN_ID, create_event, get_json, put_rsvp
 
 

@@ -4,7 +4,7 @@ from unittest.mock import AsyncMock
 import pytest
 
 from app.models.recipes import Recipe
-from app.services import recipe_cover_service
+from app.services.recipes import recipe_cover_service
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
     build_ingredient,

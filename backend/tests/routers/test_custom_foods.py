@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from app.services import custom_food_service
+from app.services.tracking import custom_food_service
 from tests.factories import COOKED_LENTILS_ID, build_log_entry, create_account
 
 FOOD_ID = "0b6f6c1e-5f0a-4d53-9a55-3f1c2b7d8e90"

@@ -5,7 +5,7 @@ import pytest
 from sqlmodel import SQLModel
 
 from app.models.accounts import User
-from app.services.export_service import OWNER_COLUMNS
+from app.services.accounts.export_service import OWNER_COLUMNS
 from tests.factories import PASSWORD_HASH, build_log_entry
 
 DATES = ["2026-12-01", "2026-12-02", "2026-12-03"]

@@ -1,6 +1,6 @@
 import asyncio
 
-from app.services import favourite_recipe_service
+from app.services.recipes import favourite_recipe_service
 from tests.factories import create_account
 from tests.recipe_requests import LIBRARY_RECIPE_ID, create_approved_recipe, get_recipe, put_recipe
 

@@ -5,8 +5,8 @@ from PIL import ExifTags, Image
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
-from app.services import image_upload_service
-from app.services.image_upload_service import MAX_FILE_BYTES
+from app.services.media import image_upload_service
+from app.services.media.image_upload_service import MAX_FILE_BYTES
 from app.tasks.unused_files import delete_unused_files
 from tests.recipe_requests import (
     create_recipe,

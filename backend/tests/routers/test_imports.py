@@ -3,7 +3,7 @@ from pathlib import Path
 import pytest
 
 from app.errors import ConflictError
-from app.services import import_service
+from app.services.tracking import import_service
 
 FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures" / "imports"
 SERVINGS = (FIXTURE_DIRECTORY / "servings.csv").read_bytes()

@@ -3,7 +3,7 @@ import io
 import av
 import pytest
 
-from app.services.file_cleanup_service import delete_obsolete_files
+from app.services.media.file_cleanup_service import delete_obsolete_files
 from tests.learn_factories import create_lessons, encode_video
 
 

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from app.services.learn_seed_service import get_bundled_id
+from app.services.learn.learn_seed_service import get_bundled_id
 from tests.factories import create_account
 
 FREE_LESSON_ID = get_bundled_id("courses/b12-made-simple/choose-your-routine")

@@ -2,7 +2,7 @@ import httpx
 import pytest
 
 from app.models.learn import Course
-from app.services.learn_seed_service import get_bundled_id
+from app.services.learn.learn_seed_service import get_bundled_id
 from tests.learn_factories import VIDEO_BYTES, create_lessons
 
 

@@ -3,8 +3,8 @@ import asyncio
 import pytest
 
 from app.resources import Resources
-from app.services.auth_service import SIGN_IN_LIMIT
-from app.services.email_code_service import CODE_REQUEST_LIMIT, MAX_FAILED_ATTEMPTS
+from app.services.accounts.auth_service import SIGN_IN_LIMIT
+from app.services.accounts.email_code_service import CODE_REQUEST_LIMIT, MAX_FAILED_ATTEMPTS
 from tests.account_requests import (
     get_error,
     get_invalid_fields,

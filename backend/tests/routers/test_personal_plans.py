@@ -5,7 +5,7 @@ from sqlmodel import col, select
 
 from app.models.recipes import Recipe
 from app.models.supplements import Supplement
-from app.services.recipe_ingredient_service import load_foods
+from app.services.recipes.recipe_ingredient_service import load_foods
 from tests.factories import COOKED_LENTILS_ID, PROFILE, create_account
 from tests.plan_factories import FREE_PLAN_ID, get_enrolment, get_plan, list_day_kcal, start_plan
 from tests.recipe_requests import create_recipe

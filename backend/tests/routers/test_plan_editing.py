@@ -5,7 +5,7 @@ from sqlmodel import select
 
 from app.content.plan_library import load_plan_library
 from app.models.audit import AuditEntry
-from app.services.plan_seed_service import store_plans
+from app.services.plans.plan_seed_service import store_plans
 from tests.plan_factories import FREE_PLAN_ID, get_enrolment, get_plan, start_plan
 
 NEW_PLAN_ID = str(uuid4())

@@ -3,7 +3,7 @@ from uuid import UUID
 import pytest
 
 from app.models.recipes import Recipe, RecipeStatus
-from app.services.plan_seed_service import get_bundled_plan_id
+from app.services.plans.plan_seed_service import get_bundled_plan_id
 from tests.factories import create_account
 from tests.plan_factories import FREE_PLAN_ID, PREMIUM_PLAN_ID, get_plan, list_day_kcal, list_days
 

@@ -8,7 +8,8 @@ from sqlmodel import select
 from app.models.audit import AuditEntry
 from app.models.safety import Report
 from app.models.venues import Review, Venue
-from app.services import report_service, venue_rating_service
+from app.services.community import report_service
+from app.services.places import venue_rating_service
 from tests.community_factories import (
     THREAD,
     create_accounts,

@@ -6,7 +6,7 @@ from sqlmodel import delete, select
 
 from app.models.safety import ModerationCase
 from app.models.venues import Review, Venue
-from app.services import review_service
+from app.services.places import review_service
 from tests.factories import create_account
 from tests.venue_factories import create_venue, get_venue, save_review
 

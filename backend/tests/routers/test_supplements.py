@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from app.services import supplement_service
-from app.services.supplement_service import MAX_SUPPLEMENT_COUNT
+from app.services.tracking import supplement_service
+from app.services.tracking.supplement_service import MAX_SUPPLEMENT_COUNT
 from tests.factories import build_log_entry, create_account
 
 SUPPLEMENT_ID = "0b0e6c0e-5d0a-4f55-9d0c-3a5a1c7e2f10"

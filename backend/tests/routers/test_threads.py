@@ -3,9 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from app.services import thread_query_service
-from app.services.posting_service import POST_LIMIT
-from app.services.rate_limit_service import record_attempt
+from app.services.community import thread_query_service
+from app.services.community.posting_service import POST_LIMIT
+from app.services.shared.rate_limit_service import record_attempt
 from tests.community_factories import (
     THREAD,
     create_reply,

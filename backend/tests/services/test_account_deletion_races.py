@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import text
 
 from app.schemas.forum import ThreadCreate
-from app.services import event_service, thread_service
+from app.services.community import event_service, thread_service
 from tests.community_factories import THREAD, create_event, get_json
 
 TIMEOUT_SECONDS = 30

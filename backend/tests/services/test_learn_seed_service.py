@@ -6,8 +6,8 @@ from sqlmodel import delete
 from app.content.learn import library
 from app.models.content_versions import ContentVersion
 from app.models.learn import RenderJob
-from app.services.file_cleanup_service import delete_obsolete_files
-from app.services.learn_seed_service import get_bundled_id, seed_learning_content
+from app.services.learn.learn_seed_service import get_bundled_id, seed_learning_content
+from app.services.media.file_cleanup_service import delete_obsolete_files
 from tests.learn_factories import build_guide
 
 GUIDES = library.load_guides()

@@ -3,7 +3,7 @@ from unittest.mock import Mock
 import pytest
 
 from app.content.recipe_library import RECIPE_DIRECTORY, load_recipe_library
-from app.services import recipe_seed_service
+from app.services.recipes import recipe_seed_service
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
     LIBRARY_RECIPE_TITLE,

@@ -12,7 +12,7 @@ import httpx
 from app.models.accounts import Role
 from app.resources import Resources
 from app.schemas.chat import MessageCreate
-from app.services import message_service
+from app.services.community import message_service
 from tests import learn_factories
 from tests.community_factories import BERLIN_ID, THREAD, build_event
 from tests.factories import Account, build_log_entry, create_account

@@ -17,8 +17,8 @@ from app.database import connect_database
 from app.integrations.task_queue import CeleryTaskQueue, create_celery_app
 from app.models.accounts import EmailCode, EmailCodePurpose
 from app.models.learn import RenderJob
-from app.services import email_code_service
-from app.services.render_job_service import list_pending_keys
+from app.services.accounts import email_code_service
+from app.services.learn.render_job_service import list_pending_keys
 from app.settings import BACKEND_DIRECTORY
 from app.tasks import email_codes
 from dev.databases import drop_database

@@ -3,8 +3,8 @@ from sqlmodel import select
 
 from app.content.learn.library import load_courses
 from app.models.learn import Lesson
-from app.services import render_job_service
-from app.services.render_job_service import acquire_render_lock, list_pending_keys
+from app.services.learn import render_job_service
+from app.services.learn.render_job_service import acquire_render_lock, list_pending_keys
 from app.tasks import lesson_rendering
 from app.tasks.lesson_rendering import render_lesson_media
 

@@ -1,0 +1,1 @@
+"""Sign-in, profiles, and the export and deletion of an account."""

@@ -1,0 +1,1 @@
+"""The forum, chat and events, and their moderation."""

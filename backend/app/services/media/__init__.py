@@ -1,0 +1,1 @@
+"""Uploaded images, and the deletion of stored files."""

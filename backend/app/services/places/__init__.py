@@ -1,0 +1,1 @@
+"""Cities, venues and reviews."""

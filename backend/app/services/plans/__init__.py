@@ -1,0 +1,1 @@
+"""Ready-made and personal plans, enrolments and shopping lists."""

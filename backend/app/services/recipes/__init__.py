@@ -1,0 +1,1 @@
+"""The library, members' recipes and their review."""

@@ -1,0 +1,1 @@
+"""Helpers that several areas use. They import no area."""

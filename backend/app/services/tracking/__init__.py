@@ -1,0 +1,1 @@
+"""Foods, the log, supplements, weights and targets."""

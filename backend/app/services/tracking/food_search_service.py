@@ -1,0 +1,55 @@
+"""Search over the bundled foods, which each API process holds in memory, and the member's custom foods."""
+
+import asyncio
+from collections.abc import Sequence
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.models.accounts import User
+from app.models.foods import Food
+from app.schemas.foods import FoodRead
+from app.search.food_documents import build_food_document
+from app.search.text_index import TextIndex
+from app.services.shared.process_cache import ProcessCache
+from app.services.tracking import custom_food_service
+
+
+class FoodIndex:
+    def __init__(self, foods: Sequence[Food]) -> None:
+        self.foods = [FoodRead.model_validate(food) for food in foods]
+        self.common_foods = [self.foods[index] for index, food in enumerate(foods) if food.key is not None]
+        self.text_index = TextIndex(
+            [
+                build_food_document(food.name, food.name_es, food.aliases, food.description, food.search_rank)
+                for food in foods
+            ]
+        )
+
+    def search_foods(self, query: str, limit: int) -> list[FoodRead]:
+        return [self.foods[index] for index in self.text_index.search(query, limit)]
+
+
+async def load_bundled_food_index(session: AsyncSession) -> FoodIndex:
+    statement = (
+        select(Food)
+        .where(col(Food.external_id).is_not(None), col(Food.deleted_at).is_(None))
+        .order_by(col(Food.search_rank), col(Food.name))
+    )
+    return await asyncio.to_thread(FoodIndex, (await session.exec(statement)).all())
+
+
+# The bundled foods change only when a release is seeded, which precedes the restart of the API.
+bundled_food_index = ProcessCache(load_bundled_food_index)
+
+
+async def search_foods(session: AsyncSession, user: User, query: str, limit: int) -> list[FoodRead]:
+    """Return the matching custom foods of `user`, then the best matching bundled foods."""
+    custom_foods = await custom_food_service.search_custom_foods(session, user, query, limit)
+    index = await bundled_food_index.get_value(session)
+    bundled_foods = index.search_foods(query, limit - len(custom_foods))
+    return [*map(FoodRead.model_validate, custom_foods), *bundled_foods]
+
+
+async def list_common_foods(session: AsyncSession) -> list[FoodRead]:
+    return (await bundled_food_index.get_value(session)).common_foods
