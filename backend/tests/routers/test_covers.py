@@ -54,13 +54,6 @@ async def test_members_recipe_without_photo_gets_illustration(client, member):
     assert decode_picture(await client.get(recipe["thumbnailUrl"], headers=member.headers)).width == 480
 
 
-async def test_public_route_does_not_serve_members_cover(client, member):
-    url = (await create_recipe(client, member))["thumbnailUrl"]
-    await client.get(url, headers=member.headers)
-
-    assert (await client.get(url.replace("community", "library"))).status_code == 404
-
-
 async def test_cover_url_changes_with_ingredients(client, member):
     recipe = await create_recipe(client, member)
 

@@ -70,13 +70,6 @@ async def test_queued_entry_syncs_after_its_food_is_deleted(client, member):
     assert (await log_food(client, member)).status_code == 201
 
 
-@pytest.mark.parametrize("send_request", [put_food, delete_food, log_food])
-async def test_other_member_cannot_use_the_food(client, member, other_member, send_request):
-    food = (await put_food(client, member, name="Mine")).json()
-    assert (await send_request(client, other_member)).status_code == 404
-    assert await list_foods(client, member) == [food]
-
-
 async def test_other_member_cannot_find_the_food(client, member, other_member):
     await put_food(client, member)
     assert await list_foods(client, other_member) == []

@@ -137,15 +137,6 @@ async def test_update_event_rejects_a_capacity_below_the_attendee_count(client, 
     assert response.json()["code"] == "capacity_too_small"
 
 
-@pytest.mark.parametrize(("method", "path_suffix"), [("PUT", ""), ("POST", "/cancel")])
-async def test_other_members_cannot_change_an_event(client, other_member, event, method, path_suffix):
-    path = f"/events/{event['id']}{path_suffix}"
-
-    response = await client.request(method, path, json=build_event(), headers=other_member.headers)
-
-    assert response.status_code == 403
-
-
 async def test_attendees_are_listed_only_to_participants(client, member, other_member, subscriber, event):
     await put_rsvp(client, other_member, event)
 

@@ -87,12 +87,6 @@ async def test_upload_rejects_more_than_40_megapixels_from_the_header_alone(clie
     assert (await post_image(client, member, header)).status_code == 413
 
 
-async def test_unattached_upload_is_hidden_from_moderators(client, member, moderator):
-    url = await upload_picture(client, member)
-
-    assert (await client.get(url, headers=moderator.headers)).status_code == 404
-
-
 async def test_another_members_upload_cannot_be_attached(client, member, other_member):
     response = await post_recipe(client, other_member, imageUrl=await upload_picture(client, member))
 

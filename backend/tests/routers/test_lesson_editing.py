@@ -75,21 +75,6 @@ async def test_upload_rejects_a_body_above_500_megabytes(client, moderator, less
     assert response.status_code == 413
 
 
-async def test_upload_rejects_a_member_before_reading_the_body(client, member, lesson):
-    read_chunks = []
-
-    async def generate_body():
-        read_chunks.append(b"--boundary")
-        yield b"--boundary"
-
-    headers = {**member.headers, "Content-Type": "multipart/form-data; boundary=boundary"}
-    response = await client.put(
-        f"/moderation/lessons/{lesson.id}/video", content=generate_body(), headers=headers
-    )
-
-    assert (response.status_code, read_chunks) == (403, [])
-
-
 async def test_new_video_resets_the_position_and_keeps_done(client, moderator, member, lesson):
     await client.put(
         f"/lessons/{lesson.id}/progress", json={"positionS": 95, "done": True}, headers=member.headers

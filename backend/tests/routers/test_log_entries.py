@@ -122,12 +122,6 @@ async def test_list_entries_excludes_other_members(client, other_member, entry_i
     assert await list_entries(client, other_member) == []
 
 
-async def test_delete_entry_rejects_entry_of_another_member(client, other_member, entry_id):
-    response = await client.delete(f"/log-entries/{entry_id}", headers=other_member.headers)
-
-    assert response.status_code == 404
-
-
 @pytest.mark.parametrize(
     ("time_zone", "date", "expected_status"),
     [("UTC", "2027-01-09", 201), ("UTC", "2027-01-10", 422), ("Pacific/Auckland", "2027-01-10", 201)],

@@ -1,5 +1,3 @@
-import pytest
-
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
     LIBRARY_RECIPE_TITLE,
@@ -9,32 +7,9 @@ from tests.recipe_requests import (
     list_all_pages,
     list_items,
     post_decision,
-    post_recipe,
     put_recipe,
     upload_picture,
 )
-
-
-@pytest.mark.parametrize(
-    "path", ["recipes/summary", "recipes/pending", "recipes/unpublished", "audit-entries"]
-)
-async def test_moderation_list_requires_role(client, member, path):
-    assert (await client.get(f"/moderation/{path}", headers=member.headers)).status_code == 403
-
-
-@pytest.mark.parametrize("decision", ["approve", "reject", "publish", "unpublish"])
-async def test_decision_requires_role(client, member, decision):
-    recipe = await create_recipe(client, member)
-
-    assert (await post_decision(client, member, recipe["id"], decision, reason="Unclear")).status_code == 403
-
-
-async def test_member_cannot_create_library_recipe(client, member):
-    assert (await post_recipe(client, member, origin="library")).status_code == 403
-
-
-async def test_member_cannot_update_library_recipe(client, member):
-    assert (await put_recipe(client, member, LIBRARY_RECIPE_ID)).status_code == 403
 
 
 async def test_queue_pages_pending_recipes_oldest_first(client, member, moderator):

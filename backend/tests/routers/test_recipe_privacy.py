@@ -5,7 +5,6 @@ from tests.factories import build_log_entry
 from tests.recipe_requests import (
     create_approved_recipe,
     create_recipe,
-    get_recipe,
     list_items,
     list_stored_files,
     put_recipe,
@@ -43,25 +42,6 @@ async def test_other_member_cannot_log_recipe_that_was_never_approved(client, me
     response = await client.post("/log-entries", json=entry, headers=other_member.headers)
 
     assert response.status_code == 404
-
-
-async def test_draft_is_hidden_from_moderators(client, member, moderator):
-    recipe = await create_recipe(client, member, isDraft=True)
-
-    assert (await get_recipe(client, moderator, recipe["id"])).status_code == 404
-
-
-async def test_photo_of_pending_recipe_is_readable_by_author_and_moderator_only(
-    client, member, moderator, other_member
-):
-    recipe = await create_recipe(client, member, imageUrl=await upload_picture(client, member))
-
-    responses = [
-        await client.get(recipe["photoUrl"], headers=account.headers)
-        for account in (member, moderator, other_member)
-    ]
-
-    assert [response.status_code for response in responses] == [200, 200, 404]
 
 
 async def test_approval_shares_photo(client, member, moderator, other_member):

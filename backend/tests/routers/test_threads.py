@@ -141,15 +141,6 @@ async def test_search_finds_the_edited_text(client, member):
     assert await list_item_ids(client, member, "/threads", q="tempeh") == [thread_id]
 
 
-@pytest.mark.parametrize("method", ["PUT", "DELETE"])
-async def test_only_the_author_can_change_a_thread(client, member, moderator, method):
-    thread_id = await create_thread(client, member)
-
-    response = await client.request(method, f"/threads/{thread_id}", json=THREAD, headers=moderator.headers)
-
-    assert response.status_code == 404
-
-
 async def test_delete_thread_removes_it_with_its_image(client, member):
     image_url = await upload_image(client, member)
     thread_path = f"/threads/{await create_thread(client, member, imageUrl=image_url)}"

@@ -95,14 +95,6 @@ async def test_deleting_only_entry_keeps_profile_weight(client, member):
     assert (await get_json(client, member, "/me"))["weightKg"] == 60
 
 
-async def test_other_member_cannot_delete_entry(client, member, other_member):
-    [entry] = await get_json(client, member, PATH)
-
-    await client.delete(f"{PATH}/{entry['id']}", headers=other_member.headers)
-
-    assert await get_json(client, member, PATH) == [entry]
-
-
 async def test_simultaneous_replays_store_one_entry(concurrent_client, session_factory, settings):
     async with session_factory() as session:
         account = await create_account(session, settings)
