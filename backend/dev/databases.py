@@ -6,6 +6,8 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
+from app.migrations import migrate_database
+
 
 def get_database_name(database_url: str) -> str:
     return str(make_url(database_url).database)
@@ -37,3 +39,10 @@ def drop_database(database_url: str) -> None:
     name = get_database_name(database_url)
     with connect_maintenance_database(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
+def recreate_database(database_url: str) -> None:
+    """Replace the database with an empty one that has the current schema."""
+    drop_database(database_url)
+    create_database_if_absent(database_url)
+    migrate_database(database_url)

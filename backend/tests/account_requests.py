@@ -23,10 +23,6 @@ async def put_profile(client, account, **fields):
     return await client.put("/me/profile", json={**PROFILE, **fields}, headers=account.headers)
 
 
-async def get_json(client, account, path):
-    return (await client.get(path, headers=account.headers)).raise_for_status().json()
-
-
 async def receive_code(resources):
     """Run the worker's task, and return the code of the latest message."""
     await send_pending_email_codes(resources)
@@ -35,12 +31,3 @@ async def receive_code(resources):
 
 def get_wrong_code(code):
     return "000001" if code == "000000" else "000000"
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 422
-    return list(response.json()["fields"])

@@ -1,30 +1,11 @@
-import io
 from datetime import timedelta
 
-from PIL import Image
-
 from app import clock
-from tests.factories import create_account
+from tests.api_requests import post_json
+from tests.venue_factories import BERLIN_ID
 
-BERLIN_ID = 2950159
 MADRID_ID = 3117735
 THREAD = {"category": "questions", "title": "Which tofu for frying?", "body": "Mine always sticks."}
-
-
-async def create_accounts(session, settings, count):
-    return [await create_account(session, settings, profile=None) for _ in range(count)]
-
-
-async def get_json(client, account, path, **params):
-    return (await client.get(path, params=params, headers=account.headers)).raise_for_status().json()
-
-
-async def post_json(client, account, path, body):
-    return (await client.post(path, json=body, headers=account.headers)).raise_for_status().json()
-
-
-async def list_item_ids(client, account, path, **params):
-    return [item["id"] for item in (await get_json(client, account, path, **params))["items"]]
 
 
 async def create_thread(client, account, **fields):
@@ -76,10 +57,3 @@ async def suspend_account(client, moderator, account):
         f"/moderation/suspensions/{account.user.id}", json=body, headers=moderator.headers
     )
     response.raise_for_status()
-
-
-async def upload_image(client, account):
-    file = io.BytesIO()
-    Image.new("RGB", (8, 8)).save(file, "PNG")
-    response = await client.post("/images", files={"file": file.getvalue()}, headers=account.headers)
-    return response.json()["url"]

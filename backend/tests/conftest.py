@@ -11,7 +11,6 @@ from app.application import create_app
 from app.database import connect_database
 from app.integrations import Integrations
 from app.integrations.media_storage import FileSystemMediaStorage
-from app.migrations import migrate_database
 from app.models.accounts import Role, User
 from app.models.audit import AuditEntry
 from app.models.images import ObsoleteFile
@@ -20,7 +19,7 @@ from app.models.safety import ModerationCase
 from app.resources import Resources
 from app.services.accounts.account_deletion_service import delete_account
 from app.services.seed_service import seed_content
-from dev.databases import add_database_suffix, create_database_if_absent, drop_database
+from dev.databases import add_database_suffix, recreate_database
 from dev.settings import DevSettings
 from dev.stand_ins import SandboxGoogleVerifier, SandboxReceiptVerifier
 from tests.doubles import FixedClock, RecordingMailer, RecordingTaskQueue
@@ -51,9 +50,7 @@ def settings():
 @pytest.fixture(scope="session")
 async def session_factory(settings):
     """Sessions on a newly migrated and seeded database. They really commit."""
-    drop_database(settings.database_url)
-    create_database_if_absent(settings.database_url)
-    migrate_database(settings.database_url)
+    recreate_database(settings.database_url)
     async with connect_database(settings) as session_factory:
         async with session_factory.begin() as session:
             await seed_content(session, settings)
@@ -118,6 +115,12 @@ def fixed_clock(monkeypatch):
 @pytest.fixture
 async def member(session, settings):
     return await create_account(session, settings)
+
+
+@pytest.fixture
+async def committed_member(concurrent_client, session_factory, settings):
+    async with session_factory() as session:
+        return await create_account(session, settings)
 
 
 @pytest.fixture

@@ -59,6 +59,10 @@ async def create_account(
     return Account(user, encode_token(settings, user.id, auth_session.id, DISTANT_EXPIRY))
 
 
+async def create_accounts(session, settings, count):
+    return [await create_account(session, settings, profile=None) for _ in range(count)]
+
+
 def build_log_entry(**fields):
     return {
         "id": str(uuid4()),

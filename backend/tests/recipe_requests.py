@@ -72,16 +72,6 @@ async def list_items(client, account, path="/recipes", **params):
     return (await client.get(path, params=params, headers=account.headers)).json()["items"]
 
 
-async def list_all_pages(client, account, path="/recipes", **params):
-    items = []
-    while True:
-        page = (await client.get(path, params=params, headers=account.headers)).json()
-        items += page["items"]
-        if page["nextCursor"] is None:
-            return items
-        params["cursor"] = page["nextCursor"]
-
-
 def encode_picture(size=(60, 40), image_format="JPEG", mode="RGB", **options):
     output = io.BytesIO()
     Image.new(mode, size).save(output, image_format, **options)

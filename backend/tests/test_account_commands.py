@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from app.cli import create_cli, run_cli
-from tests.account_requests import get_json
+from tests.api_requests import get_json
 from tests.factories import create_account
 
 

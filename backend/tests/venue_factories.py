@@ -6,6 +6,7 @@ from app.models.venues import Venue
 from app.places.geometry import KM_PER_DEGREE
 from app.schemas.venues import VenueWrite
 from app.services.places.venue_editing_service import build_columns
+from tests.api_requests import list_all_pages
 
 BERLIN_ID = 2950159
 BERLIN = {"lat": 52.5244, "lng": 13.4105}
@@ -37,13 +38,7 @@ async def get_venue(client, account, venue_id):
 async def list_venues(client, account, **parameters):
     """Return the venues of every page. The area is Berlin unless `parameters` has a position."""
     parameters = parameters if "lat" in parameters else {"cityId": BERLIN_ID, **parameters}
-    venues = []
-    while True:
-        page = (await client.get("/venues", params=parameters, headers=account.headers)).json()
-        venues += page["items"]
-        if page["nextCursor"] is None:
-            return venues
-        parameters["cursor"] = page["nextCursor"]
+    return await list_all_pages(client, account, "/venues", **parameters)
 
 
 async def list_venue_names(client, account, **parameters):

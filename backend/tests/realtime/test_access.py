@@ -1,14 +1,9 @@
 import pytest
 import socketio
 
+from tests.api_requests import get_json
 from tests.chat_clients import connect_chat_client
-from tests.community_factories import (
-    create_event,
-    get_json,
-    post_report,
-    put_rsvp,
-    suspend_account,
-)
+from tests.community_factories import create_event, post_report, put_rsvp, suspend_account
 
 
 async def test_connection_needs_a_valid_token(server_url):

@@ -3,14 +3,10 @@ from dataclasses import replace
 from uuid import uuid4
 
 from app.services.community import posting_service
-from tests.community_factories import (
-    create_accounts,
-    get_json,
-    list_item_ids,
-    post_report,
-    set_post_hidden,
-    upload_image,
-)
+from tests.api_requests import get_json, list_item_ids
+from tests.community_factories import post_report, set_post_hidden
+from tests.factories import create_accounts
+from tests.recipe_requests import upload_picture
 
 
 async def get_unread_count(client, account, channel_id):
@@ -52,13 +48,13 @@ async def test_history_pages_newest_first(sender):
 
 
 async def test_message_carries_the_senders_upload(client, member, sender):
-    image_url = await upload_image(client, member)
+    image_url = await upload_picture(client, member)
 
     assert (await sender.send_message("", imageUrl=image_url))["data"]["imageUrl"] == image_url
 
 
 async def test_message_rejects_another_members_upload(client, other_member, sender):
-    acknowledgement = await sender.send_message(imageUrl=await upload_image(client, other_member))
+    acknowledgement = await sender.send_message(imageUrl=await upload_picture(client, other_member))
 
     assert acknowledgement["error"]["code"] == "image_not_found"
 

@@ -4,14 +4,8 @@ import json
 import pytest
 
 from app.services.accounts.auth_service import SIGN_IN_LIMIT, find_user_by_email
-from tests.account_requests import (
-    EMAIL,
-    get_error,
-    get_invalid_fields,
-    is_token_accepted,
-    post_credentials,
-    register_user,
-)
+from tests.account_requests import EMAIL, is_token_accepted, post_credentials, register_user
+from tests.api_requests import get_error, get_invalid_fields
 from tests.factories import PASSWORD
 
 

@@ -3,7 +3,8 @@ from sqlmodel import select
 
 from app.models.accounts import EmailCode
 from app.services.accounts.email_code_service import CODE_REQUEST_LIMIT, MAX_FAILED_ATTEMPTS
-from tests.account_requests import get_error, get_wrong_code, receive_code, register_user
+from tests.account_requests import get_wrong_code, receive_code, register_user
+from tests.api_requests import get_error
 
 
 async def request_code(client, account):

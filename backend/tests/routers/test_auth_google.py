@@ -3,7 +3,8 @@ from unittest.mock import AsyncMock
 import pytest
 
 from app.integrations.google_identity import GoogleIdentity
-from tests.account_requests import EMAIL, get_error, is_token_accepted, post_credentials
+from tests.account_requests import EMAIL, is_token_accepted, post_credentials
+from tests.api_requests import get_error
 
 
 async def post_id_token(client, email=EMAIL, name="Ana Ruiz"):

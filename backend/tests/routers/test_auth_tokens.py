@@ -5,7 +5,8 @@ import pytest
 from pydantic import SecretStr
 
 from app.security import decode_auth_session_id, encode_token
-from tests.account_requests import get_error, is_token_accepted, post_credentials
+from tests.account_requests import is_token_accepted, post_credentials
+from tests.api_requests import get_error
 from tests.factories import DISTANT_EXPIRY
 
 

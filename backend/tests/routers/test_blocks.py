@@ -1,12 +1,7 @@
 import pytest
 
-from tests.community_factories import (
-    create_event,
-    create_reply,
-    create_thread,
-    get_json,
-    list_item_ids,
-)
+from tests.api_requests import get_json, list_item_ids
+from tests.community_factories import create_event, create_reply, create_thread
 
 
 @pytest.fixture(autouse=True)

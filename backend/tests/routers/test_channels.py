@@ -1,6 +1,8 @@
 from app.models.chat import ChannelTopic
 from app.services.community.community_seed_service import seed_channels
-from tests.community_factories import BERLIN_ID, create_event, get_json, put_rsvp
+from tests.api_requests import get_json
+from tests.community_factories import create_event, put_rsvp
+from tests.venue_factories import BERLIN_ID
 
 
 async def list_joined_names(client, account):

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from app.services.tracking import custom_food_service
-from tests.factories import COOKED_LENTILS_ID, build_log_entry, create_account
+from tests.factories import COOKED_LENTILS_ID, build_log_entry
 
 FOOD_ID = "0b6f6c1e-5f0a-4d53-9a55-3f1c2b7d8e90"
 UPC_A = "036000291452"
@@ -148,13 +148,11 @@ async def test_limit_refuses_a_new_food_but_not_an_edit(client, member, monkeypa
     assert (await put_food(client, member, name="Renamed")).status_code == 200
 
 
-async def test_simultaneous_puts_leave_the_barcode_on_one_food(concurrent_client, session_factory, settings):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
+async def test_simultaneous_puts_leave_the_barcode_on_one_food(concurrent_client, committed_member):
     food_ids = [uuid4(), uuid4()] * 2
     responses = await asyncio.gather(
-        *(put_food(concurrent_client, account, food_id, barcode=EAN_13) for food_id in food_ids)
+        *(put_food(concurrent_client, committed_member, food_id, barcode=EAN_13) for food_id in food_ids)
     )
     assert {response.status_code for response in responses} == {200}
-    barcodes = [food["barcode"] for food in await list_foods(concurrent_client, account)]
+    barcodes = [food["barcode"] for food in await list_foods(concurrent_client, committed_member)]
     assert sorted(barcodes, key=bool) == [None, EAN_13]

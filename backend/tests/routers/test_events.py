@@ -3,16 +3,10 @@ from collections import Counter
 
 import pytest
 
-from tests.community_factories import (
-    BERLIN_ID,
-    MADRID_ID,
-    build_event,
-    create_accounts,
-    create_event,
-    get_json,
-    list_item_ids,
-    put_rsvp,
-)
+from tests.api_requests import get_json, list_item_ids
+from tests.community_factories import MADRID_ID, build_event, create_event, put_rsvp
+from tests.factories import create_accounts
+from tests.venue_factories import BERLIN_ID
 
 
 @pytest.fixture

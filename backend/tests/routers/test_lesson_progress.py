@@ -3,7 +3,6 @@ import asyncio
 import pytest
 
 from app.services.learn.learn_seed_service import get_bundled_id
-from tests.factories import create_account
 
 FREE_LESSON_ID = get_bundled_id("courses/b12-made-simple/choose-your-routine")
 LOCKED_LESSON_ID = get_bundled_id("courses/iron-that-you-absorb/help-it-in")
@@ -79,16 +78,13 @@ async def test_invalid_progress_is_rejected(client, member, fields):
     assert (await save_progress(client, member, **fields))["code"] == "validation_failed"
 
 
-async def test_simultaneous_saves_unite_their_ranges(concurrent_client, session_factory, settings):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
-
+async def test_simultaneous_saves_unite_their_ranges(concurrent_client, committed_member):
     await asyncio.gather(
         *(
-            save_progress(concurrent_client, account, watchedRanges=build_ranges(bounds))
+            save_progress(concurrent_client, committed_member, watchedRanges=build_ranges(bounds))
             for bounds in [(0, 10), (5, 20), (20, 25), (40, 50)]
         )
     )
 
-    progress = (await get_lesson(concurrent_client, account))["progress"]
+    progress = (await get_lesson(concurrent_client, committed_member))["progress"]
     assert progress["watchedRanges"] == build_ranges((0, 25), (40, 50))

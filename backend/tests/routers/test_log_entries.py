@@ -68,14 +68,12 @@ async def test_replayed_create_stores_one_entry(client, member, entry_id):
     assert len(await list_entries(client, member)) == 1
 
 
-async def test_simultaneous_creates_with_one_id_store_one_entry(concurrent_client, session_factory, settings):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
+async def test_simultaneous_creates_with_one_id_store_one_entry(concurrent_client, committed_member):
     entry_id = str(uuid4())
 
-    await asyncio.gather(*(post_entry(concurrent_client, account, id=entry_id) for _ in range(8)))
+    await asyncio.gather(*(post_entry(concurrent_client, committed_member, id=entry_id) for _ in range(8)))
 
-    assert len(await list_entries(concurrent_client, account)) == 1
+    assert len(await list_entries(concurrent_client, committed_member)) == 1
 
 
 async def test_replayed_create_keeps_later_edit(client, member, entry_id):

@@ -2,15 +2,8 @@ import pytest
 from sqlmodel import SQLModel, func, select
 
 from app.models.accounts import User
-from tests.account_requests import (
-    get_error,
-    get_invalid_fields,
-    get_json,
-    is_token_accepted,
-    post_credentials,
-    put_profile,
-    register_user,
-)
+from tests.account_requests import is_token_accepted, post_credentials, put_profile, register_user
+from tests.api_requests import get_error, get_invalid_fields, get_json
 from tests.factories import build_log_entry, create_account
 
 pytestmark = pytest.mark.usefixtures("fixed_clock")

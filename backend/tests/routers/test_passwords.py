@@ -5,14 +5,8 @@ import pytest
 from app.resources import Resources
 from app.services.accounts.auth_service import SIGN_IN_LIMIT
 from app.services.accounts.email_code_service import CODE_REQUEST_LIMIT, MAX_FAILED_ATTEMPTS
-from tests.account_requests import (
-    get_error,
-    get_invalid_fields,
-    get_wrong_code,
-    is_token_accepted,
-    post_credentials,
-    receive_code,
-)
+from tests.account_requests import get_wrong_code, is_token_accepted, post_credentials, receive_code
+from tests.api_requests import get_error, get_invalid_fields
 from tests.factories import PASSWORD, create_account
 
 NEW_PASSWORD = "a different password"

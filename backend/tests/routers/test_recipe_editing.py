@@ -4,14 +4,14 @@ from uuid import uuid4
 import pytest
 
 from app.models.foods import Food
-from tests.factories import COOKED_LENTILS_ID, create_account
+from tests.api_requests import list_all_pages
+from tests.factories import COOKED_LENTILS_ID
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
     build_ingredient,
     create_approved_recipe,
     create_recipe,
     get_recipe,
-    list_all_pages,
     list_items,
     post_recipe,
     put_recipe,
@@ -90,16 +90,14 @@ async def test_draft_never_claims_more_than_its_ingredients_allow(client, member
     assert recipe["dietType"] == "vegetarian"
 
 
-async def test_simultaneous_creates_with_one_id_store_one_recipe(
-    concurrent_client, session_factory, settings
-):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
+async def test_simultaneous_creates_with_one_id_store_one_recipe(concurrent_client, committed_member):
     recipe_id = str(uuid4())
 
-    await asyncio.gather(*(create_recipe(concurrent_client, account, id=recipe_id) for _ in range(4)))
+    await asyncio.gather(
+        *(create_recipe(concurrent_client, committed_member, id=recipe_id) for _ in range(4))
+    )
 
-    assert len(await list_items(concurrent_client, account, "/me/recipes")) == 1
+    assert len(await list_items(concurrent_client, committed_member, "/me/recipes")) == 1
 
 
 async def test_create_recipe_rejects_id_of_another_members_recipe(client, member, other_member):

@@ -1,10 +1,10 @@
+from tests.api_requests import list_all_pages
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
     LIBRARY_RECIPE_TITLE,
     create_approved_recipe,
     create_recipe,
     get_recipe,
-    list_all_pages,
     list_items,
     post_decision,
     put_recipe,

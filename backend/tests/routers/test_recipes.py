@@ -4,19 +4,19 @@ from base64 import urlsafe_b64encode
 import pytest
 
 from app.models.recipes import Recipe
+from tests.api_requests import list_all_pages
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
     LIBRARY_RECIPE_TITLE,
     build_ingredient,
     create_approved_recipe,
     get_recipe,
-    list_all_pages,
     list_items,
 )
 
 
 async def test_list_recipes_pages_through_more_than_3000_distinct_recipes_with_covers(client, member):
-    recipes = await list_all_pages(client, member, origin="library", limit=100)
+    recipes = await list_all_pages(client, member, "/recipes", origin="library", limit=100)
 
     assert len({recipe["photoUrl"] for recipe in recipes}) == len(recipes) > 3000
 
@@ -100,9 +100,9 @@ async def test_search_finds_title_that_names_another_meal(client, member, modera
 
 
 async def test_search_results_do_not_depend_on_page_size(client, member):
-    expected = await list_all_pages(client, member, q="tempeh", limit=100)
+    expected = await list_all_pages(client, member, "/recipes", q="tempeh", limit=100)
 
-    assert await list_all_pages(client, member, q="tempeh", limit=7) == expected
+    assert await list_all_pages(client, member, "/recipes", q="tempeh", limit=7) == expected
 
 
 async def test_community_lists_newest_approval_first(client, member, moderator):

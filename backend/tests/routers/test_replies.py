@@ -2,14 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.community_factories import (
-    create_reply,
-    create_thread,
-    get_json,
-    list_item_ids,
-    post_json,
-    set_post_hidden,
-)
+from tests.api_requests import get_json, list_item_ids, post_json
+from tests.community_factories import create_reply, create_thread, set_post_hidden
 
 
 @pytest.fixture

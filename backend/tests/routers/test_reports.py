@@ -7,18 +7,17 @@ from sqlmodel import select
 from app.models.audit import AuditEntry
 from app.models.safety import Report
 from app.services.community import report_service
+from tests.api_requests import get_json, list_item_ids
 from tests.community_factories import (
     THREAD,
-    create_accounts,
     create_reply,
     create_reports,
     create_thread,
-    get_json,
-    list_item_ids,
     post_report,
     set_post_hidden,
-    upload_image,
 )
+from tests.factories import create_accounts
+from tests.recipe_requests import upload_picture
 from tests.venue_factories import create_venue, save_review
 
 
@@ -62,7 +61,7 @@ async def test_simultaneous_reports_hide_a_thread(concurrent_client, session_fac
 
 
 async def test_hidden_thread_is_absent_from_every_route(client, member, other_member, reporters):
-    image_url = await upload_image(client, member)
+    image_url = await upload_picture(client, member)
     thread_id = await create_thread(client, member, imageUrl=image_url)
 
     await create_reports(client, reporters, "thread", thread_id)
@@ -76,7 +75,7 @@ async def test_hidden_thread_is_absent_from_every_route(client, member, other_me
 
 async def test_image_added_to_a_hidden_thread_is_hidden(client, member, other_member, moderator, thread_id):
     await set_post_hidden(client, moderator, "thread", thread_id, True)
-    body = {**THREAD, "imageUrl": await upload_image(client, member)}
+    body = {**THREAD, "imageUrl": await upload_picture(client, member)}
 
     (await client.put(f"/threads/{thread_id}", json=body, headers=member.headers)).raise_for_status()
 

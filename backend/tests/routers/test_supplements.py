@@ -5,7 +5,7 @@ import pytest
 
 from app.services.tracking import supplement_service
 from app.services.tracking.supplement_service import MAX_SUPPLEMENT_COUNT
-from tests.factories import build_log_entry, create_account
+from tests.factories import build_log_entry
 
 SUPPLEMENT_ID = "0b0e6c0e-5d0a-4f55-9d0c-3a5a1c7e2f10"
 VITAMIN_D = {
@@ -73,21 +73,17 @@ async def test_save_supplement_rejects_invalid_field(client, member, fields):
     assert response.status_code == 422
 
 
-async def test_simultaneous_replays_store_one_supplement(concurrent_client, session_factory, settings):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
-
-    responses = await asyncio.gather(*(put_supplement(concurrent_client, account) for _ in range(5)))
+async def test_simultaneous_replays_store_one_supplement(concurrent_client, committed_member):
+    responses = await asyncio.gather(*(put_supplement(concurrent_client, committed_member) for _ in range(5)))
 
     assert {response.status_code for response in responses} == {200}
-    assert len(await list_supplements(concurrent_client, account)) == 1
+    assert len(await list_supplements(concurrent_client, committed_member)) == 1
 
 
-async def test_simultaneous_saves_do_not_exceed_the_limit(concurrent_client, session_factory, settings):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
-
-    requests = (put_supplement(concurrent_client, account, uuid4()) for _ in range(MAX_SUPPLEMENT_COUNT + 2))
+async def test_simultaneous_saves_do_not_exceed_the_limit(concurrent_client, committed_member):
+    requests = (
+        put_supplement(concurrent_client, committed_member, uuid4()) for _ in range(MAX_SUPPLEMENT_COUNT + 2)
+    )
     error_codes = [
         response.json()["code"] for response in await asyncio.gather(*requests) if response.is_error
     ]

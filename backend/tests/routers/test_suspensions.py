@@ -2,13 +2,8 @@ import pytest
 from sqlmodel import select
 
 from app.models.audit import AuditEntry
-from tests.community_factories import (
-    THREAD,
-    build_event,
-    get_json,
-    list_item_ids,
-    suspend_account,
-)
+from tests.api_requests import get_json, list_item_ids
+from tests.community_factories import THREAD, build_event, suspend_account
 
 
 @pytest.fixture(autouse=True)

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.account_requests import get_error, get_invalid_fields, get_json, put_profile
+from tests.account_requests import put_profile
+from tests.api_requests import get_error, get_invalid_fields, get_json
 from tests.factories import create_account
 
 pytestmark = pytest.mark.usefixtures("fixed_clock")
@@ -103,16 +104,11 @@ async def test_editable_targets_report_values_without_own_override(client, membe
     assert editable_targets["protein"]["calculated"] == 100
 
 
-async def test_simultaneous_profile_and_override_changes_both_apply(
-    concurrent_client, session_factory, settings
-):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
-
+async def test_simultaneous_profile_and_override_changes_both_apply(concurrent_client, committed_member):
     await asyncio.gather(
-        put_profile(concurrent_client, account, goal="gain"),
-        put_settings(concurrent_client, account, protein=110),
+        put_profile(concurrent_client, committed_member, goal="gain"),
+        put_settings(concurrent_client, committed_member, protein=110),
     )
 
-    targets = await get_json(concurrent_client, account, "/me/targets")
+    targets = await get_json(concurrent_client, committed_member, "/me/targets")
     assert (targets["kcal"], targets["proteinG"]) == (2067, 110)

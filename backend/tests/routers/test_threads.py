@@ -6,14 +6,9 @@ import pytest
 from app.services.community import thread_query_service
 from app.services.community.posting_service import POST_LIMIT
 from app.services.shared.rate_limit_service import record_attempt
-from tests.community_factories import (
-    THREAD,
-    create_reply,
-    create_thread,
-    get_json,
-    list_item_ids,
-    upload_image,
-)
+from tests.api_requests import get_json, list_item_ids
+from tests.community_factories import THREAD, create_reply, create_thread
+from tests.recipe_requests import upload_picture
 
 
 async def test_list_threads_pages_newest_first(client, member):
@@ -114,7 +109,7 @@ async def test_create_thread_names_the_invalid_field(client, member, field, valu
 
 
 async def test_create_thread_rejects_another_members_upload(client, member, other_member):
-    body = {**THREAD, "imageUrl": await upload_image(client, other_member)}
+    body = {**THREAD, "imageUrl": await upload_picture(client, other_member)}
 
     response = await client.post("/threads", json=body, headers=member.headers)
 
@@ -122,7 +117,7 @@ async def test_create_thread_rejects_another_members_upload(client, member, othe
 
 
 async def test_update_thread_keeps_its_image(client, member, other_member):
-    image_url = await upload_image(client, member)
+    image_url = await upload_picture(client, member)
     thread_id = await create_thread(client, member, imageUrl=image_url)
 
     response = await client.put(
@@ -142,7 +137,7 @@ async def test_search_finds_the_edited_text(client, member):
 
 
 async def test_delete_thread_removes_it_with_its_image(client, member):
-    image_url = await upload_image(client, member)
+    image_url = await upload_picture(client, member)
     thread_path = f"/threads/{await create_thread(client, member, imageUrl=image_url)}"
 
     await client.delete(thread_path, headers=member.headers)
@@ -155,7 +150,7 @@ async def test_delete_thread_removes_it_with_its_image(client, member):
 async def test_deletion_erases_a_thread_but_keeps_other_members_replies(
     client, member, other_member, path_template
 ):
-    thread_id = await create_thread(client, member, imageUrl=await upload_image(client, member))
+    thread_id = await create_thread(client, member, imageUrl=await upload_picture(client, member))
     reply_id = await create_reply(client, other_member, thread_id)
 
     await client.delete(path_template.format(thread_id), headers=member.headers)

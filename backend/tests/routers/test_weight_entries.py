@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.account_requests import get_invalid_fields, get_json, put_profile
-from tests.factories import create_account
+from tests.account_requests import put_profile
+from tests.api_requests import get_invalid_fields, get_json
 
 PATH = "/me/weight-entries"
 
@@ -95,14 +95,12 @@ async def test_deleting_only_entry_keeps_profile_weight(client, member):
     assert (await get_json(client, member, "/me"))["weightKg"] == 60
 
 
-async def test_simultaneous_replays_store_one_entry(concurrent_client, session_factory, settings):
-    async with session_factory() as session:
-        account = await create_account(session, settings)
+async def test_simultaneous_replays_store_one_entry(concurrent_client, committed_member):
     entry_id = str(uuid4())
 
-    await asyncio.gather(*(post_weight(concurrent_client, account, id=entry_id) for _ in range(4)))
+    await asyncio.gather(*(post_weight(concurrent_client, committed_member, id=entry_id) for _ in range(4)))
 
-    assert await list_weights(concurrent_client, account) == [("2027-01-09", 61), ("2027-01-08", 60)]
+    assert await list_weights(concurrent_client, committed_member) == [("2027-01-09", 61), ("2027-01-08", 60)]
 
 
 @pytest.mark.parametrize(

@@ -7,7 +7,8 @@ from sqlalchemy import text
 
 from app.schemas.forum import ThreadCreate
 from app.services.community import event_service, thread_service
-from tests.community_factories import THREAD, create_event, get_json
+from tests.api_requests import get_json
+from tests.community_factories import THREAD, create_event
 
 TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.01

@@ -6,11 +6,11 @@
 import re
 from typing import NamedTuple
 
-from tests.community_factories import BERLIN_ID
 from tests.factories import PASSWORD, PROFILE, build_log_entry
 from tests.learn_factories import build_course, build_guide, build_lesson, encode_video
 from tests.recipe_requests import build_recipe_body, encode_picture
 from tests.system import request_bodies as bodies
+from tests.venue_factories import BERLIN_ID
 
 # Any 2xx status, or a successful acknowledgement.
 OK = "ok"

@@ -6,8 +6,8 @@ from pathlib import Path
 
 from sqlalchemy import NullPool, create_engine, text
 
-from app.migrations import declare_task_queue, migrate_database
-from dev.databases import add_database_suffix, create_database_if_absent, drop_database
+from app.migrations import declare_task_queue
+from dev.databases import add_database_suffix, drop_database, recreate_database
 from dev.settings import DevSettings
 
 WRITE_FAULTS_PATH = Path(__file__).with_name("write_faults.sql")
@@ -19,9 +19,7 @@ def build_fault_settings(database_suffix):
 
 
 def create_empty_database(settings):
-    drop_database(settings.database_url)
-    create_database_if_absent(settings.database_url)
-    migrate_database(settings.database_url)
+    recreate_database(settings.database_url)
     declare_task_queue(settings)
 
 

@@ -14,12 +14,12 @@ from app.resources import Resources
 from app.schemas.chat import MessageCreate
 from app.services.community import message_service
 from tests import learn_factories
-from tests.community_factories import BERLIN_ID, THREAD, build_event
+from tests.community_factories import THREAD, build_event
 from tests.factories import Account, build_log_entry, create_account
 from tests.plan_factories import PREMIUM_PLAN_ID
 from tests.recipe_requests import LIBRARY_RECIPE_ID, build_recipe_body, encode_picture
 from tests.system import request_bodies as bodies
-from tests.venue_factories import build_venue
+from tests.venue_factories import BERLIN_ID, build_venue
 
 CLIENT_CHOSEN_ID_NAMES = ["custom_food", "supplement", "draft_plan", "guide", "draft_guide"]
 CONSTANT_IDS = {
