@@ -1,4 +1,4 @@
-"""Faults that stop a whole import, and faults that skip one row."""
+"""Errors that stop a whole import, and errors that skip one row."""
 
 from enum import StrEnum
 

@@ -18,7 +18,7 @@ async def fetch_event(client, account, event):
     return await get_json(client, account, f"/events/{event['id']}")
 
 
-async def test_fifty_simultaneous_rsvps_for_two_places_admit_two(
+async def test_fifty_simultaneous_rsvps_stay_within_a_capacity_of_two(
     concurrent_client, session_factory, settings
 ):
     async with session_factory() as session:

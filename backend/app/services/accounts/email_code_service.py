@@ -73,7 +73,7 @@ async def send_code(session: AsyncSession, settings: Settings, mailer: Mailer, c
 async def verify_code(
     session: AsyncSession, settings: Settings, user: User, purpose: EmailCodePurpose, code: str
 ) -> EmailCode:
-    """Return the row that `code` matches. The caller deletes it to use the code up."""
+    """Return the row that `code` matches. The caller deletes it to invalidate the code."""
     statement = select(EmailCode).where(EmailCode.user_id == user.id, EmailCode.purpose == purpose)
     email_code = (await session.exec(statement.with_for_update())).first()
     if (

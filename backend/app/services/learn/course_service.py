@@ -20,7 +20,7 @@ def is_lesson_locked(user: User, course: Course, *, is_first: bool) -> bool:
     return course.premium and not is_first and not (user.is_subscriber or user.is_moderator)
 
 
-def summarise_lesson(lesson: Lesson, pending_keys: set[str], *, is_locked: bool) -> LessonSummary:
+def summarize_lesson(lesson: Lesson, pending_keys: set[str], *, is_locked: bool) -> LessonSummary:
     return LessonSummary(
         id=lesson.id,
         title=lesson.title,
@@ -42,7 +42,7 @@ async def list_courses(session: AsyncSession, user: User) -> list[CourseSummary]
     for lesson in await session.exec(select_published_items(Lesson)):
         lessons_by_course_id[lesson.course_id].append(lesson)
     return [
-        _summarise_course(user, course, lessons_by_course_id[course.id], pending_keys)
+        _summarize_course(user, course, lessons_by_course_id[course.id], pending_keys)
         for course in await session.exec(select_published_items(Course))
         if course.id in lessons_by_course_id
     ]
@@ -50,7 +50,7 @@ async def list_courses(session: AsyncSession, user: User) -> list[CourseSummary]
 
 async def get_course(session: AsyncSession, settings: Settings, user: User, course_id: UUID) -> CourseRead:
     course, lessons = await _get_published_course(session, course_id)
-    summary = _summarise_course(user, course, lessons, await list_pending_keys(session))
+    summary = _summarize_course(user, course, lessons, await list_pending_keys(session))
     return CourseRead(
         **summary.model_dump(exclude={"lessons"}),
         sources=course.sources,
@@ -75,14 +75,14 @@ async def _get_published_course(session: AsyncSession, course_id: UUID) -> tuple
     return course, lessons
 
 
-def _summarise_course(
+def _summarize_course(
     user: User, course: Course, lessons: list[Lesson], pending_keys: set[str]
 ) -> CourseSummary:
     return CourseSummary(
         **dict(describe_item(course, pending_keys)),
         premium=course.premium,
         lessons=[
-            summarise_lesson(
+            summarize_lesson(
                 lesson, pending_keys, is_locked=is_lesson_locked(user, course, is_first=index == 0)
             )
             for index, lesson in enumerate(lessons)

@@ -42,19 +42,19 @@ async def list_broken_links(session: AsyncSession, body: str) -> list[str]:
 async def list_guides(session: AsyncSession) -> list[GuideSummary]:
     pending_keys = await list_pending_keys(session)
     return [
-        _summarise_guide(guide, pending_keys) for guide in await session.exec(select_published_items(Guide))
+        _summarize_guide(guide, pending_keys) for guide in await session.exec(select_published_items(Guide))
     ]
 
 
 async def get_guide(session: AsyncSession, guide_id: UUID) -> GuideRead:
     guide = await get_item(session, select_published_items(Guide), guide_id)
     return GuideRead(
-        **dict(_summarise_guide(guide, await list_pending_keys(session))),
+        **dict(_summarize_guide(guide, await list_pending_keys(session))),
         body=guide.body,
         recipes=await list_linked_recipes(session, list_link_targets(guide.body, "recipe")),
     )
 
 
-def _summarise_guide(guide: Guide, pending_keys: set[str]) -> GuideSummary:
+def _summarize_guide(guide: Guide, pending_keys: set[str]) -> GuideSummary:
     reading_minutes = math.ceil(len(guide.body.split()) / WORDS_PER_MINUTE)
     return GuideSummary(**dict(describe_item(guide, pending_keys)), reading_minutes=reading_minutes)

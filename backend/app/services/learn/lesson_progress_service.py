@@ -54,7 +54,7 @@ async def save_progress(
 
 
 async def reset_positions(session: AsyncSession, lesson_id: UUID) -> None:
-    """Positions in a replaced video mean nothing. Members who finished the lesson keep that."""
+    """Clear `position_s` and `watched_ranges`, which refer to a replaced video. `done` is kept."""
     await session.exec(
         update(LessonProgress)
         .where(col(LessonProgress.lesson_id) == lesson_id)

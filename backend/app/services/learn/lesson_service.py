@@ -16,7 +16,7 @@ from app.settings import Settings
 
 async def get_lesson(session: AsyncSession, settings: Settings, user: User, lesson_id: UUID) -> LessonRead:
     lesson = await course_service.get_unlocked_lesson(session, user, lesson_id)
-    summary = course_service.summarise_lesson(lesson, await list_pending_keys(session), is_locked=False)
+    summary = course_service.summarize_lesson(lesson, await list_pending_keys(session), is_locked=False)
     return LessonRead(
         **dict(course_service.add_video_url(settings, user, summary)),
         video_url_expires_at=video_url_service.calculate_expiry(),

@@ -46,7 +46,7 @@ async def run_jobs(session: AsyncSession, storage: MediaStorage, time_limit_s: f
 
 
 def try_render_file(storage: MediaStorage, job: RenderJob) -> bool:
-    """Return False after a failure, which must not hold up the jobs behind this one."""
+    """Return False after a failure, so that later jobs still run."""
     try:
         with TemporaryDirectory() as directory:
             output_path = Path(directory) / "output"
