@@ -1,5 +1,6 @@
 """FastAPI dependencies, as `Annotated` aliases for route parameters."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
@@ -11,10 +12,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.errors import FailedAttemptError, ForbiddenError, SubscriptionRequiredError, UnauthorizedError
 from app.models.accounts import Role, User
 from app.resources import Resources
-from app.security import decode_auth_session_id
+from app.security import HASHING_THREAD_COUNT, decode_auth_session_id
 from app.services.accounts import auth_session_service
 
+# One more than the hashing threads, so that they stay busy while a request runs its queries.
+MAX_CONCURRENT_PASSWORD_REQUESTS = HASHING_THREAD_COUNT + 1
+
 bearer_scheme = HTTPBearer(auto_error=False)
+password_request_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PASSWORD_REQUESTS)
 
 
 async def get_resources(request: Request) -> Resources:
@@ -81,3 +86,12 @@ async def get_client_address(request: Request) -> str:
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
+async def limit_password_requests() -> AsyncIterator[None]:
+    """Queue a request before its first query, so that a burst of sign-ins cannot exhaust the pool."""
+    async with password_request_semaphore:
+        yield
+
+
+PASSWORD_REQUEST_LIMIT = Depends(limit_password_requests, scope="function")

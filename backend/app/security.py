@@ -15,13 +15,14 @@ from app.errors import UnauthorizedError
 from app.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
+# Bounds the memory and CPU that a burst of sign-ins can take.
+HASHING_THREAD_COUNT = 2
 
 # Argon2id with the OWASP Password Storage Cheat Sheet's parameters: 19 MiB, 2 passes, 1 lane.
 password_context = CryptContext(
     schemes=["argon2"], argon2__memory_cost=19_456, argon2__rounds=2, argon2__parallelism=1
 )
-# Two threads bound the memory and CPU that a burst of sign-ins can take.
-hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+hashing_executor = ThreadPoolExecutor(max_workers=HASHING_THREAD_COUNT, thread_name_prefix="argon2")
 
 
 async def hash_password(password: str) -> str:

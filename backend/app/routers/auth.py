@@ -1,6 +1,13 @@
 from fastapi import APIRouter, BackgroundTasks
 
-from app.dependencies import AppResources, AuthSessionId, ClientAddress, CurrentUser, Session
+from app.dependencies import (
+    PASSWORD_REQUEST_LIMIT,
+    AppResources,
+    AuthSessionId,
+    ClientAddress,
+    CurrentUser,
+    Session,
+)
 from app.schemas.auth import AuthResult, Credentials, EmailConfirmation, GoogleCredentials, Registration
 from app.schemas.users import UserRead
 from app.services.accounts import auth_service, auth_session_service, email_code_service
@@ -9,7 +16,7 @@ from app.tasks import email_codes
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/register", status_code=201)
+@router.post("/register", status_code=201, dependencies=[PASSWORD_REQUEST_LIMIT])
 async def register_user(
     body: Registration,
     session: Session,
@@ -22,7 +29,7 @@ async def register_user(
     return await auth_session_service.start_session(session, resources.settings, user)
 
 
-@router.post("/login")
+@router.post("/login", dependencies=[PASSWORD_REQUEST_LIMIT])
 async def sign_in_with_password(
     body: Credentials, session: Session, resources: AppResources, client_address: ClientAddress
 ) -> AuthResult:

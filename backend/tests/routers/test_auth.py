@@ -3,6 +3,9 @@ import json
 
 import pytest
 
+from app.dependencies import MAX_CONCURRENT_PASSWORD_REQUESTS
+from app.security import verify_password
+from app.services.accounts import auth_service
 from app.services.accounts.auth_service import SIGN_IN_LIMIT, find_user_by_email
 from tests.account_requests import EMAIL, is_token_accepted, post_credentials, register_user
 from tests.api_requests import get_error, get_invalid_fields
@@ -144,3 +147,20 @@ async def test_registration_of_taken_email_counts_toward_limit(client, member):
     responses = [await register_user(client, email=member.user.email) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [409, 409, 429]
+
+
+async def test_queued_sign_ins_hold_no_database_connection(concurrent_client, session_factory, monkeypatch):
+    pool = session_factory.kw["bind"].pool
+    connection_counts = []
+
+    async def count_connections_and_verify(password, password_hash):
+        connection_counts.append(pool.checkedout())
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr(auth_service, "verify_password", count_connections_and_verify)
+
+    await asyncio.gather(
+        *(post_credentials(concurrent_client, f"user{index}@example.com") for index in range(8))
+    )
+
+    assert max(connection_counts) <= MAX_CONCURRENT_PASSWORD_REQUESTS
