@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from functools import cache
 from pathlib import Path
 
 import yaml
@@ -36,6 +37,7 @@ class ParseResult:
     faults: list[RecipeFault] = field(default_factory=list)
 
 
+@cache
 def load_recipe_library(directory: Path = RECIPE_DIRECTORY) -> list[RecipeRecord]:
     """Return every recipe under `directory`. Raise RecipeLibraryError if any file or recipe is malformed."""
     result = parse_recipe_directory(directory)
