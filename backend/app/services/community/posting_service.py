@@ -26,11 +26,15 @@ class PostingSuspendedError(ForbiddenError):
     code = "posting_suspended"
 
 
-async def authorize_post(session: AsyncSession, user: User, limit: RateLimit = POST_LIMIT) -> None:
-    """Count one post or edit by `user`, and raise if they are suspended or exceed `limit`."""
+async def require_not_suspended(session: AsyncSession, user: User) -> None:
     suspension = await suspension_service.find_suspension(session, user.id)
     if suspension is not None:
         raise PostingSuspendedError(f"user {user.id} is suspended until {suspension.ends_at.isoformat()}")
+
+
+async def authorize_post(session: AsyncSession, user: User, limit: RateLimit = POST_LIMIT) -> None:
+    """Count one post or edit by `user`, and raise if they are suspended or exceed `limit`."""
+    await require_not_suspended(session, user)
     await rate_limit_service.record_attempt(session, limit, str(user.id))
 
 

@@ -14,6 +14,7 @@ from app.models.audit import AuditAction
 from app.models.foods import Food
 from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus
 from app.schemas.recipes import RecipeCreate, RecipeUpdate
+from app.services.community.posting_service import require_not_suspended
 from app.services.media import image_service
 from app.services.recipes import recipe_cover_service
 from app.services.recipes.recipe_catalogue_service import invalidate_catalogue
@@ -37,10 +38,15 @@ def require_editable(recipe: Recipe, user: User) -> None:
         raise ForbiddenError(f"user {user.id} cannot edit {recipe.origin} recipe {recipe.id}")
 
 
-def get_saved_status(recipe: Recipe, content: RecipeUpdate) -> RecipeStatus:
+async def set_saved_status(session: AsyncSession, user: User, recipe: Recipe, content: RecipeUpdate) -> None:
     if content.is_draft:
-        return RecipeStatus.DRAFT
-    return RecipeStatus.APPROVED if recipe.origin == RecipeOrigin.LIBRARY else RecipeStatus.PENDING
+        status = RecipeStatus.DRAFT
+    elif recipe.origin == RecipeOrigin.LIBRARY:
+        status = RecipeStatus.APPROVED
+    else:
+        await require_not_suspended(session, user)
+        status = RecipeStatus.PENDING
+    await set_status(session, recipe, status)
 
 
 async def create_recipe(session: AsyncSession, user: User, request: RecipeCreate) -> Recipe:
@@ -57,7 +63,7 @@ async def create_recipe(session: AsyncSession, user: User, request: RecipeCreate
     if await session.scalar(food_insert.on_conflict_do_nothing().returning(col(Food.id))) is None:
         raise ConflictError(f"id {request.id} is already in use", {"id": "is already in use"})
     session.add(recipe)
-    await set_status(session, recipe, get_saved_status(recipe, request))
+    await set_saved_status(session, user, recipe, request)
     if recipe.origin == RecipeOrigin.LIBRARY:
         record_recipe_action(session, user, AuditAction.CREATE, recipe)
     return recipe
@@ -68,7 +74,7 @@ async def update_recipe(session: AsyncSession, user: User, recipe_id: UUID, cont
     require_editable(recipe, user)
     await apply_content(session, user, recipe, content)
     recipe.version += 1
-    await set_status(session, recipe, get_saved_status(recipe, content))
+    await set_saved_status(session, user, recipe, content)
     if recipe.origin == RecipeOrigin.LIBRARY:
         recipe.is_edited = True
         record_recipe_action(session, user, AuditAction.EDIT, recipe)
