@@ -15,7 +15,7 @@ from app.models.accounts import Role
 from app.realtime.acknowledgements import acknowledge_event
 from app.realtime.broadcaster import ChatBroadcaster
 from app.realtime.client_manager import get_channel_room
-from app.schemas.chat import ChannelRequest, HistoryRequest, MessageCreate, MessageRead, ReadPositionUpdate
+from app.schemas.chat import HistoryRequest, JoinRequest, MessageCreate, MessageRead, ReadPositionUpdate
 from app.schemas.common import Page
 from app.schemas.members import MemberRead
 from app.schemas.reports import ReportCreate
@@ -28,6 +28,7 @@ class InMemoryChatNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
     def __init__(self) -> None:
         super().__init__()
         self.messages: dict[UUID, MessageRead] = {}
+        self.last_joined_channel_ids: dict[str, UUID] = {}
         self.reporter_ids: defaultdict[UUID, set[UUID]] = defaultdict(set)
 
     def require_membership(self, socket_id: str, channel_id: UUID) -> None:
@@ -47,11 +48,13 @@ class InMemoryChatNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
 
     @acknowledge_event
     async def on_join(self, socket_id: str, payload: object) -> None:
-        await self.enter_room(socket_id, get_channel_room(ChannelRequest.model_validate(payload).channel_id))
+        channel_id = JoinRequest.model_validate(payload).channel_id
+        self.last_joined_channel_ids[socket_id] = channel_id
+        await self.enter_room(socket_id, get_channel_room(channel_id))
 
     @acknowledge_event
     async def on_message(self, socket_id: str, payload: object) -> MessageRead:
-        request = MessageCreate.model_validate(payload)
+        request = MessageCreate.parse_payload(payload, self.last_joined_channel_ids.get(socket_id))
         self.require_membership(socket_id, request.channel_id)
         author = await self.get_session(socket_id)
         if request.id not in self.messages:

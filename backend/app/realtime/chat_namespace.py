@@ -13,14 +13,14 @@ from app.realtime.broadcaster import ChatBroadcaster
 from app.realtime.client_manager import ChannelManager, get_channel_room
 from app.schemas.chat import (
     ChannelRead,
-    ChannelRequest,
     HistoryRequest,
+    JoinRequest,
     MessageCreate,
     MessageRead,
     ReadPositionUpdate,
 )
 from app.schemas.common import Page
-from app.schemas.reports import ReportCreate, ReportRead
+from app.schemas.reports import OwnReportRead, ReportCreate
 from app.security import decode_auth_session_id
 from app.services.accounts import auth_session_service
 from app.services.community import channel_access_service, channel_service, message_service, report_service
@@ -58,16 +58,18 @@ class ChatNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
 
     @acknowledge_event
     async def on_join(self, socket_id: str, payload: object) -> ChannelRead:
-        channel_id = ChannelRequest.model_validate(payload).channel_id
+        channel_id = JoinRequest.model_validate(payload).channel_id
         async with self.open_transaction(socket_id) as (session, user):
             await channel_access_service.join_channel(session, user, channel_id)
             channel = await channel_service.get_channel(session, user, channel_id)
         await self.enter_room(socket_id, get_channel_room(channel_id))
+        await self.save_session(socket_id, {"last_joined_channel_id": channel_id})
         return channel
 
     @acknowledge_event
     async def on_message(self, socket_id: str, payload: object) -> MessageRead:
-        request = MessageCreate.model_validate(payload)
+        socket_session = await self.get_session(socket_id)
+        request = MessageCreate.parse_payload(payload, socket_session.get("last_joined_channel_id"))
         async with self.open_transaction(socket_id) as (session, user):
             message, is_new = await message_service.create_message(session, user, request)
         if is_new:
@@ -87,9 +89,9 @@ class ChatNamespace(socketio.AsyncNamespace):  # type: ignore[misc]
             await message_service.update_read_position(session, user, request)
 
     @acknowledge_event
-    async def on_report(self, socket_id: str, payload: object) -> ReportRead:
+    async def on_report(self, socket_id: str, payload: object) -> OwnReportRead:
         request = ReportCreate.model_validate(payload)
         async with self.open_transaction(socket_id) as (session, user):
             report, hidden_message = await report_service.create_report(session, user, request)
         await ChatBroadcaster(self.server).broadcast_message(hidden_message)
-        return ReportRead.model_validate(report)
+        return report

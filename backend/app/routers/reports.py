@@ -7,7 +7,7 @@ from app.dependencies import CurrentModerator, CurrentUser, Session
 from app.models.safety import ReportTargetType
 from app.realtime.broadcaster import Broadcaster
 from app.schemas.common import Page
-from app.schemas.reports import CaseDetail, CaseQuery, CaseRead, ReportCreate, ReportRead, VisibilityUpdate
+from app.schemas.reports import CaseDetail, CaseQuery, CaseRead, OwnReportRead, ReportCreate, VisibilityUpdate
 from app.services.community import moderation_case_service, report_service
 
 router = APIRouter(tags=["reports"])
@@ -20,10 +20,10 @@ async def create_report(
     session: Session,
     broadcaster: Broadcaster,
     background_tasks: BackgroundTasks,
-) -> ReportRead:
+) -> OwnReportRead:
     report, hidden_message = await report_service.create_report(session, user, body)
     background_tasks.add_task(broadcaster.broadcast_message, hidden_message)
-    return ReportRead.model_validate(report)
+    return report
 
 
 @router.get("/moderation/cases")

@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from app.models.chat import ChannelKind, ChannelTopic
 from app.schemas.common import ApiModel, Text
@@ -15,10 +16,23 @@ class ChannelRequest(ApiModel):
     channel_id: UUID
 
 
+class JoinRequest(ChannelRequest):
+    @model_validator(mode="before")
+    @classmethod
+    def accept_bare_channel_id(cls, payload: object) -> object:
+        return {"channelId": payload} if isinstance(payload, str) else payload
+
+
 class MessageCreate(ChannelRequest):
     id: UUID = Field(default_factory=uuid4)
     text: Text = Field(default="", max_length=2000)
     image_url: ImageUrl | None = None
+
+    @classmethod
+    def parse_payload(cls, payload: object, default_channel_id: UUID | None) -> Self:
+        if isinstance(payload, dict):
+            payload = {"channelId": default_channel_id, **payload}
+        return cls.model_validate(payload)
 
 
 class HistoryRequest(ChannelRequest):

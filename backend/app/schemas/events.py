@@ -29,6 +29,7 @@ class EventQuery(PageQuery):
 
 class EventRead(ApiModel):
     id: UUID
+    organiser_id: UUID | None
     organiser: MemberRead | None
     title: str
     description: str

@@ -38,6 +38,7 @@ class ReplyCreate(ReplyUpdate):
 
 class ForumPostRead(ApiModel):
     id: UUID
+    author_id: UUID | None
     author: MemberRead | None = Field(description="Null for a deleted thread whose replies remain.")
     body: str
     hidden: bool

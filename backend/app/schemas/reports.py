@@ -23,6 +23,14 @@ class ReportRead(ApiModel):
     created_at: datetime
 
 
+class OwnReportRead(ReportRead):
+    """A report as its reporter receives it. No other response names a reporter."""
+
+    target_type: ReportTargetType
+    target_id: UUID
+    reporter_id: UUID
+
+
 class VisibilityUpdate(ApiModel):
     hidden: bool
     reason: Text = Field(default="", max_length=500)

@@ -16,7 +16,7 @@ class ReviewWrite(ApiModel):
 class ReviewRead(ApiModel):
     id: UUID
     venue_id: UUID
-    author_id: UUID
+    user_id: UUID = Field(validation_alias="author_id")
     author_name: str
     stars: int
     text: str

@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 export function ReviewCard({ review }: { review: ReviewRead }): ReactNode {
   const { t } = useTranslation('places');
   const { formatDate } = useFormatter();
-  const isOwn = useUser().id === review.authorId;
+  const isOwn = useUser().id === review.userId;
   const [isReporting, setIsReporting] = useState(false);
   const date = formatDate(review.updatedAt, 'medium');
 

@@ -30,6 +30,7 @@ NEWEST_FIRST = TimestampOrder(col(Reply.created_at), col(Reply.id), is_descendin
 SELECT_REPLIES = RowSelect(
     col(Reply.id),
     col(Reply.thread_id),
+    col(Reply.author_id),
     col(Reply.body),
     col(Reply.created_at),
     col(Reply.edited_at),

@@ -18,7 +18,7 @@ from app.models.report_targets import TARGET_MODELS, Target
 from app.models.safety import ModerationCase, Report, ReportState, ReportTargetType
 from app.models.venues import Review
 from app.schemas.chat import MessageRead
-from app.schemas.reports import ReportCreate, VisibilityUpdate
+from app.schemas.reports import OwnReportRead, ReportCreate, VisibilityUpdate
 from app.services.community import channel_access_service, thread_query_service
 from app.services.community.message_service import build_message_read
 from app.services.media import image_service
@@ -79,9 +79,13 @@ async def set_target_hidden(session: AsyncSession, target: Target, is_hidden: bo
     return None
 
 
+def build_own_report(report: Report, request: ReportCreate) -> OwnReportRead:
+    return OwnReportRead(**report.model_dump(), target_type=request.target_type, target_id=request.target_id)
+
+
 async def create_report(
     session: AsyncSession, reporter: User, request: ReportCreate
-) -> tuple[Report, MessageRead | None]:
+) -> tuple[OwnReportRead, MessageRead | None]:
     """Return the report, and the message that it hid, if any. A repeated report returns the first one."""
     target = await lock_target(session, request.target_type, request.target_id)
     earlier_report = await session.scalar(
@@ -91,7 +95,7 @@ async def create_report(
         .filter_by(target_type=request.target_type, target_id=target.id)
     )
     if earlier_report is not None:
-        return earlier_report, None
+        return build_own_report(earlier_report, request), None
 
     await require_reportable(session, reporter, target)
     await rate_limit_service.record_attempt(session, REPORT_LIMIT, str(reporter.id))
@@ -100,8 +104,8 @@ async def create_report(
     session.add(report)
     open_reports = select(func.count()).where(Report.case_id == case_id, Report.state == ReportState.OPEN)
     if (await session.exec(open_reports)).one() < AUTO_HIDE_REPORT_COUNT:
-        return report, None
-    return report, await set_target_hidden(session, target, True)
+        return build_own_report(report, request), None
+    return build_own_report(report, request), await set_target_hidden(session, target, True)
 
 
 async def set_target_visibility(

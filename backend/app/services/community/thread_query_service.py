@@ -29,6 +29,7 @@ NEWEST_FIRST = TimestampOrder(col(Thread.created_at), col(Thread.id), is_descend
 SEARCH_QUERY = select(cast(bindparam("search_query"), TSQUERY)).scalar_subquery()
 SELECT_THREADS = RowSelect(
     col(Thread.id),
+    col(Thread.author_id),
     col(Thread.category),
     col(Thread.title),
     col(Thread.body),
