@@ -4,8 +4,10 @@ import pytest
 
 from app.models.recipes import Recipe, RecipeStatus
 from app.services.plans.plan_seed_service import get_bundled_plan_id
+from tests.api_requests import get_json
 from tests.factories import create_account
 from tests.plan_factories import FREE_PLAN_ID, PREMIUM_PLAN_ID, get_plan, list_day_kcal, list_days
+from tests.recipe_requests import put_recipe
 
 
 async def test_list_has_the_bundled_plans_with_covers(client, member):
@@ -61,3 +63,12 @@ async def test_dinner_is_cooked_with_its_leftovers(client, member):
     meals = (await get_plan(client, member, get_bundled_plan_id("on-a-budget")))["dayMeals"]
     dinner, lunch = meals[2], meals[5]
     assert dinner["batchServings"] == dinner["servings"] + lunch["servings"]
+
+
+async def test_listed_diet_type_follows_an_edited_recipe(client, member, moderator):
+    recipe_id = (await get_plan(client, member, FREE_PLAN_ID))["dayMeals"][0]["recipeId"]
+    await put_recipe(client, moderator, recipe_id, dietType="vegetarian")
+
+    diet_types = {plan["id"]: plan["dietType"] for plan in await get_json(client, member, "/plans")}
+
+    assert diet_types[FREE_PLAN_ID] == "vegetarian"
