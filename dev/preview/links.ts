@@ -1,6 +1,11 @@
 /** Opens the deep link in the page's address, as in `/?link=sorrel://recipes/<id>`. */
 export function subscribeToLinks(listener: (url: string) => void): () => void {
-  const url = new URLSearchParams(window.location.search).get('link');
-  if (url) listener(url);
-  return () => undefined;
+  function emitLink(): void {
+    const url = new URLSearchParams(window.location.search).get('link');
+    if (url) listener(url);
+  }
+
+  emitLink();
+  window.addEventListener('popstate', emitLink);
+  return () => window.removeEventListener('popstate', emitLink);
 }

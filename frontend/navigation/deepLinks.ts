@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { type NavigationAction, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { validate as isUuid } from 'uuid';
@@ -31,12 +32,15 @@ export function createLinkAction(url: string): NavigationAction | null {
 
 export function useDeepLinks(): void {
   const navigation = useNavigation();
+  const { dismissAll } = useBottomSheetModal();
   const url = useStore(pendingLinkStore, (state) => state.url);
 
   useEffect(() => {
     if (url === null) return;
     pendingLinkStore.setState({ url: null });
     const action = createLinkAction(url);
-    if (action) navigation.dispatch(action);
-  }, [navigation, url]);
+    if (!action) return;
+    dismissAll();
+    navigation.dispatch(action);
+  }, [dismissAll, navigation, url]);
 }
