@@ -163,3 +163,29 @@ test("a slow server's results follow the stored ones without moving them", async
   await expect(getVisibleText(page, 'Offline – showing saved foods only')).toBeHidden();
   expect(await getFoodRow(page, 'Lentil soup').boundingBox()).toEqual(storedRowBox);
 });
+
+test('a quantity in the search text sets the logged amount', async ({ page }) => {
+  const account = await createAccount();
+  await openApp(page, account);
+  await pressButton(page, 'Add to lunch');
+  await page.getByRole('searchbox').fill('2 eggs');
+  await pressButton(page, 'Add Egg, boiled');
+
+  await expect.poll(() => listEntries(account)).toMatchObject([{ name: 'Egg, boiled', grams: 100 }]);
+});
+
+test('a deep link closes the open sheet', async ({ page }) => {
+  const account = await createAccount();
+  await logFood(account, 'lentils');
+  await openApp(page, account);
+  await getFoodRow(page, LENTILS).click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  const { data: courses } = await account.api.get('/courses');
+  await page.evaluate((link) => {
+    history.pushState(null, '', `/?link=${link}`);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, `sorrel://courses/${courses[0].id}`);
+
+  await expect(page.getByRole('heading', { name: courses[0].title })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -6,25 +6,36 @@ import { StyleSheet } from 'react-native';
 
 import type { EntrySlot } from '../../hooks/log/useLogActions';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 
-type Props = { slot: EntrySlot; query: string; onQuickAdd: () => void };
+type Props = { slot: EntrySlot; query: string; onQuickAdd: () => void; onSearchLibrary: () => void };
 
-/** The two ways to log something that search does not find. */
-export function FoodActions({ slot, query, onQuickAdd }: Props): ReactNode {
+/** The ways to log something that search does not find. */
+export function FoodActions({ slot, query, onQuickAdd, onSearchLibrary }: Props): ReactNode {
   const { t } = useTranslation('foods');
   const navigation = useNavigation();
   const buttonProps = { isCompact: true, variant: 'tinted', style: styles.button } as const;
   return (
-    <Row gap="sm">
-      <Button {...buttonProps} icon="flash-outline" label={t('quickAdd.title')} onPress={onQuickAdd} />
-      <Button
-        {...buttonProps}
-        icon="pricetag-outline"
-        label={t('custom.create')}
-        onPress={() => navigation.navigate('CustomFood', { food: { name: upperFirst(query) }, slot })}
-      />
-    </Row>
+    <Column gap="xs">
+      {query !== '' && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon="book-outline"
+          label={t('search.searchLibrary')}
+          onPress={onSearchLibrary}
+        />
+      )}
+      <Row gap="sm">
+        <Button {...buttonProps} icon="flash-outline" label={t('quickAdd.title')} onPress={onQuickAdd} />
+        <Button
+          {...buttonProps}
+          icon="pricetag-outline"
+          label={t('custom.create')}
+          onPress={() => navigation.navigate('CustomFood', { food: { name: upperFirst(query) }, slot })}
+        />
+      </Row>
+    </Column>
   );
 }
 

@@ -7,8 +7,9 @@ import type { FoodRead } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { isCustomFood } from '../../domain/foods';
+import type { FoodAmount } from '../../domain/portions';
+import type { FoodQueryResult } from '../../hooks/foods/useFoodSearch';
 import type { FoodShortlists } from '../../hooks/foods/useFoodShortlists';
-import type { FoodSearch } from '../../hooks/foods/useServerFoodSearch';
 import type { EntrySlot } from '../../hooks/log/useLogActions';
 import { EmptyState } from '../shared/EmptyState';
 import { FoodRow } from '../shared/FoodRow';
@@ -19,9 +20,10 @@ import { Text } from '../ui/Text';
 const DRAW_DISTANCE = 120;
 
 type Props = EntrySlot &
-  FoodShortlists & {
+  Pick<FoodShortlists, 'shortlists'> & {
     query: string;
-    search: FoodSearch;
+    search: FoodQueryResult;
+    getAmount: (food: FoodRead) => FoodAmount | undefined;
     /** Stands above the shortlists, and below search results. */
     actions: ReactElement;
     onSelect: (food: FoodRead) => void;
@@ -32,18 +34,18 @@ export function FoodList({
   date,
   meal,
   shortlists,
-  usualAmountsByFoodId,
   query,
   search,
+  getAmount,
   actions,
   onSelect,
 }: Props): ReactNode {
   const { t } = useTranslation('foods');
   const { colors } = useTheme();
   const hasQuery = query !== '';
-  const items = hasQuery
-    ? search.foods
-    : shortlists.flatMap(({ name, foods }) => [t(`search.${name}`), ...foods]);
+  const { partialMatches } = search;
+  const results = partialMatches.length > 0 ? [t('search.partialMatches'), ...partialMatches] : search.foods;
+  const items = hasQuery ? results : shortlists.flatMap(({ name, foods }) => [t(`search.${name}`), ...foods]);
   const listRef = useRef<FlashListRef<string | FoodRead>>(null);
 
   useEffect(() => {
@@ -59,9 +61,9 @@ export function FoodList({
       );
     }
     // A brand or a description tells foods of one name apart.
-    const hasDuplicateName = hasQuery && search.foods.find((food) => food.name === item.name) !== item;
+    const hasDuplicateName = (search.foods.find((food) => food.name === item.name) ?? item) !== item;
     const detail = hasDuplicateName || isCustomFood(item) ? item.description : undefined;
-    const amount = usualAmountsByFoodId.get(item.id);
+    const amount = getAmount(item);
     return <FoodRow food={item} date={date} meal={meal} amount={amount} detail={detail} onPress={onSelect} />;
   }
 

@@ -16,8 +16,8 @@ type ContentProps = {
   food: FoodRead;
   date: CalendarDate;
   meal: Meal;
-  /** The amount that the member usually logs, if there is one. */
-  usualAmount?: FoodAmount;
+  /** The amount that the member typed in the search or usually logs. */
+  preferredAmount?: FoodAmount;
   /** Called after the entry is logged and announced. The parent then unmounts the sheet. */
   onSaved: () => void;
 };
@@ -26,16 +26,16 @@ function PortionSheetContent({
   food,
   date,
   meal: initialMeal,
-  usualAmount,
+  preferredAmount,
   onSaved,
 }: ContentProps): ReactNode {
   const { t } = useTranslation('foods');
   const { logFood } = useLogActions();
   const { announceAddedEntries } = useUndoableActions();
   const [meal, setMeal] = useState(initialMeal);
-  const proposedAmount = usualAmount ?? getDefaultAmount(food);
+  const proposedAmount = preferredAmount ?? getDefaultAmount(food);
   // A food of the bundled table starts in grams, so that a weight can be typed at once.
-  const startsInGrams = !usualAmount && food.externalId !== null;
+  const startsInGrams = !preferredAmount && food.externalId !== null;
   const [initialAmount] = useState(startsInGrams ? { ...proposedAmount, portion: null } : proposedAmount);
 
   async function saveEntry(amount: FoodAmount): Promise<void> {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { FoodIndex } from './foodIndex';
-import { searchLocalFoods } from './localFoodSearch';
+import { searchLocalFoods, searchQueryPhrases } from './localFoodSearch';
 import { buildFood } from '../../tests/foodFactories';
 
 const CSV_FIELD_PATTERN = /(?:^|,)(?:"((?:[^"]|"")*)"|([^,]*))/g;
@@ -70,4 +70,14 @@ it('puts a food that the member logs before a similar one', () => {
 it('does not treat a word of one index as a typo in another', () => {
   const customIndex = new FoodIndex([buildFood({ id: 'custom', name: 'Mild', searchRank: 0 })]);
   expect(searchLocalFoods([customIndex, commonIndex], 'milk').map((food) => food.id)).not.toContain('custom');
+});
+
+it.each([
+  ['porridge with banana', ['Porridge, made with water', 'Banana']],
+  ['sweet potato and black beans', ['Sweet potato, baked', 'Black beans, cooked']],
+  ['zzyzx hummus', ['Hummus']],
+])('finds the foods named in "%s"', (query, expectedNames) => {
+  const names = searchQueryPhrases([commonIndex], query).map((food) => food.name);
+
+  expect(names).toEqual(expect.arrayContaining(expectedNames));
 });

@@ -19,6 +19,8 @@ const MISSING_OPTIONAL_PENALTY = 0.2;
 const RESPACING_PENALTY = 0.2;
 const MIN_COMPOUND_PART_LENGTH = 3;
 const PREFERRED_RANK = -3;
+const MAX_PHRASE_LENGTH = 3;
+const RESULTS_PER_PHRASE = 3;
 
 type QueryTerm = { matches: TokenMatches; isOptional: boolean };
 type ScoredFood = { food: FoodRead; score: number };
@@ -85,5 +87,27 @@ export function searchLocalFoods(
     })
     .sort((first, second) => second.score - first.score)
     .map(({ food }) => food);
+  return uniqBy(foods, 'id');
+}
+
+/** Splits `query` into its longest matching phrases ("hummus", "carrot") and returns the best foods of each. */
+export function searchQueryPhrases(
+  indexes: FoodIndex[],
+  query: string,
+  preferredFoodIds?: ReadonlySet<string | null>,
+): FoodRead[] {
+  const tokens = tokenizeText(query).filter((token) => !isOptionalToken(token));
+  const foods: FoodRead[] = [];
+  let phraseLength = MAX_PHRASE_LENGTH;
+  while (tokens.length > 0) {
+    const matches = searchLocalFoods(indexes, tokens.slice(0, phraseLength).join(' '), preferredFoodIds);
+    if (matches.length === 0 && phraseLength > 1) {
+      phraseLength--;
+    } else {
+      foods.push(...matches.slice(0, RESULTS_PER_PHRASE));
+      tokens.splice(0, phraseLength);
+      phraseLength = MAX_PHRASE_LENGTH;
+    }
+  }
   return uniqBy(foods, 'id');
 }

@@ -31,6 +31,8 @@ export const foods = {
     addedCount_one: '{{count}} food added · {{kcal}}',
     addedCount_other: '{{count}} foods added · {{kcal}}',
     starters: 'Ideas to start with',
+    partialMatches: 'No exact match. These are the closest:',
+    searchLibrary: 'Look in the recipe library',
     noResultsTitle: 'No foods match “{{query}}”',
     noResultsMessage: 'Try another word, or add it from its label.',
     emptyTitle: 'What did you eat?',

@@ -33,6 +33,8 @@ export const foods: typeof english = {
     addedCount_one: '{{count}} añadido · {{kcal}}',
     addedCount_other: '{{count}} añadidos · {{kcal}}',
     starters: 'Ideas para empezar',
+    partialMatches: 'No está tal cual. Esto es lo más parecido:',
+    searchLibrary: 'Buscar en el recetario',
     noResultsTitle: 'Ningún alimento coincide con «{{query}}»',
     noResultsMessage: 'Prueba con otra palabra o añádelo desde su etiqueta.',
     emptyTitle: '¿Qué has comido?',

@@ -12,6 +12,8 @@ import { RecipeLogList } from '../../components/recipes/RecipeLogList';
 import { PortionSheet } from '../../components/shared/PortionSheet';
 import { Screen } from '../../components/shared/Screen';
 import { AddedEntriesContext } from '../../context/AddedEntriesContext';
+import type { FoodAmount } from '../../domain/portions';
+import { getTypedAmount } from '../../domain/search/typedQuantity';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
 import { useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
 import { useAddedEntries } from '../../hooks/log/useAddedEntries';
@@ -33,11 +35,20 @@ export function AddFoodScreen({ route }: Props): ReactNode {
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const query = searchText.trim();
   const search = useFoodSearch(tab === 'foods' ? query : '');
-  const shortlists = useFoodShortlists(meal);
+  const { shortlists, usualAmountsByFoodId } = useFoodShortlists(meal);
   const addedEntries = useAddedEntries();
   const slot = { date, meal };
   const isOffline = tab === 'foods' && search.isOffline;
   const title = t(`addTo.${meal}`);
+
+  function getAmount(food: FoodRead): FoodAmount | undefined {
+    return getTypedAmount(food, search.quantity) ?? usualAmountsByFoodId.get(food.id);
+  }
+
+  function searchLibrary(): void {
+    setSearchText(search.foodText);
+    setTab('library');
+  }
 
   function selectFood(food?: FoodRead): void {
     navigation.dispatch(CommonActions.setParams({ selectedFood: food }));
@@ -67,10 +78,18 @@ export function AddFoodScreen({ route }: Props): ReactNode {
         {tab === 'foods' ? (
           <FoodList
             {...slot}
-            {...shortlists}
+            shortlists={shortlists}
             query={query}
             search={search}
-            actions={<FoodActions slot={slot} query={query} onQuickAdd={() => setIsQuickAddOpen(true)} />}
+            getAmount={getAmount}
+            actions={
+              <FoodActions
+                slot={slot}
+                query={search.foodText}
+                onQuickAdd={() => setIsQuickAddOpen(true)}
+                onSearchLibrary={searchLibrary}
+              />
+            }
             onSelect={selectFood}
           />
         ) : (
@@ -81,7 +100,7 @@ export function AddFoodScreen({ route }: Props): ReactNode {
         <PortionSheet
           {...slot}
           food={selectedFood}
-          usualAmount={shortlists.usualAmountsByFoodId.get(selectedFood.id)}
+          preferredAmount={getAmount(selectedFood)}
           onClose={() => selectFood(undefined)}
           onSaved={navigation.goBack}
         />
