@@ -44,6 +44,13 @@ export function ProgressRing({
   const isMotionReduced = useReducedMotion();
   return (
     <View style={{ width: size, height: size }}>
+      {/* Circle's own track is not drawn again after an animation from a progress of 1. */}
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { borderRadius: size / 2, borderWidth: thickness, borderColor: colors.track },
+        ]}
+      />
       <Circle
         progress={clamp(progress, 0, 1)}
         animated={!isMotionReduced}
@@ -52,7 +59,6 @@ export function ProgressRing({
         borderWidth={0}
         strokeCap={progress > 0 ? 'round' : 'butt'}
         color={colors[color]}
-        unfilledColor={colors.track}
       />
       <View style={[StyleSheet.absoluteFill, styles.center, { padding: thickness }]}>{children}</View>
     </View>
