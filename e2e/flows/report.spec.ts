@@ -130,3 +130,15 @@ test('the report opens without the server', async ({ page }) => {
 
   await expect(getNutrientRow(page, 'Vitamin B12')).toHaveAccessibleName('Vitamin B12 3 / 4 µg OK');
 });
+
+test('the detail page of a past day logs its suggestions for today', async ({ page }) => {
+  const account = await createAccount({ isSubscriber: true });
+  await logNutrients(account, { date: getDate(-1), nutrients: { kcal: 900, iron: 6 } });
+  await openReport(page, account);
+  await pressButton(page, 'Previous day');
+  await getNutrientRow(page, 'Iron').click();
+
+  await pressButton(page, 'Add Lentils, cooked');
+
+  await expect.poll(() => listEntries(account)).toHaveLength(1);
+});

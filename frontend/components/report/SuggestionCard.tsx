@@ -13,6 +13,7 @@ import { getNutrient, type NutrientCode } from '../../domain/nutrients';
 import { getPeriodRange } from '../../domain/reportPeriods';
 import { useFoodSuggestionRequest } from '../../hooks/report/useFoodSuggestions';
 import { useReportDays } from '../../hooks/report/useReportDays';
+import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -24,13 +25,14 @@ function SuggestionCardContent({ day, focusCode }: ContentProps): ReactNode {
   const { getName } = useFormatter();
   const styles = useStyles();
   const request = useFoodSuggestionRequest(day, focusCode);
+  const dayName = day.date === useToday() ? 'today' : 'tomorrow';
   const hasDeficit = Object.keys(request.deficits).length > 0;
 
   return (
     <Card style={styles.card}>
       <Text variant="button" color="onTint" role="heading">
         {focusCode
-          ? t('suggestions.nutrientTitle', { name: lowerFirst(getName(getNutrient(focusCode))) })
+          ? t(`suggestions.nutrientTitles.${dayName}`, { name: lowerFirst(getName(getNutrient(focusCode))) })
           : t('suggestions.title')}
       </Text>
       {hasDeficit ? (

@@ -8,6 +8,8 @@ import { getNutrient, type NutrientAmounts } from '../../domain/nutrients';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Notice } from '../ui/Notice';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type Props = { deficits: NutrientAmounts };
 
 /** Says which of the `deficits` food alone cannot close. */
@@ -19,7 +21,9 @@ export function SupplementAdvice({ deficits }: Props): ReactNode {
   if (codes.length === 0) return null;
 
   const subject = codes.length === 1 ? codes[0] : 'several';
-  const names = codes.map((code) => lowerFirst(getName(getNutrient(code)))).join(', ');
+  const names = codes
+    .map((code) => lowerFirst(getName(getNutrient(code))).replace(' ', NO_BREAK_SPACE))
+    .join(', ');
 
   function openSetup(): void {
     if (subject === 'several') navigation.navigate('Supplements');

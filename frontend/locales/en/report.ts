@@ -45,7 +45,7 @@ export const report = {
   },
   suggestions: {
     title: 'Top up your day',
-    nutrientTitle: 'Top up your {{name}}',
+    nutrientTitles: { today: 'Top up your {{name}} today', tomorrow: 'Top up your {{name}} tomorrow' },
     noDeficit: 'Nothing to top up: your food and planned supplements cover it.',
     noMatch: 'No everyday food would help within the calories and limits you have left.',
     offline: 'Suggestions will appear when you’re back online.',
@@ -53,7 +53,7 @@ export const report = {
     supplementAdvice: {
       several: 'Hard to cover without a supplement: {{names}}.',
       b12: 'Plants can’t cover B12. Rely on fortified foods or a supplement.',
-      vitamin_d: 'Food rarely covers vitamin D. Without much sun, take a supplement.',
+      vitamin_d: 'Food rarely covers vitamin\u00a0D. Without much sun, take a supplement.',
       iodine: 'Plants are unreliable for iodine. Use iodised salt or a supplement.',
     },
   },

@@ -52,7 +52,7 @@ export const report: typeof english = {
   },
   suggestions: {
     title: 'Completa tu día',
-    nutrientTitle: 'Suma más {{name}}',
+    nutrientTitles: { today: 'Suma más {{name}} hoy', tomorrow: 'Suma más {{name}} mañana' },
     noDeficit: 'No te falta nada: lo cubren tus alimentos y tus suplementos previstos.',
     noMatch: 'Ningún alimento habitual te ayudaría sin pasarte de calorías o de algún límite.',
     offline: 'Verás las sugerencias cuando recuperes la conexión.',
@@ -60,7 +60,7 @@ export const report: typeof english = {
     supplementAdvice: {
       several: 'Difíciles de cubrir sin suplementos: {{names}}.',
       b12: 'Las plantas no cubren la B12. Toma alimentos enriquecidos o un suplemento.',
-      vitamin_d: 'La comida rara vez cubre la vitamina D. Con poco sol, toma un suplemento.',
+      vitamin_d: 'La comida rara vez cubre la vitamina\u00a0D. Con poco sol, toma un suplemento.',
       iodine: 'Las plantas no garantizan el yodo. Usa sal yodada o un suplemento.',
     },
   },

@@ -29,7 +29,7 @@ export function NutrientDetailScreen({ route }: Props): ReactNode {
   const user = useUser();
   const today = useToday();
   const query = useReportDays(getPeriodRange(period, date));
-  const canSuggest = user.isSubscriber && date >= today;
+  const suggestionDate = date < today ? today : date;
 
   return (
     <Screen title={getName(getNutrient(code))} onRefresh={query.refetch}>
@@ -40,8 +40,8 @@ export function NutrientDetailScreen({ route }: Props): ReactNode {
           {(days) => (
             <>
               <NutrientSummaryCard code={code} period={period} date={date} days={days} />
-              {canSuggest && listSuggestableCodes(days[0].targets).includes(code) && (
-                <SuggestionCard date={date} code={code} />
+              {user.isSubscriber && listSuggestableCodes(days[0].targets).includes(code) && (
+                <SuggestionCard date={suggestionDate} code={code} />
               )}
               <NutrientChartCard code={code} date={date} />
               <NutrientSourceCards code={code} days={days} />
