@@ -40,7 +40,8 @@ QUICK_WORDS = ("quick", "fast", "rapido", "rapida")
 IGNORED_WORDS = (
     *("recipe", "idea", "meal", "easy", "simple", "best", "healthy", "homemade", "vegetarian", "for", "n"),
     *("how to make", "receta", "facil", "faciles", "casero", "casera", "saludable", "vegetariano"),
-    *("vegetariana", "para", "veggie", "food", "comida", "cocina"),
+    *("vegetariana", "para", "veggie", "food", "comida", "cocina", "something", "anything", "using"),
+    *("leftover", "algo"),
 )
 
 

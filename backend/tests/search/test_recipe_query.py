@@ -9,6 +9,7 @@ from app.search.recipe_query import ParsedQuery, parse_recipe_query
     ("text", "expected"),
     [
         ("Easy tofu recipes", ParsedQuery("tofu")),
+        ("something with leftover rice", ParsedQuery("rice")),
         ("mac 'n' cheese", ParsedQuery("mac cheese")),
         ("Gluten-free bread", ParsedQuery("bread", excluded_allergens={Allergen.GLUTEN})),
         ("tortilla sin huevo", ParsedQuery("tortilla", excluded_allergens={Allergen.EGGS})),

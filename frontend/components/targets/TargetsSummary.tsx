@@ -36,7 +36,7 @@ export function TargetsSummary(): ReactNode {
                 <Row key={code} isWrapping gap="xs" justify="space-between">
                   <Text variant="label">{getName(getNutrient(code))}</Text>
                   <Text variant="heading" color={`${code}Text`}>
-                    {formatNutrient(code, getTargetMinimum(targets, code))}
+                    {formatNutrient(code, Math.round(getTargetMinimum(targets, code)))}
                   </Text>
                 </Row>
               ))}

@@ -32,6 +32,7 @@ export const community = {
     unavailableTitle: 'This post isn’t available',
     unavailableMessage: 'It was deleted, or hidden after reports.',
     noRepliesTitle: 'No replies yet',
+    ownNoRepliesMessage: 'Replies will appear here.',
     noRepliesMessage: 'Be the first to join in.',
     replyPlaceholder: 'Write a reply',
     replyPosted: 'Reply posted',

@@ -34,6 +34,7 @@ export const community: typeof english = {
     unavailableTitle: 'Esta publicación no está disponible',
     unavailableMessage: 'Se eliminó o se ocultó tras recibir denuncias.',
     noRepliesTitle: 'Aún no hay respuestas',
+    ownNoRepliesMessage: 'Las respuestas aparecerán aquí.',
     noRepliesMessage: 'Anímate a escribir la primera.',
     replyPlaceholder: 'Escribe una respuesta',
     replyPosted: 'Respuesta publicada',

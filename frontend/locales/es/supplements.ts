@@ -92,7 +92,7 @@ export const supplements: typeof english = {
   },
   b12: {
     gauge: '{{amount}} de {{minimum}} µg',
-    metDays: 'Bien {{metDayCount}} de 7 días',
+    metDays: 'Cubierta {{metDayCount}} de 7 días',
     setUp: 'Configurar',
     weekStatuses: {
       sufficient: 'Vas bien: cubierta {{metDayCount}} de 7 días',
