@@ -220,7 +220,7 @@
     - Form small patties and press both faces into the pumpkin seeds.
     - Fry in the oil over medium-low heat for 6 minutes a side, until the seeds are toasted.
     - Wrap in the lettuce with the tomato.
-- title: Brown rice garden burgers
+- title: Brown rice veggie burgers
   description: The original wholefood café burger, with grains, grated vegetables and seeds.
   cuisine: american
   meal: dinner

@@ -332,7 +332,7 @@
     - Beat the cheddar, cream cheese and peppers to a rough spread.
     - Dip the green tomato in the buttermilk, then the cornmeal, and fry in the oil over medium-high heat for 3 minutes a side.
     - Toast the bread until golden, spread thickly and close round the hot slices.
-- title: Chicago-style carrot dogs
+- title: Chicago-style carrot hot dogs
   description: Smoky braised carrots dragged through the garden, with a side of beans.
   cuisine: american
   meal: lunch

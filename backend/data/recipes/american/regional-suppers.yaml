@@ -20,7 +20,7 @@
     - Layer in a dish with the cheddar and pour over the milk beaten with the eggs and salt.
     - Dust with the paprika and bake at 180°C (350°F) for 35 minutes, until just set.
     - Meanwhile, boil the greens for 5 minutes, drain, toss with the vinegar and serve alongside.
-- title: Stovetop cashew mac with broccoli
+- title: Stovetop cashew mac and cheese with broccoli
   description: Macaroni in a glossy orange sauce of potato, carrot and cashews.
   cuisine: american
   meal: dinner

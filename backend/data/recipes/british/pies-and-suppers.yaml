@@ -165,7 +165,7 @@
     - Stir in the flour, then the beer, water, treacle and salt, and simmer for 20 minutes.
     - Cool a little in a pie dish, cover with the pastry and cut a steam hole.
     - Bake at 200°C (400°F) for 28 minutes, until well risen.
-- title: Battered tofu and chips
+- title: Battered tofu "fish" and chips
   description: Nori-wrapped tofu in crackling beer batter with chips and crushed peas.
   cuisine: british
   meal: dinner

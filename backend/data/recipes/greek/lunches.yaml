@@ -124,7 +124,7 @@
     - Brown the oyster and chestnut mushrooms in the oil over high heat for 9 minutes, then wilt in the spring onions and lettuce.
     - Add the water, rice and salt and simmer for 20 minutes.
     - Loosen the tahini with the lemon juice and some broth and swirl it in with the dill, off the boil.
-- title: Horiatiki, Greek village salad
+- title: Greek salad (horiatiki)
   description: Chunky tomatoes, cucumber and olives under one slab of feta, with bread for the oil.
   cuisine: greek
   meal: lunch

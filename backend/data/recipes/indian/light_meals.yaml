@@ -21,29 +21,6 @@
     - Simmer the lentils in the water for 12 minutes, add the tomato, tamarind and salt and cook for 10 minutes more. Boil the rice alongside for 14 minutes and drain.
     - Pound the cumin, pepper and garlic roughly and fry in the oil with the curry leaves for 1 minute.
     - Tip into the broth, take it off the heat as soon as it froths and ladle over the rice.
-- title: Mulligatawny soup
-  description: Anglo-Indian curried lentil soup with apple, coconut and a spoonful of rice.
-  cuisine: indian
-  meal: lunch
-  servings: 4
-  minutes: 40
-  cover: soup
-  ingredients:
-    rapeseed-oil: 18
-    onion: 150, chopped
-    carrot: 200, chopped
-    curry-powder: 12
-    apple: 150, peeled and chopped
-    red-lentils-dry: 220
-    water: 1250
-    salt: 5
-    coconut-milk: 160
-    basmati-rice-dry: 80
-    lemon-juice: 25
-  steps:
-    - Sweat the onion and carrot in the oil for 8 minutes, adding the curry powder for the last minute.
-    - Add the apple, lentils, water and salt and simmer for 22 minutes, until the carrot is soft, while you boil the rice for 10 minutes.
-    - Blend the soup with the coconut milk and lemon juice and pour it round a mound of drained rice.
 - title: Palak shorba with crisp chickpeas
   description: A velvety spinach soup warmed with cloves and topped with fried chickpeas.
   cuisine: indian

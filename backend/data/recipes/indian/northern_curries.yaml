@@ -512,7 +512,7 @@
     - Parboil the potato for 7 minutes and drain well.
     - Fry in the oil over medium-high heat for 8 minutes, until crusty, then add the mustard seeds, garlic, chilli and turmeric for 2 minutes.
     - Add the beans, spinach and salt and turn for 5 minutes, until the leaves cling and the pan is dry.
-- title: Tofu makhani
+- title: Tofu makhani (butter tofu)
   description: Golden tofu in a dairy-free butter sauce of cashews and tomato.
   cuisine: indian
   meal: dinner

@@ -35,24 +35,6 @@
     - Blanch the asparagus for 3 minutes, then roll it and the potato in half the butter over medium-high heat for 4 minutes, until lightly coloured.
     - Move to plates and sprinkle with the cheese.
     - Fry the eggs in the remaining butter for 3 minutes, until lacy, slide them over the tips and add the pepper.
-- title: Ricotta and fig toast with honey
-  description: Lemon-whipped ricotta on toast with torn ripe figs and pine nuts.
-  cuisine: italian
-  meal: breakfast
-  servings: 2
-  minutes: 10
-  cover: toast
-  ingredients:
-    sourdough-bread: 120, sliced
-    ricotta: 140
-    fig: 180
-    honey: 20
-    lemon-zest: 1
-    pine-nuts: 12
-  steps:
-    - Shake the pine nuts in a dry pan over medium heat for 2 minutes while the bread toasts.
-    - Beat the ricotta with the lemon zest until light and spread it thickly.
-    - Tear the figs over the top and finish with the pine nuts and honey.
 - title: Polenta dolce with stewed plums
   description: Milky breakfast polenta from the northern valleys with a pool of warm plums.
   cuisine: italian

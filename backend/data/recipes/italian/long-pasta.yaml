@@ -415,7 +415,7 @@
     - Fry the garlic and rosemary in half the oil over medium heat for a minute. Add the tomatoes, chickpeas and salt and cook, covered, for 10 minutes, crushing some.
     - Boil the ribbons for 4 minutes and move them to the chickpeas with enough cooking liquid to make a sauce.
     - Warm the paprika in the remaining oil for 20 seconds and trickle it over.
-- title: Spaghetti with bean polpette
+- title: Spaghetti with bean meatballs
   description: Oven-browned borlotti and oregano balls in a simple tomato sauce.
   cuisine: italian
   meal: dinner
