@@ -1,3 +1,6 @@
+from collections import Counter
+from statistics import fmean, median
+
 import pytest
 
 from app.nutrition.diet import Meal
@@ -27,6 +30,31 @@ def test_vegan_week_covers_nearly_all_minimums(table, per_serving):
 def test_high_targets_get_extra_snacks(table, kcal, expected_count):
     meals = plan_meals(table, build_request(kcal=kcal, day_count=1), seed=1)
     assert [meal.meal for meal in meals].count(Meal.SNACK) == expected_count
+
+
+def test_week_of_1800_kcal_averages_under_48_grams_of_fibre(table, per_serving):
+    meals = plan_meals(table, build_request(kcal=1800), seed=1)
+    assert fmean(totals["fibre"] for totals in sum_days(meals, per_serving)) < 48
+
+
+def test_no_fruit_or_vegetable_is_in_more_than_five_meals_of_a_week(table, recipes):
+    meals = plan_meals(table, build_request(), seed=1)
+    meal_counts = Counter(kind for meal in meals for kind in recipes[meal.recipe_id].produce_kinds)
+    assert max(meal_counts.values()) <= 5
+
+
+@pytest.fixture(scope="module")
+def high_target_snack_rows(table):
+    meals = plan_meals(table, build_request(kcal=2800), seed=1)
+    return [table.rows_by_id[meal.recipe_id] for meal in meals if meal.meal == Meal.SNACK]
+
+
+def test_most_snacks_of_a_high_target_take_at_most_ten_minutes(table, high_target_snack_rows):
+    assert median(table.minutes[high_target_snack_rows]) <= 10
+
+
+def test_high_target_has_about_one_sweet_snack_a_day(table, high_target_snack_rows):
+    assert table.is_sweet[high_target_snack_rows].sum() <= 8
 
 
 def test_meals_leave_room_for_a_supplement_under_the_upper_limit(table, per_serving):

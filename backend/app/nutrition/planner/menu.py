@@ -65,6 +65,10 @@ class Menu:
         distances: IndexArray = np.abs(self.day_indices[:, None] - self.day_indices[dish]).min(axis=1)
         return distances
 
+    def get_week_rows(self, dish: list[int]) -> IndexArray:
+        """Return the table rows of the filled slots that are less than a week from `dish`."""
+        return self.rows[(self.servings > 0) & (self.get_day_distances(dish) < REPEAT_INTERVAL_DAYS)]
+
     def get_remaining_kcal(self, slot_index: int) -> float:
         """Return the kcal that the empty `slot_index` needs. Other empty slots count as their share."""
         is_empty = (self.day_indices == self.day_indices[slot_index]) & (self.servings == 0)
@@ -74,9 +78,7 @@ class Menu:
     def list_options(self, dish: list[int], rows: IndexArray) -> DishOptions:
         """Offer each of `rows` that is no repeat, in the portions just below and above the remaining kcal."""
         is_repeat = np.zeros(len(self.table.ids), dtype=bool)
-        is_repeat[self.rows[(self.servings > 0) & (self.get_day_distances(dish) < REPEAT_INTERVAL_DAYS)]] = (
-            True
-        )
+        is_repeat[self.get_week_rows(dish)] = True
         rows = rows[~is_repeat[rows]]
 
         remaining_kcal = np.array([self.get_remaining_kcal(slot_index) for slot_index in dish])

@@ -16,9 +16,12 @@ SAFETY_MARGIN = 0.002
 # The plan's average aims slightly above each minimum, and each day aims above the "low" indicator.
 AVERAGE_TARGET_RATIO = 1.03
 DAY_TARGET_RATIO = 0.75
-AVERAGE_SHORTFALL_WEIGHT = 30.0
-DAY_SHORTFALL_WEIGHT = 4.0
-MACRO_EXCESS_WEIGHT = 40.0
+AVERAGE_SHORTFALL_WEIGHT = 45.0
+DAY_SHORTFALL_WEIGHT = 6.0
+MACRO_EXCESS_WEIGHT = 90.0
+# Fibre has no upper limit, but a sudden large intake causes bloating. The excess over this is squared.
+MAX_FIBRE_GRAMS_PER_KCAL = 0.02
+FIBRE_EXCESS_WEIGHT = 30.0
 MEAL_SIZE_WEIGHT = 8.0
 MAX_MEAL_GRAMS = 800
 
@@ -32,6 +35,7 @@ class NutritionCosts:
         limits = np.array([goals.get_food_limit(code) for code in LIMITED_FORMS], dtype=np.float32)
         self.limits = limits * (1 - SAFETY_MARGIN)
         self.macro_limits = np.array(list(MAX_GRAMS_PER_KCAL.values()), dtype=np.float32) * goals.kcal
+        self.fibre_limits = np.array([max(MAX_FIBRE_GRAMS_PER_KCAL * goals.kcal, goals.fibre_g)])
 
     def calculate_violations(self, options: DishOptions) -> FloatArray:
         """Return how far the dish's days are outside the kcal tolerance and upper limits; 0 if inside."""
@@ -45,9 +49,11 @@ class NutritionCosts:
 
     def calculate_costs(self, options: DishOptions) -> FloatArray:
         macro_excess = self._calculate_excess(options, self.menu.table.macro_amounts, self.macro_limits)
+        fibre_excess = self._calculate_excess(options, self.menu.table.fibre_amounts, self.fibre_limits)
         costs: FloatArray = (
             self._calculate_shortfall_costs(options)
             + MACRO_EXCESS_WEIGHT * macro_excess
+            + FIBRE_EXCESS_WEIGHT * fibre_excess**2
             + MEAL_SIZE_WEIGHT * self._calculate_size_errors(options)
         )
         return costs

@@ -8,6 +8,11 @@ from app.nutrition.aisle import Aisle
 from app.nutrition.diet import Meal
 from app.nutrition.recipe_composition import IngredientFood
 
+PRODUCE_AISLES = {Aisle.FRUIT_VEGETABLES, Aisle.FROZEN}
+MIN_PRODUCE_GRAMS_PER_SERVING = 30
+# These are the base of most sauces, so they do not make two dishes similar.
+BASE_PRODUCE_KINDS = {"onion", "tomato"}
+
 
 class PlannerFood(IngredientFood, Protocol):
     @property
@@ -40,7 +45,10 @@ class PlannerRecipe:
         return get_food_kind(food)
 
     @property
-    def main_produce(self) -> str:
-        """The kind of the heaviest fruit or vegetable, or of the heaviest ingredient if there is none."""
-        food, _ = max(self.ingredients, key=lambda item: (item[0].aisle == Aisle.FRUIT_VEGETABLES, item[1]))
-        return get_food_kind(food)
+    def produce_kinds(self) -> set[str]:
+        """The kinds of fruit and vegetable that are a noticeable part of a serving."""
+        return {
+            get_food_kind(food)
+            for food, grams in self.ingredients
+            if food.aisle in PRODUCE_AISLES and grams / self.servings >= MIN_PRODUCE_GRAMS_PER_SERVING
+        } - BASE_PRODUCE_KINDS

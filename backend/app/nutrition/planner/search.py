@@ -11,7 +11,7 @@ from app.nutrition.planner.recipe_table import RecipeTable
 from app.nutrition.planner.request import PlannedMeal, PlanRequest
 
 # Sampling makes the time of a step independent of the size of the library.
-CANDIDATE_COUNT = 800
+CANDIDATE_COUNT = 1200
 # Of the candidates, a step scores this many: the SHORTLIST_SIZE that add least to the shopping list, and
 # random others.
 SAMPLE_SIZE = 160
@@ -22,7 +22,7 @@ MAX_SWEEP_COUNT = 20
 INITIAL_VIOLATION_WEIGHT = 20.0
 VIOLATION_WEIGHT_GROWTH = 2.5
 # Each search gives every recipe a random cost up to this, so that a new seed gives a different menu.
-MAX_RANDOM_COST = 2.0
+MAX_RANDOM_COST = 5.0
 
 
 class MenuSearch:
