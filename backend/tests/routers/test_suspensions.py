@@ -4,6 +4,7 @@ from sqlmodel import select
 from app.models.audit import AuditEntry
 from tests.api_requests import get_json, list_item_ids
 from tests.community_factories import THREAD, build_event, suspend_account
+from tests.recipe_requests import post_recipe
 
 
 @pytest.fixture(autouse=True)
@@ -42,3 +43,11 @@ async def test_suspension_is_in_the_audit_log(session, member):
     entry = (await session.exec(select(AuditEntry).filter_by(target_user_id=member.user.id))).one()
 
     assert (entry.action, entry.reason) == ("suspend", "Advertising")
+
+
+async def test_suspended_member_cannot_submit_a_recipe(client, member):
+    assert (await post_recipe(client, member)).json()["code"] == "posting_suspended"
+
+
+async def test_suspended_member_saves_a_recipe_draft(client, member):
+    assert (await post_recipe(client, member, isDraft=True)).json()["status"] == "draft"
