@@ -15,7 +15,7 @@ export function createVenueName() {
   return `Nabo Verde ${randomUUID().slice(0, 4)}`;
 }
 
-export function buildVenue(fields = {}) {
+function buildVenue(fields = {}) {
   return { name: createVenueName(), category: 'restaurant', diet: 'vegan', ...LISBON, ...fields };
 }
 

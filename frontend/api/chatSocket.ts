@@ -7,8 +7,8 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 export type ChannelReference = { channelId: string };
-export type MessageCreate = ChannelReference & Pick<MessageRead, 'id' | 'text' | 'imageUrl'>;
-export type HistoryPage = { items: MessageRead[]; nextCursor: string | null };
+type MessageCreate = ChannelReference & Pick<MessageRead, 'id' | 'text' | 'imageUrl'>;
+type HistoryPage = { items: MessageRead[]; nextCursor: string | null };
 
 type ServerEvents = {
   message: (message: MessageRead) => void;
@@ -32,7 +32,7 @@ export type ChatSocket = Socket<
 >;
 
 /** `code` is the server's error code, or "network" if no acknowledgement arrived. */
-export class ChatError extends Error {
+class ChatError extends Error {
   constructor(
     readonly code: string,
     message: string,

@@ -3,7 +3,6 @@ export const illustrations = {
   balanceScale: require('../assets/illustrations/balanceScale.webp'),
   barChart: require('../assets/illustrations/barChart.webp'),
   basket: require('../assets/illustrations/basket.webp'),
-  bell: require('../assets/illustrations/bell.webp'),
   books: require('../assets/illustrations/books.webp'),
   calendar: require('../assets/illustrations/calendar.webp'),
   camera: require('../assets/illustrations/camera.webp'),

@@ -18,14 +18,19 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return toCalendarDate(addDays(parseISO(date), dayCount));
 }
 
+/** The result is negative if `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
   const start = parseISO(startDate);
-  const length = differenceInCalendarDays(parseISO(endDate), start) + 1;
+  const length = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length }, (_, index) => toCalendarDate(addDays(start, index)));
 }
 
-export function getWeekStart(date: CalendarDate): CalendarDate {
+function getWeekStart(date: CalendarDate): CalendarDate {
   return toCalendarDate(startOfWeek(parseISO(date), { weekStartsOn: 1 }));
 }
 

@@ -8,7 +8,7 @@ const NIACIN_MG_PER_TRYPTOPHAN_G = 1000 / 60;
 /** Absorbs floating-point error, so that ten entries of 0.4 µg reach 4 µg. */
 const COMPARISON_TOLERANCE = 1e-9;
 
-export type UpperLimitScope = 'retinol' | 'folic_acid' | 'supplements';
+type UpperLimitScope = 'retinol' | 'folic_acid' | 'supplements';
 
 /** The upper limits that cover one form or one source only. Every other limit covers the whole intake. */
 export const UPPER_LIMIT_SCOPES: Partial<Record<NutrientCode, UpperLimitScope>> = {

@@ -12,7 +12,7 @@ const MAX_PLAYBACK_STEP_S = 4;
 const END_MARGIN_S = 3;
 
 export type ProgressByLessonId = Partial<Record<string, LessonProgressRead>>;
-export type CourseProgress = {
+type CourseProgress = {
   doneCount: number;
   isComplete: boolean;
   /** In milliseconds. Null for a course that was never started. */
@@ -21,12 +21,12 @@ export type CourseProgress = {
 };
 
 export function addWatchedRange(ranges: WatchedRange[], added: WatchedRange): WatchedRange[] {
-  const [touching, separate] = partition(
+  const [overlappingRanges, disjointRanges] = partition(
     [...ranges, added],
     (range) => range.startS <= added.endS && range.endS >= added.startS,
   );
-  const startS = Math.min(...touching.map((range) => range.startS));
-  return [...separate, { startS, endS: Math.max(...touching.map((range) => range.endS)) }];
+  const startS = Math.min(...overlappingRanges.map((range) => range.startS));
+  return [...disjointRanges, { startS, endS: Math.max(...overlappingRanges.map((range) => range.endS)) }];
 }
 
 export function getWatchedShare(ranges: WatchedRange[] | undefined, seconds: number): number {

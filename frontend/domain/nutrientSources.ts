@@ -8,7 +8,7 @@ import type { LogEntryRead } from '../api/generated';
 const TOP_SOURCE_COUNT = 5;
 
 /** All entries of one food or supplement. `entry` is the first of them, and `share` is of the total intake. */
-export type NutrientSource = { entry: LogEntryRead; amount: number; share: number };
+type NutrientSource = { entry: LogEntryRead; amount: number; share: number };
 
 function getSourceKey(entry: LogEntryRead): string {
   return entry.foodId ?? entry.supplementId ?? entry.name;

@@ -35,6 +35,6 @@ export function getDraftDayKcal(draft: PlanDraft, day: number): number {
 /** Lists the days that are too far from `kcalPerDay` for the plan to be published. */
 export function listOffTargetDays(draft: PlanDraft, kcalPerDay: number): number[] {
   return range(1, draft.days + 1).filter(
-    (day) => !(Math.abs(getDraftDayKcal(draft, day) / kcalPerDay - 1) <= KCAL_TOLERANCE),
+    (day) => !kcalPerDay || Math.abs(getDraftDayKcal(draft, day) / kcalPerDay - 1) > KCAL_TOLERANCE,
   );
 }

@@ -1,7 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-
-import { addCalendarDays, type CalendarDate } from './dates';
+import { addCalendarDays, type CalendarDate, countDaysBetween } from './dates';
 import type { EnrolmentRead, EnrolmentState, Goal, PlanMealRead } from '../api/generated';
 
 export const PLAN_GOALS: Goal[] = ['lose', 'keep', 'gain'];
@@ -9,7 +6,7 @@ export const DAYS_PER_WEEK = 7;
 
 /** Returns the plan's day on `date`. The first day is 1, and the result can lie outside the plan. */
 export function getPlanDay(enrolment: EnrolmentRead, date: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(date), parseISO(enrolment.startDate)) + 1;
+  return countDaysBetween(enrolment.startDate, date) + 1;
 }
 
 /** After travel westwards, `today` can precede the start date. */

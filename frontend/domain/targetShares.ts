@@ -6,7 +6,7 @@ import type { TargetsRead } from '../api/generated';
 const MAX_SHARE_COUNT = 3;
 const MIN_NOTABLE_SHARE = 0.05;
 
-export type TargetShare = { nutrient: Nutrient; share: number };
+type TargetShare = { nutrient: Nutrient; share: number };
 
 /** Returns the vitamins, minerals or fibre of whose daily target `amounts` supplies the most. */
 export function listTopTargetShares(amounts: NutrientAmounts, targets: TargetsRead): TargetShare[] {

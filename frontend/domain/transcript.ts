@@ -1,6 +1,6 @@
 const TIMESTAMP_PATTERN = /^((?:\d{1,2}:)?\d{1,3}:[0-5]\d)\s+/;
 
-export type TranscriptParagraph = { startS: number | null; heading: string | null; text: string };
+type TranscriptParagraph = { startS: number | null; heading: string | null; text: string };
 
 /** Formats a duration or a position as m:ss. */
 export function formatVideoTime(seconds: number): string {

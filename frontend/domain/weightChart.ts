@@ -1,9 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import keyBy from 'lodash/keyBy';
 
 import { convertFromKg } from './bodyMeasurements';
-import type { CalendarDate } from './dates';
+import { type CalendarDate, countDaysBetween } from './dates';
 import type { UnitSystem, WeightEntryRead } from '../api/generated';
 
 // Keeps the line off the edges, and keeps a change of a few hundred grams from filling the chart.
@@ -18,7 +16,7 @@ export function buildWeightChart(entries: WeightEntryRead[], unitSystem: UnitSys
   const days = Object.values(keyBy(entries, 'date')).map(({ date, kg }) => ({
     date,
     amount: convertFromKg(kg, unitSystem),
-    dayIndex: differenceInCalendarDays(parseISO(date), parseISO(entries[0].date)),
+    dayIndex: countDaysBetween(entries[0].date, date),
   }));
   const amounts = days.map((day) => day.amount);
   const axisMin = Math.floor(Math.min(...amounts) - AXIS_MARGIN);

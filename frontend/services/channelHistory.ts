@@ -8,7 +8,7 @@ export const HISTORY_PAGE_SIZE = 50;
 /** After a longer gap, the older messages load again by scrolling. */
 const MAX_RELOADED_MESSAGE_COUNT = 500;
 
-export type HistoryState = { range: MessageRange | null; isLoadingOlder: boolean; errorCode: string | null };
+type HistoryState = { range: MessageRange | null; isLoadingOlder: boolean; errorCode: string | null };
 type RangeChange = (range: MessageRange) => MessageRange;
 
 function prependRange(older: MessageRange, newer: MessageRange): MessageRange {

@@ -9,7 +9,7 @@ import { isCustomFood } from '../domain/foods';
 import { FoodIndex } from '../domain/search/foodIndex';
 
 /** A food takes about 1.2 KB, and Android limits a key to about 2 MB. */
-export const MAX_COMMON_FOOD_COUNT = 1200;
+const MAX_COMMON_FOOD_COUNT = 1200;
 export const MAX_LOGGED_FOOD_COUNT = 200;
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const INDEX_BATCH_SIZE = 20;

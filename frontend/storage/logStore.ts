@@ -13,10 +13,10 @@ import { applyChangesToDay, applyChangeToDay, type LogDays } from '../domain/log
 /** Android gives AsyncStorage 6 MB in all, so older days are fetched on demand and kept in memory only. */
 const STORED_DAY_COUNT = 90;
 
-export type FetchEntries = (startDate: CalendarDate, endDate: CalendarDate) => Promise<LogEntryRead[]>;
+type FetchEntries = (startDate: CalendarDate, endDate: CalendarDate) => Promise<LogEntryRead[]>;
 
-export function getEarliestStoredDate(today: CalendarDate = toCalendarDate(new Date())): CalendarDate {
-  return addCalendarDays(today, -STORED_DAY_COUNT);
+function getEarliestStoredDate(): CalendarDate {
+  return addCalendarDays(toCalendarDate(new Date()), -STORED_DAY_COUNT);
 }
 
 /** The log as the server last confirmed it. The app shows it with the write queue's changes applied. */

@@ -2,17 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMemberCityQuery, useSetMemberCityMutation } from '../../hooks/cities/useCities';
-import { useErrorMessage } from '../../hooks/shared/useErrorMessage';
+import { useErrorToast } from '../../hooks/shared/useErrorToast';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { playSaveHaptic, showToast } from '../../services/feedback';
+import { playSaveHaptic } from '../../services/feedback';
 import { CityPickerSheet } from '../shared/CityPickerSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
 export function CityProfileRow(): ReactNode {
-  const { t } = useTranslation(['cities', 'common']);
+  const { t } = useTranslation('cities');
   const { getName } = useFormatter();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { data: city } = useMemberCityQuery();
   const mutation = useSetMemberCityMutation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -21,8 +21,7 @@ export function CityProfileRow(): ReactNode {
     setIsPickerOpen(false);
     mutation.mutate(cityId, {
       onSuccess: playSaveHaptic,
-      onError: (error) =>
-        showToast(getErrorMessage(error), { label: t('common:retry'), onPress: () => saveCity(cityId) }),
+      onError: (error) => showErrorToast(error, () => saveCity(cityId)),
     });
   }
 

@@ -9,9 +9,10 @@ import { useDebouncedValue } from '../../hooks/shared/useDebouncedValue';
 import { EmptyState } from '../shared/EmptyState';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { PagedList } from '../shared/PagedList';
-import { Chip, ChipScroller } from '../ui/Chip';
+import { ChipScroller } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
+import { RadioChips } from '../ui/RadioChips';
 import { SearchField } from '../ui/SearchField';
 
 export function ForumSection(): ReactNode {
@@ -46,15 +47,12 @@ export function ForumSection(): ReactNode {
             />
           </Row>
           <ChipScroller>
-            {[undefined, ...THREAD_CATEGORIES].map((value) => (
-              <Chip
-                key={value ?? 'all'}
-                role="radio"
-                label={value ? t(`forum.categories.${value}`) : t('forum.all')}
-                isSelected={value === category}
-                onPress={() => setCategory(value)}
-              />
-            ))}
+            <RadioChips
+              values={[undefined, ...THREAD_CATEGORIES]}
+              selectedValue={category}
+              getLabel={(value) => t(value ? `forum.categories.${value}` : 'forum.all')}
+              onSelect={setCategory}
+            />
           </ChipScroller>
           {query.data && <OfflineBanner />}
         </Column>

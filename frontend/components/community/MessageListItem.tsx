@@ -8,10 +8,10 @@ import type { MessageRead } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { useUser } from '../../context/AccountContext';
 import { isPendingMessage, type MessageRow } from '../../domain/chatMessages';
-import { addCalendarDays, toCalendarDate } from '../../domain/dates';
-import { useToday } from '../../hooks/shared/useClock';
+import { toCalendarDate } from '../../domain/dates';
 import { useErrorMessage } from '../../hooks/shared/useErrorMessage';
 import { useFormatter } from '../../hooks/shared/useFormatter';
+import { useRelativeDayName } from '../../hooks/shared/useRelativeDayName';
 import type { MessageQueue } from '../../services/messageQueue';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -19,12 +19,8 @@ import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 function DayLabel({ timestamp }: { timestamp: string }): ReactNode {
-  const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const today = useToday();
-  const yesterday = addCalendarDays(today, -1);
-  const relativeLabels = { [today]: t('today'), [yesterday]: t('yesterday') };
-  const label = relativeLabels[toCalendarDate(parseISO(timestamp))] ?? formatDate(timestamp, 'medium');
+  const label = useRelativeDayName(toCalendarDate(parseISO(timestamp))) ?? formatDate(timestamp, 'medium');
   return (
     <Row justify="center" style={styles.dayLabel}>
       <Badge isSmall tone="neutral" label={label} />

@@ -6,10 +6,9 @@ import type { MemberRead } from '../../api/generated';
 import { useSuspendMemberMutation } from '../../hooks/community/useSuspensions';
 import { useFieldSchemas } from '../../hooks/shared/useFieldSchemas';
 import { useValidatedForm } from '../../hooks/shared/useValidatedForm';
-import { ErrorNotice } from '../shared/ErrorNotice';
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { SubmitButton } from '../shared/SubmitButton';
 import { Row } from '../ui/Layout';
+import { RadioChips } from '../ui/RadioChips';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
@@ -32,15 +31,12 @@ function SuspendForm({ member, onClose }: Props): ReactNode {
     <>
       <Text color="secondaryText">{t('suspensions.message')}</Text>
       <Row role="radiogroup" gap="sm" isWrapping>
-        {DAY_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            role="radio"
-            label={t('suspensions.dayCount', { count })}
-            isSelected={count === dayCount}
-            onPress={() => setDayCount(count)}
-          />
-        ))}
+        <RadioChips
+          values={DAY_COUNTS}
+          selectedValue={dayCount}
+          getLabel={(count) => t('suspensions.dayCount', { count })}
+          onSelect={setDayCount}
+        />
       </Row>
       <FormTextField
         control={form.control}
@@ -49,13 +45,7 @@ function SuspendForm({ member, onClose }: Props): ReactNode {
         hint={t('suspensions.reasonHint')}
         returnKeyType="done"
       />
-      <ErrorNotice error={mutation.error} onRetry={submitForm} />
-      <Button
-        label={t('suspensions.confirm')}
-        variant="destructive"
-        isLoading={mutation.isPending}
-        onPress={submitForm}
-      />
+      <SubmitButton isDestructive label={t('suspensions.confirm')} form={{ ...mutation, submitForm }} />
     </>
   );
 }

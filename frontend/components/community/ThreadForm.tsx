@@ -1,12 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 
 import { PostingFooter } from './PostingFooter';
 import type { ThreadRead } from '../../api/generated';
-import { spacing } from '../../constants/theme';
 import { MAX_POST_LENGTH, THREAD_CATEGORIES, useSaveThreadMutation } from '../../hooks/community/useForum';
 import type { ThreadValues } from '../../hooks/community/useThreadDraft';
 import { useDiscardGuard } from '../../hooks/shared/useDiscardGuard';
@@ -15,9 +13,8 @@ import { useImageUpload } from '../../hooks/shared/useImageUpload';
 import { useValidatedForm } from '../../hooks/shared/useValidatedForm';
 import { ImageField } from '../shared/ImageField';
 import { Screen } from '../shared/Screen';
-import { Chip } from '../ui/Chip';
-import { Column } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { ChipField } from '../ui/ChipField';
+import { RadioChips } from '../ui/RadioChips';
 import { FormTextField } from '../ui/TextField';
 
 type Props = {
@@ -83,20 +80,14 @@ export function ThreadForm({
       }
     >
       {notice}
-      <Column>
-        <Text variant="label">{t('composer.category')}</Text>
-        <View role="radiogroup" aria-label={t('composer.category')} style={styles.categories}>
-          {THREAD_CATEGORIES.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`forum.categories.${value}`)}
-              isSelected={value === category}
-              onPress={() => setValue('category', value, { shouldDirty: true })}
-            />
-          ))}
-        </View>
-      </Column>
+      <ChipField label={t('composer.category')}>
+        <RadioChips
+          values={THREAD_CATEGORIES}
+          selectedValue={category}
+          getLabel={(value) => t(`forum.categories.${value}`)}
+          onSelect={(value) => setValue('category', value, { shouldDirty: true })}
+        />
+      </ChipField>
       <FormTextField
         control={control}
         name="title"
@@ -122,7 +113,3 @@ export function ThreadForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -3,10 +3,9 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { useTranslation } from 'react-i18next';
 
 import { LEARN_CATEGORIES } from '../../domain/learnCatalogue';
-import { Chip } from '../ui/Chip';
-import { Column, Row } from '../ui/Layout';
+import { ChipField } from '../ui/ChipField';
+import { RadioChips } from '../ui/RadioChips';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Text } from '../ui/Text';
 
 type Props<Values extends FieldValues> = {
   control: Control<Values, unknown, Values>;
@@ -17,20 +16,14 @@ export function CategoryField<Values extends FieldValues>({ control, name }: Pro
   const { t } = useTranslation('learn');
   const { value, onChange } = useController({ control, name }).field;
   return (
-    <Column role="radiogroup" aria-label={t('editor.category')}>
-      <Text variant="label">{t('editor.category')}</Text>
-      <Row isWrapping gap="xs">
-        {LEARN_CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            label={t(`categories.${category}`)}
-            isSelected={category === value}
-            onPress={() => onChange(category)}
-          />
-        ))}
-      </Row>
-    </Column>
+    <ChipField label={t('editor.category')}>
+      <RadioChips
+        values={LEARN_CATEGORIES}
+        selectedValue={value}
+        getLabel={(category) => t(`categories.${category}`)}
+        onSelect={onChange}
+      />
+    </ChipField>
   );
 }
 

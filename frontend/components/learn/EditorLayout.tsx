@@ -1,11 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorActions } from '../../hooks/learn/useItemEditor';
 import { ErrorNotice } from '../shared/ErrorNotice';
 import { OfflineBanner } from '../shared/OfflineBanner';
-import { QueryState } from '../shared/QueryState';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -46,15 +44,6 @@ export function EditorLayout({ title, editor, footer, children }: Props): ReactN
     >
       <OfflineBanner />
       {children}
-    </Screen>
-  );
-}
-
-/** Stands for an editor until its item has loaded. */
-export function EditorPlaceholder({ title, query }: { title: string; query: UseQueryResult }): ReactNode {
-  return (
-    <Screen title={title}>
-      <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );
 }

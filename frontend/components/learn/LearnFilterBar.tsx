@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LEARN_CATEGORIES, type LearnFilter } from '../../domain/learnCatalogue';
-import { Chip, ChipScroller } from '../ui/Chip';
+import { ChipScroller } from '../ui/Chip';
 import { Column } from '../ui/Layout';
+import { RadioChips } from '../ui/RadioChips';
 import { SearchField } from '../ui/SearchField';
 
 type Props = { filter: LearnFilter; onChange: (filter: LearnFilter) => void };
@@ -18,15 +19,12 @@ export function LearnFilterBar({ filter, onChange }: Props): ReactNode {
         onChangeText={(searchText) => onChange({ ...filter, searchText })}
       />
       <ChipScroller>
-        {[null, ...LEARN_CATEGORIES].map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            label={t(`categories.${category ?? 'all'}`)}
-            isSelected={category === filter.category}
-            onPress={() => onChange({ ...filter, category })}
-          />
-        ))}
+        <RadioChips
+          values={[null, ...LEARN_CATEGORIES]}
+          selectedValue={filter.category}
+          getLabel={(category) => t(`categories.${category ?? 'all'}`)}
+          onSelect={(category) => onChange({ ...filter, category })}
+        />
       </ChipScroller>
     </Column>
   );

@@ -1,4 +1,3 @@
-import findLast from 'lodash/findLast';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +21,7 @@ export function TranscriptCard({ transcript, playback }: Props): ReactNode {
   const styles = useStyles();
   const paragraphs = parseTranscript(transcript);
   const current =
-    playback && findLast(paragraphs, ({ startS }) => startS !== null && startS <= playback.positionS);
+    playback && paragraphs.findLast(({ startS }) => startS !== null && startS <= playback.positionS);
   if (paragraphs.length === 0) return null;
 
   return (

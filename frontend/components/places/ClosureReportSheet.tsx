@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '../../domain/venues';
 import { useReportClosureMutation } from '../../hooks/places/useVenueSuggestions';
 import { showToast } from '../../services/feedback';
-import { ErrorNotice } from '../shared/ErrorNotice';
-import { Button } from '../ui/Button';
+import { SubmitButton } from '../shared/SubmitButton';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
@@ -36,8 +35,7 @@ function ClosureReportForm({ venueId, onClose }: Props): ReactNode {
         maxLength={MAX_NOTE_LENGTH}
         returnKeyType="done"
       />
-      <ErrorNotice error={mutation.error} onRetry={sendReport} />
-      <Button label={t('suggest.send')} isLoading={mutation.isPending} onPress={sendReport} />
+      <SubmitButton label={t('suggest.send')} form={{ ...mutation, submitForm: sendReport }} />
     </>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipField } from './ChipField';
 import { PositionField } from './PositionField';
 import { VENUE_CATEGORIES, VENUE_DIETS } from '../../domain/venues';
 import type { VenueFormControl } from '../../hooks/places/useVenueForm';
-import { Chip } from '../ui/Chip';
+import { ChipField } from '../ui/ChipField';
+import { RadioChips } from '../ui/RadioChips';
 import { Select } from '../ui/Select';
 import { FormTextField } from '../ui/TextField';
 
@@ -20,15 +20,12 @@ export function VenueDraftFields({ control }: { control: VenueFormControl }): Re
     <>
       <FormTextField control={control} name="name" label={t('form.name')} autoCapitalize="words" />
       <ChipField label={t('form.diet')}>
-        {VENUE_DIETS.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={t(`diets.${value}`)}
-            isSelected={value === diet}
-            onPress={() => setDiet(value)}
-          />
-        ))}
+        <RadioChips
+          values={VENUE_DIETS}
+          selectedValue={diet}
+          getLabel={(value) => t(`diets.${value}`)}
+          onSelect={setDiet}
+        />
       </ChipField>
       <ChipField label={t('form.category')}>
         <Select

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipField } from './ChipField';
 import { MAX_CUISINE_COUNT } from '../../domain/venues';
 import type { VenueFormControl } from '../../hooks/places/useVenueForm';
 import { useVenueFormatter } from '../../hooks/places/useVenueFormatter';
 import { Chip } from '../ui/Chip';
+import { ChipField } from '../ui/ChipField';
 import { Select } from '../ui/Select';
 import { FormTextField } from '../ui/TextField';
 

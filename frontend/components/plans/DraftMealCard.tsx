@@ -5,7 +5,7 @@ import { RecipeSearch } from './RecipeSearch';
 import type { Meal, RecipeSummary } from '../../api/generated';
 import { type DraftMeal, MAX_MEALS_PER_DAY } from '../../domain/planDraft';
 import { getDayMeals } from '../../domain/plans';
-import { usePlanTexts } from '../../hooks/plans/usePlanTexts';
+import { useRecipeLabels } from '../../hooks/recipes/useRecipeLabels';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { FoodThumbnail } from '../shared/FoodThumbnail';
 import { Card } from '../ui/Card';
@@ -29,7 +29,7 @@ type Props = {
 export function DraftMealCard({ day, meal, meals, onChange }: Props): ReactNode {
   const { t } = useTranslation('plans');
   const { formatNutrient } = useFormatter();
-  const { formatServings } = usePlanTexts();
+  const { formatServings } = useRecipeLabels();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const dayMeals = getDayMeals(meals, day);
   const addLabel = t('editor.addRecipe', { meal: t(`meals.${meal}`) });

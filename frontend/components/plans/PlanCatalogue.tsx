@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PlanGrid } from './PlanGrid';
 import type { Goal } from '../../api/generated';
 import { PLAN_GOALS } from '../../domain/plans';
-import { Chip, ChipScroller } from '../ui/Chip';
+import { ChipScroller } from '../ui/Chip';
+import { RadioChips } from '../ui/RadioChips';
 
 /** Every ready-made plan, with a filter by goal. */
 export function PlanCatalogue(): ReactNode {
@@ -13,15 +14,12 @@ export function PlanCatalogue(): ReactNode {
   return (
     <>
       <ChipScroller>
-        {[undefined, ...PLAN_GOALS].map((goal) => (
-          <Chip
-            key={goal ?? 'all'}
-            role="radio"
-            label={t(`goals.${goal ?? 'all'}`)}
-            isSelected={goal === selectedGoal}
-            onPress={() => setSelectedGoal(goal)}
-          />
-        ))}
+        <RadioChips
+          values={[undefined, ...PLAN_GOALS]}
+          selectedValue={selectedGoal}
+          getLabel={(goal) => t(`goals.${goal ?? 'all'}`)}
+          onSelect={setSelectedGoal}
+        />
       </ChipScroller>
       <PlanGrid goal={selectedGoal} />
     </>

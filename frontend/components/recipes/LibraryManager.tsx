@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RecipeRow } from './RecipeRow';
 import type { RecipeSummary } from '../../api/generated';
-import { spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
 import { useUnpublishedRecipes } from '../../hooks/moderation/useRecipeModeration';
 import { useRecipeList } from '../../hooks/recipes/useRecipes';
 import { useDebouncedValue } from '../../hooks/shared/useDebouncedValue';
 import { EmptyState } from '../shared/EmptyState';
 import { PagedList } from '../shared/PagedList';
-import { Column } from '../ui/Layout';
+import { SegmentBar } from '../shared/SegmentBar';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
@@ -20,7 +18,6 @@ const TABS = ['published', 'unpublished'] as const;
 /** The moderators' view of the library, without diet filters. */
 export function LibraryManager(): ReactNode {
   const { t } = useTranslation(['moderation', 'recipes']);
-  const styles = useStyles();
   const navigation = useNavigation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('published');
   const [searchText, setSearchText] = useState('');
@@ -38,7 +35,7 @@ export function LibraryManager(): ReactNode {
 
   return (
     <>
-      <Column gap="sm" style={styles.controls}>
+      <SegmentBar>
         <SegmentedControl
           options={TABS.map((value) => ({ value, label: t(`library.${value}`) }))}
           value={tab}
@@ -51,7 +48,7 @@ export function LibraryManager(): ReactNode {
             onChangeText={setSearchText}
           />
         )}
-      </Column>
+      </SegmentBar>
       {tab === 'published' && (
         <PagedList
           query={publishedRecipes}
@@ -81,7 +78,3 @@ export function LibraryManager(): ReactNode {
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  controls: { paddingHorizontal: spacing.page, paddingBottom: spacing.gap, backgroundColor: colors.card },
-}));

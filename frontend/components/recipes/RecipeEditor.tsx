@@ -54,11 +54,11 @@ export function RecipeEditor({ recipe, origin }: Props): ReactNode {
     navigation.dispatch(StackActions.pop(2));
   }
 
-  function saveRecipe(asDraft: boolean): void {
-    setIsDraft(asDraft);
+  function saveRecipe(isDraftRequested: boolean): void {
+    setIsDraft(isDraftRequested);
     void form.handleSubmit((values) => {
-      if (!asDraft && problems.length > 0) showToast(t(`editor.problems.${problems[0]}`));
-      else save.mutate(createRecipeBody(values, asDraft), { onSuccess: closeEditor });
+      if (!isDraftRequested && problems.length > 0) showToast(t(`editor.problems.${problems[0]}`));
+      else save.mutate(createRecipeBody(values, isDraftRequested), { onSuccess: closeEditor });
     })();
   }
 

@@ -5,7 +5,7 @@ import { Button } from '../ui/Button';
 
 type Props = {
   label: string;
-  form: { submitForm: () => void; isSending: boolean; error: unknown };
+  form: { submitForm: () => void; isPending: boolean; error: unknown };
   isDestructive?: boolean;
 };
 
@@ -17,7 +17,7 @@ export function SubmitButton({ label, form, isDestructive }: Props): ReactNode {
       <Button
         label={label}
         variant={isDestructive ? 'destructive' : 'primary'}
-        isLoading={form.isSending}
+        isLoading={form.isPending}
         onPress={form.submitForm}
       />
     </>

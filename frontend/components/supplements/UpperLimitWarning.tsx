@@ -6,7 +6,7 @@ import { getNutrient } from '../../domain/nutrients';
 import { listExcessiveCodes } from '../../domain/supplementLabels';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import type { SupplementFormControl } from '../../hooks/supplements/useSupplementForm';
-import { useTargetHistory } from '../../hooks/targets/useTargets';
+import { useLatestTargets } from '../../hooks/targets/useTargets';
 import { Notice } from '../ui/Notice';
 
 type Props = { control: SupplementFormControl };
@@ -15,7 +15,7 @@ type Props = { control: SupplementFormControl };
 export function UpperLimitWarning({ control }: Props): ReactNode {
   const { t } = useTranslation('supplements');
   const { getName, parseInput } = useFormatter();
-  const targets = useTargetHistory().data?.at(-1);
+  const targets = useLatestTargets().data;
   const rows = useWatch({ control, name: 'rows' })
     .map((row) => ({ ...row, amount: parseInput(row.amount) }))
     .filter((row) => row.amount > 0);

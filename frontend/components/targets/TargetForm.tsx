@@ -10,7 +10,7 @@ import { useFieldSchemas } from '../../hooks/shared/useFieldSchemas';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { useValidatedForm } from '../../hooks/shared/useValidatedForm';
 import { useSaveTargetSettings } from '../../hooks/targets/useTargetSettings';
-import { ErrorNotice } from '../shared/ErrorNotice';
+import { SubmitButton } from '../shared/SubmitButton';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/TextField';
 
@@ -54,8 +54,7 @@ export function TargetForm({ nutrient: { code, unit }, target, onSaved }: Props)
         selectTextOnFocus
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorNotice error={error} onRetry={submitForm} />
-      <Button label={t('common:save')} isLoading={isPending} onPress={submitForm} />
+      <SubmitButton label={t('common:save')} form={{ submitForm, isPending, error }} />
       {code in targetOverrides && (
         <Button variant="neutral" label={t('targets.reset')} isDisabled={isPending} onPress={resetTarget} />
       )}

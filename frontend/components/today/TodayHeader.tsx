@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryDatePicker } from './EntryDatePicker';
 import { WeekStrip } from './WeekStrip';
-import { addCalendarDays, type CalendarDate, listWeekDates } from '../../domain/dates';
+import { type CalendarDate, listWeekDates } from '../../domain/dates';
 import type { LogDays } from '../../domain/logDays';
 import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
+import { useRelativeDayName } from '../../hooks/shared/useRelativeDayName';
 import { TabHeader } from '../shared/TabHeader';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -17,11 +18,7 @@ export function TodayHeader({ date, days, onSelectDate }: Props): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const { formatDate } = useFormatter();
   const today = useToday();
-  const relativeDayName = new Map([
-    [addCalendarDays(today, -1), t('common:yesterday')],
-    [today, t('common:today')],
-    [addCalendarDays(today, 1), t('common:tomorrow')],
-  ]).get(date);
+  const relativeDayName = useRelativeDayName(date);
 
   return (
     <TabHeader

@@ -1,7 +1,7 @@
 import { type QueryKey, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { playSaveHaptic, showToast } from '../../services/feedback';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { useErrorToast } from '../shared/useErrorToast';
 
 export const COMMUNITY_KEY = ['community'];
 /** Reports, blocks and moderators' decisions also change venues' reviews and the audit log. */
@@ -23,7 +23,7 @@ export function useCommunityMutation<Variables, Data>(
   { staleKey, getSuccessToast, hasErrorToast, onSuccess }: Options<Variables, Data>,
 ): Mutation<Variables, Data> {
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: async (variables) => (await sendRequest(variables)).data,
     onSuccess: (data, variables) => {
@@ -32,7 +32,7 @@ export function useCommunityMutation<Variables, Data>(
       if (getSuccessToast) showToast(getSuccessToast(variables));
     },
     onError: (error) => {
-      if (hasErrorToast) showToast(getErrorMessage(error));
+      if (hasErrorToast) showErrorToast(error);
     },
     // A refusal, such as `event_full`, also means that the screen is out of date.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: staleKey }),

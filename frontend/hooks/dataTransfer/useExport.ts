@@ -12,7 +12,7 @@ const EXPORTS = {
   account: { fetchFile: exportAccount, extension: 'json', mimeType: 'application/json' },
 };
 
-export type ExportName = keyof typeof EXPORTS;
+type ExportName = keyof typeof EXPORTS;
 
 /** Decoding a response can drop the byte order mark, without which Excel misreads UTF-8. */
 function restoreByteOrderMark(text: string): string {

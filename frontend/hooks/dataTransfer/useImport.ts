@@ -14,7 +14,7 @@ const CSV_MIME_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel',
 
 type ImportRequest = { file: LocalFile; dateOrder?: DateOrder; isPreview: boolean };
 
-export type ImportStep =
+type ImportStep =
   | { name: 'start'; error: unknown }
   | { name: 'sending'; fileName: string; isPreview: boolean; uploadProgress: number }
   | { name: 'dateOrder'; exampleDate: string }

@@ -12,8 +12,8 @@ import {
   reorderGuides,
   reorderLessons,
 } from '../../api/generated';
-import { playSelectionHaptic, showToast } from '../../services/feedback';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { playSelectionHaptic } from '../../services/feedback';
+import { useErrorToast } from '../shared/useErrorToast';
 
 export type EditableListItem = EditableItem | EditableCatalogueItem;
 export type EditableList = {
@@ -28,14 +28,14 @@ function useEditableList(
   saveOrder: (body: ItemOrder) => Promise<unknown>,
 ): EditableList {
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const queryKey = [LEARN_QUERY_KEY, 'editableList', name];
   const query = useQuery({ queryKey, queryFn: async () => (await fetchItems()).data });
   const reordering = useMutation({
     mutationKey: queryKey,
     scope: { id: name },
     mutationFn: saveOrder,
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: (error) => showErrorToast(error),
     onSettled: () => {
       const isLastMove = queryClient.isMutating({ mutationKey: queryKey }) === 1;
       if (isLastMove) void queryClient.invalidateQueries({ queryKey: [LEARN_QUERY_KEY] });

@@ -19,7 +19,7 @@ import { cachedQueryOptions } from '../../storage/queryStorage';
 export const LEARN_QUERY_KEY = 'learn';
 const READINESS_POLL_INTERVAL_MS = 5_000;
 
-export type LearnCatalogue = { courses: CourseSummary[]; guides: GuideSummary[] };
+type LearnCatalogue = { courses: CourseSummary[]; guides: GuideSummary[] };
 
 function getPollInterval(lessons: LessonSummary[] = []): number | false {
   return lessons.some((lesson) => !lesson.isReady) && READINESS_POLL_INTERVAL_MS;

@@ -19,7 +19,7 @@ import { useFormatter } from '../shared/useFormatter';
 import { useEnqueueWrite } from '../shared/useWriteQueue';
 
 /** What the app needs to log a food or a recipe offline. */
-export type LoggableFood = Pick<FoodRead, 'id' | 'name' | 'nameEs' | 'thumbnail' | 'per100g'>;
+type LoggableFood = Pick<FoodRead, 'id' | 'name' | 'nameEs' | 'thumbnail' | 'per100g'>;
 
 export type EntrySlot = { date: CalendarDate; meal: Meal };
 type FoodEntryInput = EntrySlot & {

@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useSetVenueClosedMutation } from './useVenues';
 import type { VenueSummary } from '../../api/generated';
 import { useConfirmation } from '../../context/ConfirmationContext';
-import { showToast } from '../../services/feedback';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { useErrorToast } from '../shared/useErrorToast';
 
 type VenueClosure = { isPending: boolean; closeVenue: () => Promise<void>; reopenVenue: () => void };
 
 /** Lets a moderator close `venue` after a confirmation, or reopen it. */
 export function useVenueClosure(venue: VenueSummary): VenueClosure {
-  const { t } = useTranslation(['places', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('places');
+  const showErrorToast = useErrorToast();
   const requestConfirmation = useConfirmation();
   const { isPending, mutate } = useSetVenueClosedMutation(venue.id);
 
   function saveClosure(isClosed: boolean): void {
-    const retryAction = { label: t('common:retry'), onPress: () => saveClosure(isClosed) };
-    mutate(isClosed, { onError: (error) => showToast(getErrorMessage(error), retryAction) });
+    mutate(isClosed, { onError: (error) => showErrorToast(error, () => saveClosure(isClosed)) });
   }
 
   async function closeVenue(): Promise<void> {

@@ -1,10 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 
 import type { OpenPeriodRead, OpenStatusRead, VenueSummary } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
+import { countDaysBetween } from '../../domain/dates';
 import { calculateDistance, type Position } from '../../domain/positions';
 import { useFormatter } from '../shared/useFormatter';
 
@@ -40,7 +39,7 @@ export function useVenueFormatter(): VenueFormatter {
 
   function formatOpenStatus({ isOpen, localDate, changeDate, changeTime: time }: OpenStatusRead): string {
     if (changeDate === null) return isOpen ? t('hours.allDay') : t('hours.closedNow');
-    const dayCount = differenceInCalendarDays(parseISO(changeDate), parseISO(localDate));
+    const dayCount = countDaysBetween(localDate, changeDate);
     if (isOpen) return dayCount === 0 ? t('hours.openUntil', { time }) : t('hours.allDay');
     if (dayCount === 0) return t('hours.opensToday', { time });
     if (dayCount === 1) return t('hours.opensTomorrow', { time });

@@ -22,7 +22,7 @@ import { DAYS_PER_WEEK } from '../../domain/plans';
 import { playSaveHaptic } from '../../services/feedback';
 
 export type DislikedFood = Pick<FoodRead, 'id' | 'name' | 'nameEs'>;
-export type PlannerSettings = Required<Omit<PlannerOptions, 'dislikedFoodIds'>> & {
+type PlannerSettings = Required<Omit<PlannerOptions, 'dislikedFoodIds'>> & {
   dislikedFoods: DislikedFood[];
 };
 

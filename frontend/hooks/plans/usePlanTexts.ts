@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlanMealRead, PlanRead, PlanSummary } from '../../api/generated';
 import { DAYS_PER_WEEK } from '../../domain/plans';
+import { useRecipeLabels } from '../recipes/useRecipeLabels';
 import { useFormatter } from '../shared/useFormatter';
 
 type PlanTexts = {
@@ -11,27 +12,21 @@ type PlanTexts = {
   getDescription: (plan: PlanRead) => string;
   /** "7 days · 1,500 kcal". */
   formatPlanSize: (plan: PlanSummary) => string;
-  /** "1¼ servings". */
-  formatServings: (servings: number) => string;
   /** "1¼ servings · 600 kcal". */
   formatPortion: (meal: PlanMealRead) => string;
 };
 
 export function usePlanTexts(): PlanTexts {
   const { t } = useTranslation('plans');
-  const { getName, formatFraction, formatNutrient } = useFormatter();
+  const { getName, formatNutrient } = useFormatter();
+  const { formatServings } = useRecipeLabels();
 
   function getOwnTitle(plan: PlanSummary): string {
     return t(plan.days === DAYS_PER_WEEK ? 'myWeek' : 'myPlan');
   }
 
-  function formatServings(servings: number): string {
-    return `${formatFraction(servings)} ${t('serving', { ns: 'portions', count: Math.ceil(servings) })}`;
-  }
-
   return {
     getOwnTitle,
-    formatServings,
     getTitle: (plan) =>
       plan.isPersonal ? getOwnTitle(plan) : getName({ name: plan.title, nameEs: plan.titleEs }),
     getDescription: (plan) => getName({ name: plan.description, nameEs: plan.descriptionEs }),

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../shared/useFormatter';
-import { useTargetHistory } from '../targets/useTargets';
+import { useLatestTargets } from '../targets/useTargets';
 
 /** Returns "1,750 kcal a day", once the member's targets have loaded. */
 export function useTargetKcalText(): string | undefined {
   const { t } = useTranslation('plans');
   const { formatNutrient } = useFormatter();
-  const targets = useTargetHistory().data?.at(-1);
+  const targets = useLatestTargets().data;
   return targets && t('dailyKcal', { kcal: formatNutrient('kcal', targets.kcal) });
 }

@@ -61,5 +61,5 @@ export function useEditProfileForm(): EditProfileForm {
   const submitForm = handleSubmit(({ displayName }) =>
     bodyForm.submitForm((bodyProfile) => submitProfile(displayName, bodyProfile)),
   );
-  return { nameControl: control, bodyForm, choicesForm, submitForm, isSending: isPending, error };
+  return { nameControl: control, bodyForm, choicesForm, submitForm, isPending, error };
 }

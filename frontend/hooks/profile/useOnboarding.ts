@@ -73,7 +73,7 @@ export function useOnboarding(): Onboarding {
     progress: { stepIndex, stepCount: STEPS.length },
     bodyForm,
     choicesForm,
-    stepForm: { submitForm, isSending: isPending, error: step === 'goal' ? error : null },
+    stepForm: { submitForm, isPending, error: step === 'goal' ? error : null },
     goBack: stepIndex === 0 ? signOut : () => setStepIndex(stepIndex - 1),
   };
 }

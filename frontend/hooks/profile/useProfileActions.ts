@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
 
 import {
   type ProfileUpdate,
@@ -11,8 +10,7 @@ import {
 } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
-import { showToast } from '../../services/feedback';
-import { useErrorMessage } from '../shared/useErrorMessage';
+import { useErrorToast } from '../shared/useErrorToast';
 import { TARGETS_QUERY_KEY } from '../targets/useTargets';
 
 type ProfileActions = {
@@ -24,19 +22,16 @@ type ProfileActions = {
 };
 
 export function useProfileActions(): ProfileActions {
-  const { t } = useTranslation();
   const user = useUser();
   const session = useSession();
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   function savePreferences(preferences: UserUpdate): void {
     updateMe({ body: preferences })
       .then(({ data }) => session.updateUser(data))
       .then(() => queryClient.invalidateQueries())
-      .catch((error: unknown) =>
-        showToast(getErrorMessage(error), { label: t('retry'), onPress: () => savePreferences(preferences) }),
-      );
+      .catch((error: unknown) => showErrorToast(error, () => savePreferences(preferences)));
   }
 
   return {

@@ -5,7 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-export type Page<Item> = { items: Item[]; nextCursor: string | null };
+type Page<Item> = { items: Item[]; nextCursor: string | null };
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 function joinPages<Item>(data: InfiniteData<Page<Item>>): Item[] {

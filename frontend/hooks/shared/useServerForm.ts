@@ -24,7 +24,7 @@ type ServerForm<Values extends FieldValues, Output> = Pick<
 
 export type Submission = {
   submitForm: () => void;
-  isSending: boolean;
+  isPending: boolean;
   /** A failure that belongs to no field, for an ErrorNotice. */
   error: Error | null;
 };
@@ -59,7 +59,7 @@ export function useServerForm<Values extends FieldValues, Schema extends AnyObje
     getValues,
     setFocus,
     submitForm,
-    isSending: isPending,
+    isPending,
     error: isFieldError ? null : error,
   };
 }

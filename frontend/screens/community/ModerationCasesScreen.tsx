@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReportState } from '../../api/generated';
 import { CaseCard } from '../../components/community/CaseCard';
-import { SegmentBar } from '../../components/community/SegmentBar';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { PagedList } from '../../components/shared/PagedList';
 import { Screen } from '../../components/shared/Screen';
+import { SegmentBar } from '../../components/shared/SegmentBar';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Touchable } from '../../components/ui/Touchable';
 import { useCasesQuery } from '../../hooks/community/useReports';

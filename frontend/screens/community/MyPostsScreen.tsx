@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MyReplyList, MyThreadList } from '../../components/community/MyPostLists';
-import { SegmentBar } from '../../components/community/SegmentBar';
 import { Screen } from '../../components/shared/Screen';
+import { SegmentBar } from '../../components/shared/SegmentBar';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 
 const SEGMENTS = ['threads', 'replies'] as const;

@@ -7,7 +7,7 @@ import { ConversationLayout } from '../../components/community/ConversationLayou
 import { ReplyComposer } from '../../components/community/ReplyComposer';
 import { ThreadConversation } from '../../components/community/ThreadConversation';
 import { UnavailableState } from '../../components/community/UnavailableState';
-import { QueryState } from '../../components/shared/QueryState';
+import { PlaceholderScreen } from '../../components/shared/PlaceholderScreen';
 import { Screen } from '../../components/shared/Screen';
 import { useThreadQuery } from '../../hooks/community/useForum';
 
@@ -25,16 +25,10 @@ export function ThreadScreen({ route }: StaticScreenProps<{ threadId: string }>)
       </Screen>
     );
   }
-  if (!thread) {
-    return (
-      <Screen title={title}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
-  const takesReplies = thread.author !== null && !thread.hidden;
+  if (!thread) return <PlaceholderScreen title={title} query={query} />;
+  const acceptsReplies = thread.author !== null && !thread.hidden;
   return (
-    <ConversationLayout title={title} composer={takesReplies && <ReplyComposer threadId={thread.id} />}>
+    <ConversationLayout title={title} composer={acceptsReplies && <ReplyComposer threadId={thread.id} />}>
       <ThreadConversation thread={thread} />
     </ConversationLayout>
   );

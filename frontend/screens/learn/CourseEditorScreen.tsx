@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CourseEditor } from '../../components/learn/CourseEditor';
-import { EditorPlaceholder } from '../../components/learn/EditorLayout';
+import { PlaceholderScreen } from '../../components/shared/PlaceholderScreen';
 import { useEditableCourse } from '../../hooks/learn/useCatalogueEditors';
 
 /** Without `courseId` it creates a course. */
@@ -12,6 +12,6 @@ export function CourseEditorScreen({ route }: StaticScreenProps<{ courseId?: str
   const { t } = useTranslation('learn');
   const query = useEditableCourse(courseId);
   const title = courseId ? t('editor.editCourse') : t('editor.newCourse');
-  if (courseId && !query.data) return <EditorPlaceholder title={title} query={query} />;
+  if (courseId && !query.data) return <PlaceholderScreen title={title} query={query} />;
   return <CourseEditor title={title} course={query.data} />;
 }

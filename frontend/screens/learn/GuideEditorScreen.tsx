@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorPlaceholder } from '../../components/learn/EditorLayout';
 import { GuideEditor } from '../../components/learn/GuideEditor';
+import { PlaceholderScreen } from '../../components/shared/PlaceholderScreen';
 import { useEditableGuide } from '../../hooks/learn/useCatalogueEditors';
 
 /** Without `guideId` it creates a guide. */
@@ -12,6 +12,6 @@ export function GuideEditorScreen({ route }: StaticScreenProps<{ guideId?: strin
   const { t } = useTranslation('learn');
   const query = useEditableGuide(guideId);
   const title = guideId ? t('editor.editGuide') : t('editor.newGuide');
-  if (guideId && !query.data) return <EditorPlaceholder title={title} query={query} />;
+  if (guideId && !query.data) return <PlaceholderScreen title={title} query={query} />;
   return <GuideEditor title={title} guide={query.data} />;
 }

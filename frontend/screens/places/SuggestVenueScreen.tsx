@@ -4,10 +4,9 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { VenueDraftFields } from '../../components/places/VenueDraftFields';
-import { ErrorNotice } from '../../components/shared/ErrorNotice';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { Screen } from '../../components/shared/Screen';
-import { Button } from '../../components/ui/Button';
+import { SubmitButton } from '../../components/shared/SubmitButton';
 import { Text } from '../../components/ui/Text';
 import { FormTextField } from '../../components/ui/TextField';
 import type { Position } from '../../domain/positions';
@@ -35,10 +34,7 @@ export function SuggestVenueScreen({ route }: StaticScreenProps<{ position?: Pos
   });
 
   const footer = (
-    <>
-      <ErrorNotice error={mutation.error} onRetry={sendSuggestion} />
-      <Button label={t('suggest.send')} isLoading={mutation.isPending} onPress={sendSuggestion} />
-    </>
+    <SubmitButton label={t('suggest.send')} form={{ ...mutation, submitForm: sendSuggestion }} />
   );
 
   return (

@@ -9,6 +9,7 @@ import { ReviewFields } from '../../components/places/ReviewFields';
 import { ErrorNotice } from '../../components/shared/ErrorNotice';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { Screen } from '../../components/shared/Screen';
+import { SubmitButton } from '../../components/shared/SubmitButton';
 import { Button } from '../../components/ui/Button';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { REVIEW_LENGTH } from '../../domain/venues';
@@ -57,14 +58,10 @@ export function VenueReviewEditorScreen({ route }: StaticScreenProps<{ venue: Ve
   }
 
   const footer = (
-    <>
-      <ErrorNotice error={saveMutation.error} onRetry={saveReview} />
-      <Button
-        label={review ? t('common:save') : t('reviews.post')}
-        isLoading={saveMutation.isPending}
-        onPress={saveReview}
-      />
-    </>
+    <SubmitButton
+      label={t(review ? 'common:save' : 'reviews.post')}
+      form={{ ...saveMutation, submitForm: saveReview }}
+    />
   );
 
   return (

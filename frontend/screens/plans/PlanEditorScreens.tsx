@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlanEditor } from '../../components/plans/PlanEditor';
-import { QueryState } from '../../components/shared/QueryState';
-import { Screen } from '../../components/shared/Screen';
+import { PlaceholderScreen } from '../../components/shared/PlaceholderScreen';
 import { useEditablePlan } from '../../hooks/plans/usePlanEditing';
 
 export function NewPlanScreen(): ReactNode {
@@ -15,9 +14,5 @@ export function EditPlanScreen({ route }: StaticScreenProps<{ planId: string }>)
   const { t } = useTranslation('plans');
   const query = useEditablePlan(route.params.planId);
   if (query.data) return <PlanEditor plan={query.data} />;
-  return (
-    <Screen title={t('editor.editTitle')}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PlaceholderScreen title={t('editor.editTitle')} query={query} />;
 }

@@ -33,7 +33,7 @@ export function ChangePasswordScreen(): ReactNode {
     onSent: closeForm,
   });
   const { isDirty } = useFormState({ control: form.control });
-  useDiscardGuard(isDirty && !form.isSending);
+  useDiscardGuard(isDirty && !form.isPending);
 
   return (
     <StepScreen

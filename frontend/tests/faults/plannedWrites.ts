@@ -5,7 +5,7 @@ import { LOG_LIST_NAME } from '../../domain/logDays';
 import type { NewWrite } from '../../storage/writeQueue';
 
 /** `expectedState` is what backend/tests/system/write_faults.sql records when the write is committed. */
-export type PlannedWrite = { write: NewWrite; expectedState: string };
+type PlannedWrite = { write: NewWrite; expectedState: string };
 
 /** Returns a function that gives a repeatable series of integers in [0, limit). */
 export function createRandomGenerator(seed: string) {

@@ -11,5 +11,10 @@ export function SegmentBar({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { paddingHorizontal: spacing.page, paddingBottom: spacing.gap, backgroundColor: colors.card },
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.gap,
+    backgroundColor: colors.card,
+  },
 }));

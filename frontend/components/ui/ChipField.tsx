@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 /** A form field whose input is a wrapping row of chips. */
 export function ChipField({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
