@@ -2,11 +2,18 @@ import type { Page } from '@playwright/test';
 
 import { en } from '../../frontend/locales/en';
 import { createAccount } from '../support/accounts';
-import { expect, fillField, getVisibleText, openApp, pressButton, test } from '../support/app';
+import {
+  createUniqueTitle,
+  expect,
+  fillField,
+  getVisibleText,
+  openApp,
+  pressButton,
+  test,
+} from '../support/app';
 import {
   addPhoto,
   createEvent,
-  createUniqueTitle,
   openChannel,
   openSegment,
   selectCity,

@@ -1,11 +1,19 @@
 import { API_URL } from '../environment';
 import { createAccount, signInModerator } from '../support/accounts';
-import { expect, fillField, getVisibleText, openApp, pressButton, selectTab, test } from '../support/app';
+import {
+  createUniqueTitle,
+  expect,
+  fillField,
+  getVisibleText,
+  openApp,
+  pressButton,
+  selectTab,
+  test,
+} from '../support/app';
 import {
   addPhoto,
   createEvent,
   createThread,
-  createUniqueTitle,
   openSegment,
   openThread,
   reportPost,

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { type Account, createAccount } from '../support/accounts';
 import { expect, getVisibleText, openApp, pressButton, test } from '../support/app';
 import { chooseCsvFile, SERVINGS_HEADER } from '../support/dataTransfer';
+import { getDate } from '../support/foodLog';
 
 let account: Account;
 
@@ -14,7 +15,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('shows an imported Cronometer serving on Today', async ({ page }) => {
-  const today = new Date().toISOString().slice(0, 10);
+  const today = getDate();
   await pressButton(page, 'Import a log');
 
   await chooseCsvFile(page, 'Choose a CSV file', [SERVINGS_HEADER, `${today},Lunch,Dal,1 bowl,420,`]);

@@ -1,14 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { type Account, createAccount } from '../support/accounts';
-import { expect, fillField, getVisibleText, pressButton, test } from '../support/app';
+import {
+  createUniqueTitle,
+  expect,
+  fillField,
+  getVisibleText,
+  pressButton,
+  pressButtonWithText,
+  test,
+} from '../support/app';
 import {
   chooseVideoFile,
   FREE_COURSE,
   getVideoPosition,
-  openItem,
   openLearn,
   openLearnModeration,
   PREMIUM_COURSE,
@@ -22,7 +27,7 @@ async function startFreeCourse(page: Page) {
   const account = await createAccount();
   await waitForLesson(account, FREE_COURSE, 1);
   await openLearn(page, account);
-  await openItem(page, FREE_COURSE);
+  await pressButtonWithText(page, FREE_COURSE);
   await pressButton(page, 'Start course');
   await waitForPosition(page, 1);
   return account;
@@ -44,7 +49,7 @@ async function openLessonAndGetPosition(page: Page, title: string) {
         ),
       ),
   );
-  await openItem(page, title);
+  await pressButtonWithText(page, title);
   return position;
 }
 
@@ -68,7 +73,7 @@ test('a lesson resumes where another phone stopped', async ({ page }) => {
   const account = await createAccount();
   const { lessons } = await waitForLesson(account, FREE_COURSE);
   await openLearn(page, account);
-  await openItem(page, FREE_COURSE);
+  await pressButtonWithText(page, FREE_COURSE);
   await account.api.put(`/lessons/${lessons[0].id}/progress`, { positionS: 40, done: false });
 
   expect(await openLessonAndGetPosition(page, lessons[0].title)).toBeGreaterThanOrEqual(40);
@@ -77,7 +82,7 @@ test('a lesson resumes where another phone stopped', async ({ page }) => {
 test('skipping to the end through the transcript does not complete a lesson', async ({ page }) => {
   const account = await startFreeCourse(page);
 
-  await openItem(page, 'Remember');
+  await pressButtonWithText(page, 'Remember');
   await setVideoProperties(page, { playbackRate: 4 });
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
 
@@ -110,7 +115,7 @@ test('the player renews a URL that expires in the middle of a lesson', async ({ 
   });
   await startFreeCourse(page);
 
-  await openItem(page, 'Remember');
+  await pressButtonWithText(page, 'Remember');
 
   await expect(page.locator('video')).not.toHaveAttribute('src', expiredUrl!);
   expect(await getVideoPosition(page)).toBeGreaterThanOrEqual(60);
@@ -122,9 +127,9 @@ test('a locked lesson opens the Paywall, which returns to that lesson', async ({
   const account = await createAccount();
   await waitForLesson(account, PREMIUM_COURSE, 1);
   await openLearn(page, account);
-  await openItem(page, PREMIUM_COURSE);
+  await pressButtonWithText(page, PREMIUM_COURSE);
 
-  await openItem(page, 'Help it in');
+  await pressButtonWithText(page, 'Help it in');
   await buySubscription(page);
 
   await waitForPosition(page, 1);
@@ -134,7 +139,7 @@ test('a locked lesson opens the Paywall, which returns to that lesson', async ({
 test('a guide leads to its recipes and nutrient pages', async ({ page }) => {
   await openLearn(page, await createAccount({ isSubscriber: true }));
   await page.getByRole('searchbox').fill('iron');
-  await openItem(page, 'Getting more from your iron');
+  await pressButtonWithText(page, 'Getting more from your iron');
 
   await page.getByRole('link', { name: 'beetroot salad' }).click();
   await expect(page.getByRole('heading', { name: 'Beetroot, orange and lentil salad' })).toBeVisible();
@@ -145,7 +150,7 @@ test('a guide leads to its recipes and nutrient pages', async ({ page }) => {
 });
 
 test('a moderator uploads a filmed lesson and publishes its course', async ({ page }) => {
-  const title = `Bread ${randomUUID().slice(0, 8)}`;
+  const title = createUniqueTitle('Bread');
   const moderator = await openLearnModeration(page, 'courses');
   await pressButton(page, 'New course');
   await fillField(page, 'Title', title);
@@ -168,7 +173,7 @@ test('a moderator uploads a filmed lesson and publishes its course', async ({ pa
 });
 
 test('a moderator publishes, moves and deletes a guide', async ({ page }) => {
-  const title = `Kale ${randomUUID().slice(0, 8)}`;
+  const title = createUniqueTitle('Kale');
   const member = await createAccount();
   async function findGuideIndex() {
     const { data } = await member.api.get<{ title: string }[]>('/guides');
@@ -188,7 +193,7 @@ test('a moderator publishes, moves and deletes a guide', async ({ page }) => {
   await expect.poll(findGuideIndex).toBe(initialIndex - 1);
 
   await pressButton(page, 'Done');
-  await openItem(page, title);
+  await pressButtonWithText(page, title);
   await pressButton(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect.poll(findGuideIndex).toBe(-1);

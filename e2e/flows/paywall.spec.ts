@@ -1,6 +1,13 @@
 import { createAccount } from '../support/accounts';
-import { expect, getVisibleText, openApp, pressButton, setApiReachable, test } from '../support/app';
-import { pressRow } from '../support/onboarding';
+import {
+  expect,
+  getVisibleText,
+  openApp,
+  pressButton,
+  pressRow,
+  setApiReachable,
+  test,
+} from '../support/app';
 import { buySubscription, configureBilling, getBuyButton } from '../support/paywall';
 
 test.beforeEach(async ({ page }) => {

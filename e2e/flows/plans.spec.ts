@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { createAccount, signInModerator } from '../support/accounts';
 import {
+  createUniqueTitle,
   expect,
   fillField,
   getVisibleText,
   openApp,
   pressButton,
+  pressButtonWithText,
   selectTab,
   setApiReachable,
   test,
@@ -18,7 +18,6 @@ import {
   getSwapButtons,
   openPlanModeration,
   openPlansTab,
-  pressRow,
 } from '../support/plans';
 
 test('acceptance check 5: a purchase from Start plan starts it, and Today shows its meals', async ({
@@ -26,7 +25,7 @@ test('acceptance check 5: a purchase from Start plan starts it, and Today shows 
   texts,
 }) => {
   await openPlansTab(page, await createAccount(), texts);
-  await pressRow(page, 'Rich in iron');
+  await pressButtonWithText(page, 'Rich in iron');
   await pressButton(page, 'Start plan');
   await buySubscription(page);
 
@@ -56,7 +55,7 @@ test('a planned meal that is logged offline syncs once', async ({ page }) => {
 
 test('shopping list ticks survive an offline restart', async ({ page, texts }) => {
   await openPlansTab(page, (await createPlanFollower()).account, texts);
-  await pressRow(page, 'Shopping list');
+  await pressButtonWithText(page, 'Shopping list');
   await setApiReachable(page, false);
   const garlic = page.getByRole('checkbox', { name: /^Garlic: \d bulb/ });
   await garlic.click();
@@ -64,7 +63,7 @@ test('shopping list ticks survive an offline restart', async ({ page, texts }) =
 
   await page.reload();
   await selectTab(page, 'Plans');
-  await pressRow(page, 'Shopping list');
+  await pressButtonWithText(page, 'Shopping list');
   await expect(garlic).toBeChecked();
 });
 
@@ -72,7 +71,7 @@ test('a scaled plan replaces the active one after confirmation', async ({ page, 
   const { account } = await createPlanFollower();
   await openPlansTab(page, account, texts);
   await pressButton(page, 'See all');
-  await pressRow(page, 'High protein');
+  await pressButtonWithText(page, 'High protein');
   await page.getByRole('switch', { name: 'Fit portions to my target' }).click();
   await pressButton(page, 'Start plan');
   await pressButton(page, 'Replace plan');
@@ -84,7 +83,7 @@ test('a scaled plan replaces the active one after confirmation', async ({ page, 
 
 test('stopping a plan removes its meals from Today', async ({ page, texts }) => {
   await openPlansTab(page, (await createPlanFollower()).account, texts);
-  await pressRow(page, 'Stop plan');
+  await pressButtonWithText(page, 'Stop plan');
   await pressButton(page, 'Stop');
 
   await expect(getVisibleText(page, 'A week made for you')).toBeVisible();
@@ -118,7 +117,7 @@ test('the planner names the cooking time when no menu is that quick', async ({ p
   await account.api.put('/me/targets/settings', { overrides: { kcal: 4200 }, hasIronFactor: false });
   await openPlansTab(page, account, texts);
   await pressButton(page, 'Plan my week');
-  await pressRow(page, 'Cooking time');
+  await pressButtonWithText(page, 'Cooking time');
   await page.getByRole('menuitem', { name: 'Up to 15 min' }).click();
   await pressButton(page, 'Make my plan');
 
@@ -126,7 +125,7 @@ test('the planner names the cooking time when no menu is that quick', async ({ p
 });
 
 test('a moderator publishes a plan once its day matches the stated kcal', async ({ page, texts }) => {
-  const title = `Soup day ${randomUUID().slice(0, 8)}`;
+  const title = createUniqueTitle('Soup day');
   await openPlanModeration(page, texts);
   await pressButton(page, 'New plan');
   await fillField(page, 'Title', title);

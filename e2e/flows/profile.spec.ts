@@ -7,11 +7,12 @@ import {
   getVisibleText,
   openApp,
   pressButton,
+  pressRow,
   selectTab,
   setApiReachable,
   test,
 } from '../support/app';
-import { pressRow, selectOption } from '../support/onboarding';
+import { selectOption } from '../support/onboarding';
 
 async function openProfile(page: Page, profile = {}) {
   const account = await createAccount({ profile });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type Account, createAccount, signInModerator } from '../support/accounts';
 import {
+  createUniqueTitle,
   expect,
   fillField,
   getVisibleText,
@@ -15,7 +16,6 @@ import { createCustomFood } from '../support/foodLog';
 import {
   addIngredient,
   addPhoto,
-  createUniqueTitle,
   getTitledButton,
   LIBRARY_RECIPE_TITLE,
   openLibraryRecipe,
@@ -26,7 +26,7 @@ import {
 
 const VEGETARIAN = { profile: { dietType: 'vegetarian' } };
 
-async function openEditor(page: Page, author: Account, title = createUniqueTitle()) {
+async function openEditor(page: Page, author: Account, title = createUniqueTitle('Lentil stew')) {
   await openApp(page, author);
   await selectTab(page, 'Recipes');
   await pressButton(page, 'Add a recipe');
@@ -69,7 +69,7 @@ test('acceptance check 6: a submitted recipe reaches Community only after approv
   page,
   browser,
 }) => {
-  const title = createUniqueTitle();
+  const title = createUniqueTitle('Lentil stew');
   await openEditor(page, await createAccount(), title);
   await addIngredient(page, 'Lentils, cooked', 400);
   await addIngredient(page, 'Tomato', 200);
@@ -246,7 +246,7 @@ test('a moderator must reload a recipe that changed, and the author sees the rej
 test('a moderator publishes and unpublishes a library recipe, and the audit log records both', async ({
   page,
 }) => {
-  const title = createUniqueTitle();
+  const title = createUniqueTitle('Lentil stew');
   await openModerationRow(page, 'Recipe library');
   await pressButton(page, 'Add a library recipe');
   await fillField(page, 'Title', title);

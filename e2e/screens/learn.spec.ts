@@ -6,6 +6,7 @@ import {
   fillField,
   getVisibleText,
   pressButton,
+  pressButtonWithText,
   saveScreenshot,
   selectTab,
   test,
@@ -13,7 +14,6 @@ import {
 import {
   chooseVideoFile,
   FREE_COURSE,
-  openItem,
   openLearn,
   openLearnModeration,
   PREMIUM_COURSE,
@@ -21,7 +21,7 @@ import {
   waitForPosition,
 } from '../support/learn';
 
-async function captureText(page: Page, text: string, name: string) {
+async function saveScreenshotAtText(page: Page, text: string, name: string) {
   await getVisibleText(page, text).first().scrollIntoViewIfNeeded();
   await expect(getVisibleText(page, text).first()).toBeVisible();
   await saveScreenshot(page, `learn-${name}`);
@@ -35,41 +35,41 @@ test('catalogue, course, lesson and guide', async ({ page, texts }) => {
   const watchedRanges = [{ startS: 0, endS: 34 }];
   await account.api.put(`/lessons/${lessons[1].id}/progress`, { positionS: 34, done: false, watchedRanges });
   await openLearn(page, account, texts);
-  await captureText(page, texts.learn.continueWatching, 'catalogue');
+  await saveScreenshotAtText(page, texts.learn.continueWatching, 'catalogue');
 
-  await openItem(page, lessons[1].title);
+  await pressButtonWithText(page, lessons[1].title);
   await waitForPosition(page, 34.5);
   await saveScreenshot(page, 'learn-lesson');
   await pressButton(page, texts.common.back);
   await page.getByRole('radio', { name: texts.learn.categories.beginners }).click();
-  await captureText(page, 'The balanced plate', 'category');
-  await openItem(page, FREE_COURSE);
-  await captureText(page, texts.learn.continueCourse, 'course-started');
-  await openItem(page, lessons[0].title);
-  await captureText(page, texts.learn.lessonRecipes, 'lesson-done');
+  await saveScreenshotAtText(page, 'The balanced plate', 'category');
+  await pressButtonWithText(page, FREE_COURSE);
+  await saveScreenshotAtText(page, texts.learn.continueCourse, 'course-started');
+  await pressButtonWithText(page, lessons[0].title);
+  await saveScreenshotAtText(page, texts.learn.lessonRecipes, 'lesson-done');
   await pressButton(page, texts.common.back);
   await pressButton(page, texts.common.back);
 
   await page.getByRole('searchbox').fill('iron');
-  await captureText(page, texts.learn.noResults.title, 'no-results');
+  await saveScreenshotAtText(page, texts.learn.noResults.title, 'no-results');
   await page.getByRole('radio', { name: texts.learn.categories.all }).click();
-  await captureText(page, 'Getting more from your iron', 'search');
-  await openItem(page, PREMIUM_COURSE);
-  await captureText(page, texts.learn.startCourse, 'course-premium');
-  await captureText(page, texts.learn.credits, 'course-sources');
-  await openItem(page, 'Help it in');
+  await saveScreenshotAtText(page, 'Getting more from your iron', 'search');
+  await pressButtonWithText(page, PREMIUM_COURSE);
+  await saveScreenshotAtText(page, texts.learn.startCourse, 'course-premium');
+  await saveScreenshotAtText(page, texts.learn.credits, 'course-sources');
+  await pressButtonWithText(page, 'Help it in');
   await expect(getVisibleText(page, texts.paywall.headline)).toBeVisible();
   await pressButton(page, texts.common.back);
-  await captureText(page, texts.learn.locked.title, 'lesson-locked');
+  await saveScreenshotAtText(page, texts.learn.locked.title, 'lesson-locked');
   await pressButton(page, texts.common.back);
   await pressButton(page, texts.common.back);
 
   await page.getByRole('searchbox').fill('b12');
-  await openItem(page, 'Your B12 routine');
+  await pressButtonWithText(page, 'Your B12 routine');
   await expect(getVisibleText(page, 'Choose one routine')).toBeVisible();
   await saveScreenshot(page, 'learn-guide');
-  await captureText(page, 'What to buy', 'guide-table');
-  await captureText(page, texts.learn.credits, 'guide-end');
+  await saveScreenshotAtText(page, 'What to buy', 'guide-table');
+  await saveScreenshotAtText(page, texts.learn.credits, 'guide-end');
 });
 
 test('loading, failures and a lesson that is not ready', async ({ page, context, texts }) => {
@@ -83,30 +83,30 @@ test('loading, failures and a lesson that is not ready', async ({ page, context,
   });
   await page.route('**/guides/*', () => undefined);
   await openLearn(page, account, texts);
-  await captureText(page, texts.common.errorTitle, 'error');
+  await saveScreenshotAtText(page, texts.common.errorTitle, 'error');
   await page.unroute('**/courses');
   await pressButton(page, texts.common.retry);
 
-  await openItem(page, FREE_COURSE);
+  await pressButtonWithText(page, FREE_COURSE);
   await pressButton(page, texts.learn.startCourse);
-  await captureText(page, texts.learn.playbackFailed.title, 'lesson-failed');
-  await openItem(page, lessons[1].title);
-  await captureText(page, texts.learn.preparing.title, 'lesson-preparing');
+  await saveScreenshotAtText(page, texts.learn.playbackFailed.title, 'lesson-failed');
+  await pressButtonWithText(page, lessons[1].title);
+  await saveScreenshotAtText(page, texts.learn.preparing.title, 'lesson-preparing');
   await pressButton(page, texts.common.back);
   await pressButton(page, texts.common.back);
 
   await page.getByRole('searchbox').fill('tofu');
-  await openItem(page, 'Which tofu for which dish');
+  await pressButtonWithText(page, 'Which tofu for which dish');
   await saveScreenshot(page, 'learn-loading');
   await pressButton(page, texts.common.back);
   await context.setOffline(true);
-  await captureText(page, texts.learn.offline, 'offline');
+  await saveScreenshotAtText(page, texts.learn.offline, 'offline');
 });
 
 test('course and lesson editors', async ({ page, texts }) => {
   const { editor } = texts.learn;
   const moderator = await openLearnModeration(page, 'courses', texts);
-  await captureText(page, FREE_COURSE, 'manage-courses');
+  await saveScreenshotAtText(page, FREE_COURSE, 'manage-courses');
   await pressButton(page, editor.reorder);
   await saveScreenshot(page, 'learn-reorder');
   await pressButton(page, texts.common.done);
@@ -114,28 +114,28 @@ test('course and lesson editors', async ({ page, texts }) => {
   await pressButton(page, texts.common.save);
   await saveScreenshot(page, 'learn-course-editor-invalid');
   await pressButton(page, texts.common.back);
-  await openItem(page, FREE_COURSE);
-  await captureText(page, editor.newLesson, 'course-editor');
+  await pressButtonWithText(page, FREE_COURSE);
+  await saveScreenshotAtText(page, editor.newLesson, 'course-editor');
 
   await pressButton(page, editor.newLesson);
-  await captureText(page, texts.learn.video.none, 'lesson-editor');
+  await saveScreenshotAtText(page, texts.learn.video.none, 'lesson-editor');
   await fillField(page, editor.title, 'Kneading');
   await chooseVideoFile(page, moderator, texts);
   await page.route('**/moderation/courses/*/lessons/*', (route) => route.fulfill({ json: {} }));
   await page.route('**/moderation/lessons/*/video', () => undefined);
   await expect(getVisibleText(page, 'kneading.mp4')).toBeVisible();
   await pressButton(page, texts.common.save);
-  await captureText(page, texts.common.cancel, 'lesson-uploading');
+  await saveScreenshotAtText(page, texts.common.cancel, 'lesson-uploading');
 });
 
 test('guide editor', async ({ page, texts }) => {
   const { editor } = texts.learn;
   await openLearnModeration(page, 'guides', texts);
-  await captureText(page, 'Your B12 routine', 'manage-guides');
-  await openItem(page, 'Your B12 routine');
-  await captureText(page, editor.summary, 'guide-editor');
+  await saveScreenshotAtText(page, 'Your B12 routine', 'manage-guides');
+  await pressButtonWithText(page, 'Your B12 routine');
+  await saveScreenshotAtText(page, editor.summary, 'guide-editor');
   await fillField(page, editor.body, '## Breakfast\n\nPour **fortified** milk on [porridge](recipe:porige).');
   await selectTab(page, editor.modes.preview);
   await pressButton(page, texts.common.save);
-  await captureText(page, editor.brokenLinks.replace('{{links}}', 'recipe:porige'), 'guide-preview');
+  await saveScreenshotAtText(page, editor.brokenLinks.replace('{{links}}', 'recipe:porige'), 'guide-preview');
 });

@@ -5,6 +5,7 @@ import {
   expect,
   getVisibleText,
   pressButton,
+  pressButtonWithText,
   saveScreenshot,
   selectTab,
   setApiReachable,
@@ -16,7 +17,6 @@ import {
   getSwapButtons,
   openPlanModeration,
   openPlansTab,
-  pressRow,
 } from '../support/plans';
 
 test('plans as a free member', async ({ page, texts }) => {
@@ -25,7 +25,7 @@ test('plans as a free member', async ({ page, texts }) => {
   await expect(page.getByRole('button', { name: /Mediterr/ })).toBeVisible();
   await saveScreenshot(page, 'plans-catalogue');
 
-  await pressRow(page, /Mediterr/);
+  await pressButtonWithText(page, /Mediterr/);
   await expect(getVisibleText(page, plans.detail.dietWarning)).toBeVisible();
   await saveScreenshot(page, 'plans-detail');
   await getVisibleText(page, common.unlock).scrollIntoViewIfNeeded();
@@ -37,7 +37,7 @@ test('plans as a free member', async ({ page, texts }) => {
   await pressButton(page, common.back);
 
   await setApiReachable(page, false);
-  await pressRow(page, /gluten/i);
+  await pressButtonWithText(page, /gluten/i);
   await expect(getVisibleText(page, common.errorTitle)).toBeVisible();
   await saveScreenshot(page, 'plans-detail-error');
 });
@@ -65,17 +65,17 @@ test('a personal plan', async ({ page, texts }) => {
   await expect(getVisibleText(page, plans.myWeek)).toBeVisible();
   await expect(getVisibleText(page, plans.start.started)).toBeHidden();
   await saveScreenshot(page, 'plans-active');
-  await pressRow(page, plans.active.allDays);
+  await pressButtonWithText(page, plans.active.allDays);
   await saveScreenshot(page, 'plans-all-days');
   await pressButton(page, common.back);
-  await pressRow(page, plans.coverage.title);
+  await pressButtonWithText(page, plans.coverage.title);
   await saveScreenshot(page, 'plans-coverage');
 });
 
 test('following a ready-made plan', async ({ page, texts }) => {
   const { plans, common } = texts;
   await openPlansTab(page, (await createPlanFollower()).account, texts);
-  await pressRow(page, plans.shopping.title);
+  await pressButtonWithText(page, plans.shopping.title);
   await page.getByRole('checkbox', { name: ': ' }).nth(1).click();
   await saveScreenshot(page, 'plans-shopping');
   await pressButton(page, plans.shopping.staples.checkAll);
@@ -84,7 +84,7 @@ test('following a ready-made plan', async ({ page, texts }) => {
   await saveScreenshot(page, 'plans-shopping-empty');
   await pressButton(page, common.back);
 
-  await pressRow(page, plans.stop.action);
+  await pressButtonWithText(page, plans.stop.action);
   await saveScreenshot(page, 'plans-stop');
   await pressButton(page, common.cancel);
   await selectTab(page, common.tabs.Today);
@@ -110,7 +110,7 @@ test('a lapsed subscriber with imperial units', async ({ page, texts }) => {
   await openPlansTab(page, account, texts);
   await expect(getVisibleText(page, plans.active.lapsed)).toBeVisible();
   await saveScreenshot(page, 'plans-lapsed');
-  await pressRow(page, plans.shopping.title);
+  await pressButtonWithText(page, plans.shopping.title);
   await saveScreenshot(page, 'plans-shopping-imperial');
 });
 
@@ -119,14 +119,14 @@ test('editing plans', async ({ page, texts }) => {
   await openPlanModeration(page, texts);
   await expect(page.getByRole('button', { name: /Mediterr/ })).toBeVisible();
   await saveScreenshot(page, 'plans-moderation');
-  await pressRow(page, /Mediterr/);
+  await pressButtonWithText(page, /Mediterr/);
   await expect(getVisibleText(page, editor.unpublish)).toBeVisible();
   await saveScreenshot(page, 'plans-editor');
   await getVisibleText(page, editor.descriptionEs).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'plans-editor-cover');
   await selectTab(page, editor.meals);
   await saveScreenshot(page, 'plans-editor-meals');
-  await pressRow(page, `${meals.lunch}: `);
+  await pressButtonWithText(page, `${meals.lunch}: `);
   await expect(page.getByRole('dialog').getByRole('button').first()).toBeVisible();
   await saveScreenshot(page, 'plans-editor-search');
 });

@@ -8,10 +8,10 @@ import {
   getVisibleText,
   openApp,
   pressButton,
+  pressRow,
   saveScreenshot,
   test,
 } from '../support/app';
-import { pressRow } from '../support/onboarding';
 import { buySubscription, configureBilling, getBuyButton } from '../support/paywall';
 
 const WEEKLY_WEIGHTS_KG = [60.4, 60.3, 61, 61.6, 61.3, 62.1, 62.4, 63.2];

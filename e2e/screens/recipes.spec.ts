@@ -25,7 +25,7 @@ import {
 
 const RECIPE_LIST_URL = `${API_URL}/recipes?*`;
 
-async function saveLoadedScreen(page: Page, state: string) {
+async function saveLoadedScreenshot(page: Page, state: string) {
   await page.getByRole('progressbar', { name: /./ }).waitFor({ state: 'hidden' });
   // A picture that needs a token gets its <img> only after it is fetched.
   await expect(page.locator('[data-expoimage]:visible:not(:has(img))')).toHaveCount(0);
@@ -43,27 +43,27 @@ test('browsing', async ({ page, texts: { common, recipes } }) => {
   await openApp(page, await createAccount());
   await selectTab(page, common.tabs.Recipes);
   await pressButton(page, recipes.favourites.title);
-  await saveLoadedScreen(page, 'favourites-empty');
+  await saveLoadedScreenshot(page, 'favourites-empty');
   await pressButton(page, recipes.favourites.browse);
   const addButtons = page.getByRole('button', { name: recipes.favourites.add.split('}}')[1] });
   await addButtons.nth(1).click();
-  await saveLoadedScreen(page, 'library');
+  await saveLoadedScreenshot(page, 'library');
   await pressButton(page, recipes.favourites.title);
-  await saveLoadedScreen(page, 'favourites');
+  await saveLoadedScreenshot(page, 'favourites');
   await pressButton(page, common.back);
   await page.getByRole('tab', { name: recipes.origins.community }).first().click();
-  await saveLoadedScreen(page, 'community');
+  await saveLoadedScreenshot(page, 'community');
   await pressButton(page, recipes.filters.maxKcal);
-  await saveLoadedScreen(page, 'filter');
+  await saveLoadedScreenshot(page, 'filter');
   await page.getByRole('menuitem').nth(1).click();
-  await saveLoadedScreen(page, 'no-matches');
+  await saveLoadedScreenshot(page, 'no-matches');
   await pressButton(page, recipes.filters.allergens);
   await page.getByRole('checkbox', { name: common.allergens.soy }).click();
-  await saveLoadedScreen(page, 'allergens');
+  await saveLoadedScreenshot(page, 'allergens');
   await pressButton(page, common.done);
   await page.context().setOffline(true);
   await getVisibleText(page, recipes.offline.notice).waitFor();
-  await saveLoadedScreen(page, 'offline');
+  await saveLoadedScreenshot(page, 'offline');
 });
 
 test('loading and failing', async ({ page, texts: { common } }) => {
@@ -81,29 +81,29 @@ test('reading, cooking and logging', async ({ page, texts }) => {
   const { recipes, common } = texts;
   await openApp(page, await createAccount());
   await openLibraryRecipe(page, 'Crispy tofu and quinoa bowl', texts);
-  await saveLoadedScreen(page, 'detail');
+  await saveLoadedScreenshot(page, 'detail');
   await scrollToHeading(page, recipes.ingredients);
-  await saveLoadedScreen(page, 'detail-ingredients');
+  await saveLoadedScreenshot(page, 'detail-ingredients');
   await scrollToHeading(page, recipes.steps);
-  await saveLoadedScreen(page, 'detail-steps');
+  await saveLoadedScreenshot(page, 'detail-steps');
   await pressButton(page, recipes.cooking.start);
   await pressButton(page, recipes.cooking.next);
-  await saveLoadedScreen(page, 'cooking');
+  await saveLoadedScreenshot(page, 'cooking');
   await pressButton(page, recipes.cooking.allIngredients);
-  await saveLoadedScreen(page, 'cooking-ingredients');
+  await saveLoadedScreenshot(page, 'cooking-ingredients');
   await page.getByRole('button', { name: common.close }).click({ position: { x: 8, y: 8 } });
   await pressButton(page, common.back);
   await pressButton(page, recipes.detail.log);
-  await saveLoadedScreen(page, 'log');
+  await saveLoadedScreenshot(page, 'log');
 });
 
 test('the tabs of Add food', async ({ page, texts: { foods } }) => {
   await openApp(page, await createAccount());
   await pressButton(page, foods.addTo.lunch);
   await page.getByRole('tab').nth(1).click();
-  await saveLoadedScreen(page, 'add-food-mine');
+  await saveLoadedScreenshot(page, 'add-food-mine');
   await page.getByRole('tab').nth(2).click();
-  await saveLoadedScreen(page, 'add-food-library');
+  await saveLoadedScreenshot(page, 'add-food-library');
 });
 
 test('writing', async ({ page, texts }) => {
@@ -111,37 +111,37 @@ test('writing', async ({ page, texts }) => {
   const author = await createAccount();
   await openApp(page, author);
   await openProfileRow(page, recipes.own.title, texts);
-  await saveLoadedScreen(page, 'own-empty');
+  await saveLoadedScreenshot(page, 'own-empty');
   await pressButton(page, recipes.own.createFirst);
-  await saveLoadedScreen(page, 'editor-empty');
+  await saveLoadedScreenshot(page, 'editor-empty');
   await pressButton(page, images.add);
-  await saveLoadedScreen(page, 'editor-photo-source');
+  await saveLoadedScreenshot(page, 'editor-photo-source');
   await getTitledButton(page, images.sources.camera).click();
   await pressButton(page, recipes.editor.submit.community);
-  await saveLoadedScreen(page, 'editor-invalid');
+  await saveLoadedScreenshot(page, 'editor-invalid');
   await addPhoto(page, author, texts);
   await fillField(page, recipes.editor.title, 'Sunday tofu with quinoa');
-  await saveLoadedScreen(page, 'editor-photo');
+  await saveLoadedScreenshot(page, 'editor-photo');
   await pressButton(page, recipes.editor.addIngredient);
   await page.getByRole('searchbox').fill('yogur');
-  await saveLoadedScreen(page, 'editor-search');
+  await saveLoadedScreenshot(page, 'editor-search');
   await pressButton(page, common.back);
   await selectIngredient(page, 'Tofu', texts);
-  await saveLoadedScreen(page, 'editor-amount');
+  await saveLoadedScreenshot(page, 'editor-amount');
   await pressButton(page, common.done);
   await addIngredient(page, 'Quinoa', 170, texts);
   await addIngredient(page, 'Feta', 75, texts);
   await scrollToHeading(page, recipes.ingredients);
-  await saveLoadedScreen(page, 'editor-ingredients');
+  await saveLoadedScreenshot(page, 'editor-ingredients');
   await fillField(page, recipes.editor.step.replace('{{number}}', '1'), 'Fry the tofu until golden.');
   await pressButton(page, recipes.editor.addStep);
   await scrollToHeading(page, recipes.steps);
-  await saveLoadedScreen(page, 'editor-steps');
+  await saveLoadedScreenshot(page, 'editor-steps');
   await pressButton(page, recipes.editor.submit.community);
   await getVisibleText(page, recipes.statusNotices.pending).waitFor();
-  await saveLoadedScreen(page, 'detail-pending');
+  await saveLoadedScreenshot(page, 'detail-pending');
   await pressButton(page, recipes.menu.open);
-  await saveLoadedScreen(page, 'menu');
+  await saveLoadedScreenshot(page, 'menu');
 });
 
 test('an author’s recipes', async ({ page, texts }) => {
@@ -155,10 +155,10 @@ test('an author’s recipes', async ({ page, texts }) => {
   const draft = await submitRecipe(author, { title: 'Spinach and lentil wraps', isDraft: true });
   await openApp(page, author);
   await openProfileRow(page, texts.recipes.own.title, texts);
-  await saveLoadedScreen(page, 'own');
+  await saveLoadedScreenshot(page, 'own');
   await author.api.delete(`/recipes/${draft.id}`);
   await getTitledButton(page, draft.title).click();
-  await saveLoadedScreen(page, 'detail-missing');
+  await saveLoadedScreenshot(page, 'detail-missing');
   await author.api.delete('/me');
 });
 
@@ -167,22 +167,22 @@ test('moderating', async ({ page, texts }) => {
   const { title } = await submitRecipe(await createAccount());
   await openApp(page, await signInModerator());
   await openProfileRow(page, moderation.title, texts);
-  await saveLoadedScreen(page, 'moderation');
+  await saveLoadedScreenshot(page, 'moderation');
   await getTitledButton(page, moderation.queue.title).click();
-  await saveLoadedScreen(page, 'moderation-queue');
+  await saveLoadedScreenshot(page, 'moderation-queue');
   await getTitledButton(page, title).click();
-  await saveLoadedScreen(page, 'moderation-review');
+  await saveLoadedScreenshot(page, 'moderation-review');
   await pressButton(page, moderation.review.reject);
   await fillField(page, moderation.review.reason, 'Please say how high the heat should be.');
-  await saveLoadedScreen(page, 'moderation-reject');
+  await saveLoadedScreenshot(page, 'moderation-reject');
   await pressButton(page, moderation.review.confirmRejection);
   await getVisibleText(page, moderation.review.rejected).waitFor();
   await pressButton(page, common.back);
   await getTitledButton(page, moderation.library.title).click();
-  await saveLoadedScreen(page, 'moderation-library');
+  await saveLoadedScreenshot(page, 'moderation-library');
   await selectTab(page, moderation.library.unpublished);
-  await saveLoadedScreen(page, 'moderation-unpublished');
+  await saveLoadedScreenshot(page, 'moderation-unpublished');
   await pressButton(page, common.back);
   await getTitledButton(page, moderation.audit.title).click();
-  await saveLoadedScreen(page, 'moderation-audit-log');
+  await saveLoadedScreenshot(page, 'moderation-audit-log');
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
@@ -41,6 +42,39 @@ export async function openApp(page: Page, account: Account) {
 
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses a list row, whose accessible name is its title followed by its subtitle or value. */
+export function pressRow(page: Page, title: string) {
+  return pressButton(page, new RegExp(`^${title}`));
+}
+
+/** Presses the first card or row whose accessible name includes `text`. */
+export function pressButtonWithText(page: Page, text: string | RegExp) {
+  return page.getByRole('button', { name: text }).first().click();
+}
+
+/** Presses `buttonName` and answers the file picker that it opens. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}
+
+/** Adds the WebP picture in `buffer` to the open form, and waits for its upload. */
+export async function choosePhoto(page: Page, buffer: Buffer, { images } = en) {
+  await pressButton(page, images.add);
+  await chooseFile(page, images.sources.library, { name: 'photo.webp', mimeType: 'image/webp', buffer });
+  await expect(page.getByRole('button', { name: images.remove })).toBeVisible();
+}
+
+/** Tests share a database, so each one finds its own items by a unique suffix. */
+export function createUniqueTitle(text: string) {
+  return `${text} ${randomUUID().slice(0, 8)}`;
 }
 
 export function selectTab(page: Page, name: string) {

@@ -1,20 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns';
 import { io } from 'socket.io-client';
 
 import { type Account, createAccount } from './accounts';
-import { expect, fillField, getVisibleText, pressButton, selectTab } from './app';
+import { choosePhoto, expect, fillField, getVisibleText, pressButton, selectTab } from './app';
 import { en } from '../../frontend/locales/en';
 import { API_URL } from '../environment';
 
 const BERLIN_ID = 2950159;
-
-/** Tests share a database, so each one finds its own posts by a unique suffix. */
-export function createUniqueTitle(text: string) {
-  return `${text} ${randomUUID().slice(0, 6)}`;
-}
 
 export async function createThread(author: Account, title: string, body = 'Any advice is welcome.') {
   return (await author.api.post('/threads', { category: 'questions', title, body })).data.id as string;
@@ -85,9 +78,5 @@ export async function addPhoto(page: Page, texts = en) {
   const { api } = await createAccount();
   const { data: threads } = await api.get('/threads', { params: { q: 'tofu crispy' } });
   const { data: buffer } = await api.get(threads.items[0].imageUrl, { responseType: 'arraybuffer' });
-  await pressButton(page, texts.images.add);
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, texts.images.sources.library);
-  await (await fileChooser).setFiles({ name: 'bowl.webp', mimeType: 'image/webp', buffer });
-  await expect(page.getByRole('button', { name: texts.images.remove })).toBeVisible();
+  await choosePhoto(page, buffer, texts);
 }

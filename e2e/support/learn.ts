@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { type Account, signInModerator } from './accounts';
-import { openApp, pressButton, selectTab } from './app';
+import { chooseFile, openApp, pressButton, pressButtonWithText, selectTab } from './app';
 import type { CourseSummary } from '../../frontend/api/generated';
 import { en } from '../../frontend/locales/en';
 
@@ -30,17 +30,12 @@ export async function openLearn(page: Page, account: Account, texts = en) {
   await selectTab(page, texts.places.explore.segments.learn);
 }
 
-/** Presses the card or row whose text includes `title`. */
-export function openItem(page: Page, title: string) {
-  return page.getByRole('button', { name: title }).first().click();
-}
-
 export async function openLearnModeration(page: Page, list: 'courses' | 'guides', texts = en) {
   const moderator = await signInModerator();
   await openApp(page, moderator);
   await pressButton(page, texts.common.openProfile);
-  await openItem(page, texts.moderation.subtitle);
-  await openItem(page, texts.learn.editor[`${list}Subtitle`]);
+  await pressButtonWithText(page, texts.moderation.subtitle);
+  await pressButtonWithText(page, texts.learn.editor[`${list}Subtitle`]);
   return moderator;
 }
 
@@ -63,8 +58,6 @@ export async function chooseVideoFile(page: Page, account: Account, texts = en) 
   const { lessons } = await waitForLesson(account, FREE_COURSE);
   const { data: lesson } = await account.api.get(`/lessons/${lessons[0].id}`);
   const { data: buffer } = await account.api.get(lesson.videoUrl, { responseType: 'arraybuffer' });
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, texts.learn.video.choose);
-  await (await fileChooser).setFiles({ name: 'kneading.mp4', mimeType: 'video/mp4', buffer });
+  await chooseFile(page, texts.learn.video.choose, { name: 'kneading.mp4', mimeType: 'video/mp4', buffer });
   return lessons[0];
 }

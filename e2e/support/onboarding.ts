@@ -14,11 +14,6 @@ export function selectOption(page: Page, title: string) {
   return page.getByRole('radio', { name: new RegExp(`^${title}`) }).click();
 }
 
-/** Presses a list row, whose accessible name also holds its subtitle or value. */
-export function pressRow(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
-
 export async function submitRegistration(page: Page, email: string, { auth, profile } = en) {
   await fillField(page, profile.fields.name, 'Ana Ruiz');
   await fillField(page, auth.fields.email, email);

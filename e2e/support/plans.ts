@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 
 import { type Account, createAccount, signInModerator } from './accounts';
-import { openApp, pressButton, selectTab } from './app';
+import { openApp, pressButton, pressButtonWithText, selectTab } from './app';
 import { BACKEND_DIRECTORY, PYTHON_PATH } from '../../dev/scripts/python';
 import type { EnrolmentRead, PlanSummary } from '../../frontend/api/generated';
 import type { en } from '../../frontend/locales/en';
@@ -31,16 +31,11 @@ export async function openPlansTab(page: Page, account: Account, texts: typeof e
   await selectTab(page, texts.common.tabs.Plans);
 }
 
-/** Presses the row or card whose text includes `text`. */
-export function pressRow(page: Page, text: string | RegExp) {
-  return page.getByRole('button', { name: text }).click();
-}
-
 export async function openPlanModeration(page: Page, texts: typeof en) {
   await openApp(page, await signInModerator());
   await pressButton(page, texts.common.openProfile);
-  await pressRow(page, texts.moderation.title);
-  await pressRow(page, texts.plans.catalogue.title);
+  await pressButtonWithText(page, texts.moderation.title);
+  await pressButtonWithText(page, texts.plans.catalogue.title);
 }
 
 export function getSwapButtons(page: Page) {
@@ -48,7 +43,7 @@ export function getSwapButtons(page: Page) {
 }
 
 export async function addFirstRecipe(page: Page, mealName: string) {
-  await pressRow(page, `${mealName}: `);
+  await pressButtonWithText(page, `${mealName}: `);
   await page.getByRole('dialog').getByRole('button', { name: 'kcal' }).first().click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }

@@ -1,17 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { type Account, signInModerator } from './accounts';
-import { fillField, pressButton, selectTab } from './app';
+import { choosePhoto, createUniqueTitle, fillField, pressButton, selectTab } from './app';
 import { en } from '../../frontend/locales/en';
 
 /** A vegetarian library recipe of 4 servings, with 600 g of aubergine. */
 export const LIBRARY_RECIPE_TITLE = 'Pasta alla Norma';
-
-export function createUniqueTitle() {
-  return `Lentil stew ${randomUUID().slice(0, 8)}`;
-}
 
 export async function submitRecipe(author: Account, fields = {}) {
   const ingredients = await Promise.all(
@@ -21,7 +15,7 @@ export async function submitRecipe(author: Account, fields = {}) {
     }),
   );
   const body = {
-    title: createUniqueTitle(),
+    title: createUniqueTitle('Lentil stew'),
     servings: 2,
     minutes: 15,
     mealType: 'lunch',
@@ -76,9 +70,5 @@ export async function addIngredient(page: Page, name: string, grams: number, tex
 export async function addPhoto(page: Page, account: Account, texts = en) {
   const [recipe] = (await account.api.get('/recipes', { params: { q: 'tarka dal' } })).data.items;
   const { data: buffer } = await account.api.get(recipe.photoUrl, { responseType: 'arraybuffer' });
-  await pressButton(page, texts.images.add);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getTitledButton(page, texts.images.sources.library).click();
-  await (await fileChooser).setFiles({ name: 'dish.webp', mimeType: 'image/webp', buffer });
-  await page.getByRole('button', { name: texts.images.remove }).waitFor();
+  await choosePhoto(page, buffer, texts);
 }
