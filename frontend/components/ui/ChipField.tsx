@@ -1,21 +1,22 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
+import { spacing } from '../../constants/theme';
 
 /** A form field whose input is a wrapping row of chips. */
 export function ChipField({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <Column>
       <Text variant="label">{label}</Text>
-      <Row isWrapping role="group" aria-label={label} gap="sm" style={styles.chips}>
+      <View role="group" aria-label={label} style={styles.chips}>
         {children}
-      </Row>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });
