@@ -260,3 +260,86 @@ oat-latte:
   ingredients: {espresso: 60, oat-milk: 240}
 tea-with-milk:
   ingredients: {black-tea: 220, semi-skimmed-milk: 30}
+
+# Everyday meals
+peanut-butter-toast:
+  ingredients: {wholemeal-bread: 40, peanut-butter: 16}
+  yield_grams: 52
+avocado-toast:
+  ingredients: {sourdough-bread: 50, avocado: 68, lemon-juice: 2, salt: 0.3}
+  yield_grams: 115
+beans-on-toast:
+  ingredients: {wholemeal-bread: 80, baked-beans: 208}
+  yield_grams: 280
+tomato-toast:
+  ingredients: {baguette: 60, tomato: 50, olive-oil: 10, salt: 0.3}
+  yield_grams: 115
+hummus-wrap:
+  ingredients: {flour-tortilla: 65, hummus: 60, carrot: 25, cucumber: 25, salad-leaves: 15}
+falafel-wrap:
+  ingredients: {flour-tortilla: 65, falafel: 51, hummus: 25, tomato: 29, salad-leaves: 15}
+hummus-sandwich:
+  ingredients: {wholemeal-bread: 80, hummus: 50, tomato: 35, salad-leaves: 15}
+peanut-butter-sandwich:
+  ingredients: {wholemeal-bread: 80, peanut-butter: 24, jam: 16}
+cheese-sandwich:
+  ingredients: {white-bread: 80, cheddar: 40, butter: 5}
+vegan-burger-in-bun:
+  ingredients: {vegan-burger: 110, burger-bun: 70, tomato: 25, iceberg-lettuce: 10, ketchup: 15, vegan-mayonnaise: 10}
+vegan-sausage-roll:
+  ingredients: {puff-pastry: 45, vegan-sausage: 50}
+  yield_grams: 90
+vegan-pizza:
+  ingredients: {strong-white-flour: 200, water: 125, passata: 120, vegan-cheese: 100, mushrooms: 60, red-pepper: 60, olive-oil: 15, salt: 4, dried-yeast: 2}
+  yield_grams: 600
+vegan-burrito:
+  ingredients: {flour-tortilla: 65, black-beans-cooked: 70, white-rice-cooked: 60, salsa: 35, guacamole: 25}
+vegetable-curry:
+  ingredients: {potato: 300, cauliflower: 300, peas: 120, onion: 150, tomatoes-canned: 400, coconut-milk: 250, rapeseed-oil: 30, curry-powder: 15, salt: 5}
+  yield_grams: 1400
+chickpea-curry:
+  ingredients: {chickpeas-cooked: 600, tomatoes-canned: 400, onion: 200, water: 150, rapeseed-oil: 35, curry-powder: 15, garlic: 10, salt: 5}
+  yield_grams: 1200
+vegetable-stir-fry:
+  ingredients: {broccoli: 200, red-pepper: 150, carrot: 100, beansprouts: 100, rapeseed-oil: 20, soy-sauce: 25}
+  yield_grams: 500
+tofu-stir-fry:
+  ingredients: {firm-tofu: 300, vegetable-stir-fry: 450, rapeseed-oil: 10}
+  yield_grams: 700
+vegetable-fried-rice:
+  ingredients: {white-rice-cooked: 400, mixed-vegetables-cooked: 150, rapeseed-oil: 20, soy-sauce: 20}
+  yield_grams: 560
+vegetable-paella:
+  ingredients: {paella-rice-dry: 300, vegetable-stock: 900, red-pepper: 150, green-beans: 150, tomato: 150, peas: 100, olive-oil: 45}
+  yield_grams: 1400
+bean-chilli:
+  ingredients: {kidney-beans-cooked: 400, black-beans-cooked: 240, tomatoes-canned: 600, onion: 150, red-pepper: 150, olive-oil: 25, chilli-powder: 10, salt: 4}
+  yield_grams: 1400
+tomato-pasta:
+  ingredients: {pasta-cooked: 200, passata: 130, olive-oil: 7, garlic: 3, salt: 1}
+  yield_grams: 320
+soya-bolognese:
+  ingredients: {pasta-cooked: 170, soya-mince-cooked: 60, passata: 120, onion: 25, olive-oil: 6, salt: 1}
+  yield_grams: 350
+tofu-scramble:
+  ingredients: {firm-tofu: 200, olive-oil: 7, turmeric: 1, salt: 1}
+  yield_grams: 170
+mixed-salad:
+  ingredients: {salad-leaves: 50, tomato: 65, cucumber: 50, olive-oil: 10, red-wine-vinegar: 5, salt: 0.5}
+vegetable-sushi:
+  ingredients: {white-rice-cooked: 130, avocado: 30, cucumber: 25, rice-vinegar: 8, sugar: 4, nori: 2.5, salt: 1}
+spanish-omelette:
+  ingredients: {potato: 600, egg: 300, onion: 150, olive-oil: 70, salt: 5}
+  yield_grams: 850
+gazpacho:
+  ingredients: {tomato: 1000, cucumber: 150, green-pepper: 80, water: 150, olive-oil: 50, sherry-vinegar: 20, garlic: 4, salt: 6}
+ratatouille:
+  ingredients: {tomato: 500, courgette: 350, aubergine: 250, red-pepper: 200, onion: 150, olive-oil: 50, salt: 5}
+  yield_grams: 1000
+lentil-stew:
+  ingredients: {lentils-dry: 280, water: 900, potato: 200, carrot: 120, onion: 120, olive-oil: 30, paprika: 4, salt: 6}
+  yield_grams: 1400
+tea-with-oat-milk:
+  ingredients: {black-tea: 220, oat-milk: 30}
+tea-with-soya-milk:
+  ingredients: {black-tea: 220, soya-milk: 30}

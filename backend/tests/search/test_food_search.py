@@ -43,3 +43,20 @@ def test_every_common_food_is_found_by_its_name(food_index, field):
         name for food_id, name in names_by_id.items() if food_id not in search_top_ids(food_index, name)
     ]
     assert failed_names == []
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_key"),
+    [
+        ("pb toast", "peanut-butter-toast"),
+        ("houmous wrap", "hummus-wrap"),
+        ("curry", "vegetable-curry"),
+        ("tortilla de patatas", "spanish-omelette"),
+        ("pb", "peanut-butter"),
+        ("houmous", "hummus"),
+        ("avocado", "avocado"),
+        ("oat milk", "oat-milk"),
+    ],
+)
+def test_dish_ranks_first_only_if_the_query_names_it(food_index, query, expected_key):
+    assert FOODS[food_index.search(query)[0]].key == expected_key
