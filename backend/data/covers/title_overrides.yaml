@@ -6,7 +6,8 @@
 - title: &green
     - palak|saag|pesto(?! rosso| alla trapanese)|verdes?\b|ghormeh|callaloo|hariyali|aguadito|seco de|isombe
     - green (?!bean|pea|mango|lentil|banana)(\w+ )?(curry|sauce|goddess|smoothie|soup|shakshuka|borshch|rice|risotto)
-    - spenot|cavolo nero sauce|parsley sauce|cafreal|lei cha|molokhia
+    - spenot|cavolo nero sauce|parsley sauce|cafreal|lei cha|molokhia|kola kenda|kontomire|grunkohl|masiyal|sai bhaji
+    - ^spinach pancakes|herb sauce
   food: spinach|-greens$|^(kale|cavolo-nero|rocket|chard|watercress)$
   values: { tint: 5, solubility: 1 }
 - title: *green
@@ -42,8 +43,47 @@
 - title: horchata|ajoblanco|thandai|almond milk
   food: ^almonds$
   values: { colour: "#fbf0da", tint: 1 }
+- title: oat milk$
+  food: ^rolled-oats$
+  values: { colour: "#fbf0da", tint: 6, solubility: 1 }
+- title: red velvet
+  food: ^beetroot$
+  values: { role: sauce, group: paste, colour: "#c8102e", tint: 30, solubility: 1 }
+- title: \bclear\b|sinigang|canh chua|sopa de lima|abc soup|muguk|janchi|yellow lentil|mole amarillo
+  food: ^(tomato|gochugaru)$
+  values: { tint: 0.1 }
+- title: with red cabbage|scouse|rhubarb and herb
+  food: ^(red-cabbage|beetroot-cooked|rhubarb)$
+  values: { solubility: 0 }
+- title: cervelle|chive spread|tzatziki|avgolemono|almond granita
+  food: ^(chives|parsley|cucumber|chicory|carrot|espresso)$
+  values: { tint: 0.05 }
+- title: hobakjuk
+  food: ^butternut-squash$
+  values: { tint: 3, solubility: 1 }
+- title: kalo dal|chainsoo|dal makhani
+  food: ^urad-dal
+  values: { colour: "#4a3a30" }
+- title: fesenjan
+  food: ^walnuts$
+  values: { colour: "#6b3a22", tint: 5, solubility: 1 }
+- title: papadzules
+  food: ^pumpkin-seeds$
+  values: { colour: "#9db356", tint: 8, solubility: 1 }
+- title: enfrijoladas
+  food: ^black-beans
+  values: { solubility: 1 }
+- title: shiro wat
+  food: ^gram-flour$
+  values: { colour: "#e89a35", tint: 12, solubility: 1 }
+- title: strawberry (ice cream|frozen)|vispipuuro|chlodnik
+  food: cream$|yogurt$|^(kefir|semolina)$
+  values: { tint: 5, solubility: 1 }
 
 # Coatings
+- title: nuggets|popcorn (tofu|mushrooms)|karaage|nanban
+  food: firm-tofu$|mushrooms$
+  values: { shape: chunk, cooked_shape: chunk, colour: "#e5a84c" }
 - title: roast|crisp|charred|fried|tray bake|taco|wrap|dry pot|shawarma|wings|steaks|siniyeh
   food: ^cauliflower$
   values: { colour: "#efc87a", accent: "#b9772f" }
@@ -52,13 +92,13 @@
   values: { colour: "#f5c94e", accent: "#c98a22" }
 - title:
     - sticky|glazed|teriyaki|hoisin|kung pao|three-cup|shaking|jerk|maple|balsamic|bacem|orek|kabayaki|bulgogi
-    - jorim|adobo|black pepper|sesame (tofu|chickpeas)|lu wei|daigaku|tamarind tofu
+    - jorim|adobo|black pepper|sesame (tofu|chickpeas)|lu wei|daigaku|tamarind tofu|blackened|pulled tofu|red-braised|brown stew|semur
   food: &coated (firm|smoked)-tofu$|^(cauliflower|tempeh|paneer|tofu-puffs|oyster-mushrooms|young-jackfruit-canned)$
   values: { colour: "#c47a32", accent: "#7f3f17" }
 - title:
     - yangnyeom|buffalo|barbecue|burnt ends|general tso|char siu|gochujang|gangjeong|dakgalbi|manchurian|\b65\b
     - tandoori|tikka|sweet and sour|hot sauce|chilli (tofu|tempeh|paneer)|devilled tofu|ghee roast|tocino
-    - sticky orange|sambal|balado|harissa|al pastor|tinga|piri.piri|awaze|currywurst|nashville
+    - sticky orange|sambal|balado|harissa|al pastor|tinga|piri.piri|awaze|currywurst|nashville|kadai|karahi|pibil|suya
   food: *coated
   values: { colour: "#e2602c", accent: "#a52e16" }
 - title: ^tteokbokki|dakgalbi|gochujang|harissa chickpeas
@@ -75,7 +115,9 @@
   values: { colour: "#f7cb45", accent: "#d9962a" }
 
 # Eggs and scrambles
-- title: scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|migas|strapazz|ackee|iri dofu|\beggs?\b
+- title:
+    - scramble|bhurji|akuri|omelet|frittata|quiche|menemen|perico|migas|strapazz|ackee|iri dofu|\beggs?\b
+    - piperade|zarangollo|revuelto|eggless
   food: tofu$|^paneer$
   values: { role: piece, group: protein, shape: curd, colour: "#f9d55e" }
 - title:
@@ -106,6 +148,7 @@
 - title:
     - mash|champ\b|colcannon|shepherd|cottage pie|stamppot|parmentier|puree|tatties|aligot|himmel und|mukimo
     - kaerlighed|shore pie|rumbledethumps|tempeh au vin|onion gravy|scaloppine|pitika|skordalia|gatto|causa
+    - rosti|hash browns|haggerty|trinxat|kacamak|lefse
   food: ^(potato|sweet-potato)$
   values: { role: base, group: mash }
 - title: (squash|carrot|plantain|celeriac) mash|mangu|matoke|mofongo|pounded yam|^eto\b|escondidinho|lanttu
@@ -120,6 +163,9 @@
 - title: yellow rice|saffron rice|caramelised rice|kuning|khichri
   food: -rice-dry$
   values: { colour: "#f7d25e" }
+- title: arroz rojo|with tomato rice|red couscous
+  food: -rice-dry$|^couscous
+  values: { colour: "#ee8a48" }
 - title: pea mash
   food: ^split-peas
   values: { role: base, group: mash }
@@ -135,10 +181,13 @@
 - title: crispy polenta
   food: ^polenta
   values: { role: piece, shape: slab, accent: "#d99a3a", prominence: 4 }
+- title: shredded potatoes|jansson
+  food: ^potato$
+  values: { shape: julienne, cooked_shape: julienne }
 - title: wedges
   food: ^(potato|sweet-potato)$
   values: { shape: wedge }
-- title: crisps|gratin|dauphinois|hotpot|boulangere
+- title: crisps|gratin|dauphinois|hotpot|boulangere|sliced potatoes|katliyan|importancia
   food: ^(potato|sweet-potato|beetroot|parsnip)$
   values: { shape: crisp }
 - title: \bmac\b|macaroni|pasta e |minestrone|fagioli|sopas
@@ -176,6 +225,12 @@
 - title: falafel|ta.ameya|bean ball
   food: ^(chickpeas|fava-beans|\w+-beans-cooked)
   values: { group: protein, shape: ball, colour: "#a8642c", prominence: 4 }
+- title: eggy bread
+  food: ^silken-tofu$
+  values: { role: sauce, group: milk }
+- title: pulled tofu
+  food: firm-tofu$
+  values: { shape: strip }
 - title: da+l\b
   food: -dal-dry$
   values: { prominence: 4 }
@@ -190,12 +245,24 @@
 - title: porridge|oats|slaw|bircher
   food: ^(courgette|carrot|beetroot)$
   values: { shape: julienne, cooked_shape: julienne }
-- title: bharta|bhorta|mirza|thee thoke|makhuea|ensaladang|choka
+- title: bharta|bhorta|mirza|thee thoke|makhuea|ensaladang|choka|vinete|aubergine ikra
   food: ^(aubergine|turnip)$
   values: { shape: curd, cooked_shape: curd, colour: "#cf9850" }
 - title: cipolline|stifado|tatin
   food: ^(shallot|onion)$
   values: { shape: ball, colour: "#c9823a", prominence: 0.6 }
+- title: tabbouleh|kachumber|shirazi|azifa|dagga|gavurdagi|fitfit
+  food: ^(tomato|cucumber)$
+  values: { shape: dice }
+- title: tabbouleh
+  food: ^parsley$
+  values: { role: piece, group: vegetable, prominence: 8 }
+- title: with tomato soup
+  food: ^(onion|tomatoes-canned)$
+  values: { role: invisible }
+- title: cashew (cream|queso|cheese)|ice cream|kulfi
+  food: ^cashews$
+  values: { role: sauce, group: cream }
 - title: rubies
   food: ^water-chestnuts$
   values: { group: fruit, shape: cube, colour: "#e0355a" }

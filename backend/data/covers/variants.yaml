@@ -2,6 +2,14 @@
 # layout's own template.
 skillet:
   omelette: omelet(?!-e)
+  potato_cake: rosti|hash browns|haggerty|bubble and squeak|trinxat
+stir_fry:
+  steaks: \bsteaks?\b|blackened|piccata|meuniere
+tray_bake:
+  steaks: \bsteaks?\b
+  cutlets: crusted
+toast:
+  crackers: rice cakes|oatcakes|crispbread|patacones
 bars:
   lollies: loll(y|ies)|popsicle|paleta|ice pop
 fritters:
@@ -11,6 +19,7 @@ fritters:
   croquettes: croquet|korokke|\btots\b|panisses|molotes|papa rellena|buthi|peixinhos|pazham|beetroot chop
 curry_rice:
   sausages: bangers|sausages
+  steaks: \bsteaks?\b|scaloppine|sauerbraten
 bites:
   nibbles: wings|^tea eggs
 cookies:
@@ -24,8 +33,11 @@ loaf:
 tacos:
   omelette: omelet|banh xeo
   quesadilla: quesadilla|gozleme|sincronizada
+  crackers: tostadas|panuchos
+  casserole: enfrijoladas|entomatadas
 wrap:
-  crepes: dosa|crepe|pancake|pesarattu|blintz|nalesnik|palacsint|palacink|omelet|chilla|cheela
+  crepes: dosa|crepe|pancake|pesarattu|blintz|nalesnik|palacsint|palacink|omelet|chilla|cheela|galette|lefse|roti jala|oatcakes
+  casserole: enchiladas|enmoladas|papadzules
 sandwich:
   burger: ^(?!.*\bdogs?\b).*(bagel|\b(buns?|baps?|muffins?|pav|arepas?|bagnat|muffuletta|sliders?|sloppy)\b)
   baguette: baguette|banh mi|\b(subs?|hoagies?|dogs?|rolls?)\b|bocadillo|choripan|po.? ?boy|ciabatta|cheesesteak
@@ -52,7 +64,7 @@ muffins:
   swirl_buns: cinnamon (bun|roll)|swirl|spiral|pinwheel|scroll|bullar|chelsea|cardamom bun
   tartlets: pasteis|mince pies|tarts|tartlets|frittatas|egg cups
   crescents: medialuna|croissant|cornett
-  rings: doughnut|simit|koulouri|pretzel
+  rings: doughnut|simit|bagel|koulouri|pretzel
   buns: ^(?!.*(muffin|cupcake|cups|(?<!rock )cakes|friand|magdalena))
 pudding:
   ice_cream: ice cream|nice cream|sorbet|gelato|kulfi|frozen|granita|\bice$

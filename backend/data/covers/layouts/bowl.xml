@@ -16,6 +16,7 @@
   </first>
   <first>
     <include if-has="puree" part="spread" main="{puree}" transform="translate(0 -44) scale(1.1 1.3)"/>
+    <include if-title="^hummus" part="spread" main="{paste}" transform="scale(1.4 2.3)"/>
     <include if-title="gravy|green sauce|loco moco" part="spread" main="{sauce}" transform="scale(1.25 1.9)"/>
     <g if-title="yogurt|fatteh|ali nazik" unless-has="grain">
       <include part="liquid" main="#f8eed6"/>

@@ -10,12 +10,14 @@
   <scatter of="dried_fruit nut fruit" count="5" max-extent="6" shadow="none" area="polygon 0 -26 84 24 84 78 0 28"/>
   <path d="M-112 -28A112 75 0 0 0 -14 46V104A112 75 0 0 1 -112 30zM112 -28A112 75 0 0 1 84 22V80A112 75 0 0 0 112 30z" fill="{batter #c9823a 30 -10}"/>
   <first>
+    <include if-title="banoffee" part="cake-filling" main="#a85f22"/>
     <include if-has="jam" part="cake-filling" main="{jam}"/>
-    <include if-has="cocoa" part="cake-filling" main="#3f2216"/>
+    <include if-has="cocoa" unless-title="red velvet" part="cake-filling" main="#3f2216"/>
     <include if-food="icing-sugar|double-cream" unless-title="caprese|szarlotka|santiago" part="cake-filling" main="#fff8e6"/>
   </first>
   <first>
-    <include if-has="cocoa" part="cake-top" main="#57301e"/>
+    <include if-title="banoffee" part="cake-top" main="#fff8e8"/>
+    <include if-has="cocoa" unless-title="red velvet" part="cake-top" main="#57301e"/>
     <include if-food="icing-sugar|cream-cheese|double-cream" unless-title="caprese|szarlotka|santiago" part="cake-top" main="#fff8e8"/>
     <include part="cake-top" main="{batter #dc9a42 40}"/>
   </first>

@@ -33,14 +33,14 @@
               <row shape="sausage" colour="#a85c2a" line="0 -62 0 66" count="3"/>
             </repeat>
           </g>
-          <g if-title="crespelle|enchilada|cannelloni|rolls|manicotti|involtini|enfrijolada">
+          <g if-title="crespelle|enchilada|cannelloni|rolls|manicotti|involtini|enfrijolada|entomatada|enmolada|papadzules">
             <rect x="-136" y="-108" width="272" height="216" rx="20" fill="{sauce}"/>
             <repeat at="-100 0; -50 0; 0 0; 50 0; 100 0">
               <rect x="-23" y="-94" width="46" height="188" rx="18" fill="{dough}" stroke="{dough -16}" stroke-width="3"/>
             </repeat>
             <scatter shape="curd" colour="{sauce}" coverage="1.7" scale="1.7" shadow="none" area="rect -134 -52 268 104"/>
           </g>
-          <g if-title="lasagn|mo?uss?aka|parmigiana|pastitsio|kugel|souffle|bechamel|doria|tamale pie|com natas|pastel|bobotie|\bpie\b|pudding|kopita|bore[kg]|burek|banitsa">
+          <g if-title="lasagn|mo?uss?aka|parmigiana|pastitsio|kugel|souffle|bechamel|doria|tamale pie|com natas|pastel|bobotie|\bpie\b|pudding|kopita|bore[kg]|burek|banitsa|kibbeh|babka|polpettone" unless-title="biscuit">
             <include part="baked-top" main="#f9e2a4" edge="{sauce -6}"/>
             <path d="M-42 -96V96M42 -96V96M-124 0H124" stroke="{sauce -14}" stroke-width="3.5"/>
             <scatter of="vegetable" form="cooked" limit="2" count="9" area="rect -120 -92 240 184"/>
@@ -48,7 +48,8 @@
           <g>
             <rect x="-136" y="-108" width="272" height="216" rx="20" fill="{sauce}" stroke="{sauce #a85a20 55}" stroke-width="5"/>
             <scatter of="grain" coverage=".5" scale="1.3" coat="{sauce} 35" shadow="none" area="rect -134 -106 268 212"/>
-            <scatter of="piece pasta bread" form="cooked" coverage=".95" scale="1.25" coat="{sauce} 24" area="rect -135 -107 270 214"/>
+            <scatter of="piece pasta noodle bread" form="cooked" coverage=".95" scale="1.25" coat="{sauce} 24" area="rect -135 -107 270 214"/>
+            <scatter if-food="mozzarella|cheddar|feta|swiss" shape="flake" colour="#fdeebf" count="22" scale="2" shadow="none" area="rect -128 -100 256 200"/>
             <scatter if-title="faggots" shape="ball" colour="#8a4a24" count="8" scale="1.6" area="rect -128 -100 256 200"/>
             <scatter if-title="biscuit" shape="ball" colour="#f0c67e" count="8" scale="1.7" area="rect -128 -100 256 200"/>
             <scatter shape="spot" colour="#b9651f" count="22" shadow="none" area="rect -128 -100 256 200"/>

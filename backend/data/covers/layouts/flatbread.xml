@@ -15,7 +15,7 @@
       <include part="stew-pieces"/>
     </g>
     <scatter if-title="tacos|doubles|sopes|picadas|tlacoyos|gorditas|arepas|musakhan|sfiha|coca" of="piece" form="cooked" coverage=".7" max-extent="14" area="circle 14 12 80"/>
-    <scatter of="piece" form="cooked" coverage=".22" max-extent="12" area="circle 14 12 82"/>
+    <scatter unless-title="paratha|thepla|filled|khachapuri|caco|soparnik|cheese pies" of="piece" form="cooked" coverage=".22" max-extent="12" area="circle 14 12 82"/>
   </first>
   <include part="garnish" transform="translate(14 12) scale(.85)"/>
   <include if-has="yogurt dark_sauce" part="dipping-sauce" transform="translate(112 96)"/>

@@ -4,7 +4,7 @@
   <include part="plate" main="{vessel}"/>
   <include if-title="ragda|chaat|in broth|in tomato sauce|with gravy" part="stew-surface" transform="scale(1.08)"/>
   <first>
-    <g if-title="with .*(mash|potato|rice|salad)">
+    <g if-title="with .*(mash|potato|rice|salad|baked beans)">
       <include part="plate-side"/>
       <repeat at="52 -56; 72 24 40; 8 66 80">
         <include part="fritter" main="{blend #c9803a 62}"/>

@@ -6,6 +6,7 @@
   <scatter unless-has="piece nut oat grain dal flatbread bread" if-has="flour" shape="crisp" colour="{batter}" accent="{batter -20}" coverage="1.4" area="circle 0 0 116"/>
   <scatter if-title="bravas" shape="curd" colour="{sauce}" coverage="1.6" scale="1.6" shadow="none" area="circle 0 0 62"/>
   <scatter of="flakes herb spice" limit="2" count="40" max-extent="7" shadow="none" area="circle 0 0 100"/>
+  <include if-title="\bdip\b|nuggets|with peanut butter" part="dipping-sauce" transform="translate(-128 92) scale(1.15)"/>
   <background>
     <scatter of="piece nut dried_fruit" limit="3" count="5" scale="1.4" max-extent="22" area="ellipse 156 100 38 48"/>
   </background>

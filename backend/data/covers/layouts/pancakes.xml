@@ -8,6 +8,7 @@
     <ellipse cy="-2" rx="92" ry="74" fill="{batter #e2a040 60}"/>
   </repeat>
   <ellipse cx="-4" cy="-27" rx="78" ry="61" fill="{batter #d0852c 70}"/>
+  <ellipse if-title="^(spinach|pea) " cx="-4" cy="-26" rx="92" ry="74" fill="#7fb247" fill-opacity=".85"/>
   <first>
     <g if-has="aromatic herb chilli seasoning vegetable leaf" unless-has="syrup fruit">
       <scatter shape="spot" colour="#a85f22" count="16" shadow="none" area="ellipse -4 -26 82 64"/>

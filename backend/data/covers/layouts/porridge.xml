@@ -6,7 +6,7 @@
     <include part="bowl" vessel="{tint}"/>
   </random>
   <first>
-    <include if-title="smoothie|acai|nice cream|whipped berry" part="liquid" main="{blend}"/>
+    <include if-title="smoothie|acai|nice cream|whipped berry|hobakjuk|kola kenda" part="liquid" main="{blend}"/>
     <g>
       <include part="liquid" main="{batter +10}"/>
       <scatter of="oat grain" limit="2" coverage=".45" scale="1.15" coat="{batter} 50" shadow="none" area="circle 0 0 115"/>

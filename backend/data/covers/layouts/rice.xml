@@ -9,7 +9,8 @@
   </first>
   <first>
     <include if-title="paella|kuning" part="grain-bed" main="#f5c445"/>
-    <include if-has="puree hot_sauce" part="grain-bed" main="{grain #f7ae2e 80 sauce 52}"/>
+    <include if-title="biryani|masale|vangi|puliyodarai|nasi goreng" part="grain-bed" main="{grain #eaa82a 80 sauce 20}"/>
+    <include if-has="puree hot_sauce" part="grain-bed" main="{grain #f59a12 95 sauce 48}"/>
     <include if-title="green ri(ce|sotto)|verde|palak|pesto|red wine" part="grain-bed" main="{grain sauce 62}"/>
     <include if-has="dark_sauce" part="grain-bed" main="{grain #f2c25a 50 sauce 24}"/>
     <include if-food="turmeric|saffron|beetroot|curry|kashmiri|paprika" part="grain-bed" main="{grain #f5c24a 45 sauce 62}"/>

@@ -9,6 +9,11 @@
       <scatter of="piece herb" count="7" max-extent="7" area="circle 0 -12 28"/>
       <rect x="-21" y="6" width="42" height="43" rx="3" fill="#22352a"/>
     </repeat>
+    <repeat if-title="inari" at="-88 -58 -8; 0 -60 4; 84 -50 10; -84 50 6; 4 52 -6">
+      <rect x="-36" y="-44" width="72" height="88" rx="26" fill="#cf8a3c" stroke="#ad6a26" stroke-width="4"/>
+      <scatter of="grain" count="70" shadow="none" area="ellipse 0 0 25 34"/>
+      <scatter of="seed" count="8" area="ellipse 0 0 18 26"/>
+    </repeat>
     <repeat at="-94 -72; -16 -74 40; 62 -72 80; -94 2 20; -16 0 60; 62 0; -94 76 50; -16 74 10">
       <circle cx="3" cy="3" r="36" fill="#2b2118" fill-opacity=".2"/>
       <circle r="35" fill="#22352a"/>

@@ -1,6 +1,7 @@
 <g>
   <first>
     <include part="ramekin" if-title="chutney|sambar|dosa|idli" main="{sauce +15}"/>
+    <include part="ramekin" if-title="tomato dip" main="{puree}"/>
     <include part="ramekin" if-has="yogurt" main="#fbf3df"/>
     <include part="ramekin" if-food="peanut-butter|tahini" main="{paste}"/>
     <include part="ramekin" if-has="dark_sauce" main="#6b3518"/>

@@ -246,7 +246,7 @@
   meal: lunch
   servings: 2
   minutes: 15
-  cover: dip
+  cover: stew
   ingredients:
     cumin-seeds: 4
     split-peas-cooked: 400

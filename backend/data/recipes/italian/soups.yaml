@@ -72,7 +72,7 @@
   meal: lunch
   servings: 2
   minutes: 25
-  cover: noodle_soup
+  cover: stew
   ingredients:
     chickpeas-canned: 260
     spaghetti-dry: 100, snapped short
@@ -466,7 +466,7 @@
   meal: lunch
   servings: 4
   minutes: 30
-  cover: soup
+  cover: stew
   ingredients:
     orzo-dry: 240
     red-lentils-dry: 100

@@ -25,7 +25,7 @@
   meal: breakfast
   servings: 2
   minutes: 20
-  cover: dip
+  cover: stew
   ingredients:
     chickpeas-cooked: 260
     water: 250
@@ -132,7 +132,7 @@
   meal: breakfast
   servings: 2
   minutes: 18
-  cover: bowl
+  cover: stew
   ingredients:
     chickpeas-cooked: 300
     water: 350

@@ -205,7 +205,7 @@
   meal: dinner
   servings: 4
   minutes: 45
-  cover: tray_bake
+  cover: stew
   ingredients:
     butternut-squash: 900, cut into wedges
     chickpeas-cooked: 400

@@ -42,7 +42,7 @@
   meal: breakfast
   servings: 2
   minutes: 10
-  cover: bowl
+  cover: salad
   ingredients:
     mung-beans-cooked: 440
     shallot: 50
