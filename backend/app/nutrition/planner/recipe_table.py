@@ -33,6 +33,7 @@ class RecipeTable:
         self.ids = [recipe.id for recipe in recipes]
         self.rows_by_id = {recipe_id: row for row, recipe_id in enumerate(self.ids)}
         self.is_meal = {meal: np.array([recipe.meal == meal for recipe in recipes], bool) for meal in Meal}
+        self.is_vegan = np.array([recipe.diet_type == FoodDietType.VEGAN for recipe in recipes], bool)
         self.minutes = np.array([recipe.minutes for recipe in recipes])
         self.servings = np.array([recipe.servings for recipe in recipes])
         self.dish_type_names, self.dish_types = np.unique_inverse([recipe.dish_type for recipe in recipes])
@@ -47,7 +48,6 @@ class RecipeTable:
             [False, *(aisles[name] in PERISHABLE_AISLES for name in self.ingredient_indices)]
         )
 
-        self.is_vegan = np.zeros(row_count, bool)
         self.is_sweet = np.zeros(row_count, bool)
         self.may_contain = {allergen: np.zeros(row_count, bool) for allergen in Allergen}
         self.grams = np.zeros(row_count)
@@ -61,7 +61,6 @@ class RecipeTable:
 
     def _fill_row(self, row: int, recipe: PlannerRecipe) -> None:
         ingredients = recipe.ingredients
-        self.is_vegan[row] = recipe_composition.derive_diet_type(ingredients) == FoodDietType.VEGAN
         allergens = recipe_composition.derive_allergens(ingredients)
         # Unknown allergens never count as safe.
         for allergen in Allergen if allergens is None else allergens:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from app.nutrition.aisle import Aisle
-from app.nutrition.diet import Meal
+from app.nutrition.diet import FoodDietType, Meal
 from app.nutrition.recipe_composition import IngredientFood
 
 PRODUCE_AISLES = {Aisle.FRUIT_VEGETABLES, Aisle.FROZEN}
@@ -24,13 +24,15 @@ class PlannerFood(IngredientFood, Protocol):
 
 def get_food_kind(food: PlannerFood) -> str:
     """Return "beans" for "Pinto beans, cooked"."""
-    return food.name.partition(",")[0].split()[-1].lower()
+    return food.name.partition(",")[0].rpartition(" ")[2].lower()
 
 
 @dataclass(frozen=True, slots=True)
 class PlannerRecipe:
     id: str
     meal: Meal
+    # An author can mark a recipe vegetarian although every listed ingredient is vegan.
+    diet_type: FoodDietType
     minutes: int
     servings: int
     # The cover layout, such as "soup" or "sandwich".

@@ -19,6 +19,7 @@ async def load_recipe_table(session: AsyncSession) -> RecipeTable:
     columns = (
         Recipe.id,
         Recipe.meal_type,
+        Recipe.diet_type,
         Recipe.minutes,
         Recipe.servings,
         Recipe.cover_layout,
@@ -32,6 +33,7 @@ async def load_recipe_table(session: AsyncSession) -> RecipeTable:
         PlannerRecipe(
             str(row.id),
             row.meal_type,
+            row.diet_type,
             row.minutes,
             row.servings,
             row.cover_layout,
