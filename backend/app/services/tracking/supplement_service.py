@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,14 +18,17 @@ from app.services.shared.locks import lock_user
 MAX_SUPPLEMENT_COUNT = 20
 ISO_WEEKDAYS = range(1, 8)
 
+SELECT_SUPPLEMENTS = (
+    select(Supplement).where(Supplement.user_id == bindparam("user_id")).order_by(col(Supplement.created_at))
+)
+
 
 class SupplementLimitError(ConflictError):
     code = "supplement_limit_reached"
 
 
 async def list_supplements(session: AsyncSession, user: User) -> Sequence[Supplement]:
-    statement = select(Supplement).where(Supplement.user_id == user.id).order_by(col(Supplement.created_at))
-    return (await session.exec(statement)).all()
+    return (await session.exec(SELECT_SUPPLEMENTS, params={"user_id": user.id})).all()
 
 
 async def sum_scheduled_doses_by_weekday(session: AsyncSession, user: User) -> dict[int, NutrientAmounts]:

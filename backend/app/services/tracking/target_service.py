@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -17,6 +18,13 @@ from app.nutrition.editable_targets import EditableTarget, get_editable_targets
 from app.nutrition.targets import calculate_daily_targets
 from app.schemas.targets import TargetSettings
 from app.services.shared.locks import lock_user
+
+SELECT_CURRENT_TARGETS = (
+    select(Targets)
+    .where(Targets.user_id == bindparam("user_id"))
+    .order_by(col(Targets.effective_date).desc())
+    .limit(1)
+)
 
 
 class ProfileRequiredError(ConflictError):
@@ -42,8 +50,7 @@ async def list_targets(session: AsyncSession, user: User) -> Sequence[Targets]:
 
 
 async def find_current_targets(session: AsyncSession, user: User) -> Targets | None:
-    statement = select(Targets).where(Targets.user_id == user.id).order_by(col(Targets.effective_date).desc())
-    return (await session.exec(statement.limit(1))).first()
+    return (await session.exec(SELECT_CURRENT_TARGETS, params={"user_id": user.id})).first()
 
 
 async def get_current_targets(session: AsyncSession, user: User) -> Targets:
