@@ -1,5 +1,5 @@
 import { createAccount } from '../support/accounts';
-import { expect, openApp, test } from '../support/app';
+import { expect, openApp, selectTab, test } from '../support/app';
 import { getFoodRow, LENTILS, listEntries, logFood, logLentilsInApp } from '../support/foodLog';
 
 test('Today left open at 23:50 and resumed at 07:00 logs on the new day', async ({ page }) => {
@@ -12,6 +12,15 @@ test('Today left open at 23:50 and resumed at 07:00 logs on the new day', async 
   await logLentilsInApp(page);
 
   await expect.poll(() => listEntries(account, '2025-06-11')).toHaveLength(1);
+});
+
+test('pressing the open Today tab returns to today', async ({ page }) => {
+  await page.clock.setSystemTime('2025-06-11T07:00:00Z');
+  await openApp(page, await createAccount());
+  await page.getByRole('radio', { name: 'Tuesday 10 June' }).click();
+  await selectTab(page, 'Today');
+
+  await expect(page.getByRole('radio', { name: 'Wednesday 11 June' })).toBeChecked();
 });
 
 test.describe('in New York', () => {

@@ -24,8 +24,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function selectTab(name: TabName): void {
+  function selectTab(name: TabName, routeKey: string): void {
     playSelectionHaptic();
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   }
 
@@ -40,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectTab(name)}
+            onPress={() => selectTab(name, route.key)}
             style={styles.tab}
           >
             <Icon
