@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FoodThumbnail } from './FoodThumbnail';
 import type { FoodRead, Meal } from '../../api/generated';
+import { useUser } from '../../context/AccountContext';
 import { AddedEntriesContext } from '../../context/AddedEntriesContext';
 import type { CalendarDate } from '../../domain/dates';
 import { type FoodAmount, getDefaultAmount } from '../../domain/portions';
@@ -40,12 +41,14 @@ export const FoodRow = memo(function FoodRow({
   const { formatAmount, formatKcal } = useAmountFormatter();
   const { logFood, deleteEntry } = useLogActions();
   const allergens = useAvoidedAllergenNames(food);
+  const { dietType } = useUser();
   const runWrite = useSingleFlight();
   const addedEntry = use(AddedEntriesContext).find((entry) => entry.foodId === food.id);
 
   const name = getName(food);
   const rowAmount = amount ?? getDefaultAmount(food);
   const kcalText = formatKcal(food, rowAmount);
+  const dietText = dietType === 'vegan' && food.dietType === 'vegetarian' && t('row.notVegan');
   const allergenText = allergens !== '' && t('row.contains', { allergens });
 
   async function toggleEntry(): Promise<void> {
@@ -56,7 +59,9 @@ export const FoodRow = memo(function FoodRow({
   return (
     <ListRow
       title={name}
-      subtitle={[formatAmount(rowAmount), detail, kcalText, allergenText].filter(Boolean).join(' · ')}
+      subtitle={[formatAmount(rowAmount), detail, kcalText, dietText, allergenText]
+        .filter(Boolean)
+        .join(' · ')}
       leading={<FoodThumbnail thumbnail={food.thumbnail} />}
       trailing={allergens !== '' && <Icon name="warning" size={18} color="high" />}
       onPress={() => onPress(food)}

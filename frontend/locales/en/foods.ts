@@ -11,7 +11,12 @@ export const foods = {
     dinner: 'Added to dinner',
     snack: 'Added to snacks',
   },
-  row: { add: 'Add {{name}}', remove: 'Added {{name}}. Remove it', contains: 'Contains {{allergens}}' },
+  row: {
+    add: 'Add {{name}}',
+    remove: 'Added {{name}}. Remove it',
+    contains: 'Contains {{allergens}}',
+    notVegan: 'Not vegan',
+  },
   portion: {
     amount: 'Amount',
     grams: 'grams',

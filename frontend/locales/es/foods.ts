@@ -13,7 +13,12 @@ export const foods: typeof english = {
     dinner: 'Añadido a la cena',
     snack: 'Añadido a tentempiés',
   },
-  row: { add: 'Añadir {{name}}', remove: 'Has añadido {{name}}. Quitar', contains: 'Contiene {{allergens}}' },
+  row: {
+    add: 'Añadir {{name}}',
+    remove: 'Has añadido {{name}}. Quitar',
+    contains: 'Contiene {{allergens}}',
+    notVegan: 'No es vegano',
+  },
   portion: {
     amount: 'Cantidad',
     grams: 'gramos',

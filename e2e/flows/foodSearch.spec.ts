@@ -1,0 +1,22 @@
+import { createAccount } from '../support/accounts';
+import { expect, openApp, pressButton, test } from '../support/app';
+import { getFoodRow } from '../support/foodLog';
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, await createAccount());
+  await pressButton(page, 'Add to lunch');
+});
+
+test('search results tell a vegan which foods are not vegan', async ({ page }) => {
+  await page.getByRole('searchbox').fill('flat white');
+
+  await expect(getFoodRow(page, 'Latte')).toContainText('Not vegan');
+  await expect(getFoodRow(page, 'Oat latte')).not.toContainText('Not vegan');
+});
+
+test('a search for a dish continues in the recipe library', async ({ page }) => {
+  await page.getByRole('searchbox').fill('bowl of laksa');
+  await pressButton(page, 'Look in the recipe library');
+
+  await expect(getFoodRow(page, 'Curry laksa')).toBeVisible();
+});
