@@ -1,4 +1,5 @@
-import { getCurrentDay, getEnrolmentState, getPlanDay, getPlanDayRef } from './plans';
+import { getCurrentDay, getEnrolmentState, getPlanDay, getPlanDayRef, isMealLogged } from './plans';
+import { buildLogEntry } from '../tests/factories';
 import { buildEnrolment } from '../tests/planFactories';
 
 const enrolment = buildEnrolment();
@@ -22,4 +23,14 @@ it.each([
 it('gives a swapped meal another reference', () => {
   const [meal] = enrolment.plan.dayMeals;
   expect(getPlanDayRef(enrolment, { ...meal, recipeId: 'soup' })).not.toBe(getPlanDayRef(enrolment, meal));
+});
+
+it.each([
+  [{ foodId: 'soup', meal: 'lunch' }, true],
+  [{ foodId: 'soup', meal: 'dinner' }, false],
+  [{ foodId: 'salad', meal: 'lunch' }, false],
+  [{ foodId: 'soup', meal: 'lunch', planDayRef: 'another-meal' }, false],
+])('reads entry %j as the planned lunch: %s', (fields, expected) => {
+  const meal = { ...enrolment.plan.dayMeals[0], recipeId: 'soup', meal: 'lunch' };
+  expect(isMealLogged(enrolment, meal, [buildLogEntry(fields)])).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { addCalendarDays, type CalendarDate, countDaysBetween } from './dates';
-import type { EnrolmentRead, EnrolmentState, Goal, PlanMealRead } from '../api/generated';
+import type { FoodAmount } from './portions';
+import type { EnrolmentRead, EnrolmentState, Goal, LogEntryRead, PlanMealRead } from '../api/generated';
 
 export const PLAN_GOALS: Goal[] = ['lose', 'keep', 'gain'];
 export const DAYS_PER_WEEK = 7;
@@ -31,4 +32,18 @@ export function getDayMeals<Meal extends { day: number }>(meals: Meal[], day: nu
 /** Links a log entry to its planned meal. The recipe is part of it, so a swapped meal is not logged yet. */
 export function getPlanDayRef(enrolment: EnrolmentRead, meal: PlanMealRead): string {
   return [enrolment.id, meal.day, meal.index, meal.recipeId].join(':');
+}
+
+export function getPlannedAmount(enrolment: EnrolmentRead, meal: PlanMealRead): FoodAmount {
+  const { servingGrams } = enrolment.recipes[meal.recipeId];
+  return { grams: servingGrams * meal.servings, portion: { name: 'serving', grams: servingGrams } };
+}
+
+/** An entry from the recipe's screen or Add food has no `planDayRef`, and counts if its meal matches. */
+export function isMealLogged(enrolment: EnrolmentRead, meal: PlanMealRead, entries: LogEntryRead[]): boolean {
+  return entries.some((entry) =>
+    entry.planDayRef === null
+      ? entry.foodId === meal.recipeId && entry.meal === meal.meal
+      : entry.planDayRef === getPlanDayRef(enrolment, meal),
+  );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EnrolmentRead, PlanMealRead } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
-import { getPlanDayRef } from '../../domain/plans';
+import { getPlanDayRef, getPlannedAmount } from '../../domain/plans';
 import { useLogActions } from '../../hooks/log/useLogActions';
 import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { useUndoToast } from '../../hooks/shared/useUndoToast';
@@ -18,13 +18,12 @@ export function LogMealButton({ enrolment, meal, date }: Props): ReactNode {
   const showUndoToast = useUndoToast();
 
   async function logMeal(): Promise<void> {
-    const { servingGrams, per100g } = enrolment.recipes[meal.recipeId];
+    const { per100g } = enrolment.recipes[meal.recipeId];
     const entry = await logFood({
       date,
       meal: meal.meal,
       food: { id: meal.recipeId, name: meal.title, nameEs: null, thumbnail: meal.thumbnailUrl, per100g },
-      grams: servingGrams * meal.servings,
-      portion: { name: 'serving', grams: servingGrams },
+      ...getPlannedAmount(enrolment, meal),
       planDayRef: getPlanDayRef(enrolment, meal),
     });
     showUndoToast(t('log.added'), () => deleteEntry(entry));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LogMealButton } from './LogMealButton';
 import { MealListCard } from './MealListCard';
 import type { CalendarDate } from '../../domain/dates';
-import { getDayMeals, getPlanDay, getPlanDayRef } from '../../domain/plans';
+import { getDayMeals, getPlanDay, isMealLogged } from '../../domain/plans';
 import { useLogDays } from '../../hooks/log/useLogDays';
 import { useActiveEnrolment } from '../../hooks/plans/useEnrolment';
 import { Badge } from '../ui/Badge';
@@ -24,7 +24,7 @@ export function PlannedMealsCard({ date }: Props): ReactNode {
       title={t('log.title')}
       meals={meals}
       renderAction={(meal) =>
-        entries.some((entry) => entry.planDayRef === getPlanDayRef(enrolment, meal)) ? (
+        isMealLogged(enrolment, meal, entries) ? (
           <Badge isSmall tone="neutral" icon="checkmark" label={t('log.logged')} />
         ) : (
           <LogMealButton enrolment={enrolment} meal={meal} date={date} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecipeRead } from '../../api/generated';
 import { getMealForHour } from '../../domain/logDays';
+import { usePlannedServing } from '../../hooks/plans/usePlannedServing';
 import { useCurrentHour, useToday } from '../../hooks/shared/useClock';
 import { PortionSheet } from '../shared/PortionSheet';
 import { Button } from '../ui/Button';
@@ -11,6 +12,8 @@ export function LogServingButton({ recipe }: { recipe: RecipeRead }): ReactNode 
   const { t } = useTranslation('recipes');
   const today = useToday();
   const hour = useCurrentHour();
+  const plannedServing = usePlannedServing(recipe.id, today);
+  const defaultMeal = recipe.mealType === 'snack' ? 'snack' : getMealForHour(hour);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -23,7 +26,8 @@ export function LogServingButton({ recipe }: { recipe: RecipeRead }): ReactNode 
         <PortionSheet
           food={recipe.food}
           date={today}
-          meal={recipe.mealType === 'snack' ? 'snack' : getMealForHour(hour)}
+          meal={plannedServing?.meal ?? defaultMeal}
+          preferredAmount={plannedServing?.amount}
           onClose={() => setIsOpen(false)}
           onSaved={() => setIsOpen(false)}
         />

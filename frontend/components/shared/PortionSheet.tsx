@@ -16,7 +16,7 @@ type ContentProps = {
   food: FoodRead;
   date: CalendarDate;
   meal: Meal;
-  /** The amount that the member typed in the search or usually logs. */
+  /** Replaces the food's default amount: a typed, planned or usual one. */
   preferredAmount?: FoodAmount;
   /** Called after the entry is logged and announced. The parent then unmounts the sheet. */
   onSaved: () => void;
