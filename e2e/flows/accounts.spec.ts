@@ -146,7 +146,7 @@ test('returns to Welcome when the token is revoked', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Create an account' })).toBeVisible();
 });
 
-test('acceptance check 12: sign-in fails after the account is deleted', async ({ page, texts }) => {
+test('deletes the account only after the typed confirmation', async ({ page, texts }) => {
   const account = await createAccount();
   await openApp(page, account);
   await pressButton(page, 'Profile');

@@ -38,6 +38,7 @@ test('acceptance check 9: a third RSVP for two places is refused with "Event ful
   await pressButton(page, 'RSVP');
 
   await expect(page.getByRole('alert')).toHaveText('Event full');
+  expect((await guests[0].api.get(`/events/${event.id}`)).data.attendeeCount).toBe(2);
 });
 
 test('acceptance check 11: a third distinct report hides a thread from other members', async ({ page }) => {

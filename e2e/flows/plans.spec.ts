@@ -24,7 +24,8 @@ test('acceptance check 5: a purchase from Start plan starts it, and Today shows 
   page,
   texts,
 }) => {
-  await openPlansTab(page, await createAccount(), texts);
+  const account = await createAccount();
+  await openPlansTab(page, account, texts);
   await pressButtonWithText(page, 'Rich in iron');
   await pressButton(page, 'Start plan');
   await buySubscription(page);
@@ -32,6 +33,8 @@ test('acceptance check 5: a purchase from Start plan starts it, and Today shows 
   await expect(getVisibleText(page, 'Day 1 of 7 · Rich in iron')).toBeVisible();
   await selectTab(page, 'Today');
   await expect(page.getByRole('button', { name: /^Log this/ })).toHaveCount(4);
+  const { enrolment } = (await account.api.get('/me/plan-enrolment')).data;
+  await expect(getVisibleText(page, enrolment.plan.dayMeals[0].title).first()).toBeVisible();
 });
 
 test('a planned meal that is logged offline syncs once', async ({ page }) => {

@@ -65,6 +65,16 @@ async function searchCommunity(page: Page, title: string) {
   await page.getByRole('searchbox').fill(title);
 }
 
+/** Splits the text of the open recipe at its section headings. */
+async function readRecipeFigures(page: Page) {
+  const text = await page.locator('body').innerText();
+  const [summary, ingredients, , nutrition] = text.split(/^(?:Ingredients|Steps|Nutrition per serving)$/m);
+  return {
+    ingredientGrams: ingredients.match(/^[\d.]+(?=\sg$)/gm)!.map(Number),
+    nutritionTexts: [summary, nutrition],
+  };
+}
+
 test('acceptance check 6: a submitted recipe reaches Community only after approval', async ({
   page,
   browser,
@@ -97,16 +107,18 @@ test('acceptance check 7: halving the servings halves the grams and keeps the nu
 }) => {
   await openApp(page, await createAccount(VEGETARIAN));
   await openLibraryRecipe(page);
-  await expect(getVisibleText(page, '600 g')).toBeVisible();
-  const kcalTile = page.getByLabel(/^\d+ kcal$/).filter({ visible: true });
-  const kcalText = await kcalTile.innerText();
+  await expect(getVisibleText(page, '4 servings')).toBeVisible();
+  const before = await readRecipeFigures(page);
 
   await pressButton(page, 'Decrease servings');
   await pressButton(page, 'Decrease servings');
 
   await expect(getVisibleText(page, '2 servings')).toBeVisible();
   await expect(getVisibleText(page, '300 g')).toBeVisible();
-  expect(await kcalTile.innerText()).toBe(kcalText);
+  expect(await readRecipeFigures(page)).toEqual({
+    ingredientGrams: before.ingredientGrams.map((grams) => grams / 2),
+    nutritionTexts: before.nutritionTexts,
+  });
 });
 
 test('the filters start from the diet and allergens of the profile', async ({ page }) => {

@@ -10,7 +10,7 @@ import {
   setApiReachable,
   test,
 } from '../support/app';
-import { getDate, listEntries, logFood } from '../support/foodLog';
+import { createCustomFood, getDate, listEntries, logFood } from '../support/foodLog';
 import { getNutrientRow, logNutrients, selectDropdownOption } from '../support/nutrients';
 import { buySubscription } from '../support/paywall';
 
@@ -21,7 +21,8 @@ async function openReport(page: Page, account: Account) {
 
 test('acceptance check 3: a past day with 1 µg of B12 shows as low', async ({ page }) => {
   const account = await createAccount();
-  await logNutrients(account, { date: getDate(-1), nutrients: { kcal: 1800, b12: 1 } });
+  await createCustomFood(account, { name: 'Maple drink', per100g: { kcal: 40, b12: 0.4 } });
+  await logFood(account, 'Maple drink', { date: getDate(-1), grams: 250 });
   await openReport(page, account);
 
   await pressButton(page, 'Previous day');

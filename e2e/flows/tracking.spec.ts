@@ -37,6 +37,7 @@ test('acceptance check 2: 150 g of lentils for lunch adds 1.5 times their kcal p
   const { kcal: targetKcal } = (await account.api.get('/me/targets')).data;
   await expect(getFoodRow(getMealCard(page, 'Lunch'), LENTILS)).toContainText('150 g');
   await expect(getVisibleText(page, (targetKcal - 1.5 * 116).toLocaleString('en-GB'))).toBeVisible();
+  await expect(getVisibleText(page, /^174 of [\d,]+ kcal eaten$/)).toBeVisible();
   await expect.poll(() => listEntries(account)).toMatchObject([{ meal: 'lunch', nutrients: { kcal: 174 } }]);
 });
 
