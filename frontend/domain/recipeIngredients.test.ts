@@ -54,6 +54,14 @@ describe('calculateServingNutrition', () => {
     ];
     expect(calculateServingNutrition(ingredients, 2)).toEqual({ kcal: 200, protein: 9 });
   });
+
+  it('leaves a nutrient unknown when only water has a value for it', () => {
+    const ingredients = [
+      { grams: 100, per100g: { kcal: 200 } },
+      { grams: 100, per100g: { kcal: 0, iron: 0 } },
+    ];
+    expect(calculateServingNutrition(ingredients, 1)).toEqual({ kcal: 200 });
+  });
 });
 
 describe('findDietConflict', () => {

@@ -1,7 +1,9 @@
 import minBy from 'lodash/minBy';
+import pickBy from 'lodash/pickBy';
 import words from 'lodash/words';
 
-import { type NutrientAmounts, scaleAmounts, sumAmounts } from './nutrients';
+import { hasSufficientData } from './indicators';
+import { type NutrientAmounts, type NutrientCode, scaleAmounts, sumAmounts } from './nutrients';
 import { createAmount, type FoodAmount, listSelectablePortions } from './portions';
 import type { DietType, IngredientRead, Portion, RecipeRead } from '../api/generated';
 
@@ -59,8 +61,14 @@ export function findHouseholdMeasure(grams: number, portions: Portion[]): FoodAm
   return amounts.find((amount) => Math.abs(amount.grams - grams) <= grams * MAX_ROUNDING_ERROR) ?? null;
 }
 
+/** A zero needs sufficient data, or the zeros of water or oil would stand for unknown values. */
 export function calculateServingNutrition(ingredients: IngredientRead[], servings: number): NutrientAmounts {
-  return sumAmounts(ingredients.map(({ per100g, grams }) => scaleAmounts(per100g, grams / 100 / servings)));
+  const portions = ingredients.map(({ per100g, grams }) => scaleAmounts(per100g, grams / 100 / servings));
+  const sources = portions.map((nutrients) => ({ nutrients, isSupplement: false }));
+  return pickBy(
+    sumAmounts(portions),
+    (total, code) => total > 0 || hasSufficientData(sources, code as NutrientCode),
+  );
 }
 
 /** Returns the first ingredient that is not known to suit `dietType`. */

@@ -7,6 +7,8 @@ from app.nutrition.amounts import scale_amounts, sum_amounts
 from app.nutrition.catalogue import NutrientAmounts
 from app.nutrition.diet import Allergen, FoodDietType
 
+MAX_UNKNOWN_KCAL_SHARE = 0.3
+
 
 class IngredientFood(Protocol):
     @property
@@ -23,9 +25,21 @@ class IngredientFood(Protocol):
 WeighedFood = tuple[IngredientFood, float]
 
 
+def has_sufficient_data(portions: Sequence[NutrientAmounts], code: str) -> bool:
+    """B12 always has sufficient data, because a food that does not state it cannot be relied on."""
+    total_kcal = sum(amounts.get("kcal", 0) for amounts in portions)
+    unknown_kcal = sum(amounts.get("kcal", 0) for amounts in portions if code not in amounts)
+    return code == "b12" or unknown_kcal <= total_kcal * MAX_UNKNOWN_KCAL_SHARE
+
+
 def calculate_nutrition_per_serving(ingredients: Iterable[WeighedFood], servings: int) -> NutrientAmounts:
-    """Sum the ingredients' nutrients, without cooking losses, and divide by `servings`."""
-    return sum_amounts(scale_amounts(food.per100g, grams / 100 / servings) for food, grams in ingredients)
+    """Sum the ingredients' nutrients, without cooking losses, and divide by `servings`.
+
+    A zero needs sufficient data, or the zeros of water or oil would stand for unknown values.
+    """
+    portions = [scale_amounts(food.per100g, grams / 100 / servings) for food, grams in ingredients]
+    totals = sum_amounts(portions)
+    return {code: total for code, total in totals.items() if total > 0 or has_sufficient_data(portions, code)}
 
 
 def calculate_grams_per_serving(ingredients: Iterable[WeighedFood], servings: int) -> float:

@@ -23,6 +23,15 @@ def test_nutrition_is_weighted_by_grams_and_divided_by_servings():
     assert calculate_nutrition_per_serving(ingredients, servings=2) == pytest.approx({"kcal": 240})
 
 
+@pytest.mark.parametrize(("unknown_kcal", "expected_iron"), [(30, 0), (31, None)])
+def test_zero_is_unknown_above_30_percent_of_kcal_without_a_value(unknown_kcal, expected_iron):
+    foods = [StubFood({"kcal": unknown_kcal}), StubFood({"kcal": 100 - unknown_kcal, "iron": 0})]
+
+    per_serving = calculate_nutrition_per_serving([(food, 100) for food in foods], servings=1)
+
+    assert per_serving.get("iron") == expected_iron
+
+
 @pytest.mark.parametrize(
     ("diet_types", "expected"),
     [
