@@ -92,11 +92,11 @@ export const supplements: typeof english = {
   },
   b12: {
     gauge: '{{amount}} de {{minimum}} µg',
-    metDays: 'Cubierta {{metDayCount}} de 7 días',
+    metDays: 'Cubierta {{metDayCount}}\u00a0de\u00a07\u00a0días',
     setUp: 'Configurar',
     weekStatuses: {
       sufficient: 'Vas bien: cubierta {{metDayCount}} de 7 días',
-      insufficient: 'Cubierta {{metDayCount}} de 7 días. Intenta que sean al menos 4.',
+      insufficient: 'Cubierta {{metDayCount}}\u00a0de\u00a07\u00a0días. Intenta que sean al menos 4.',
       coveredBySupplement: 'Cubierta por tu suplemento',
     },
     food: 'Alimentos {{amount}}',
