@@ -58,6 +58,9 @@
 - title: cervelle|chive spread|tzatziki|avgolemono|almond granita
   food: ^(chives|parsley|cucumber|chicory|carrot|espresso)$
   values: { tint: 0.05 }
+- title: crespelle
+  food: ^passata$
+  values: { tint: 0.05 }
 - title: hobakjuk
   food: ^butternut-squash$
   values: { tint: 3, solubility: 1 }
@@ -166,6 +169,15 @@
 - title: arroz rojo|with tomato rice|red couscous
   food: -rice-dry$|^couscous
   values: { colour: "#ee8a48" }
+- title: ^biko
+  food: -rice-dry$
+  values: { colour: "#b9783a" }
+- title: sabudana
+  food: ^potato$
+  values: { shape: dice, cooked_shape: dice }
+- title: dabo kolo|chin chin
+  food: -flour$
+  values: { role: piece, shape: dice, colour: "#e2a650" }
 - title: pea mash
   food: ^split-peas
   values: { role: base, group: mash }
@@ -263,6 +275,15 @@
 - title: cashew (cream|queso|cheese)|ice cream|kulfi
   food: ^cashews$
   values: { role: sauce, group: cream }
+- title: au vin rouge|baked quinces
+  food: ^(pear|quince)$
+  values: { colour: "#b8344a", accent: "#7d1c30" }
+- title: candied pumpkin
+  food: ^(pumpkin|butternut-squash)$
+  values: { shape: chunk }
+- title: esquites
+  food: ^black-beans
+  values: { prominence: 0.1 }
 - title: rubies
   food: ^water-chestnuts$
   values: { group: fruit, shape: cube, colour: "#e0355a" }

@@ -28,6 +28,7 @@ cookies:
   crescents: kipferl
 rolls:
   sticks: churros|straws|sticks|festival
+  tacos: miang kham
 loaf:
   roulade: roly-poly|strudel|wellington|roulade|scaccia
 tacos:
@@ -70,6 +71,7 @@ pudding:
   ice_cream: ice cream|nice cream|sorbet|gelato|kulfi|frozen|granita|\bice$
   moulded_pudding: \bflan\b|panna cotta|tembleque|biancomangiare|gelo di|summer pudding|watalappan|sago gula|moi moi|toffee pudding|pelamushi
   bowl: sticky rice
+  nibbles: au vin rouge|baked quinces|poached pears|candied pumpkin
   round_dumplings: tangyuan
 stuffed:
   tartlets: vol-au-vent

@@ -10,7 +10,7 @@
     <scatter of="herb chilli grated aromatic" count="8" max-extent="10" area="ellipse 0 -58 62 24"/>
     <path d="M-82 6C-66 -62 70 -62 84 6Q0 16 -82 6" fill="{dough}" stroke="{dough -12}" stroke-width="2.5"/>
     <first>
-      <path if-title="lettuce" d="M-82 6C-66 -62 70 -62 84 6Q0 16 -82 6M0 10V-34M0 2L-36 -22M0 2L36 -22" fill="#9fd168" stroke="#7fb84e" stroke-width="3"/>
+      <path if-title="lettuce|leaf-wrapped" d="M-82 6C-66 -62 70 -62 84 6Q0 16 -82 6M0 10V-34M0 2L-36 -22M0 2L36 -22" fill="#9fd168" stroke="#7fb84e" stroke-width="3"/>
       <scatter shape="spot" colour="{dough #a85f22 60}" count="11" scale=".65" shadow="none" area="ellipse 0 -14 62 22"/>
     </first>
   </repeat>
