@@ -105,7 +105,7 @@ test('doses and the B12 week', async ({ page, texts: { supplements } }) => {
   }
   await logNutrients(account, { date: getDate(-2), nutrients: { b12: 25 }, isSupplement: true });
   await openApp(page, account);
-  await expect(getVisibleText(page, /3 (of|de) 7/)).toBeVisible();
+  await expect(getVisibleText(page, /3\s(of|de)\s7/)).toBeVisible();
   await saveScreenshot(page, 'supplements-due');
   await pressButton(page, `${supplements.dose.take} 25 µg`);
   await saveScreenshot(page, 'supplements-taken');
