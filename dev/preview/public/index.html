@@ -15,6 +15,11 @@
         display: flex;
         text-rendering: geometricPrecision;
       }
+      /* A covered screen keeps its layout, as on a phone. At size 0, a list would load and mount every page. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

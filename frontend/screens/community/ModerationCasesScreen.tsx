@@ -11,7 +11,6 @@ import { SegmentBar } from '../../components/shared/SegmentBar';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Touchable } from '../../components/ui/Touchable';
 import { useCasesQuery } from '../../hooks/community/useReports';
-import { useShrinkCount } from '../../hooks/community/useShrinkCount';
 
 const STATES: ReportState[] = ['open', 'resolved'];
 
@@ -20,7 +19,6 @@ export function ModerationCasesScreen(): ReactNode {
   const navigation = useNavigation();
   const [state, setState] = useState<ReportState>('open');
   const query = useCasesQuery(state);
-  const listKey = useShrinkCount(query.data?.length ?? 0);
   const options = STATES.map((value) => ({ value, label: t(`moderation.states.${value}`) }));
   return (
     <Screen
@@ -33,7 +31,6 @@ export function ModerationCasesScreen(): ReactNode {
       }
     >
       <PagedList
-        key={listKey}
         query={query}
         renderItem={(moderationCase) => (
           <Touchable onPress={() => navigation.navigate('ModerationCase', { caseId: moderationCase.id })}>
