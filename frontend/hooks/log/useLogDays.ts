@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { LogEntryRead } from '../../api/generated';
@@ -39,7 +40,8 @@ export function useLogDays(
     ...queryOptions,
   });
 
-  const dates = listDates(startDate, endDate);
+  // React Compiler alone would list the dates again on every change to the log.
+  const dates = useMemo(() => listDates(startDate, endDate), [startDate, endDate]);
   const days = Object.fromEntries(
     dates.map((date) => [date, applyChangesToDay(date, confirmedDays[date] ?? [], changes)]),
   );
