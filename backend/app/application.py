@@ -1,5 +1,6 @@
 """Builds the FastAPI application from the settings and integrations that an entry point chooses."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -21,6 +22,13 @@ from app.settings import Settings
 DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024
 # The common foods and a month of log are above this size. A page of any list is below it.
 MIN_COMPRESSED_BODY_BYTES = 32 * 1024
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def reduce_gc_pauses() -> None:
+    """A chat broadcast allocates thousands of tasks, which by default causes frequent full collections."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
@@ -28,6 +36,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         async with connect_database(settings) as session_factory:
             app.state.resources = Resources(settings, integrations, session_factory)
+            reduce_gc_pauses()
             yield
 
     app = FastAPI(
