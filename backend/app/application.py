@@ -22,7 +22,7 @@ from app.settings import Settings
 DEFAULT_MAX_BODY_BYTES = 2 * 1024 * 1024
 # The common foods and a month of log are above this size. A page of any list is below it.
 MIN_COMPRESSED_BODY_BYTES = 32 * 1024
-GC_ALLOCATION_THRESHOLD = 50_000
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def reduce_gc_pauses() -> None:

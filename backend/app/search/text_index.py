@@ -42,24 +42,29 @@ class SearchDocument:
 
 class TextIndex:
     def __init__(self, documents: Sequence[SearchDocument]) -> None:
-        postings: dict[str, list[tuple[int, float]]] = defaultdict(list)
+        name_indexes: dict[str, list[int]] = defaultdict(list)
+        weights: dict[str, list[float]] = defaultdict(list)
         document_indexes: list[int] = []
         base_scores: list[float] = []
         for document_index, document in enumerate(documents):
             tokens = tokenize_text(" ".join((*document.names, *document.keywords)))
             rank_penalty = PENALTY_PER_RANK * min(document.rank, MAX_PENALIZED_RANK)
             for position, name in enumerate(document.names):
+                name_index = len(document_indexes)
                 for token, weight in (dict.fromkeys(tokens, KEYWORD_WEIGHT) | _weigh_tokens(name)).items():
-                    postings[token].append((len(document_indexes), weight))
+                    name_indexes[token].append(name_index)
+                    weights[token].append(weight)
                 document_indexes.append(document_index)
                 base_scores.append(-rank_penalty - (ALIAS_PENALTY if position else 0))
 
         # Postings are concatenated in word order, so the words with a given prefix form one slice.
-        self._vocabulary = Vocabulary(postings)
-        rows = [postings[word] for word in self._vocabulary.words]
-        self._offsets = [0, *accumulate(len(row) for row in rows)]
-        self._name_indexes = np.array([index for row in rows for index, _ in row], dtype=np.intp)
-        self._weights = np.array([weight for row in rows for _, weight in row], dtype=np.float32)
+        self._vocabulary = Vocabulary(weights)
+        words = self._vocabulary.words
+        self._offsets = [0, *accumulate(len(weights[word]) for word in words)]
+        self._name_indexes = np.array(
+            [index for word in words for index in name_indexes[word]], dtype=np.intp
+        )
+        self._weights = np.array([weight for word in words for weight in weights[word]], dtype=np.float32)
         self._document_indexes = np.array(document_indexes, dtype=np.intp)
         self._base_scores = np.array(base_scores, dtype=np.float32)
 

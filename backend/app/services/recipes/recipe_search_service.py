@@ -2,15 +2,16 @@
 
 import asyncio
 from collections.abc import Mapping, Sequence
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement
+from sqlalchemy.dialects.postgresql import JSONPATH
+from sqlmodel import cast, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.models.foods import Food
-from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus, StoredIngredient
-from app.nutrition.catalogue import NutrientAmounts
+from app.models.recipes import Recipe, RecipeOrigin, RecipeStatus
 from app.nutrition.cuisine import Cuisine
 from app.nutrition.diet import Meal
 from app.search.recipe_documents import CUISINE_EQUIVALENTS, build_glossary, build_recipe_document
@@ -29,15 +30,33 @@ class SearchableRecipe(NamedTuple):
     cuisine: Cuisine
     meal_type: Meal
     cover_layout: str
-    per_serving: NutrientAmounts
-    ingredients: list[StoredIngredient]
+    sugars_g: float
+    bundled_food_ids: list[str]
+    custom_food_names: list[str]
+
+
+def query_ingredients(json_path: str) -> ColumnElement[list[str]]:
+    return func.jsonb_path_query_array(Recipe.ingredients, cast(json_path, JSONPATH))
+
+
+# The fields of SearchableRecipe. Whole rows would raise the memory of the API process by tens of megabytes.
+SEARCHABLE_COLUMNS: list[Any] = [
+    Recipe.id,
+    Recipe.title,
+    Recipe.cuisine,
+    Recipe.meal_type,
+    Recipe.cover_layout,
+    func.coalesce(col(Recipe.per_serving)["sugars"].as_float(), 0),
+    query_ingredients("$[*] ? (!exists(@.custom_food)).food_id"),
+    query_ingredients("$[*].custom_food.name"),
+]
 
 
 def is_dessert(recipe: SearchableRecipe) -> bool:
     return (
         recipe.meal_type == Meal.SNACK
         and recipe.cover_layout in DESSERT_LAYOUTS
-        and recipe.per_serving.get("sugars", 0) >= DESSERT_MIN_SUGARS_G
+        and recipe.sugars_g >= DESSERT_MIN_SUGARS_G
     )
 
 
@@ -45,9 +64,9 @@ def list_keywords(recipe: SearchableRecipe, food_names: FoodNames) -> list[str]:
     keywords = [recipe.cuisine, CUISINE_EQUIVALENTS.get(recipe.cuisine, "")]
     if is_dessert(recipe):
         keywords += ["dessert", "postre"]
-    for item in recipe.ingredients:
-        keywords += [item["custom_food"]["name"]] if "custom_food" in item else food_names[item["food_id"]]
-    return keywords
+    for food_id in recipe.bundled_food_ids:
+        keywords += food_names[food_id]
+    return keywords + recipe.custom_food_names
 
 
 class RecipeSearchIndex:
@@ -72,7 +91,7 @@ def remove_qualifier(food_name: str) -> str:
 
 async def load_search_index(session: AsyncSession, origin: RecipeOrigin) -> RecipeSearchIndex:
     rows = await session.exec(
-        select(*(getattr(Recipe, name) for name in SearchableRecipe._fields))
+        select(*SEARCHABLE_COLUMNS)
         .where(Recipe.origin == origin, Recipe.status == RecipeStatus.APPROVED)
         .order_by(col(Recipe.position), col(Recipe.id))
     )

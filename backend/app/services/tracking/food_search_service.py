@@ -1,7 +1,6 @@
 """Search over the bundled foods, which each API process holds in memory, and the member's custom foods."""
 
 import asyncio
-from collections.abc import Sequence
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,11 +13,14 @@ from app.search.text_index import TextIndex
 from app.services.shared.process_cache import ProcessCache
 from app.services.tracking import custom_food_service
 
+# Loading all rows at once would double the memory that the index takes.
+LOAD_BATCH_SIZE = 200
+
 
 class FoodIndex:
-    def __init__(self, foods: Sequence[Food]) -> None:
-        self.foods = [FoodRead.model_validate(food) for food in foods]
-        self.common_foods = [self.foods[index] for index, food in enumerate(foods) if food.key is not None]
+    def __init__(self, foods: list[FoodRead], common_foods: list[FoodRead]) -> None:
+        self.foods = foods
+        self.common_foods = common_foods
         self.text_index = TextIndex(
             [
                 build_food_document(food.name, food.name_es, food.aliases, food.description, food.search_rank)
@@ -36,7 +38,13 @@ async def load_bundled_food_index(session: AsyncSession) -> FoodIndex:
         .where(col(Food.external_id).is_not(None), col(Food.deleted_at).is_(None))
         .order_by(col(Food.search_rank), col(Food.name))
     )
-    return await asyncio.to_thread(FoodIndex, (await session.exec(statement)).all())
+    foods, common_foods = [], []
+    async for row in await session.stream_scalars(statement.execution_options(yield_per=LOAD_BATCH_SIZE)):
+        food = FoodRead.model_validate(row)
+        foods.append(food)
+        if row.key is not None:
+            common_foods.append(food)
+    return await asyncio.to_thread(FoodIndex, foods, common_foods)
 
 
 # The bundled foods change only when a release is seeded, which precedes the restart of the API.
