@@ -45,7 +45,7 @@ export function ListRow({
     </Row>
   );
   return (
-    <Row gap="xs">
+    <Row gap="sm">
       <Column isFlexible>
         {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
       </Column>
