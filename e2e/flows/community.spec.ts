@@ -14,6 +14,7 @@ import {
   addPhoto,
   createEvent,
   createThread,
+  openReportedPosts,
   openSegment,
   openThread,
   reportPost,
@@ -161,9 +162,7 @@ test('a moderator restores an automatically hidden thread from the queue', async
   const threadId = await createThread(await createAccount(), 'Is honey vegan?', body);
   await reportPost('thread', threadId, ['spam', 'spam', 'other']);
   await openApp(page, await signInModerator());
-  await pressButton(page, 'Profile');
-  await pressButton(page, /^Moderation/);
-  await pressButton(page, /^Reported posts/);
+  await openReportedPosts(page);
 
   await getVisibleText(page, body).click();
   await pressButton(page, 'Restore');
@@ -171,4 +170,21 @@ test('a moderator restores an automatically hidden thread from the queue', async
 
   await expect(getVisibleText(page, body)).toBeVisible();
   expect((await (await createAccount()).api.get(`/threads/${threadId}`)).data.hidden).toBe(false);
+});
+
+test('a moderator reads the reported text of a reply that was edited afterwards', async ({ page }) => {
+  const [reportedBody, currentBody] = [createUniqueTitle('Buy my pans'), createUniqueTitle('Use more oil')];
+  const author = await createAccount();
+  const threadId = await createThread(author, 'Why does my tempeh stick?');
+  const { data: reply } = await author.api.post(`/threads/${threadId}/replies`, { body: reportedBody });
+  await reportPost('reply', reply.id, ['spam']);
+  await author.api.put(`/replies/${reply.id}`, { body: currentBody });
+  await openApp(page, await signInModerator());
+  await openReportedPosts(page);
+
+  await getVisibleText(page, reportedBody).click();
+
+  await expect(getVisibleText(page, 'The author edited this after it was reported.')).toBeVisible();
+  await expect(getVisibleText(page, reportedBody)).toBeVisible();
+  await expect(getVisibleText(page, currentBody)).toBeVisible();
 });

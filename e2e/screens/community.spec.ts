@@ -17,6 +17,7 @@ import {
   addPhoto,
   createEvent,
   openChannel,
+  openReportedPosts,
   openSegment,
   openThread,
   reportPost,
@@ -182,9 +183,7 @@ test('moderation', async ({ page, texts }) => {
   const { data: reply } = await seller.api.post(`/threads/${threadId}/replies`, { body });
   await reportPost('reply', reply.id, ['spam', 'spam', 'other']);
   await openApp(page, await signInModerator());
-  await pressButton(page, common.openProfile);
-  await pressButton(page, new RegExp(`^${texts.moderation.title}`));
-  await pressButton(page, new RegExp(`^${community.moderation.title}`));
+  await openReportedPosts(page, texts);
   await saveLoadedScreenshot(page, 'cases');
   await getVisibleText(page, body).first().click();
   await saveLoadedScreenshot(page, 'case');
@@ -197,4 +196,22 @@ test('moderation', async ({ page, texts }) => {
   await pressButton(page, common.back);
   await pressButton(page, new RegExp(`^${community.suspensions.title}`));
   await saveLoadedScreenshot(page, 'suspended-members');
+});
+
+test('moderation of an edited post', async ({ page, texts }) => {
+  const seller = await createAccount({ displayName: 'Glow Greens Shop' });
+  const [reportedBody, currentBody] = ['Our powder replaces them. Order today!', 'What do you put in yours?'];
+  const threadId = await createThread(seller, 'Throw away your B12 tablets', reportedBody);
+  await reportPost('thread', threadId, ['misinformation']);
+  await seller.api.put(`/threads/${threadId}`, {
+    category: 'questions',
+    title: 'Favourite green smoothies',
+    body: currentBody,
+  });
+  await openApp(page, await signInModerator());
+  await openReportedPosts(page, texts);
+  await saveLoadedScreenshot(page, 'cases-edited');
+  await getVisibleText(page, reportedBody).first().click();
+  await expect(getVisibleText(page, currentBody)).toBeVisible();
+  await saveLoadedScreenshot(page, 'case-edited');
 });

@@ -60,6 +60,12 @@ export async function openThread(page: Page, title: string, texts = en) {
   await getVisibleText(page, title).click();
 }
 
+export async function openReportedPosts(page: Page, texts = en) {
+  await pressButton(page, texts.common.openProfile);
+  await pressButton(page, new RegExp(`^${texts.moderation.title}`));
+  await pressButton(page, new RegExp(`^${texts.community.moderation.title}`));
+}
+
 export async function submitMessage(page: Page, text: string) {
   await fillField(page, 'Message', text);
   await pressButton(page, 'Send');

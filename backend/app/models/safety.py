@@ -48,6 +48,27 @@ class Report(SQLModel, table=True):
     created_at: datetime = Field(default_factory=get_timestamp)
 
 
+class PostContent(SQLModel):
+    """What moderators judge in a thread, reply, message or review."""
+
+    # None except in a thread.
+    title: str | None = None
+    text: str
+    # None except in a review.
+    stars: int | None = None
+    image_id: UUID | None = Field(default=None, foreign_key="images.id", ondelete="SET NULL", index=True)
+
+
+class ReportedVersion(PostContent, table=True):
+    """An item's content at the time of a report. Reports of the same content share one row."""
+
+    __tablename__ = "reported_versions"
+
+    id: int | None = Field(default=None, primary_key=True)
+    case_id: UUID = Field(foreign_key="moderation_cases.id", ondelete="CASCADE", index=True)
+    reported_at: datetime = Field(default_factory=get_timestamp)
+
+
 class Block(SQLModel, table=True):
     __tablename__ = "blocks"
 

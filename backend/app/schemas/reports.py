@@ -49,11 +49,31 @@ class CasePost(ApiModel):
     created_at: datetime
 
 
+class CaseTarget(CasePost):
+    """The reported item as it is now."""
+
+    title: str | None = Field(description="Null except in a thread.")
+    stars: int | None = Field(description="Null except in a review.")
+
+
+class ReportedVersionRead(ApiModel):
+    """The target's content at the time of one or more reports."""
+
+    id: int
+    title: str | None
+    text: str
+    stars: int | None
+    image_url: str | None
+    reported_at: datetime = Field(description="The time of the first report of this content.")
+    is_current: bool = Field(description="False if the author has since changed the content.")
+
+
 class CaseRead(ApiModel):
     id: UUID
     state: ReportState
     target_type: ReportTargetType
-    target: CasePost
+    target: CaseTarget
+    reported_versions: list[ReportedVersionRead] = Field(description="Oldest first.")
     parent_id: UUID = Field(description="The thread, channel or venue in which the target appears.")
     parent_title: str
     reports: list[ReportRead]

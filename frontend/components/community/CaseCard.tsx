@@ -3,25 +3,58 @@ import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CaseContent } from './CaseContent';
+import { CaseVersions } from './CaseVersions';
 import { HiddenBadge } from './HiddenBadge';
 import { PostHeader } from './PostHeader';
-import { PostImage } from './PostImage';
 import type { CaseRead } from '../../api/generated';
 import { useReasonLabel } from '../../hooks/community/useReports';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 type Props = { moderationCase: CaseRead; isSummary?: boolean };
 
-/** A reported item and where it appears. A summary shortens the text and counts the reasons. */
-export function CaseCard({
-  moderationCase: { target, targetType, parentTitle, reports },
-  isSummary,
-}: Props): ReactNode {
+/** The start of the latest reported version, and the number of reports for each reason. */
+function CaseSummary({
+  moderationCase: { target, reportedVersions, reports },
+}: {
+  moderationCase: CaseRead;
+}): ReactNode {
   const { t } = useTranslation('community');
   const getReasonLabel = useReasonLabel();
+  const content = reportedVersions.at(-1) ?? target;
+  return (
+    <>
+      <CaseContent content={content} isSummary />
+      <Row gap="xs" isWrapping>
+        {reportedVersions.some(({ isCurrent }) => !isCurrent) && (
+          <Badge isSmall tone="warning" icon="create-outline" label={t('moderation.edited')} />
+        )}
+        {content.imageUrl !== null && (
+          <Badge isSmall tone="neutral" icon="image-outline" label={t('post.photo')} />
+        )}
+        {Object.entries(countBy(reports, 'reason')).map(([reason, count]) => (
+          <Badge
+            key={reason}
+            isSmall
+            tone="danger"
+            icon="flag"
+            label={`${truncate(getReasonLabel(reason))} · ${count}`}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+/** A reported item and where it appears. */
+export function CaseCard({ moderationCase, isSummary }: Props): ReactNode {
+  const { t } = useTranslation('community');
+  const { target, targetType, parentTitle } = moderationCase;
+  // A thread's `parentTitle` is its own title, which its content shows.
+  const location = targetType === 'thread' ? '' : parentTitle;
   return (
     <Card>
       <PostHeader
@@ -29,28 +62,13 @@ export function CaseCard({
         post={target}
         trailing={target.hidden ? <HiddenBadge /> : <Badge isSmall label={t('moderation.visible')} />}
       />
-      <Column gap="xs">
-        <Text variant="label" color="link">
-          {[t(`moderation.targetTypes.${targetType}`), parentTitle].filter(Boolean).join(' · ')}
-        </Text>
-        {target.text !== '' && <Text numberOfLines={isSummary ? 3 : undefined}>{target.text}</Text>}
-      </Column>
-      {!isSummary && target.imageUrl !== null && <PostImage imageUrl={target.imageUrl} />}
-      {isSummary && (
-        <Row gap="xs" isWrapping>
-          {target.imageUrl !== null && (
-            <Badge isSmall tone="neutral" icon="image-outline" label={t('post.photo')} />
-          )}
-          {Object.entries(countBy(reports, 'reason')).map(([reason, count]) => (
-            <Badge
-              key={reason}
-              isSmall
-              tone="danger"
-              icon="flag"
-              label={`${truncate(getReasonLabel(reason))} · ${count}`}
-            />
-          ))}
-        </Row>
+      <Text variant="label" color="link">
+        {[t(`moderation.targetTypes.${targetType}`), location].filter(Boolean).join(' · ')}
+      </Text>
+      {isSummary ? (
+        <CaseSummary moderationCase={moderationCase} />
+      ) : (
+        <CaseVersions moderationCase={moderationCase} />
       )}
     </Card>
   );

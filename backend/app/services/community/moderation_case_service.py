@@ -1,5 +1,6 @@
 """The moderators' queue: each reported item with its reasons and the conversation that led up to it."""
 
+from collections.abc import Sequence
 from functools import cache
 from uuid import UUID
 
@@ -11,10 +12,18 @@ from app.errors import NotFoundError
 from app.models.chat import Channel, Message
 from app.models.forum import Reply, Thread
 from app.models.report_targets import TARGET_MODELS
-from app.models.safety import ModerationCase, Report, ReportState, ReportTargetType
+from app.models.safety import (
+    ModerationCase,
+    PostContent,
+    Report,
+    ReportedVersion,
+    ReportState,
+    ReportTargetType,
+)
 from app.models.venues import Review, Venue
 from app.schemas.common import Page
-from app.schemas.reports import CaseDetail, CaseQuery, CaseRead, ReportRead
+from app.schemas.reports import CaseDetail, CaseQuery, CaseRead, ReportedVersionRead, ReportRead
+from app.services.community import reported_version_service
 from app.services.community.message_service import SELECT_MESSAGES
 from app.services.shared.row_queries import Row, RowSelect, add_image_url, fetch_rows, select_member
 from app.services.shared.timestamp_paging import TimestampOrder, fetch_page_rows
@@ -43,6 +52,8 @@ def select_cases() -> RowSelect:
         parent_title.label("parent_title"),
         select(report_array).where(reports.c.case_id == ModerationCase.id).label("reports"),
         select_member(author_id).label("author"),
+        col(Thread.title),
+        col(Review.stars),
         func.coalesce(Thread.body, Reply.body, Message.text, Review.text).label("text"),
         func.coalesce(Thread.image_id, Message.image_id).label("image_id"),
         is_hidden.label("hidden"),
@@ -60,15 +71,32 @@ def select_case_page(*, has_cursor: bool) -> RowSelect:
     return LATEST_FIRST.select_page(statement, has_cursor=has_cursor)
 
 
-def build_case_read(row: Row) -> CaseRead:
-    target = {**add_image_url(row), "id": row["target_id"]}
-    return CaseRead.model_validate({**row, "target": target, "reports": row["reports"] or []})
+def build_version_read(version: ReportedVersion, case_row: Row) -> ReportedVersionRead:
+    is_current = all(getattr(version, name) == case_row[name] for name in PostContent.model_fields)
+    return ReportedVersionRead(**add_image_url(version.model_dump()), is_current=is_current)
+
+
+def build_case_read(row: Row, versions: list[ReportedVersion]) -> CaseRead:
+    return CaseRead.model_validate(
+        {
+            **row,
+            "target": {**add_image_url(row), "id": row["target_id"]},
+            "reported_versions": [build_version_read(version, row) for version in versions],
+            "reports": row["reports"] or [],
+        }
+    )
+
+
+async def load_case_reads(session: AsyncSession, rows: Sequence[Row]) -> list[CaseRead]:
+    case_ids = [row["id"] for row in rows]
+    versions_by_case = await reported_version_service.list_versions_by_case(session, case_ids)
+    return [build_case_read(row, versions_by_case[row["id"]]) for row in rows]
 
 
 async def list_cases(session: AsyncSession, query: CaseQuery) -> Page[CaseRead]:
     statement = select_case_page(has_cursor=query.cursor is not None)
     rows, next_cursor = await fetch_page_rows(session, statement, {"state": query.state}, query, "updated_at")
-    return Page[CaseRead](items=[build_case_read(row) for row in rows], next_cursor=next_cursor)
+    return Page[CaseRead](items=await load_case_reads(session, rows), next_cursor=next_cursor)
 
 
 async def count_open_cases(session: AsyncSession) -> int:
@@ -115,7 +143,7 @@ async def get_case(session: AsyncSession, case_id: UUID) -> CaseDetail:
     rows = await fetch_rows(session, select_cases().where(ModerationCase.id == case_id), {})
     if not rows:
         raise NotFoundError(f"case {case_id} does not exist")
-    case = build_case_read(rows[0])
+    [case] = await load_case_reads(session, rows)
     context: list[Row] = []
     if case.target_type == ReportTargetType.REPLY:
         context = await fetch_reply_context(session, case)

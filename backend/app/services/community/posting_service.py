@@ -9,8 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import ConflictError, ForbiddenError, NotFoundError
 from app.models.accounts import User
+from app.models.images import ImageAudience
 from app.models.posts import Post, PostWithImage
-from app.services.community import suspension_service
+from app.services.community import reported_version_service, suspension_service
 from app.services.media import image_service
 from app.services.shared import rate_limit_service
 from app.services.shared.locks import lock_key
@@ -57,13 +58,21 @@ async def lock_own_post(session: AsyncSession, user: User, model: type[PostT], p
     return post
 
 
+async def remove_post_image(session: AsyncSession, post: PostWithImage) -> None:
+    """Delete the image of `post`. A reported one stays for moderators, and is deleted with its case."""
+    if post.image_id is not None and await reported_version_service.is_image_reported(session, post.image_id):
+        await image_service.set_image_audience(session, post.image_id, ImageAudience.MODERATORS)
+    else:
+        await image_service.delete_image(session, post.image_id)
+    post.image_id = None
+
+
 async def set_post_image(
     session: AsyncSession, user: User, post: PostWithImage, image_url: str | None
 ) -> None:
     """Replace the image of `post`. A new `image_url` must be an unused upload of `user`."""
     if image_url == post.image_url:
         return
-    await image_service.delete_image(session, post.image_id)
-    post.image_id = None
+    await remove_post_image(session, post)
     if image_url is not None:
         post.image_id = (await image_service.attach_image(session, user, image_url, post.image_audience)).id

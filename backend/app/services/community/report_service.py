@@ -19,7 +19,7 @@ from app.models.safety import ModerationCase, Report, ReportState, ReportTargetT
 from app.models.venues import Review
 from app.schemas.chat import MessageRead
 from app.schemas.reports import OwnReportRead, ReportCreate, VisibilityUpdate
-from app.services.community import channel_access_service, thread_query_service
+from app.services.community import channel_access_service, reported_version_service, thread_query_service
 from app.services.community.message_service import build_message_read
 from app.services.media import image_service
 from app.services.places import review_service
@@ -100,6 +100,7 @@ async def create_report(
     await require_reportable(session, reporter, target)
     await rate_limit_service.record_attempt(session, REPORT_LIMIT, str(reporter.id))
     case_id = await save_case(session, request.target_type, target.id, ReportState.OPEN)
+    await reported_version_service.save_version(session, case_id, target)
     report = Report(case_id=case_id, reporter_id=reporter.id, reason=request.reason, details=request.details)
     session.add(report)
     open_reports = select(func.count()).where(Report.case_id == case_id, Report.state == ReportState.OPEN)
