@@ -12,6 +12,7 @@ import { submitCredentials } from '../support/onboarding';
 import {
   allowLocation,
   createAccountInCity,
+  createHiddenReview,
   createVenue,
   createVenueName,
   getVenueButton,
@@ -39,6 +40,18 @@ test('acceptance check 8: a second review edits the first', async ({ page }) => 
   await expect(getVisibleText(page, 'Less good on a second visit.')).toBeVisible();
   await expect(getVisibleText(page, REVIEW.text)).toBeHidden();
   await expect(getVisibleText(page, '1 review')).toBeVisible();
+});
+
+test('the editor says that a hidden review cannot be deleted', async ({ page }) => {
+  const [account, venue] = await Promise.all([createAccountInCity(LISBON_ID), createVenue()]);
+  await createHiddenReview(account, venue.id);
+  await openPlaces(page, account);
+  await openVenue(page, venue.name);
+
+  await pressButton(page, 'Edit your review');
+
+  await expect(page.getByText('can’t be deleted unless a moderator restores it')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete review' })).toBeHidden();
 });
 
 test('acceptance check 10: denied location opens the city picker', async ({ page }) => {

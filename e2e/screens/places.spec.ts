@@ -14,9 +14,12 @@ import {
 import {
   allowLocation,
   createAccountInCity,
+  createHiddenReview,
+  createVenue,
   createVenueName,
   getVenueButton,
   LISBON,
+  LISBON_ID,
   LONDON_ID,
   openPlaces,
   openVenue,
@@ -83,6 +86,15 @@ test('venue and reviews', async ({ page, texts }) => {
   await pressButton(page, places.reviews.post);
   await expect(page.getByRole('alert')).toBeVisible();
   await saveScreenshot(page, 'places-review-editor');
+});
+
+test('hidden review', async ({ page, texts }) => {
+  const [account, venue] = await Promise.all([createAccountInCity(LISBON_ID), createVenue()]);
+  await createHiddenReview(account, venue.id);
+  await openPlaces(page, account, texts);
+  await openVenue(page, venue.name, texts);
+  await pressButton(page, texts.places.reviews.edit);
+  await saveScreenshotAtText(page, texts.places.errors.review_hidden, 'review-editor-hidden');
 });
 
 test('sparse venue and suggestions', async ({ page, texts }) => {

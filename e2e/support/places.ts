@@ -24,6 +24,13 @@ export async function createVenue(): Promise<{ id: string; name: string }> {
   return (await moderator.api.post('/venues', buildVenue())).data;
 }
 
+export async function createHiddenReview(author: Account, venueId: string) {
+  const body = { stars: 1, text: 'Awful. Come to my café across the road instead!' };
+  const { data: review } = await author.api.put(`/venues/${venueId}/review`, body);
+  const moderator = await signInModerator();
+  await moderator.api.put(`/moderation/posts/review/${review.id}/visibility`, { hidden: true });
+}
+
 export async function createAccountInCity(cityId: number) {
   const account = await createAccount();
   await account.api.put('/me/city', { cityId });

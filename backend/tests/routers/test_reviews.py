@@ -129,6 +129,30 @@ async def test_save_review_keeps_review_hidden(client, session, member, venue_id
     assert (await save_review(client, member, venue_id, stars=1)).json()["isHidden"] is True
 
 
+async def test_delete_review_rejects_hidden_review(client, session, member, venue_id):
+    await set_hidden(session, await save_review(client, member, venue_id), True)
+
+    response = await client.delete(f"/venues/{venue_id}/review", headers=member.headers)
+
+    assert (response.status_code, response.json()["code"]) == (409, "review_hidden")
+
+
+async def test_deleting_and_rewriting_keeps_review_hidden(client, session, member, venue_id):
+    await set_hidden(session, await save_review(client, member, venue_id), True)
+
+    await client.delete(f"/venues/{venue_id}/review", headers=member.headers)
+
+    assert (await save_review(client, member, venue_id)).json()["isHidden"] is True
+
+
+async def test_account_deletion_removes_hidden_review(client, session, member, moderator, venue_id):
+    await set_hidden(session, await save_review(client, member, venue_id), True)
+
+    await client.delete("/me", headers=member.headers)
+
+    assert (await list_reviews(client, moderator, venue_id))["items"] == []
+
+
 async def test_restored_review_counts_again(client, session, member, venue_id):
     response = await save_review(client, member, venue_id, stars=4)
     await set_hidden(session, response, True)

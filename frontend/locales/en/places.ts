@@ -243,6 +243,8 @@ export const places = {
   },
   errors: {
     venue_closed: 'This place has closed down.',
+    review_hidden:
+      'Your review is hidden from other members. You can edit it, but it stays hidden and can’t be deleted unless a moderator restores it.',
     invalid_hours: 'Write the hours like this:\nMo-Fr 09:00-18:00; Sa 10:00-14:00',
     venue_suggestion_not_found: 'This suggestion has already been dealt with.',
   },

@@ -245,6 +245,8 @@ export const places: typeof english = {
   },
   errors: {
     venue_closed: 'Este lugar ha cerrado definitivamente.',
+    review_hidden:
+      'Tu reseña está oculta para los demás. Puedes editarla, pero seguirá oculta y no podrás eliminarla salvo que el equipo de moderación la restaure.',
     invalid_hours: 'Escribe el horario así:\nMo-Fr 09:00-18:00; Sa 10:00-14:00',
     venue_suggestion_not_found: 'Esta sugerencia ya está resuelta.',
   },

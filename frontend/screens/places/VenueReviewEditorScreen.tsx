@@ -11,6 +11,7 @@ import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { Screen } from '../../components/shared/Screen';
 import { SubmitButton } from '../../components/shared/SubmitButton';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { REVIEW_LENGTH } from '../../domain/venues';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../hooks/places/useReviews';
@@ -67,9 +68,12 @@ export function VenueReviewEditorScreen({ route }: StaticScreenProps<{ venue: Ve
   return (
     <Screen isPlain title={review ? t('reviews.edit') : t('reviews.write')} footer={footer}>
       <OfflineBanner />
+      {review?.isHidden && (
+        <Notice tone="warning" icon="eye-off-outline" message={t('errors.review_hidden')} />
+      )}
       <ReviewFields venue={venue} control={control} />
       <ErrorNotice error={deleteMutation.error} onRetry={deleteReview} />
-      {review && (
+      {review && !review.isHidden && (
         <Button
           variant="danger"
           label={t('reviews.delete')}

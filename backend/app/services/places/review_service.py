@@ -5,10 +5,11 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import bindparam, col, delete
+from sqlmodel import bindparam, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
+from app.errors import ConflictError
 from app.models.accounts import User
 from app.models.safety import ReportTargetType
 from app.models.venues import Review
@@ -22,6 +23,10 @@ from app.services.shared.row_queries import RowSelect
 from app.services.shared.timestamp_paging import TimestampOrder, fetch_page_rows
 
 NEWEST_FIRST = TimestampOrder(col(Review.created_at), col(Review.id), is_descending=True)
+
+
+class ReviewHiddenError(ConflictError):
+    code = "review_hidden"
 
 
 def build_review(review: Review, author_name: str) -> ReviewRead:
@@ -77,7 +82,11 @@ async def delete_reviews(session: AsyncSession, condition: ColumnElement[bool]) 
 
 
 async def delete_review(session: AsyncSession, author: User, venue_id: UUID) -> None:
-    await delete_reviews(session, (col(Review.author_id) == author.id) & (col(Review.venue_id) == venue_id))
+    """Raise for a hidden review, since its author could otherwise write it again as a visible one."""
+    is_own_review = (col(Review.author_id) == author.id) & (col(Review.venue_id) == venue_id)
+    if await session.scalar(select(Review.is_hidden).where(is_own_review).with_for_update()):
+        raise ReviewHiddenError(f"the review of venue {venue_id} by user {author.id} is hidden")
+    await delete_reviews(session, is_own_review)
 
 
 async def set_review_hidden(session: AsyncSession, review: Review, is_hidden: bool) -> None:
