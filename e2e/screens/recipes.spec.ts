@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '../environment';
@@ -160,6 +162,22 @@ test('an author’s recipes', async ({ page, texts }) => {
   await getTitledButton(page, draft.title).click();
   await saveLoadedScreenshot(page, 'detail-missing');
   await author.api.delete('/me');
+});
+
+test('an ingredient that lacks values', async ({ page, texts }) => {
+  const author = await createAccount();
+  const foodId = randomUUID();
+  const per100g = { kcal: 340, protein: 50, sodium: 20 };
+  await author.api.put(`/custom-foods/${foodId}`, { name: 'Soy mince', dietType: 'vegan', per100g });
+  const [tomato] = (await author.api.get('/foods', { params: { q: 'tomato' } })).data;
+  const ingredients = [foodId, tomato.id].map((id) => ({ foodId: id, grams: 200 }));
+  const { title } = await submitRecipe(author, { title: 'Quick ragù', ingredients, isDraft: true });
+  await openApp(page, author);
+  await openProfileRow(page, texts.recipes.own.title, texts);
+  await getTitledButton(page, title).click();
+  await saveLoadedScreenshot(page, 'incomplete');
+  await scrollToHeading(page, texts.recipes.nutrition);
+  await saveLoadedScreenshot(page, 'incomplete-nutrition');
 });
 
 test('moderating', async ({ page, texts }) => {

@@ -42,6 +42,7 @@ export function createSnapshotFood(entry: WeighedEntry): FoodRead {
     allergens: null,
     thumbnail: entry.thumbnail ?? 'plate',
     per100g: scaleAmounts(entry.nutrients, 100 / entry.grams),
+    unknownKcalShares: entry.unknownKcalShares,
     portions: entry.portion ? [entry.portion] : [],
     defaultPortionCount: 1,
   };

@@ -147,6 +147,28 @@ describe('unknown values', () => {
     },
   );
 
+  it.each([
+    [0.6, 10, 'low'],
+    [0.61, 10, 'insufficientData'],
+    [1, 150, 'ok'],
+  ])(
+    'judges a recipe of half the kcal, with an unknown share of %d and %d µg of iodine, as %s',
+    (unknownShare, iodine, expectedState) => {
+      const entries = [
+        buildFoodEntry({ kcal: 500, iodine }, { unknownKcalShares: { iodine: unknownShare } }),
+        buildFoodEntry({ kcal: 500, iodine: 0 }),
+      ];
+
+      expect(calculateDayIndicator('iodine', entries).state).toBe(expectedState);
+    },
+  );
+
+  it('marks a total as incomplete if an ingredient of a recipe has no value', () => {
+    const recipeEntry = buildFoodEntry({ kcal: 500, calcium: 80 }, { unknownKcalShares: { calcium: 0.1 } });
+
+    expect(calculateDayIndicator('calcium', [recipeEntry])).toMatchObject({ amount: 80, isIncomplete: true });
+  });
+
   it('judges B12 even if no food has a value', () => {
     expect(calculateDayIndicator('b12', [buildFoodEntry({ kcal: 1800 })]).state).toBe('low');
   });

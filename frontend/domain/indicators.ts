@@ -3,7 +3,15 @@ import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
 
 import type { CalendarDate } from './dates';
-import { type IntakeSource, isAbove, isBelow, isValueUnknown, sumIntake, sumLimitedIntake } from './intake';
+import {
+  type IntakeSource,
+  isAbove,
+  isBelow,
+  isValueUnknown,
+  sumIntake,
+  sumLimitedIntake,
+  sumUnknownKcal,
+} from './intake';
 import type { LogDays } from './logDays';
 import type { NutrientCode } from './nutrients';
 import { getTargetMaximum, getTargetMinimum, getTargetsForDate } from './targets';
@@ -29,7 +37,7 @@ export type Indicator = IntakeRangeRead & {
   /** The daily average over the days that have entries. */
   amount: number;
   state: IndicatorState;
-  /** True if a logged food has no value for the nutrient, which makes `amount` a lower bound. */
+  /** True if a logged food or its ingredient has no value, which makes `amount` a lower bound. */
   isIncomplete: boolean;
 };
 
@@ -53,8 +61,7 @@ export function listLoggedDays(days: ReportDay[]): ReportDay[] {
 /** B12 always has sufficient data, because a food that does not state it cannot be relied on. */
 export function hasSufficientData(sources: IntakeSource[], code: NutrientCode): boolean {
   if (code === 'b12') return true;
-  const unknownSources = sources.filter((source) => isValueUnknown(source, code));
-  return !isAbove(sumIntake(unknownSources, 'kcal'), sumIntake(sources, 'kcal') * MAX_UNKNOWN_KCAL_SHARE);
+  return !isAbove(sumUnknownKcal(sources, code), sumIntake(sources, 'kcal') * MAX_UNKNOWN_KCAL_SHARE);
 }
 
 function getAverageIntake(days: ReportDay[], code: NutrientCode): number {

@@ -20,7 +20,7 @@ export const UPPER_LIMIT_SCOPES: Partial<Record<NutrientCode, UpperLimitScope>> 
 };
 
 /** A log entry, or a dose that is still due. */
-export type IntakeSource = Pick<LogEntryRead, 'nutrients' | 'isSupplement'>;
+export type IntakeSource = Pick<LogEntryRead, 'nutrients' | 'unknownKcalShares' | 'isSupplement'>;
 
 export function isBelow(amount: number, threshold: number): boolean {
   return amount < threshold - COMPARISON_TOLERANCE;
@@ -49,7 +49,19 @@ export function sumLimitedIntake(sources: IntakeSource[], code: NutrientCode): n
   return sumBy(sources, (source) => source.nutrients[scope ?? code] ?? 0);
 }
 
-/** A supplement's label lists all that it contains, so only a food can have an unknown value. */
+/**
+ * True if `source`, or one of its ingredients, has no value for `code`.
+ * A supplement's label lists all that it contains, so only a food can have an unknown value.
+ */
 export function isValueUnknown(source: IntakeSource, code: NutrientCode): boolean {
-  return !source.isSupplement && !(code in source.nutrients);
+  if (source.isSupplement) return false;
+  return !(code in source.nutrients) || source.unknownKcalShares?.[code] !== undefined;
+}
+
+/** Returns the kcal of the foods, and of the recipes' ingredients, that have no value for `code`. */
+export function sumUnknownKcal(sources: IntakeSource[], code: NutrientCode): number {
+  return sumBy(
+    sources.filter((source) => isValueUnknown(source, code)),
+    (source) => (source.nutrients.kcal ?? 0) * (source.unknownKcalShares?.[code] ?? 1),
+  );
 }

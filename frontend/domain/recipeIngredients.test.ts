@@ -3,6 +3,7 @@ import {
   calculateServingNutrition,
   findDietConflict,
   findHouseholdMeasure,
+  listIncompleteCodes,
   listStepIngredients,
   scaleIngredients,
 } from './recipeIngredients';
@@ -62,6 +63,11 @@ describe('calculateServingNutrition', () => {
     ];
     expect(calculateServingNutrition(ingredients, 1)).toEqual({ kcal: 200 });
   });
+});
+
+it('lists the nutrients that only some ingredients state as incomplete', () => {
+  const ingredients = [{ per100g: { kcal: 100, protein: 9 } }, { per100g: { kcal: 400 } }];
+  expect(listIncompleteCodes(ingredients)).toEqual(['protein']);
 });
 
 describe('findDietConflict', () => {

@@ -1,5 +1,6 @@
 import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
+import uniq from 'lodash/uniq';
 import words from 'lodash/words';
 
 import { hasSufficientData } from './indicators';
@@ -69,6 +70,12 @@ export function calculateServingNutrition(ingredients: IngredientRead[], serving
     sumAmounts(portions),
     (total, code) => total > 0 || hasSufficientData(sources, code as NutrientCode),
   );
+}
+
+/** Lists the nutrients that only some of `ingredients` state, whose sums are therefore lower bounds. */
+export function listIncompleteCodes(ingredients: IngredientRead[]): string[] {
+  const statedCodes = uniq(ingredients.flatMap(({ per100g }) => Object.keys(per100g)));
+  return statedCodes.filter((code) => ingredients.some(({ per100g }) => !(code in per100g)));
 }
 
 /** Returns the first ingredient that is not known to suit `dietType`. */

@@ -10,7 +10,7 @@ from typing_extensions import TypedDict
 
 from app.models.columns import create_enum_type
 from app.nutrition.aisle import Aisle
-from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.catalogue import NutrientAmounts, UnknownKcalShares
 from app.nutrition.diet import Allergen, FoodDietType
 
 
@@ -57,6 +57,10 @@ class Food(SQLModel, table=True):
     aisle: Aisle = Field(default=Aisle.OTHER, sa_type=create_enum_type(Aisle))
     thumbnail: str
     per100g: NutrientAmounts = Field(sa_type=JSONB)
+    # Empty unless the food is a recipe.
+    unknown_kcal_shares: UnknownKcalShares = Field(
+        default_factory=dict, sa_type=JSONB, sa_column_kwargs={"server_default": "{}"}
+    )
     # The default amount is `default_portion_count` of the first portion.
     portions: list[StoredPortion] = Field(default_factory=list, sa_type=JSONB)
     default_portion_count: float = 1

@@ -7,7 +7,7 @@ from sqlmodel import Field, SQLModel
 
 from app.models.columns import create_enum_type, get_timestamp
 from app.models.foods import StoredPortion
-from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.catalogue import NutrientAmounts, UnknownKcalShares
 from app.nutrition.diet import Meal
 
 
@@ -32,6 +32,9 @@ class LogEntry(SQLModel, table=True):
     name_es: str | None = None
     thumbnail: str | None = None
     nutrients: NutrientAmounts = Field(sa_type=JSONB)
+    unknown_kcal_shares: UnknownKcalShares = Field(
+        default_factory=dict, sa_type=JSONB, sa_column_kwargs={"server_default": "{}"}
+    )
 
     is_supplement: bool = False
     # The scheduled dose or planned meal that the entry fulfils. Not foreign keys: entries outlive both.

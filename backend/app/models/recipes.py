@@ -9,7 +9,7 @@ from sqlmodel import Field, SQLModel
 from typing_extensions import TypedDict
 
 from app.models.columns import create_enum_type, get_timestamp
-from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.catalogue import NutrientAmounts, UnknownKcalShares
 from app.nutrition.cuisine import Cuisine
 from app.nutrition.diet import Allergen, FoodDietType, Meal
 from app.nutrition.nutrient_claims import ClaimNutrient
@@ -77,6 +77,9 @@ class Recipe(SQLModel, table=True):
     # None means unknown, which never counts as safe.
     allergens: list[Allergen] | None = Field(sa_type=ARRAY(create_enum_type(Allergen)))
     per_serving: NutrientAmounts = Field(sa_type=JSONB)
+    unknown_kcal_shares: UnknownKcalShares = Field(
+        default_factory=dict, sa_type=JSONB, sa_column_kwargs={"server_default": "{}"}
+    )
     serving_grams: float
     kcal: float
     rich_in: list[ClaimNutrient] = Field(sa_type=ARRAY(create_enum_type(ClaimNutrient)))

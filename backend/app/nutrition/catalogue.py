@@ -8,6 +8,8 @@ NutrientUnit = Literal["kcal", "g", "mg", "µg"]
 NutrientGroup = Literal["energy", "macro", "vitamin", "mineral", "lipid", "amino_acid", "form"]
 # An absent key means that the amount is unknown, not zero.
 NutrientAmounts = dict[str, float]
+# For each nutrient that only some of a recipe's ingredients state, the others' share of its kcal, 0 to 1.
+UnknownKcalShares = dict[str, float]
 
 
 @dataclass(frozen=True)

@@ -4,10 +4,11 @@ from collections.abc import Iterable, Sequence
 from typing import Protocol
 
 from app.nutrition.amounts import scale_amounts, sum_amounts
-from app.nutrition.catalogue import NutrientAmounts
+from app.nutrition.catalogue import NutrientAmounts, UnknownKcalShares
 from app.nutrition.diet import Allergen, FoodDietType
 
 MAX_UNKNOWN_KCAL_SHARE = 0.3
+SHARE_DECIMAL_PLACES = 3
 
 
 class IngredientFood(Protocol):
@@ -25,11 +26,15 @@ class IngredientFood(Protocol):
 WeighedFood = tuple[IngredientFood, float]
 
 
-def has_sufficient_data(portions: Sequence[NutrientAmounts], code: str) -> bool:
-    """B12 always has sufficient data, because a food that does not state it cannot be relied on."""
+def calculate_unknown_kcal_share(portions: Sequence[NutrientAmounts], code: str) -> float:
     total_kcal = sum(amounts.get("kcal", 0) for amounts in portions)
     unknown_kcal = sum(amounts.get("kcal", 0) for amounts in portions if code not in amounts)
-    return code == "b12" or unknown_kcal <= total_kcal * MAX_UNKNOWN_KCAL_SHARE
+    return unknown_kcal / total_kcal if total_kcal else 0
+
+
+def has_sufficient_data(portions: Sequence[NutrientAmounts], code: str) -> bool:
+    """B12 always has sufficient data, because a food that does not state it cannot be relied on."""
+    return code == "b12" or calculate_unknown_kcal_share(portions, code) <= MAX_UNKNOWN_KCAL_SHARE
 
 
 def calculate_nutrition_per_serving(ingredients: Iterable[WeighedFood], servings: int) -> NutrientAmounts:
@@ -40,6 +45,16 @@ def calculate_nutrition_per_serving(ingredients: Iterable[WeighedFood], servings
     portions = [scale_amounts(food.per100g, grams / 100 / servings) for food, grams in ingredients]
     totals = sum_amounts(portions)
     return {code: total for code, total in totals.items() if total > 0 or has_sufficient_data(portions, code)}
+
+
+def calculate_unknown_kcal_shares(ingredients: Iterable[WeighedFood]) -> UnknownKcalShares:
+    """With these shares, a logged recipe is judged as its ingredients would be if logged separately."""
+    portions = [scale_amounts(food.per100g, grams / 100) for food, grams in ingredients]
+    return {
+        code: round(calculate_unknown_kcal_share(portions, code), SHARE_DECIMAL_PLACES)
+        for code in sum_amounts(portions)
+        if any(code not in amounts for amounts in portions)
+    }
 
 
 def calculate_grams_per_serving(ingredients: Iterable[WeighedFood], servings: int) -> float:

@@ -71,3 +71,7 @@ CalendarDate = Annotated[datetime.date, Field(ge=EARLIEST_DATE, lt=datetime.date
 Grams = Annotated[float, Field(ge=MIN_GRAMS, le=MAX_GRAMS)]
 NutrientCode = Annotated[str, StringConstraints(max_length=40), AfterValidator(validate_nutrient_code)]
 NutrientMap = dict[NutrientCode, Annotated[float, Field(ge=0, le=MAX_NUTRIENT_AMOUNT)]]
+UnknownKcalShareMap = Annotated[
+    dict[str, float],
+    Field(description="By partly known nutrient, the share of a recipe's kcal whose ingredients lack it"),
+]

@@ -4,7 +4,7 @@ from pydantic import Field
 
 from app.models.foods import FoodSource
 from app.nutrition.diet import Allergen, FoodDietType
-from app.schemas.common import ApiModel, Text
+from app.schemas.common import ApiModel, Text, UnknownKcalShareMap
 
 
 class Portion(ApiModel):
@@ -26,6 +26,7 @@ class FoodRead(ApiModel):
     allergens: list[Allergen] | None
     thumbnail: str
     per100g: dict[str, float]
+    unknown_kcal_shares: UnknownKcalShareMap = Field(default_factory=dict)
     portions: list[Portion]
     default_portion_count: float
     search_rank: int

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from app.nutrition.diet import Meal
 from app.nutrition.entry_limits import MAX_ENTRY_NAME_LENGTH
-from app.schemas.common import ApiModel, CalendarDate, Grams, NutrientMap, Text
+from app.schemas.common import ApiModel, CalendarDate, Grams, NutrientMap, Text, UnknownKcalShareMap
 from app.schemas.foods import Portion
 
 
@@ -47,6 +47,7 @@ class LogEntryRead(ApiModel):
     name_es: str | None
     thumbnail: str | None
     nutrients: dict[str, float]
+    unknown_kcal_shares: UnknownKcalShareMap = Field(default_factory=dict)
     is_supplement: bool
     supplement_id: UUID | None
     plan_day_ref: str | None

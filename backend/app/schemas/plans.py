@@ -9,7 +9,7 @@ from app.nutrition.body_profile import Goal
 from app.nutrition.diet import Allergen, DietType, Meal
 from app.nutrition.shopping_unit import ShoppingUnit
 from app.nutrition.targets import MIN_TARGET_KCAL
-from app.schemas.common import ApiModel, Text
+from app.schemas.common import ApiModel, Text, UnknownKcalShareMap
 
 MAX_PLAN_DAYS = 28
 MAX_MEALS_PER_DAY = 8
@@ -129,6 +129,7 @@ class ShoppingFood(ApiModel):
 class EnrolledRecipe(ApiModel):
     serving_grams: float
     per100g: dict[str, float]
+    unknown_kcal_shares: UnknownKcalShareMap = Field(default_factory=dict)
     shopping_grams: dict[str, float] = Field(description="Grams to buy for one serving, by ShoppingFood key")
 
 

@@ -5,6 +5,7 @@ import pytest
 from app.nutrition.diet import Allergen, FoodDietType
 from app.nutrition.recipe_composition import (
     calculate_nutrition_per_serving,
+    calculate_unknown_kcal_shares,
     derive_allergens,
     derive_diet_type,
 )
@@ -30,6 +31,27 @@ def test_zero_is_unknown_above_30_percent_of_kcal_without_a_value(unknown_kcal, 
     per_serving = calculate_nutrition_per_serving([(food, 100) for food in foods], servings=1)
 
     assert per_serving.get("iron") == expected_iron
+
+
+def test_known_source_counts_among_ingredients_without_a_value():
+    ingredients = [(StubFood({"kcal": 350}), 100), (StubFood({"kcal": 0, "iodine": 5200}), 1.5)]
+
+    assert calculate_nutrition_per_serving(ingredients, servings=1)["iodine"] == 78
+
+
+def test_unknown_shares_list_only_partly_known_nutrients():
+    ingredients = [
+        (StubFood({"kcal": 100, "fat": 1}), 300),
+        (StubFood({"kcal": 100, "fat": 2, "iron": 3}), 100),
+    ]
+
+    assert calculate_unknown_kcal_shares(ingredients) == {"iron": 0.75}
+
+
+def test_unknown_share_is_zero_in_recipe_without_kcal():
+    ingredients = [(StubFood({"kcal": 0}), 250), (StubFood({"kcal": 0, "iodine": 5200}), 1)]
+
+    assert calculate_unknown_kcal_shares(ingredients) == {"iodine": 0}
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,11 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.factories import build_log_entry
 from tests.recipe_requests import (
     LIBRARY_RECIPE_ID,
+    build_ingredient,
     create_approved_recipe,
     create_recipe,
     get_recipe,
@@ -19,6 +22,26 @@ async def log_recipe(client, account, recipe, grams=250):
 @pytest.fixture
 async def recipe(client, member, moderator):
     return await create_approved_recipe(client, member, moderator)
+
+
+@pytest.fixture
+async def partly_known_recipe(client, member, moderator):
+    """A custom food that states only its kcal supplies three quarters of the energy."""
+    food_id = str(uuid4())
+    food = {"name": "Soy mince", "dietType": "vegan", "per100g": {"kcal": 348}}
+    (await client.put(f"/custom-foods/{food_id}", json=food, headers=member.headers)).raise_for_status()
+    ingredients = [{"foodId": food_id, "grams": 100}, build_ingredient(name="Lentils, cooked")]
+    return await create_approved_recipe(client, member, moderator, ingredients=ingredients)
+
+
+async def test_recipe_states_share_of_kcal_without_a_value(partly_known_recipe):
+    assert partly_known_recipe["food"]["unknownKcalShares"]["iron"] == 0.75
+
+
+async def test_entry_keeps_share_of_kcal_without_a_value(client, other_member, partly_known_recipe):
+    entry = await log_recipe(client, other_member, partly_known_recipe)
+
+    assert entry["unknownKcalShares"]["iron"] == 0.75
 
 
 async def test_two_servings_log_twice_the_kcal(client, member):

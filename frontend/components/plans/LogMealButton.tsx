@@ -18,11 +18,11 @@ export function LogMealButton({ enrolment, meal, date }: Props): ReactNode {
   const showUndoToast = useUndoToast();
 
   async function logMeal(): Promise<void> {
-    const { per100g } = enrolment.recipes[meal.recipeId];
+    const recipe = enrolment.recipes[meal.recipeId];
     const entry = await logFood({
       date,
       meal: meal.meal,
-      food: { id: meal.recipeId, name: meal.title, nameEs: null, thumbnail: meal.thumbnailUrl, per100g },
+      food: { ...recipe, id: meal.recipeId, name: meal.title, nameEs: null, thumbnail: meal.thumbnailUrl },
       ...getPlannedAmount(enrolment, meal),
       planDayRef: getPlanDayRef(enrolment, meal),
     });

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IngredientForm } from './IngredientForm';
 import { IngredientRow } from './IngredientRow';
 import { IngredientsHeading } from './IngredientsHeading';
+import { ServingMacros } from './ServingMacros';
 import type { IngredientRead } from '../../api/generated';
-import { calculateServingNutrition } from '../../domain/recipeIngredients';
+import { calculateServingNutrition, listIncompleteCodes } from '../../domain/recipeIngredients';
 import { useIngredientSelection } from '../../hooks/recipes/useIngredientSelection';
 import { MAX_INGREDIENT_COUNT, type RecipeForm } from '../../hooks/recipes/useRecipeForm';
 import { useFormatter } from '../../hooks/shared/useFormatter';
-import { MacroTiles } from '../shared/MacroTiles';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/Field';
@@ -73,7 +73,10 @@ export function IngredientFields({ control, error }: Props): ReactNode {
         <Button variant="tinted" icon="add" label={t('editor.addIngredient')} onPress={openSearch} />
       )}
       <Text variant="label">{t('nutrition')}</Text>
-      <MacroTiles amounts={calculateServingNutrition(ingredients, servings)} />
+      <ServingMacros
+        amounts={calculateServingNutrition(ingredients, servings)}
+        incompleteCodes={listIncompleteCodes(ingredients)}
+      />
       {editedIngredient && (
         <Sheet title={getName(editedIngredient)} onClose={closeSheet}>
           <IngredientForm ingredient={editedIngredient} onSubmit={saveIngredient} />

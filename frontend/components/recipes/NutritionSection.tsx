@@ -20,8 +20,13 @@ export function NutritionSection({ recipe }: { recipe: RecipeRead }): ReactNode 
   const styles = useStyles();
   const { getName, formatNutrient } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { perServing } = recipe;
+  const { unknownKcalShares = {} } = recipe.food;
   const shownNutrients = (isExpanded ? ALL_NUTRIENTS : KEY_NUTRIENTS).filter(
-    ({ code }) => code in recipe.perServing,
+    ({ code }) => code in perServing,
+  );
+  const incompleteNutrients = shownNutrients.filter(
+    ({ code }) => code in unknownKcalShares && perServing[code] > 0,
   );
 
   return (
@@ -30,11 +35,12 @@ export function NutritionSection({ recipe }: { recipe: RecipeRead }): ReactNode 
         {t('nutrition')}
       </Text>
       {shownNutrients.map((nutrient) => (
-        <Row key={nutrient.code} accessible style={styles.row}>
+        <Row key={nutrient.code} accessible gap="sm" style={styles.row}>
           <Column isFlexible>
             <Text>{getName(nutrient)}</Text>
           </Column>
-          <Text variant="strong">{formatNutrient(nutrient.code, recipe.perServing[nutrient.code])}</Text>
+          {incompleteNutrients.includes(nutrient) && <Text color="secondaryText">{t('detail.atLeast')}</Text>}
+          <Text variant="strong">{formatNutrient(nutrient.code, perServing[nutrient.code])}</Text>
         </Row>
       ))}
       <Button
@@ -45,6 +51,7 @@ export function NutritionSection({ recipe }: { recipe: RecipeRead }): ReactNode 
         onPress={() => setIsExpanded(!isExpanded)}
       />
       <Text variant="caption" color="secondaryText">
+        {incompleteNutrients.length > 0 && `${t('detail.atLeastNote')} `}
         {t('detail.nutritionNote')} {recipe.isBundled && t('detail.bundledNote')}
       </Text>
     </Column>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ServingMacros } from './ServingMacros';
 import type { RecipeRead } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
 import { useAvoidedAllergenNames } from '../../hooks/foods/useAvoidedAllergenNames';
 import { useRecipeLabels } from '../../hooks/recipes/useRecipeLabels';
-import { MacroTiles } from '../shared/MacroTiles';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';
@@ -71,7 +71,10 @@ export function RecipeOverview({ recipe }: Props): ReactNode {
         )}
       </Row>
       <AllergenWarning recipe={recipe} />
-      <MacroTiles amounts={recipe.perServing} />
+      <ServingMacros
+        amounts={recipe.perServing}
+        incompleteCodes={Object.keys(recipe.food.unknownKcalShares ?? {})}
+      />
     </Column>
   );
 }

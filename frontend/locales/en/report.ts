@@ -68,9 +68,10 @@ export const report = {
     noSources: 'Nothing you logged in this period provided any.',
     sourceTotal: '{{amount}} in all',
     share: '{{percent}}%',
-    unknownTitle_one: '{{count}} food had no data',
-    unknownTitle_other: '{{count}} foods had no data',
-    unknownMessage: 'No data doesn’t mean none. Your total counts only the foods with a known value.',
+    unknownTitle_one: '{{count}} food had missing data',
+    unknownTitle_other: '{{count}} foods had missing data',
+    unknownMessage:
+      'No data doesn’t mean none. Your total counts only the foods and ingredients with a known value.',
     role: 'What it does',
     plantBased: 'Why it matters without meat',
     ironFactor: {

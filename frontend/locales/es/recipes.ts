@@ -57,6 +57,11 @@ export const recipes: typeof english = {
     allergensUnknown: 'No conocemos los alérgenos de todos los ingredientes. Revisa las etiquetas.',
     showAll: 'Ver todos los nutrientes',
     showFewer: 'Ver menos',
+    incompleteMacros_one: 'Faltan datos de algún ingrediente, así que esta cifra puede ser mayor: {{names}}.',
+    incompleteMacros_other:
+      'Faltan datos de algún ingrediente, así que estas cifras pueden ser mayores: {{names}}.',
+    atLeast: 'al menos',
+    atLeastNote: '«Al menos» indica que algún ingrediente no tiene datos de ese nutriente.',
     nutritionNote: 'Calculada con los valores conocidos de los ingredientes, sin pérdidas por cocción.',
     bundledNote:
       'Esta receta la escribió un modelo de IA, solo está en inglés y no se ha probado en una cocina.',

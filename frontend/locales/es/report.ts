@@ -75,9 +75,10 @@ export const report: typeof english = {
     noSources: 'Nada de lo que registraste en este periodo lo aportó.',
     sourceTotal: '{{amount}} en total',
     share: '{{percent}} %',
-    unknownTitle_one: '{{count}} alimento sin datos',
-    unknownTitle_other: '{{count}} alimentos sin datos',
-    unknownMessage: 'Sin datos no significa cero. Tu total solo cuenta los alimentos con un valor conocido.',
+    unknownTitle_one: '{{count}} alimento con datos incompletos',
+    unknownTitle_other: '{{count}} alimentos con datos incompletos',
+    unknownMessage:
+      'Sin datos no significa cero. Tu total solo cuenta los alimentos e ingredientes con un valor conocido.',
     role: 'Para qué sirve',
     plantBased: 'Por qué importa sin carne',
     ironFactor: {

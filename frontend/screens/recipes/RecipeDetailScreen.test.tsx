@@ -54,3 +54,22 @@ it.each([
   await renderStoredRecipe({ allergens }, buildUser({ allergens: ['soy'] }));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+describe('a recipe with an ingredient that lacks values', () => {
+  beforeEach(() =>
+    renderStoredRecipe({
+      ingredients: [{ name: 'Soy mince', grams: 100, note: null, thumbnail: 'label', portions: [] }],
+      perServing: { kcal: 200, protein: 4, iron: 2, calcium: 30 },
+      food: { allergens: [], unknownKcalShares: { protein: 0.75, iron: 0.75 } },
+    }),
+  );
+
+  it('marks only the incomplete amounts', async () => {
+    expect(await screen.findAllByText('at least')).toHaveLength(1);
+    expect(screen.root).toHaveTextContent(/Ironat least2\smg/);
+  });
+
+  it('names the incomplete macronutrients', async () => {
+    expect(await screen.findByText(/may be higher: protein\.$/)).toBeOnTheScreen();
+  });
+});

@@ -69,6 +69,7 @@ async def describe_purchases(
         enrolled_recipes[str(recipe.id)] = EnrolledRecipe(
             serving_grams=recipe.serving_grams,
             per100g={code: round(amount, NUTRIENT_DECIMAL_PLACES) for code, amount in per100g.items()},
+            unknown_kcal_shares=recipe.unknown_kcal_shares,
             shopping_grams=shopping_grams,
         )
     shopping_foods = [describe_food(key, food, rules) for key, food in foods_by_key.items()]

@@ -22,6 +22,7 @@ def derive_ingredient_columns(ingredients: Sequence[Ingredient], servings: int) 
         "diet_type": recipe_composition.derive_diet_type(weighed_foods),
         "allergens": None if allergens is None else list(allergens),
         "per_serving": per_serving,
+        "unknown_kcal_shares": recipe_composition.calculate_unknown_kcal_shares(weighed_foods),
         "serving_grams": recipe_composition.calculate_grams_per_serving(weighed_foods, servings),
         "kcal": per_serving.get("kcal", 0),
         "rich_in": list_rich_nutrients(per_serving),
@@ -39,6 +40,7 @@ def derive_food_columns(recipe: Mapping[str, Any]) -> Columns:
         "allergens": recipe["allergens"],
         "thumbnail": recipe["thumbnail_url"],
         "per100g": scale_amounts(recipe["per_serving"], 100 / serving_grams) if serving_grams else {},
+        "unknown_kcal_shares": recipe["unknown_kcal_shares"],
         "portions": [{"name": "serving", "grams": serving_grams}] if serving_grams else [],
     }
 

@@ -62,6 +62,7 @@ async def build_snapshot(session: AsyncSession, user: User, request: LogEntryCre
         "name_es": food.name_es,
         "thumbnail": food.thumbnail,
         "nutrients": scale_amounts(food.per100g, request.grams / 100),
+        "unknown_kcal_shares": food.unknown_kcal_shares,
     }
 
 
