@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Request
+from fastapi import Depends, Header, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,6 +14,7 @@ from app.models.accounts import Role, User
 from app.resources import Resources
 from app.security import HASHING_THREAD_COUNT, decode_auth_session_id
 from app.services.accounts import auth_session_service
+from app.services.shared import idempotency_service
 
 # One more than the hashing threads, so that they stay busy while a request runs its queries.
 MAX_CONCURRENT_PASSWORD_REQUESTS = HASHING_THREAD_COUNT + 1
@@ -56,11 +57,22 @@ async def get_auth_session_id(
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
 
 
-async def get_current_user(auth_session_id: AuthSessionId, session: Session) -> User:
-    return await auth_session_service.get_session_user(session, auth_session_id)
+async def get_current_user(
+    auth_session_id: AuthSessionId,
+    session: Session,
+    idempotency_key: Annotated[UUID | None, Header(include_in_schema=False)] = None,
+) -> AsyncIterator[User]:
+    """Yield the caller. Of their requests with the same `Idempotency-Key`, only the first reaches a route."""
+    user = await auth_session_service.get_session_user(session, auth_session_id)
+    if idempotency_key is None:
+        yield user
+    else:
+        async with idempotency_service.reject_duplicates(session, user.id, idempotency_key):
+            yield user
 
 
-CurrentUser = Annotated[User, Depends(get_current_user)]
+CURRENT_USER = Depends(get_current_user, scope="function")
+CurrentUser = Annotated[User, CURRENT_USER]
 
 
 async def get_current_subscriber(user: CurrentUser) -> User:

@@ -51,12 +51,20 @@ async function applyConfirmedChange(
   void queryClient.invalidateQueries({ queryKey });
 }
 
+/** Only the log needs this: `applyConfirmedChange` refetches every other list. */
+async function refetchItem({ logStore }: AccountData, { listName, item }: ListChange): Promise<void> {
+  if (listName !== LOG_LIST_NAME || item === null) return;
+  const { date } = item as LogEntryRead;
+  await logStore.refreshDays(date, date);
+}
+
 /** Keeps the phone's storage and the server in step with `data`. Returns a function that stops it. */
 export function startSynchronization(data: AccountData): () => void {
   const synchronizer = new QueueSynchronizer({
     queue: data.queue,
     sendCall: sendApiCall,
     applyConfirmedChange: (change) => applyConfirmedChange(data, change),
+    refetchItem: (change) => refetchItem(data, change),
   });
   const cleanups = [
     persistQueries(data.queryClient, data.storage),

@@ -14,14 +14,15 @@ const ERRORS = {
   rateLimited: buildApiError(429, 'rate_limited'),
 };
 
-async function startApp(sendCall, applyConfirmedChange = jest.fn()) {
+async function startApp(sendCall, callbacks = {}) {
   const queue = await loadQueue();
-  const stopSending = new QueueSynchronizer({ queue, sendCall, applyConfirmedChange }).startSending();
+  const options = { queue, sendCall, applyConfirmedChange: jest.fn(), refetchItem: jest.fn(), ...callbacks };
+  const stopSending = new QueueSynchronizer(options).startSending();
   return { queue, stopSending };
 }
 
-async function sendWrites(sendCall, writes, applyConfirmedChange = undefined) {
-  const { queue } = await startApp(sendCall, applyConfirmedChange);
+async function sendWrites(sendCall, writes, callbacks = {}) {
+  const { queue } = await startApp(sendCall, callbacks);
   await Promise.all(writes.map((write) => queue.enqueueWrite(write)));
   await jest.runAllTimersAsync();
   return queue;
@@ -44,7 +45,8 @@ async function runScenario(steps, faults) {
     return body;
   }
 
-  const restartApp = () => startApp(sendCall, async (change) => confirmedIds.push(change.itemId));
+  const applyConfirmedChange = async (change) => confirmedIds.push(change.itemId);
+  const restartApp = () => startApp(sendCall, { applyConfirmedChange });
   let app = await restartApp();
   for (const [index, step] of steps.entries()) {
     if (step === 'wait') {
@@ -82,7 +84,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('under any network faults and restarts', () => {
-  // `sortedUniq` removes only consecutive repeats, which an idempotent call makes harmless.
+  // `sortedUniq` removes only consecutive repeats, which the idempotency key makes harmless.
   it('sends every write in order, and never repeats one after its successor', () =>
     assertForAllScenarios(({ storedIds, validIds }) => expect(sortedUniq(storedIds)).toEqual(validIds)));
 
@@ -98,7 +100,7 @@ describe('under any network faults and restarts', () => {
 it("replaces the provisional item with the server's", async () => {
   const applyConfirmedChange = jest.fn();
   const storedItem = { id: 'entry', name: 'Lentils' };
-  await sendWrites(async () => storedItem, [buildWrite('entry')], applyConfirmedChange);
+  await sendWrites(async () => storedItem, [buildWrite('entry')], { applyConfirmedChange });
   expect(applyConfirmedChange).toHaveBeenCalledWith(buildLogChange('entry', storedItem));
 });
 
@@ -106,6 +108,28 @@ it('confirms the deletion of an item that the server does not have', async () =>
   const deletion = { ...buildWrite('entry'), change: buildLogChange('entry', null) };
   const queue = await sendWrites(() => Promise.reject(buildApiError(404, 'not_found')), [deletion]);
   expect(listQueuedIds(queue)).toEqual([]);
+});
+
+describe('when an earlier copy of a write was applied', () => {
+  const sendCall = () => Promise.reject(buildApiError(409, 'already_applied'));
+
+  it('confirms the write', async () => {
+    expect(listQueuedIds(await sendWrites(sendCall, [buildWrite('entry')]))).toEqual([]);
+  });
+
+  it('refetches its item', async () => {
+    const refetchItem = jest.fn();
+    await sendWrites(sendCall, [buildWrite('entry')], { refetchItem });
+    expect(refetchItem).toHaveBeenCalledWith(buildWrite('entry').change);
+  });
+});
+
+it('sends the retry of a rejected write with a new idempotency key', async () => {
+  const sendCall = jest.fn().mockRejectedValueOnce(buildApiError(409, 'supplement_limit_reached'));
+  const queue = await sendWrites(sendCall, [buildWrite('entry')]);
+  await queue.setRejection(queue.store.getState().writes[0], null);
+  await jest.runAllTimersAsync();
+  expect(new Set(sendCall.mock.calls.map(([, idempotencyKey]) => idempotencyKey)).size).toBe(2);
 });
 
 it('doubles the retry delay up to 30 seconds', async () => {

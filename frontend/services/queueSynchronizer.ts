@@ -8,13 +8,15 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 type Options = {
   queue: WriteQueue;
-  sendCall: (call: ApiCall) => Promise<unknown>;
+  sendCall: (call: ApiCall, idempotencyKey: string) => Promise<unknown>;
   applyConfirmedChange: (change: ListChange) => Promise<void>;
+  /** Replaces the provisional item of `change`, whose response was lost, with the server's. */
+  refetchItem: (change: ListChange) => Promise<void>;
 };
 
 /**
  * Sends queued writes one at a time, in order. A write leaves the queue only after the server confirms it,
- * and every queued call is idempotent, so each takes effect exactly once.
+ * and all its copies have one idempotency key, so it takes effect exactly once.
  */
 export class QueueSynchronizer {
   private isActive = false;
@@ -55,19 +57,22 @@ export class QueueSynchronizer {
   }
 
   private async sendWrite(write: QueuedWrite): Promise<void> {
-    const { queue, sendCall, applyConfirmedChange } = this.options;
+    const { queue, sendCall, applyConfirmedChange, refetchItem } = this.options;
     let response: unknown;
+    let isAlreadyApplied = false;
     try {
-      response = await sendCall(write.call);
+      response = await sendCall(write.call, write.idempotencyKey);
     } catch (error) {
       if (!isRejection(error)) throw error;
-      const isAlreadyDeleted = write.change.item === null && getErrorCode(error) === 'not_found';
-      if (!isAlreadyDeleted && this.isActive) return queue.setRejection(write, getErrorCode(error));
+      const code = getErrorCode(error);
+      isAlreadyApplied = code === 'already_applied' || (code === 'not_found' && write.change.item === null);
+      if (!isAlreadyApplied && this.isActive) return queue.setRejection(write, code);
     }
     // After a sign-out the write stays queued, and the account's next session replays it.
     if (!this.isActive) return;
     const item = write.change.item && response ? (response as ListItem) : write.change.item;
     await applyConfirmedChange({ ...write.change, item });
+    if (isAlreadyApplied) await refetchItem(write.change);
     await queue.removeWrite(write);
   }
 

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import type { AccountStorage } from './accountStorage';
@@ -5,7 +6,7 @@ import type { ApiCall } from '../api/operations';
 import type { ListChange, ListItem } from '../domain/listChanges';
 
 export type NewWrite<Item extends ListItem = ListItem> = {
-  /** An idempotent call. Its response is the stored item, or empty. */
+  /** Its response is the stored item, or empty. */
   call: ApiCall;
   /** What the app shows until the server confirms the call. */
   change: ListChange<Item>;
@@ -13,7 +14,11 @@ export type NewWrite<Item extends ListItem = ListItem> = {
   label: string;
 };
 
-export type QueuedWrite = NewWrite & { sequence: number; rejectionCode: string | null };
+export type QueuedWrite = NewWrite & {
+  sequence: number;
+  idempotencyKey: string;
+  rejectionCode: string | null;
+};
 
 /** The writes that the server has not confirmed, in order. Each has its own storage key. */
 export class WriteQueue {
@@ -35,12 +40,18 @@ export class WriteQueue {
   /** Stores `write` before showing it, so that what the user has seen survives the app being killed. */
   async enqueueWrite(write: NewWrite): Promise<void> {
     this.lastSequence += 1;
-    await this.saveWrite({ ...write, sequence: this.lastSequence, rejectionCode: null });
+    await this.saveWrite({
+      ...write,
+      sequence: this.lastSequence,
+      idempotencyKey: createUuid(),
+      rejectionCode: null,
+    });
   }
 
   /** A rejected write stays stored but is skipped. A `rejectionCode` of null makes it pending again. */
   async setRejection(write: QueuedWrite, rejectionCode: string | null): Promise<void> {
-    await this.saveWrite({ ...write, rejectionCode });
+    // The server rejects every further request with the old key.
+    await this.saveWrite({ ...write, idempotencyKey: createUuid(), rejectionCode });
   }
 
   async removeWrite(write: QueuedWrite): Promise<void> {

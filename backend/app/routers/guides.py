@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from app.dependencies import Session, get_current_user
+from app.dependencies import CURRENT_USER, Session
 from app.schemas.learn import GuideRead, GuideSummary
 from app.services.learn import guide_service
 
-router = APIRouter(prefix="/guides", tags=["learn"], dependencies=[Depends(get_current_user)])
+router = APIRouter(prefix="/guides", tags=["learn"], dependencies=[CURRENT_USER])
 
 
 @router.get("")

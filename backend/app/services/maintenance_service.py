@@ -6,6 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
 from app.models.accounts import AuthSession, EmailCode
+from app.models.idempotency_keys import IdempotencyKey
 from app.models.rate_limits import RateLimitCounter
 
 
@@ -13,6 +14,7 @@ async def delete_expired_rows(session: AsyncSession) -> None:
     now = clock.get_now()
     await session.exec(delete(AuthSession).where(col(AuthSession.expires_at) < now))
     await session.exec(delete(EmailCode).where(col(EmailCode.expires_at) < now))
+    await session.exec(delete(IdempotencyKey).where(col(IdempotencyKey.expires_at) < now))
     await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.expires_at) < now))
 
 

@@ -133,7 +133,9 @@ async def add_tracking_data(scenario):
     await scenario.require_success("member", "PUT /me/supplements/$supplement", bodies.SUPPLEMENT)
     await scenario.require_success("member", "POST /me/imports", bodies.LOG_CSV)
     log_entry = build_log_entry(foodId="$custom_food")
-    await scenario.create_item("log_entry", "member", "POST /log-entries", log_entry)
+    entry = await scenario.create_item("log_entry", "member", "POST /log-entries", log_entry)
+    headers = {**scenario.get_headers("member"), "Idempotency-Key": str(uuid4())}
+    await scenario.client.patch(f"/log-entries/{entry['id']}", json={"meal": "dinner"}, headers=headers)
 
 
 def parse_cover_version(recipe):

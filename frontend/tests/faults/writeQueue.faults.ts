@@ -21,10 +21,12 @@ const WRITE_COUNT = 1_000;
 const BATCH_SIZE = 50;
 const RUN_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 5;
+const MAX_DELAY_LENGTH = 8;
 const DATE = toCalendarDate(new Date());
 /** Each one affects 3% of the requests. */
 const RANDOM_FAULTS: Fault[] = [
   'dropRequest',
+  'delayRequest',
   'dropResponse',
   'replaceResponseWith500',
   'restartAppBeforeCommit',
@@ -47,6 +49,10 @@ function getNextFault() {
   if (!isInjectingFaults) return undefined;
   requestCount += 1;
   return API_KILLS[requestCount] ?? RANDOM_FAULTS[getRandomInteger(33)];
+}
+
+function getDelayLength() {
+  return 1 + getRandomInteger(MAX_DELAY_LENGTH);
 }
 
 async function startApp() {
@@ -75,7 +81,7 @@ async function waitForPendingCount(maxCount: number) {
 beforeAll(async () => {
   jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
   api = new ApiProcess(runDatabaseCommand('create'));
-  proxy = new FaultProxy({ api, restartApp, getNextFault });
+  proxy = new FaultProxy({ api, restartApp, getNextFault, getDelayLength });
   await api.startProcess();
   configureApiClient(await proxy.startServer());
   client.setConfig({ adapter: nodeAxios.getAdapter('http'), proxy: false, timeout: 0 });
