@@ -62,7 +62,7 @@ async def revoke_token(auth_session_id: AuthSessionId, session: Session) -> None
 async def request_email_confirmation(
     user: CurrentUser, session: Session, resources: AppResources, background_tasks: BackgroundTasks
 ) -> None:
-    await email_code_service.resend_confirmation_code(session, user)
+    await email_code_service.request_confirmation_code(session, user)
     background_tasks.add_task(resources.integrations.task_queue.enqueue_task, email_codes.task.name)
 
 

@@ -1,5 +1,5 @@
 import pytest
-from sqlmodel import delete, func, select, text
+from sqlmodel import delete, select, text
 
 from app.models.accounts import AuthSession, EmailCode
 from app.models.rate_limits import RateLimitCounter
@@ -8,9 +8,9 @@ from tests.account_requests import register_user
 
 
 @pytest.mark.parametrize("model", [AuthSession, EmailCode, RateLimitCounter])
-@pytest.mark.parametrize(("day_count", "expected_row_count"), [(0, 1), (61, 0)])
+@pytest.mark.parametrize(("day_count", "is_kept"), [(0, True), (61, False)])
 async def test_only_expired_rows_are_deleted(
-    fixed_clock, client, resources, session, model, day_count, expected_row_count
+    fixed_clock, client, resources, session, model, day_count, is_kept
 ):
     await session.exec(delete(model))
     await session.commit()
@@ -19,7 +19,7 @@ async def test_only_expired_rows_are_deleted(
 
     await delete_expired_rows(resources)
 
-    assert await session.scalar(select(func.count()).select_from(model)) == expected_row_count
+    assert await session.scalar(select(select(model).exists())) == is_kept
 
 
 async def test_only_consumed_broker_messages_are_deleted(resources, session):

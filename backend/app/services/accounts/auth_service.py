@@ -1,5 +1,6 @@
 """Registration and sign-in."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 from sqlalchemy.exc import IntegrityError
@@ -8,13 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.errors import FailedAttemptError
 from app.integrations.google_identity import GoogleIdentity, InvalidGoogleTokenError
-from app.models.accounts import EmailCodePurpose, Language, User
+from app.models.accounts import Language, User
 from app.schemas.auth import Credentials, Registration
 from app.schemas.users import MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH
 from app.security import hash_password, verify_password
 from app.services.accounts import auth_session_service, email_code_service
 from app.services.shared import rate_limit_service
-from app.services.shared.rate_limit_service import RateLimit, create_address_limit
+from app.services.shared.rate_limit_service import RateLimit, RateLimitedError, create_address_limit
 from app.settings import Settings
 
 SIGN_IN_LIMIT = RateLimit("sign_in", max_attempts=10, window=timedelta(minutes=15))
@@ -57,7 +58,9 @@ async def register_user(
         language=registration.language,
     )
     await insert_user(session, user)
-    await email_code_service.request_code(session, user, EmailCodePurpose.CONFIRM_EMAIL)
+    # Anyone can use up an address's codes, so that must not stop its owner from registering.
+    with suppress(RateLimitedError):
+        await email_code_service.request_confirmation_code(session, user)
     return user
 
 

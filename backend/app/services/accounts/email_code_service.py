@@ -89,7 +89,7 @@ async def verify_code(
     return email_code
 
 
-async def resend_confirmation_code(session: AsyncSession, user: User) -> None:
+async def request_confirmation_code(session: AsyncSession, user: User) -> None:
     if user.is_email_confirmed:
         return
     await rate_limit_service.record_attempt(session, CODE_REQUEST_LIMIT, user.email)

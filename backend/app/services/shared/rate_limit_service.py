@@ -14,6 +14,11 @@ from app.models.rate_limits import RateLimitCounter
 from app.settings import Settings
 
 
+def hash_subject(subject: str) -> str:
+    """`subject` is stored as a hash, because it can be an e-mail or IP address."""
+    return hashlib.sha256(subject.encode()).hexdigest()
+
+
 @dataclass(frozen=True)
 class RateLimit:
     name: str
@@ -21,8 +26,7 @@ class RateLimit:
     window: timedelta
 
     def create_key(self, subject: str) -> str:
-        """`subject` is hashed, because it can be an e-mail or IP address."""
-        return f"{self.name}:{hashlib.sha256(subject.encode()).hexdigest()}"
+        return f"{self.name}:{hash_subject(subject)}"
 
 
 class RateLimitedError(ApiError):
@@ -73,3 +77,14 @@ async def require_remaining_attempts(session: AsyncSession, limit: RateLimit, su
 
 async def reset_attempts(session: AsyncSession, limit: RateLimit, subject: str) -> None:
     await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.key) == limit.create_key(subject)))
+
+
+async def delete_counters(
+    session: AsyncSession, subject: str, *, except_limit: RateLimit | None = None
+) -> None:
+    keys = select(RateLimitCounter.key).where(col(RateLimitCounter.key).endswith(f":{hash_subject(subject)}"))
+    if except_limit is not None:
+        keys = keys.where(RateLimitCounter.key != except_limit.create_key(subject))
+    # A request that has locked its counter can be waiting for the caller's locks, so waiting would deadlock.
+    unlocked_keys = keys.with_for_update(skip_locked=True)
+    await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.key).in_(unlocked_keys)))
