@@ -7,8 +7,9 @@ from fastapi import APIRouter, Query
 from app.dependencies import CurrentUser, Session
 from app.schemas.common import Page
 from app.schemas.foods import FoodRead
-from app.schemas.recipes import RecipeQuery, RecipeSearchQuery
+from app.schemas.recipes import LoggedRecipeChanges, RecipeQuery, RecipeSearchQuery
 from app.services.recipes import recipe_catalogue_service, recipe_service, recipe_submission_service
+from app.services.tracking import logged_recipe_service
 
 router = APIRouter(tags=["recipes"])
 
@@ -27,3 +28,8 @@ async def list_own_recipe_foods(
 ) -> Page[FoodRead]:
     page = await recipe_submission_service.list_own_recipes(session, user, query)
     return await recipe_service.convert_to_foods(session, page)
+
+
+@router.get("/me/logged-recipe-changes")
+async def get_logged_recipe_changes(user: CurrentUser, session: Session) -> LoggedRecipeChanges:
+    return await logged_recipe_service.get_recipe_changes(session, user)

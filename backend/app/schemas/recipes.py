@@ -82,6 +82,13 @@ class RecipeRead(RecipeSubmission):
     food: FoodRead = Field(description="The recipe as a food, for logging")
 
 
+class LoggedRecipeChanges(ApiModel):
+    """The edited and deleted recipes among those that a member logged in the last month."""
+
+    edited_foods: list[FoodRead] = Field(description="The version of each that a new entry would get")
+    unavailable_ids: list[UUID] = Field(description="Deleted recipes, and drafts without ingredients")
+
+
 class IngredientWrite(ApiModel):
     food_id: UUID
     grams: float = Field(ge=0.01, le=MAX_GRAMS)

@@ -122,6 +122,7 @@ ROUTE_RULES = [
     Rule(SIGNED_IN, "GET /recipe-foods?origin=community"),
     Rule(SIGNED_IN, "GET /me/recipes"),
     Rule(SIGNED_IN, "GET /me/recipe-foods"),
+    Rule(SIGNED_IN, "GET /me/logged-recipe-changes"),
     Rule(SIGNED_IN, "GET /recipes/$recipe"),
     Rule(UNDER_REVIEW, "GET /recipes/$pending_recipe"),
     Rule(OWNER, "GET /recipes/$draft_recipe"),
