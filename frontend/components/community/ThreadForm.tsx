@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { PostingFooter } from './PostingFooter';
+import { getErrorCode } from '../../api/errors';
 import type { ThreadRead } from '../../api/generated';
 import { MAX_POST_LENGTH, THREAD_CATEGORIES, useSaveThreadMutation } from '../../hooks/community/useForum';
 import type { ThreadValues } from '../../hooks/community/useThreadDraft';
@@ -51,12 +52,17 @@ export function ThreadForm({
   const { isDirty } = useFormState({ control });
   const { allowExit } = useDiscardGuard(isDirty && !onChange);
   const upload = useImageUpload((image) => setValue('imageUrl', image.url, { shouldDirty: true }));
+  const removeImage = (): void => setValue('imageUrl', null, { shouldDirty: true });
   const mutation = useSaveThreadMutation(threadId);
   const submitForm = handleSubmit((values) =>
     mutation.mutate(values, {
       onSuccess: (thread) => {
         allowExit();
         onSaved(thread);
+      },
+      onError: (error) => {
+        // A draft outlives its upload, which the server deletes after a day.
+        if (getErrorCode(error) === 'image_not_found') removeImage();
       },
     }),
   );
@@ -105,11 +111,7 @@ export function ThreadForm({
         hint={onChange && t('composer.draftHint')}
         multiline
       />
-      <ImageField
-        upload={upload}
-        imageUrl={imageUrl}
-        onRemove={() => setValue('imageUrl', null, { shouldDirty: true })}
-      />
+      <ImageField upload={upload} imageUrl={imageUrl} onRemove={removeImage} />
     </Screen>
   );
 }
