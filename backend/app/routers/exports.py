@@ -3,6 +3,7 @@ from typing import Any
 from fastapi import APIRouter, Response
 
 from app.dependencies import CurrentUser, Session
+from app.responses import create_spooled_response
 from app.services.accounts import export_service
 
 router = APIRouter(prefix="/me/export", tags=["exports"])
@@ -13,15 +14,15 @@ class CsvResponse(Response):
 
 
 @router.get("/log.csv", response_class=CsvResponse)
-async def export_log(user: CurrentUser, session: Session) -> CsvResponse:
-    return CsvResponse(await export_service.export_log(session, user))
+async def export_log(user: CurrentUser, session: Session) -> Response:
+    return await create_spooled_response(export_service.export_log(session, user), "text/csv")
 
 
 @router.get("/weights.csv", response_class=CsvResponse)
-async def export_weights(user: CurrentUser, session: Session) -> CsvResponse:
-    return CsvResponse(await export_service.export_weights(session, user))
+async def export_weights(user: CurrentUser, session: Session) -> Response:
+    return await create_spooled_response(export_service.export_weights(session, user), "text/csv")
 
 
-@router.get("/all.json")
-async def export_account(user: CurrentUser, session: Session) -> dict[str, Any]:
-    return await export_service.export_account(session, user)
+@router.get("/all.json", response_model=dict[str, Any])
+async def export_account(user: CurrentUser, session: Session) -> Response:
+    return await create_spooled_response(export_service.export_account(session, user), "application/json")

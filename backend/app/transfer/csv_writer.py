@@ -1,23 +1,30 @@
 """Writes the log and the weights as CSV that spreadsheets and our own importer read."""
 
+import codecs
 import csv
 import io
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 from app.models.log_entries import LogEntry
 from app.models.targets import WeightEntry
 from app.nutrition.catalogue import NUTRIENTS
 from app.transfer.spreadsheet_text import escape_text
 
+NUTRIENT_HEADERS = [f"{nutrient.name} ({nutrient.unit})" for nutrient in NUTRIENTS]
+LOG_HEADERS = ["Date", "Meal", "Name", "Amount", "Category", *NUTRIENT_HEADERS, "Entry ID"]
+WEIGHT_HEADERS = ["Date", "Weight (kg)", "Entry ID"]
 
-def encode_csv(headers: list[str], rows: Iterable[list[object]]) -> bytes:
+
+def encode_rows(rows: Iterable[Sequence[object]]) -> bytes:
     """Text is always quoted, so it stays one cell whichever delimiter a spreadsheet assumes."""
     output = io.StringIO()
-    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
-    writer.writerow(headers)
-    writer.writerows(rows)
+    csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(rows)
+    return output.getvalue().encode()
+
+
+def encode_headers(headers: list[str]) -> bytes:
     # Excel reads a file as UTF-8 only if it starts with a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+    return codecs.BOM_UTF8 + encode_rows([headers])
 
 
 def format_log_row(entry: LogEntry) -> list[object]:
@@ -32,13 +39,5 @@ def format_log_row(entry: LogEntry) -> list[object]:
     ]
 
 
-def encode_log_csv(entries: Iterable[LogEntry]) -> bytes:
-    nutrient_headers = [f"{nutrient.name} ({nutrient.unit})" for nutrient in NUTRIENTS]
-    headers = ["Date", "Meal", "Name", "Amount", "Category", *nutrient_headers, "Entry ID"]
-    return encode_csv(headers, map(format_log_row, entries))
-
-
-def encode_weights_csv(entries: Iterable[WeightEntry]) -> bytes:
-    return encode_csv(
-        ["Date", "Weight (kg)", "Entry ID"], ([entry.date, entry.kg, str(entry.id)] for entry in entries)
-    )
+def format_weight_row(entry: WeightEntry) -> list[object]:
+    return [entry.date, entry.kg, str(entry.id)]

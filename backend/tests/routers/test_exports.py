@@ -5,10 +5,17 @@ import pytest
 from sqlmodel import SQLModel
 
 from app.models.accounts import User
+from app.services.accounts import export_service
 from app.services.accounts.export_service import OWNER_COLUMNS
 from tests.factories import PASSWORD_HASH, build_log_entry
 
 DATES = ["2026-12-01", "2026-12-02", "2026-12-03"]
+
+
+@pytest.fixture(autouse=True)
+def reduce_batch_size(monkeypatch):
+    """Make the log of `member_with_log` span two batches."""
+    monkeypatch.setattr(export_service, "BATCH_SIZE", 2)
 
 
 @pytest.fixture
@@ -85,6 +92,13 @@ async def test_account_export_has_the_log(client, member_with_log):
     export = (await get_export(client, member_with_log, "all.json")).json()
 
     assert sorted(entry["date"] for entry in export["logEntries"]) == DATES
+
+
+@pytest.mark.parametrize("create_chunks", [export_service.export_log, export_service.export_account])
+async def test_chunk_holds_at_most_one_batch_of_entries(session, member_with_log, create_chunks):
+    entry_counts = [chunk.count(b'"lunch"') async for chunk in create_chunks(session, member_with_log.user)]
+
+    assert max(entry_counts) == export_service.BATCH_SIZE
 
 
 async def test_account_export_has_nothing_of_another_member(client, member_with_log, other_member):

@@ -1,18 +1,20 @@
-"""A member's copy of their own data."""
+"""A member's copy of their own data. Each export yields chunks, and holds one batch of rows in memory."""
 
-import asyncio
-from typing import Any
+from collections.abc import AsyncIterator
 
+from pydantic_core import to_json
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app import clock
 from app.models.accounts import User
 from app.models.log_entries import LogEntry
+from app.models.targets import WeightEntry
 from app.schemas.common import convert_to_camel_case
 from app.schemas.users import UserRead
-from app.services.tracking import weight_service
-from app.transfer.csv_writer import encode_log_csv, encode_weights_csv
+from app.transfer import csv_writer
+
+BATCH_SIZE = 100
 
 # The tables that hold a member's data, and the column that names the member.
 OWNER_COLUMNS = {
@@ -41,33 +43,54 @@ OWNER_COLUMNS = {
 }
 
 
-async def export_log(session: AsyncSession, user: User) -> bytes:
+async def export_log(session: AsyncSession, user: User) -> AsyncIterator[bytes]:
     statement = (
         select(LogEntry)
         .where(LogEntry.user_id == user.id, col(LogEntry.deleted_at).is_(None))
         .order_by(col(LogEntry.date), col(LogEntry.created_at))
+        .execution_options(yield_per=BATCH_SIZE)
     )
-    return await asyncio.to_thread(encode_log_csv, (await session.exec(statement)).all())
+    yield csv_writer.encode_headers(csv_writer.LOG_HEADERS)
+    async for entries in (await session.stream_scalars(statement)).partitions():
+        yield csv_writer.encode_rows(map(csv_writer.format_log_row, entries))
 
 
-async def export_weights(session: AsyncSession, user: User) -> bytes:
-    return encode_weights_csv(reversed(await weight_service.list_weight_entries(session, user)))
+async def export_weights(session: AsyncSession, user: User) -> AsyncIterator[bytes]:
+    statement = (
+        select(WeightEntry)
+        .where(WeightEntry.user_id == user.id)
+        .order_by(col(WeightEntry.date), col(WeightEntry.created_at))
+        .execution_options(yield_per=BATCH_SIZE)
+    )
+    yield csv_writer.encode_headers(csv_writer.WEIGHT_HEADERS)
+    async for entries in (await session.stream_scalars(statement)).partitions():
+        yield csv_writer.encode_rows(map(csv_writer.format_weight_row, entries))
 
 
-async def list_owned_rows(session: AsyncSession, user: User, table_name: str) -> list[dict[str, Any]]:
+async def encode_owned_rows(session: AsyncSession, user: User, table_name: str) -> AsyncIterator[bytes]:
+    """Yield the chunks of a JSON array."""
     table = SQLModel.metadata.tables[table_name]
     columns = [column.label(convert_to_camel_case(column.name)) for column in table.columns]
     statement = (
-        table.select().with_only_columns(*columns).where(table.c[OWNER_COLUMNS[table_name]] == user.id)
+        table.select()
+        .with_only_columns(*columns)
+        .where(table.c[OWNER_COLUMNS[table_name]] == user.id)
+        .execution_options(yield_per=BATCH_SIZE)
     )
-    connection = await session.connection()
-    return [dict(row) for row in (await connection.execute(statement)).mappings()]
+    yield b"["
+    separator = b""
+    async for rows in (await session.stream(statement)).mappings().partitions():
+        yield separator + b",".join(to_json(dict(row)) for row in rows)
+        separator = b","
+    yield b"]"
 
 
-async def export_account(session: AsyncSession, user: User) -> dict[str, Any]:
-    """Return the account without its credentials, and every row that is the user's."""
+async def export_account(session: AsyncSession, user: User) -> AsyncIterator[bytes]:
+    """Yield the chunks of a JSON object: the account without its credentials, and all of the user's rows."""
     account = {**UserRead.model_validate(user).model_dump(by_alias=True), "cityId": user.city_id}
-    tables = {
-        convert_to_camel_case(name): await list_owned_rows(session, user, name) for name in OWNER_COLUMNS
-    }
-    return {"exportedAt": clock.get_now(), "account": account, **tables}
+    yield to_json({"exportedAt": clock.get_now(), "account": account}).removesuffix(b"}")
+    for table_name in OWNER_COLUMNS:
+        yield b"," + to_json(convert_to_camel_case(table_name)) + b":"
+        async for chunk in encode_owned_rows(session, user, table_name):
+            yield chunk
+    yield b"}"
