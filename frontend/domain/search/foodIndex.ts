@@ -1,4 +1,4 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import { stemToken, tokenizeText } from './tokens';
 import type { FoodRead } from '../../api/generated';
@@ -11,7 +11,7 @@ export type IndexedFood = {
   /** For each name of the food, the share of that name that each of its stems covers. */
   stemSharesByName: Map<string, number>[];
 };
-export type FoodMatch = { indexedFood: IndexedFood; stems: string[] };
+export type WordMatch = { stem: string; indexedFoods: IndexedFood[] };
 
 function listNames({ name, nameEs, aliases }: FoodRead): string[] {
   return nameEs ? [name, nameEs, ...aliases] : [name, ...aliases];
@@ -30,36 +30,51 @@ function calculateStemShares(name: string): Map<string, number> {
 
 /** Finds the foods that have a word. `searchLocalFoods` ranks them. The first search completes the index. */
 export class FoodIndex {
-  private readonly indexedFoods: IndexedFood[] = [];
-  private readonly miniSearch = new MiniSearch({ fields: ['words', 'stems'] });
+  private readonly foodsByStem = new Map<string, IndexedFood[]>();
+  private readonly matchesByWord = new SearchableMap<WordMatch>();
+  private indexedFoodCount = 0;
 
   constructor(private readonly foods: FoodRead[]) {}
 
   get isComplete(): boolean {
-    return this.indexedFoods.length === this.foods.length;
+    return this.indexedFoodCount === this.foods.length;
   }
 
   indexNextFoods(maxFoodCount = Infinity): void {
-    const startIndex = this.indexedFoods.length;
-    for (const food of this.foods.slice(startIndex, startIndex + maxFoodCount)) {
-      const id = this.indexedFoods.length;
-      const words = tokenizeText([...listNames(food), food.description].join(' '));
-      this.miniSearch.add({ id, words: words.join(' '), stems: words.map(stemToken).join(' ') });
-      this.indexedFoods.push({ food, stemSharesByName: listNames(food).map(calculateStemShares) });
+    const nextFoods = this.foods.slice(this.indexedFoodCount, this.indexedFoodCount + maxFoodCount);
+    nextFoods.forEach((food) => this.indexFood(food));
+    this.indexedFoodCount += nextFoods.length;
+  }
+
+  matchStem(stem: string): WordMatch[] {
+    this.indexNextFoods();
+    const indexedFoods = this.foodsByStem.get(stem);
+    return indexedFoods ? [{ stem, indexedFoods }] : [];
+  }
+
+  matchPrefix(prefix: string): WordMatch[] {
+    this.indexNextFoods();
+    return [...this.matchesByWord.atPrefix(prefix).values()];
+  }
+
+  matchSimilarWords(word: string, maxEditCount: number): WordMatch[] {
+    this.indexNextFoods();
+    return [...this.matchesByWord.fuzzyGet(word, maxEditCount).values()].map(([match]) => match);
+  }
+
+  private indexFood(food: FoodRead): void {
+    const indexedFood = { food, stemSharesByName: listNames(food).map(calculateStemShares) };
+    const words = tokenizeText([...listNames(food), food.description].join(' '));
+    const stems = new Set<string>();
+    for (const word of new Set(words)) {
+      const match = this.matchesByWord.fetch(word, () => ({ stem: stemToken(word), indexedFoods: [] }));
+      match.indexedFoods.push(indexedFood);
+      stems.add(match.stem);
     }
-  }
-
-  matchStem(stem: string): FoodMatch[] {
-    this.indexNextFoods();
-    return this.miniSearch
-      .search(stem, { fields: ['stems'] })
-      .map(({ id }) => ({ indexedFood: this.indexedFoods[id], stems: [stem] }));
-  }
-
-  matchWord(word: string, options: Pick<SearchOptions, 'prefix' | 'fuzzy'>): FoodMatch[] {
-    this.indexNextFoods();
-    return this.miniSearch
-      .search(word, { fields: ['words'], ...options })
-      .map(({ id, terms }) => ({ indexedFood: this.indexedFoods[id], stems: terms.map(stemToken) }));
+    for (const stem of stems) {
+      const indexedFoods = this.foodsByStem.get(stem) ?? [];
+      indexedFoods.push(indexedFood);
+      this.foodsByStem.set(stem, indexedFoods);
+    }
   }
 }

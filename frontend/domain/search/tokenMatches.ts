@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import type { FoodIndex, FoodMatch, IndexedFood } from './foodIndex';
+import type { FoodIndex, IndexedFood, WordMatch } from './foodIndex';
 import { listSynonymStems, stemToken } from './tokens';
 
 const SYNONYM_PENALTY = 0.05;
@@ -21,19 +21,21 @@ function listTranspositions(token: string): string[] {
 }
 
 function listSimilarStems(indexes: FoodIndex[], token: string, maxEditCount: number): string[] {
-  const matches = indexes.flatMap((index) => index.matchWord(token, { fuzzy: maxEditCount }));
-  return uniq(matches.flatMap((match) => match.stems));
+  const matches = indexes.flatMap((index) => index.matchSimilarWords(token, maxEditCount));
+  return uniq(matches.map((match) => match.stem));
 }
 
 /** Matches by stem, synonym and prefix. Only a token without such a match is treated as a typo. */
 export function matchToken(indexes: FoodIndex[], token: string): TokenMatches {
   const matches: TokenMatches = new Map();
 
-  function addMatches(penalty: number, findMatches: (index: FoodIndex) => FoodMatch[]): void {
-    for (const { indexedFood, stems } of indexes.flatMap(findMatches)) {
-      const penalties = matches.get(indexedFood) ?? new Map<string, number>();
-      stems.forEach((stem) => penalties.set(stem, Math.min(penalty, penalties.get(stem) ?? Infinity)));
-      matches.set(indexedFood, penalties);
+  function addMatches(penalty: number, findMatches: (index: FoodIndex) => WordMatch[]): void {
+    for (const { stem, indexedFoods } of indexes.flatMap(findMatches)) {
+      for (const indexedFood of indexedFoods) {
+        const penalties = matches.get(indexedFood) ?? new Map<string, number>();
+        penalties.set(stem, Math.min(penalty, penalties.get(stem) ?? Infinity));
+        matches.set(indexedFood, penalties);
+      }
     }
   }
 
@@ -43,7 +45,7 @@ export function matchToken(indexes: FoodIndex[], token: string): TokenMatches {
 
   addStemMatches(0, [stemToken(token)]);
   addStemMatches(SYNONYM_PENALTY, listSynonymStems(stemToken(token)));
-  addMatches(PREFIX_PENALTY, (index) => index.matchWord(token, { prefix: true }));
+  addMatches(PREFIX_PENALTY, (index) => index.matchPrefix(token));
   if (matches.size > 0 || token.length < MIN_LENGTH_FOR_ONE_EDIT) return matches;
 
   // Short words that differ in their first letter are usually unrelated, as in milk and silk.
