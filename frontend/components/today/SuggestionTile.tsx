@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { LogEntryRead } from '../../api/generated';
 import { radii, spacing } from '../../constants/theme';
@@ -6,7 +7,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useUndoableActions } from '../../hooks/log/useUndoableActions';
 import { useSingleFlight } from '../../hooks/shared/useSingleFlight';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -16,6 +17,7 @@ type Props = {
   accessibilityLabel?: string;
   leading: ReactNode;
   logEntries: () => Promise<LogEntryRead[]>;
+  style?: StyleProp<ViewStyle>;
 };
 
 /** Something that one tap logs, with Undo. */
@@ -25,6 +27,7 @@ export function SuggestionTile({
   accessibilityLabel,
   leading,
   logEntries,
+  style,
 }: Props): ReactNode {
   const styles = useStyles();
   const { announceAddedEntries } = useUndoableActions();
@@ -33,25 +36,27 @@ export function SuggestionTile({
     <Touchable
       aria-label={accessibilityLabel}
       onPress={() => runWrite(() => logEntries().then(announceAddedEntries))}
+      style={[styles.tile, style]}
     >
-      <Row gap="sm" style={styles.tile}>
-        {leading}
-        <Column style={styles.text}>
-          <Text variant="label" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="small" color="onTrack" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        </Column>
-        <Icon name="add" size={18} color="link" />
-      </Row>
+      {leading}
+      <Column style={styles.text}>
+        <Text variant="label" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="small" color="onTrack" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </Column>
+      <Icon name="add" size={18} color="link" />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     padding: 6,
     paddingRight: spacing.sm,
     borderRadius: radii.button,

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SuggestionTile } from './SuggestionTile';
 import type { FoodRead } from '../../api/generated';
@@ -26,15 +26,14 @@ export const UsualFoodTile = memo(function UsualFoodTile({
   const name = getName(food);
   const amountText = formatAmount({ grams, portion });
   return (
-    <View style={styles.tile}>
-      <SuggestionTile
-        title={name}
-        subtitle={amountText}
-        accessibilityLabel={`${t('row.add', { name })}, ${amountText}`}
-        leading={<FoodThumbnail thumbnail={food.thumbnail} size={36} />}
-        logEntries={async () => [await logFood({ food, date, meal, grams, portion })]}
-      />
-    </View>
+    <SuggestionTile
+      title={name}
+      subtitle={amountText}
+      accessibilityLabel={`${t('row.add', { name })}, ${amountText}`}
+      leading={<FoodThumbnail thumbnail={food.thumbnail} size={36} />}
+      logEntries={async () => [await logFood({ food, date, meal, grams, portion })]}
+      style={styles.tile}
+    />
   );
 });
 

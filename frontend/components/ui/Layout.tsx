@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -11,7 +12,7 @@ type Props = ViewProps & {
 };
 
 export function Column({ gap, isFlexible, style, ...props }: Props): ReactNode {
-  return <View style={[gap && { gap: spacing[gap] }, isFlexible && styles.flexible, style]} {...props} />;
+  return <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
 }
 
 type RowProps = Props & { isWrapping?: boolean; justify?: 'center' | 'space-between' | 'flex-end' };
@@ -20,7 +21,7 @@ export function Row({ gap = 'gap', isWrapping, justify, style, ...props }: RowPr
   return (
     <Column
       gap={gap}
-      style={[styles.row, isWrapping && styles.wrapping, { justifyContent: justify }, style]}
+      style={[styles.row, isWrapping && styles.wrapping, justify && { justifyContent: justify }, style]}
       {...props}
     />
   );
@@ -30,6 +31,8 @@ export function Divider(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.track }]} />;
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -29,7 +29,7 @@ export function ListRow({
   isDestructive,
 }: Props): ReactNode {
   const content = (
-    <Row style={styles.content}>
+    <>
       {leading}
       <Column isFlexible>
         <Text variant="strong" color={isDestructive ? 'dangerText' : 'text'} numberOfLines={2}>
@@ -42,18 +42,29 @@ export function ListRow({
         )}
       </Column>
       {trailing ?? (onPress && !action && <Icon name="chevron-forward" size={18} color="neutral" />)}
-    </Row>
+    </>
   );
   return (
     <Row gap="sm">
-      <Column isFlexible>
-        {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
-      </Column>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
       {action}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: 54, paddingVertical: spacing.xs + 2 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    minHeight: 54,
+    paddingVertical: spacing.xs + 2,
+  },
 });

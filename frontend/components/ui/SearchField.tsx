@@ -20,7 +20,14 @@ type Props = {
   trailing?: ReactNode;
 };
 
-export function SearchField({ isRaised, trailing, ...inputProps }: Props): ReactNode {
+export function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  autoFocus,
+  isRaised,
+  trailing,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -28,21 +35,24 @@ export function SearchField({ isRaised, trailing, ...inputProps }: Props): React
       <Icon name="search-outline" />
       <Input
         role="searchbox"
-        aria-label={inputProps.placeholder}
+        aria-label={placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
         style={styles.input}
-        {...inputProps}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        autoFocus={autoFocus}
       />
-      {inputProps.value !== '' && (
+      {value !== '' && (
         <IconButton
           icon="close-circle"
           label={t('clear')}
           variant="muted"
           size={30}
-          onPress={() => inputProps.onChangeText('')}
+          onPress={() => onChangeText('')}
         />
       )}
       {trailing}

@@ -1,8 +1,9 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { type ColorName, textVariants } from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { createThemedStyles } from '../../context/ThemeContext';
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -13,13 +14,14 @@ type Props = TextProps & {
 };
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: align },
+        styles[variant],
+        colorStyles[color],
+        align && styles[align],
         props.adjustsFontSizeToFit && styles.shrinkable,
         style,
       ]}
@@ -28,7 +30,12 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   );
 }
 
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
+
 const styles = StyleSheet.create({
+  ...textVariants,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   // iOS does not scale `lineHeight`, so a frame that is rounded down would shrink the text to 4 points.
   shrinkable: { lineHeight: undefined },
 });
