@@ -15,6 +15,7 @@ import { reportScreens } from './reportScreens';
 import { supplementScreens } from './supplementScreens';
 import { trackingScreens } from './trackingScreens';
 import { OverlayProvider } from '../components/shared/OverlayProvider';
+import { ScreenLogProvider } from '../context/ScreenLogContext';
 import { useOptionalUser } from '../context/SessionContext';
 
 function useIsSignedOut(): boolean {
@@ -37,6 +38,7 @@ export const rootStack = createNativeStackNavigator({
     Onboarding: { if: useNeedsOnboarding, screens: onboardingScreens },
     SignedIn: {
       if: useIsOnboarded,
+      screenLayout: ({ children }) => <ScreenLogProvider>{children}</ScreenLogProvider>,
       screens: {
         Tabs: mainTabs,
         ...profileScreens,

@@ -9,6 +9,7 @@ import { buildServices, buildUser } from './factories';
 import { createQueryClient } from '../api/queryClient';
 import { OverlayProvider } from '../components/shared/OverlayProvider';
 import { AccountProvider } from '../context/AccountContext';
+import { ScreenLogProvider } from '../context/ScreenLogContext';
 import { ServicesContext } from '../context/ServicesContext';
 import { SessionProvider } from '../context/SessionContext';
 import { ThemeProvider } from '../context/ThemeContext';
@@ -28,7 +29,9 @@ export async function renderInApp(element, { services = {}, user = buildUser() }
               <AccountProvider user={user}>
                 <NavigationContainer>
                   <OverlayProvider>
-                    <Stack.Navigator>
+                    <Stack.Navigator
+                      screenLayout={({ children }) => <ScreenLogProvider>{children}</ScreenLogProvider>}
+                    >
                       <Stack.Screen name="Test">{() => <View testID="screen">{element}</View>}</Stack.Screen>
                     </Stack.Navigator>
                   </OverlayProvider>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountData } from '../../context/AccountContext';
+import { useScreenLog } from '../../context/ScreenLogContext';
 import { useErrorMessage } from '../../hooks/shared/useErrorMessage';
-import { useQueuedWrites } from '../../hooks/shared/useWriteQueue';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -15,7 +15,7 @@ export function RejectedWritesCard(): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const { queue } = useAccountData();
   const getErrorMessage = useErrorMessage();
-  const writes = useQueuedWrites().filter((write) => write.rejectionCode !== null);
+  const writes = useScreenLog().writes.filter((write) => write.rejectionCode !== null);
   if (writes.length === 0) return null;
 
   return (

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryDatePicker } from './EntryDatePicker';
 import { WeekStrip } from './WeekStrip';
 import { type CalendarDate, listWeekDates } from '../../domain/dates';
-import type { LogDays } from '../../domain/logDays';
 import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { useRelativeDayName } from '../../hooks/shared/useRelativeDayName';
@@ -12,9 +12,18 @@ import { TabHeader } from '../shared/TabHeader';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-type Props = { date: CalendarDate; days: LogDays; onSelectDate: (date: CalendarDate) => void };
+type Props = {
+  date: CalendarDate;
+  hasEntriesByDate: Record<CalendarDate, boolean>;
+  onSelectDate: (date: CalendarDate) => void;
+};
 
-export function TodayHeader({ date, days, onSelectDate }: Props): ReactNode {
+/** Few saves change `hasEntriesByDate`, so the props are compared by value. */
+export const TodayHeader = memo(function TodayHeader({
+  date,
+  hasEntriesByDate,
+  onSelectDate,
+}: Props): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -52,7 +61,7 @@ export function TodayHeader({ date, days, onSelectDate }: Props): ReactNode {
         </>
       }
     >
-      <WeekStrip selectedDate={date} days={days} onSelect={onSelectDate} />
+      <WeekStrip selectedDate={date} hasEntriesByDate={hasEntriesByDate} onSelect={onSelectDate} />
     </TabHeader>
   );
-}
+}, isEqual);

@@ -6,7 +6,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { radii } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { addCalendarDays, type CalendarDate, listWeekDates } from '../../domain/dates';
-import type { LogDays } from '../../domain/logDays';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { playSelectionHaptic } from '../../services/feedback';
 import { Text } from '../ui/Text';
@@ -54,13 +53,13 @@ function DayButton({ date, isSelected, isDisabled, hasEntries, onSelect }: DayBu
 
 type Props = {
   selectedDate: CalendarDate;
-  /** The week's log. A date that it lacks cannot be selected. */
-  days: LogDays;
+  /** A date that this lacks cannot be selected. */
+  hasEntriesByDate: Record<CalendarDate, boolean>;
   onSelect: (date: CalendarDate) => void;
 };
 
 /** The days of one week, with a dot under each that has entries. A swipe changes the week. */
-export function WeekStrip({ selectedDate, days, onSelect }: Props): ReactNode {
+export function WeekStrip({ selectedDate, hasEntriesByDate, onSelect }: Props): ReactNode {
   const styles = useStyles();
 
   function selectDate(date: CalendarDate): void {
@@ -82,8 +81,8 @@ export function WeekStrip({ selectedDate, days, onSelect }: Props): ReactNode {
             key={date}
             date={date}
             isSelected={date === selectedDate}
-            isDisabled={!(date in days)}
-            hasEntries={days[date]?.length > 0}
+            isDisabled={!(date in hasEntriesByDate)}
+            hasEntries={hasEntriesByDate[date]}
             onSelect={selectDate}
           />
         ))}

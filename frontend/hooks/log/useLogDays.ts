@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import type { LogEntryRead } from '../../api/generated';
 import { useAccountData } from '../../context/AccountContext';
+import { useScreenLog } from '../../context/ScreenLogContext';
 import { type CalendarDate, listDates } from '../../domain/dates';
 import { applyChangesToDay, LOG_LIST_NAME, type LogDays } from '../../domain/logDays';
+import { getPendingChanges } from '../../storage/writeQueue';
 import { useToday } from '../shared/useClock';
-import { usePendingChanges } from '../shared/useWriteQueue';
 
 export type LogRange = {
   /** Has every date of the range. Queued writes are applied. */
@@ -30,8 +30,7 @@ export function useLogDays(
 ): LogRange {
   const { logStore } = useAccountData();
   const today = useToday();
-  const confirmedDays = useStore(logStore.store, (state) => state.days);
-  const changes = usePendingChanges<LogEntryRead>(LOG_LIST_NAME);
+  const { confirmedDays, writes } = useScreenLog();
 
   // The query only schedules the refresh. The entries go to `logStore`.
   const { isFetching, isPaused, error, refetch } = useQuery({
@@ -42,6 +41,7 @@ export function useLogDays(
 
   // React Compiler alone would list the dates again on every change to the log.
   const dates = useMemo(() => listDates(startDate, endDate), [startDate, endDate]);
+  const changes = getPendingChanges<LogEntryRead>(writes, LOG_LIST_NAME);
   const days = Object.fromEntries(
     dates.map((date) => [date, applyChangesToDay(date, confirmedDays[date] ?? [], changes)]),
   );

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 
 import { PlannedMealsCard } from '../../components/plans/PlannedMealsCard';
@@ -25,13 +26,14 @@ export function TodayScreen(): ReactNode {
   const week = useLogWeek(date);
   const targetHistory = useTargetHistory();
   const entries = week.days[date];
+  const hasEntriesByDate = mapValues(week.days, (dayEntries) => dayEntries.length > 0);
   // A day that cannot be fetched still shows its queued entries, and accepts more.
   const isPartial = week.missingDates.includes(date);
   const isLoading = isPartial && entries.length === 0 && !week.isPaused && !week.error;
 
   return (
     <TabScrollView
-      header={<TodayHeader date={date} days={week.days} onSelectDate={selectDate} />}
+      header={<TodayHeader date={date} hasEntriesByDate={hasEntriesByDate} onSelectDate={selectDate} />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       {isLoading ? (
