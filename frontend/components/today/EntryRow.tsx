@@ -1,11 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { SwipeToDelete } from './SwipeToDelete';
 import type { LogEntryRead } from '../../api/generated';
-import { radii, spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
 import { isWeighedEntry } from '../../domain/foods';
 import { useAmountFormatter } from '../../hooks/log/useAmountFormatter';
 import { useUndoableActions } from '../../hooks/log/useUndoableActions';
@@ -17,7 +15,6 @@ import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-const DELETE_SWIPE_DISTANCE = 120;
 const QUICK_ADD_THUMBNAIL = 'lightning';
 
 type Props = { entry: LogEntryRead; isUnsynced: boolean; onPress: (entry: LogEntryRead) => void };
@@ -25,24 +22,13 @@ type Props = { entry: LogEntryRead; isUnsynced: boolean; onPress: (entry: LogEnt
 /** An entry of a meal. A swipe to the left deletes it. */
 export const EntryRow = memo(function EntryRow({ entry, isUnsynced, onPress }: Props): ReactNode {
   const { t } = useTranslation('today');
-  const styles = useStyles();
   const { getName, formatNumber } = useFormatter();
   const { formatAmountWithGrams } = useAmountFormatter();
   const { deleteEntryWithUndo } = useUndoableActions();
   const runWrite = useSingleFlight();
 
   return (
-    <Swipeable
-      rightThreshold={DELETE_SWIPE_DISTANCE}
-      onSwipeableOpen={() => runWrite(() => deleteEntryWithUndo(entry))}
-      containerStyle={styles.container}
-      childrenContainerStyle={styles.row}
-      renderRightActions={() => (
-        <View style={styles.deleteAction}>
-          <Icon name="trash-outline" color="onPrimary" />
-        </View>
-      )}
-    >
+    <SwipeToDelete onDelete={() => runWrite(() => deleteEntryWithUndo(entry))}>
       <ListRow
         title={getName(entry)}
         subtitle={isWeighedEntry(entry) ? formatAmountWithGrams(entry) : undefined}
@@ -61,18 +47,6 @@ export const EntryRow = memo(function EntryRow({ entry, isUnsynced, onPress }: P
           </Row>
         }
       />
-    </Swipeable>
+    </SwipeToDelete>
   );
 });
-
-const useStyles = createThemedStyles((colors) => ({
-  container: { marginHorizontal: -spacing.sm, borderRadius: radii.button },
-  row: { paddingHorizontal: spacing.sm, backgroundColor: colors.card },
-  deleteAction: {
-    flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingRight: spacing.lg,
-    backgroundColor: colors.dangerFill,
-  },
-}));
