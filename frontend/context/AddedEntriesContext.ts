@@ -1,6 +1,13 @@
 import { createContext } from 'react';
 
-import type { LogEntryRead } from '../api/generated';
+import type { FoodRead, LogEntryRead } from '../api/generated';
+import type { FoodAmount } from '../domain/portions';
 
-/** The entries logged since Add food opened. A row cannot hold its own, because FlashList recycles rows. */
-export const AddedEntriesContext = createContext<LogEntryRead[]>([]);
+export type AddedEntries = {
+  entries: LogEntryRead[];
+  addFood: (food: FoodRead, amount: FoodAmount) => Promise<void>;
+  removeEntry: (entry: LogEntryRead) => Promise<void>;
+};
+
+/** The entries logged with "+" since Add food opened. FlashList recycles rows, so a row cannot hold its own. */
+export const AddedEntriesContext = createContext<AddedEntries | null>(null);

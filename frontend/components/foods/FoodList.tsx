@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -8,9 +15,9 @@ import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { isCustomFood } from '../../domain/foods';
 import type { FoodAmount } from '../../domain/portions';
+import { useDeferredRows } from '../../hooks/foods/useDeferredRows';
 import type { FoodQueryResult } from '../../hooks/foods/useFoodSearch';
 import type { FoodShortlists } from '../../hooks/foods/useFoodShortlists';
-import type { EntrySlot } from '../../hooks/log/useLogActions';
 import { EmptyState } from '../shared/EmptyState';
 import { FoodRow } from '../shared/FoodRow';
 import { ListSkeleton } from '../ui/Skeleton';
@@ -19,53 +26,53 @@ import { Text } from '../ui/Text';
 /** Every keystroke renders all drawn rows again, so few are drawn beyond the viewport. */
 const DRAW_DISTANCE = 120;
 
-type Props = EntrySlot &
-  Pick<FoodShortlists, 'shortlists'> & {
-    query: string;
-    search: FoodQueryResult;
-    getAmount: (food: FoodRead) => FoodAmount | undefined;
-    /** Stands above the shortlists, and below search results. */
-    actions: ReactElement;
-    onSelect: (food: FoodRead) => void;
-  };
+/** A heading, or a food's row. */
+type Item = string | ComponentProps<typeof FoodRow>;
+
+function renderItem({ item }: { item: Item }): ReactElement {
+  if (typeof item !== 'string') return <FoodRow {...item} />;
+  return (
+    <Text variant="label" color="secondaryText" role="heading" style={styles.heading}>
+      {item}
+    </Text>
+  );
+}
+
+type Props = Pick<FoodShortlists, 'shortlists'> & {
+  query: string;
+  search: FoodQueryResult;
+  getAmount: (food: FoodRead) => FoodAmount | undefined;
+  /** Stands above the shortlists, and below search results. */
+  actions: ReactElement;
+  onSelect: (food: FoodRead) => void;
+};
 
 /** The results for `query`, or the shortlists while it is empty. */
-export function FoodList({
-  date,
-  meal,
-  shortlists,
-  query,
-  search,
-  getAmount,
-  actions,
-  onSelect,
-}: Props): ReactNode {
+export function FoodList({ shortlists, query, search, getAmount, actions, onSelect }: Props): ReactNode {
   const { t } = useTranslation('foods');
   const { colors } = useTheme();
   const hasQuery = query !== '';
-  const { partialMatches } = search;
-  const results = partialMatches.length > 0 ? [t('search.partialMatches'), ...partialMatches] : search.foods;
-  const items = hasQuery ? results : shortlists.flatMap(({ name, foods }) => [t(`search.${name}`), ...foods]);
-  const listRef = useRef<FlashListRef<string | FoodRead>>(null);
+  const { foods, partialMatches } = search;
+
+  function buildItem(food: string | FoodRead): Item {
+    if (typeof food === 'string') return food;
+    // A brand or a description tells foods of one name apart.
+    const hasDuplicateName = (foods.find(({ name }) => name === food.name) ?? food) !== food;
+    const detail = hasDuplicateName || isCustomFood(food) ? food.description : undefined;
+    return { food, amount: getAmount(food), detail, onPress: onSelect };
+  }
+
+  const results = partialMatches.length > 0 ? [t('search.partialMatches'), ...partialMatches] : foods;
+  const headingsAndFoods = hasQuery
+    ? results
+    : shortlists.flatMap((shortlist) => [t(`search.${shortlist.name}`), ...shortlist.foods]);
+  const items = useDeferredRows(headingsAndFoods.map(buildItem));
+  const deferredActions = useDeferredValue(actions);
+  const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [query]);
-
-  function renderItem(item: string | FoodRead): ReactElement {
-    if (typeof item === 'string') {
-      return (
-        <Text variant="label" color="secondaryText" role="heading" style={styles.heading}>
-          {item}
-        </Text>
-      );
-    }
-    // A brand or a description tells foods of one name apart.
-    const hasDuplicateName = (search.foods.find((food) => food.name === item.name) ?? item) !== item;
-    const detail = hasDuplicateName || isCustomFood(item) ? item.description : undefined;
-    const amount = getAmount(item);
-    return <FoodRow food={item} date={date} meal={meal} amount={amount} detail={detail} onPress={onSelect} />;
-  }
 
   function renderEmptyState(): ReactElement {
     if (search.isSearching) return <ListSkeleton />;
@@ -83,9 +90,8 @@ export function FoodList({
       ref={listRef}
       data={items}
       drawDistance={DRAW_DISTANCE}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={renderItem}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -95,7 +101,7 @@ export function FoodList({
       ListFooterComponent={
         <>
           {search.isSearching && items.length > 0 && <ActivityIndicator color={colors.accent} />}
-          {hasQuery && !search.isSearching && actions}
+          {hasQuery && !search.isSearching && deferredActions}
         </>
       }
       ListFooterComponentStyle={styles.footer}

@@ -38,7 +38,7 @@ export function RecipeLogList({ source, searchText, onSaved, ...slot }: Props): 
   const [selectedFood, setSelectedFood] = useState<FoodRead | null>(null);
 
   function renderFood(food: FoodRead): ReactNode {
-    return <FoodRow {...slot} food={food} onPress={() => setSelectedFood(food)} />;
+    return <FoodRow food={food} onPress={setSelectedFood} />;
   }
 
   const noMatches = (

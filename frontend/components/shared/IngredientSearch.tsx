@@ -6,6 +6,7 @@ import { EmptyState } from './EmptyState';
 import { FoodThumbnail } from './FoodThumbnail';
 import type { FoodRead } from '../../api/generated';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
+import { useSearchIndexes } from '../../hooks/foods/useSearchIndexes';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Badge } from '../ui/Badge';
 import { Column } from '../ui/Layout';
@@ -21,7 +22,7 @@ export function IngredientSearch({ onSelect }: { onSelect: (food: FoodRead) => v
   const { height } = useWindowDimensions();
   const isInSheet = useContext(SheetStateContext) !== null;
   const [searchText, setSearchText] = useState('');
-  const { foods, isSearching, isOffline } = useFoodSearch(searchText);
+  const { foods, isSearching, isOffline } = useFoodSearch(searchText, useSearchIndexes());
   const emptyState = searchText.trim() === '' ? 'start' : 'noMatch';
 
   return (

@@ -27,10 +27,11 @@ type ScoredFood = { food: FoodRead; score: number };
 
 function scoreName(indexedFood: IndexedFood, stemShares: Map<string, number>, terms: QueryTerm[]): number {
   return sumBy(terms, ({ matches, isOptional }) => {
-    const scores = [...(matches.get(indexedFood) ?? [])].map(
-      ([stem, penalty]) => (stemShares.get(stem) ?? KEYWORD_SHARE) - penalty,
-    );
-    return Math.max(isOptional ? -MISSING_OPTIONAL_PENALTY : -Infinity, ...scores);
+    let bestScore = isOptional ? -MISSING_OPTIONAL_PENALTY : -Infinity;
+    matches.get(indexedFood)?.forEach((penalty, stem) => {
+      bestScore = Math.max(bestScore, (stemShares.get(stem) ?? KEYWORD_SHARE) - penalty);
+    });
+    return bestScore;
   });
 }
 
@@ -74,7 +75,7 @@ function listRespacings(indexes: FoodIndex[], tokens: string[]): string[][] {
 export function searchLocalFoods(
   indexes: FoodIndex[],
   query: string,
-  preferredFoodIds: ReadonlySet<string | null> = new Set(),
+  preferredFoodIds: ReadonlySet<string> = new Set(),
 ): FoodRead[] {
   const tokens = uniq(tokenizeText(query));
   const respacedFoods = listRespacings(indexes, tokens).flatMap((variant) =>
@@ -94,7 +95,7 @@ export function searchLocalFoods(
 export function searchQueryPhrases(
   indexes: FoodIndex[],
   query: string,
-  preferredFoodIds?: ReadonlySet<string | null>,
+  preferredFoodIds?: ReadonlySet<string>,
 ): FoodRead[] {
   const tokens = tokenizeText(query).filter((token) => !isOptionalToken(token));
   const foods: FoodRead[] = [];

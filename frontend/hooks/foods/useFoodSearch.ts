@@ -1,15 +1,13 @@
 import uniqBy from 'lodash/uniqBy';
 
-import { useCachedFoods } from './useCachedFoods';
-import { useCustomFoods } from './useCustomFoods';
+import type { SearchIndexes } from './useSearchIndexes';
 import { type FoodSearch, useServerFoodSearch } from './useServerFoodSearch';
 import { useSnapshot } from './useSnapshot';
 import type { FoodRead } from '../../api/generated';
 import { isCustomFood } from '../../domain/foods';
-import { FoodIndex } from '../../domain/search/foodIndex';
+import type { FoodIndex } from '../../domain/search/foodIndex';
 import { searchLocalFoods, searchQueryPhrases } from '../../domain/search/localFoodSearch';
 import { type FoodQuery, parseFoodQuery } from '../../domain/search/typedQuantity';
-import { useLogHistory } from '../log/useLogHistory';
 
 const LOCAL_RESULT_LIMIT = 30;
 
@@ -30,34 +28,34 @@ function resolveFoodQuery(indexes: FoodIndex[], query: string): FoodQuery {
   return isName ? { foodText: query, quantity: null } : parsedQuery;
 }
 
-/** As its own hook, this is memoised apart from the query, so typing rebuilds no index. */
-function useMemberIndexes(): { customIndex: FoodIndex; loggedIndex: FoodIndex } {
-  const { loggedFoods } = useCachedFoods();
-  const customFoods = useCustomFoods().items;
-  return {
-    customIndex: new FoodIndex(customFoods),
-    loggedIndex: new FoodIndex(loggedFoods.filter((food) => food.source !== 'recipe')),
-  };
+/** A food that is logged from the results joins the indexes only when `query` changes, so its row stays. */
+function useQueryIndexes(
+  { customIndex, commonIndex, loggedIndex }: SearchIndexes,
+  query: string,
+): FoodIndex[] {
+  const loggedIndexSnapshot = useSnapshot(loggedIndex, query);
+  return [customIndex, commonIndex, loggedIndexSnapshot];
 }
 
 /** Finds stored foods at once. The server's other results follow them, so no row moves when they arrive. */
-export function useFoodSearch(searchText: string): FoodQueryResult {
+export function useFoodSearch(
+  searchText: string,
+  searchIndexes: SearchIndexes,
+  preferredFoodIds?: ReadonlySet<string>,
+): FoodQueryResult {
   const query = searchText.trim();
-  const { commonIndex } = useCachedFoods();
-  const { customIndex, loggedIndex } = useMemberIndexes();
-  const hasCustomFoodList = useCustomFoods().query.data !== undefined;
-  const history = useSnapshot({ entries: useLogHistory().entries, loggedIndex }, query);
-  const indexes = [customIndex, commonIndex, history.loggedIndex];
+  const indexes = useQueryIndexes(searchIndexes, query);
   const { foodText, quantity } = resolveFoodQuery(indexes, query);
   const serverSearch = useServerFoodSearch(foodText);
 
-  const loggedFoodIds = new Set(history.entries.map((entry) => entry.foodId));
-  const localFoods = searchLocalFoods(indexes, foodText, loggedFoodIds);
+  const localFoods = searchLocalFoods(indexes, foodText, preferredFoodIds);
   // The phone's list of custom foods has the queued edits and deletions, which the server's results lack.
-  const serverFoods = serverSearch.foods.filter((food) => !hasCustomFoodList || !isCustomFood(food));
+  const serverFoods = serverSearch.foods.filter(
+    (food) => !searchIndexes.hasCustomFoodList || !isCustomFood(food),
+  );
   const foods = uniqBy([...localFoods.slice(0, LOCAL_RESULT_LIMIT), ...serverFoods], 'id');
   const hasNoMatch = foods.length === 0 && !serverSearch.isSearching;
-  const partialMatches = hasNoMatch ? searchQueryPhrases(indexes, foodText, loggedFoodIds) : [];
+  const partialMatches = hasNoMatch ? searchQueryPhrases(indexes, foodText, preferredFoodIds) : [];
   // The quantity in "100g pasta with pesto" does not apply to each partial match.
   return { ...serverSearch, foodText, quantity: hasNoMatch ? null : quantity, foods, partialMatches };
 }

@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import { useCachedFoods, useFoodsById } from './useCachedFoods';
 import { useCustomFoods } from './useCustomFoods';
 import { useSnapshot } from './useSnapshot';
-import type { FoodRead, Meal } from '../../api/generated';
+import type { Allergen, FoodRead, LogEntryRead, Meal } from '../../api/generated';
 import { STARTER_FOOD_IDS } from '../../constants/starterFoods';
 import { useUser } from '../../context/AccountContext';
 import { listRecentFoods, listUsualFoods } from '../../domain/logHistory';
@@ -19,17 +19,21 @@ export type FoodShortlists = {
   /** The lists that have foods. No food is in two of them. */
   shortlists: { name: 'usual' | 'recent' | 'custom' | 'starters'; foods: FoodRead[] }[];
   usualAmountsByFoodId: ReadonlyMap<string, FoodAmount>;
+  loggedFoodIds: ReadonlySet<string>;
 };
 
-/** What Add food offers for `meal` before anything is typed. */
-export function useFoodShortlists(meal: Meal): FoodShortlists {
-  const { allergens } = useUser();
-  const { commonFoods } = useCachedFoods();
-  const customFoods = useCustomFoods().items;
-  const foodsById = useFoodsById();
-  const history = useLogHistory();
-  const entries = useSnapshot(history.entries, history.isComplete);
+type ShortlistSources = {
+  entries: LogEntryRead[];
+  foodsById: ReadonlyMap<string, FoodRead>;
+  commonFoods: FoodRead[];
+  customFoods: FoodRead[];
+  allergens: Allergen[];
+};
 
+function buildShortlists(
+  meal: Meal,
+  { entries, foodsById, commonFoods, customFoods, allergens }: ShortlistSources,
+): FoodShortlists {
   const loggedFoods = listRecentFoods(entries, meal, foodsById);
   const usualAmountsByFoodId = new Map(loggedFoods.map(({ food, usualAmount }) => [food.id, usualAmount]));
   const usualFoods = listUsualFoods(entries, meal, foodsById)
@@ -51,5 +55,20 @@ export function useFoodShortlists(meal: Meal): FoodShortlists {
     { name: 'custom', foods: customFoods.filter((food) => !usualAmountsByFoodId.has(food.id)) },
     { name: 'starters', foods: loggedFoods.length < MIN_HISTORY_FOOD_COUNT ? starterFoods : [] },
   ];
-  return { shortlists: shortlists.filter(({ foods }) => foods.length > 0), usualAmountsByFoodId };
+  return {
+    shortlists: shortlists.filter(({ foods }) => foods.length > 0),
+    usualAmountsByFoodId,
+    loggedFoodIds: new Set(usualAmountsByFoodId.keys()),
+  };
+}
+
+/** What Add food offers for `meal` before anything is typed. */
+export function useFoodShortlists(meal: Meal): FoodShortlists {
+  const { allergens } = useUser();
+  const { commonFoods } = useCachedFoods();
+  const customFoods = useCustomFoods().items;
+  const foodsById = useFoodsById();
+  const history = useLogHistory();
+  const entries = useSnapshot(history.entries, history.isComplete);
+  return buildShortlists(meal, { entries, foodsById, commonFoods, customFoods, allergens });
 }

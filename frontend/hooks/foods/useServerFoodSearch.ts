@@ -24,7 +24,7 @@ export function useServerFoodSearch(query: string): FoodSearch {
 
   function fetchFoods(signal: AbortSignal): Promise<FoodRead[]> {
     const timer = setTimeout(() => setIsUnresponsive(true), SLOW_RESPONSE_MS);
-    return searchFoods({ query: { q: query, limit: RESULT_LIMIT }, signal })
+    return searchFoods({ query: { q: debouncedQuery, limit: RESULT_LIMIT }, signal })
       .then((response) => {
         setIsUnresponsive(false);
         return response.data;
@@ -36,13 +36,14 @@ export function useServerFoodSearch(query: string): FoodSearch {
       .finally(() => clearTimeout(timer));
   }
 
-  const { data } = useQuery({
-    queryKey: ['foodSearch', query],
+  const { data: debouncedFoods } = useQuery({
+    queryKey: ['foodSearch', debouncedQuery],
     queryFn: ({ signal }) => fetchFoods(signal),
-    enabled: query !== '' && query === debouncedQuery,
+    enabled: debouncedQuery !== '',
   });
 
-  const isUnanswered = query !== '' && data === undefined;
+  const foods = query === debouncedQuery ? debouncedFoods : undefined;
+  const isUnanswered = query !== '' && foods === undefined;
   const isOffline = !isOnline || (isUnanswered && isUnresponsive);
-  return { foods: data ?? [], isSearching: isUnanswered && !isOffline, isOffline };
+  return { foods: foods ?? [], isSearching: isUnanswered && !isOffline, isOffline };
 }

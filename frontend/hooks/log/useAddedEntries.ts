@@ -1,26 +1,24 @@
-import differenceBy from 'lodash/differenceBy';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import type { LogEntryRead } from '../../api/generated';
-import { useAccountData } from '../../context/AccountContext';
-import { applyListChange } from '../../domain/listChanges';
-import { LOG_LIST_NAME } from '../../domain/logDays';
-import { getPendingChanges } from '../../storage/writeQueue';
+import { type EntrySlot, useLogActions } from './useLogActions';
+import type { FoodRead, LogEntryRead } from '../../api/generated';
+import type { AddedEntries } from '../../context/AddedEntriesContext';
+import type { FoodAmount } from '../../domain/portions';
 
-/** The entries that were logged, and not removed again, since the calling component was mounted. */
-export function useAddedEntries(): LogEntryRead[] {
-  const { queue } = useAccountData();
-  const [addedEntries, setAddedEntries] = useState<LogEntryRead[]>([]);
+/** The value of `AddedEntriesContext`. */
+export function useAddedEntries({ date, meal }: EntrySlot): AddedEntries {
+  const { logFood, deleteEntry } = useLogActions();
+  const [entries, setEntries] = useState<LogEntryRead[]>([]);
 
-  useEffect(
-    () =>
-      queue.store.subscribe((state, previousState) => {
-        const newWrites = differenceBy(state.writes, previousState.writes, 'sequence');
-        const changes = getPendingChanges<LogEntryRead>(newWrites, LOG_LIST_NAME);
-        setAddedEntries((entries) => changes.reduce(applyListChange, entries));
-      }),
-    [queue],
-  );
+  async function addFood(food: FoodRead, amount: FoodAmount): Promise<void> {
+    const addedEntry = await logFood({ food, date, meal, ...amount });
+    setEntries((currentEntries) => [...currentEntries, addedEntry]);
+  }
 
-  return addedEntries;
+  async function removeEntry(removedEntry: LogEntryRead): Promise<void> {
+    await deleteEntry(removedEntry);
+    setEntries((currentEntries) => currentEntries.filter((entry) => entry !== removedEntry));
+  }
+
+  return { entries, addFood, removeEntry };
 }

@@ -15,17 +15,26 @@ import { AddedEntriesContext } from '../../context/AddedEntriesContext';
 import type { FoodAmount } from '../../domain/portions';
 import { getTypedAmount } from '../../domain/search/typedQuantity';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
-import { useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
+import { type FoodShortlists, useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
+import { type SearchIndexes, useSearchIndexes } from '../../hooks/foods/useSearchIndexes';
 import { useAddedEntries } from '../../hooks/log/useAddedEntries';
 import type { EntrySlot } from '../../hooks/log/useLogActions';
 import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 
 /** `selectedFood` is open in the Portion sheet. The scanner and the custom food form return with it. */
-type Props = StaticScreenProps<EntrySlot & { selectedFood?: FoodRead }>;
+type Params = EntrySlot & { selectedFood?: FoodRead };
+type ContentProps = Params & FoodShortlists & { searchIndexes: SearchIndexes };
 
-export function AddFoodScreen({ route }: Props): ReactNode {
-  const { date, meal, selectedFood } = route.params;
+function AddFoodContent({
+  date,
+  meal,
+  selectedFood,
+  shortlists,
+  usualAmountsByFoodId,
+  loggedFoodIds,
+  searchIndexes,
+}: ContentProps): ReactNode {
   const { t } = useTranslation('foods');
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
@@ -34,10 +43,9 @@ export function AddFoodScreen({ route }: Props): ReactNode {
   const [tab, setTab] = useState<AddFoodTab>('foods');
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const query = searchText.trim();
-  const search = useFoodSearch(tab === 'foods' ? query : '');
-  const { shortlists, usualAmountsByFoodId } = useFoodShortlists(meal);
-  const addedEntries = useAddedEntries();
+  const search = useFoodSearch(tab === 'foods' ? query : '', searchIndexes, loggedFoodIds);
   const slot = { date, meal };
+  const addedEntries = useAddedEntries(slot);
   const isOffline = tab === 'foods' && search.isOffline;
   const title = t(`addTo.${meal}`);
 
@@ -69,15 +77,18 @@ export function AddFoodScreen({ route }: Props): ReactNode {
         />
       }
       footer={
-        (isOffline || addedEntries.length > 0) && (
-          <AddFoodFooter isOffline={isOffline} addedEntries={addedEntries} onDone={navigation.goBack} />
+        (isOffline || addedEntries.entries.length > 0) && (
+          <AddFoodFooter
+            isOffline={isOffline}
+            addedEntries={addedEntries.entries}
+            onDone={navigation.goBack}
+          />
         )
       }
     >
       <AddedEntriesContext value={addedEntries}>
         {tab === 'foods' ? (
           <FoodList
-            {...slot}
             shortlists={shortlists}
             query={query}
             search={search}
@@ -110,4 +121,11 @@ export function AddFoodScreen({ route }: Props): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Reads the stored foods and the log above the search text, so that a keystroke does not run their hooks. */
+export function AddFoodScreen({ route }: StaticScreenProps<Params>): ReactNode {
+  const shortlists = useFoodShortlists(route.params.meal);
+  const searchIndexes = useSearchIndexes();
+  return <AddFoodContent {...route.params} {...shortlists} searchIndexes={searchIndexes} />;
 }
