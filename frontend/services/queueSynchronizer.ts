@@ -3,6 +3,8 @@ import type { ApiCall } from '../api/operations';
 import type { ListChange, ListItem } from '../domain/listChanges';
 import type { QueuedWrite, WriteQueue } from '../storage/writeQueue';
 
+/** A new write is painted first, so that its request and its confirmation do not delay that frame. */
+const SEND_DELAY_MS = 100;
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -29,7 +31,9 @@ export class QueueSynchronizer {
   /** Sends now and whenever the queue changes. Returns a function that stops the sending. */
   startSending(): () => void {
     this.isActive = true;
-    const unsubscribe = this.options.queue.store.subscribe(() => void this.sendPendingWrites());
+    const unsubscribe = this.options.queue.store.subscribe(() => {
+      setTimeout(() => void this.sendPendingWrites(), SEND_DELAY_MS);
+    });
     void this.sendPendingWrites();
     return () => {
       this.isActive = false;
