@@ -20,3 +20,19 @@ test('a search for a dish continues in the recipe library', async ({ page }) => 
 
   await expect(getFoodRow(page, 'Curry laksa')).toBeVisible();
 });
+
+test('scrolling shows the results beyond the first page', async ({ page }) => {
+  const addButtons = page.getByRole('button', { name: /^Add / });
+  await page.getByRole('searchbox').fill('beans');
+  await addButtons.nth(20).scrollIntoViewIfNeeded();
+
+  await expect(addButtons.nth(35)).toBeVisible();
+});
+
+test('a new search starts at the top of its results', async ({ page }) => {
+  await page.getByRole('searchbox').fill('beans');
+  await page.getByRole('button', { name: /^Add / }).nth(20).scrollIntoViewIfNeeded();
+  await page.getByRole('searchbox').fill('tofu');
+
+  await expect(getFoodRow(page, 'Tofu, firm').first()).toBeInViewport();
+});

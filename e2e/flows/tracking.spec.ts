@@ -108,6 +108,18 @@ test('a swipe to the left deletes an entry', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('a short swipe returns the entry to its position', async ({ page }) => {
+  const account = await createAccount();
+  await logFood(account, LENTILS);
+  await openApp(page, account);
+  const row = getFoodRow(page, LENTILS);
+  const initialBox = await row.boundingBox();
+  await swipeElement(row, -60);
+
+  await expect.poll(() => row.boundingBox()).toMatchObject({ x: initialBox!.x });
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a swipe on the week strip opens the week before', async ({ page }) => {
   const account = await createAccount();
   await logFood(account, LENTILS, { date: getDate(-7) });

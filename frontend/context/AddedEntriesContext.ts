@@ -9,5 +9,5 @@ export type AddedEntries = {
   removeEntry: (entry: LogEntryRead) => Promise<void>;
 };
 
-/** The entries logged with "+" since Add food opened. FlashList recycles rows, so a row cannot hold its own. */
+/** The entries logged with "+" since Add food opened. Rows are reused, so a row cannot hold its own. */
 export const AddedEntriesContext = createContext<AddedEntries | null>(null);

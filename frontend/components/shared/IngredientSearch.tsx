@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { FoodThumbnail } from './FoodThumbnail';
 import type { FoodRead } from '../../api/generated';
+import { useDeferredRows } from '../../hooks/foods/useDeferredRows';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
 import { useSearchIndexes } from '../../hooks/foods/useSearchIndexes';
 import { useFormatter } from '../../hooks/shared/useFormatter';
@@ -24,6 +25,30 @@ export function IngredientSearch({ onSelect }: { onSelect: (food: FoodRead) => v
   const [searchText, setSearchText] = useState('');
   const { foods, isSearching, isOffline } = useFoodSearch(searchText, useSearchIndexes());
   const emptyState = searchText.trim() === '' ? 'start' : 'noMatch';
+  const rows = useDeferredRows(
+    foods.map((food, index) => (
+      <ListRow
+        key={index}
+        title={getName(food)}
+        subtitle={
+          'kcal' in food.per100g
+            ? t('ingredientSearch.energy', { kcal: formatNutrient('kcal', food.per100g.kcal) })
+            : undefined
+        }
+        leading={<FoodThumbnail thumbnail={food.thumbnail} />}
+        trailing={
+          food.dietType !== 'vegan' && (
+            <Badge
+              isSmall
+              tone={food.dietType === 'unknown' ? 'warning' : 'neutral'}
+              label={t(`common:dietTypes.${food.dietType}`)}
+            />
+          )
+        }
+        onPress={() => onSelect(food)}
+      />
+    )),
+  );
 
   return (
     // A sheet keeps its full height while the results change.
@@ -37,30 +62,7 @@ export function IngredientSearch({ onSelect }: { onSelect: (food: FoodRead) => v
       {isOffline && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('ingredientSearch.offline')} />
       )}
-      <Column>
-        {foods.map((food) => (
-          <ListRow
-            key={food.id}
-            title={getName(food)}
-            subtitle={
-              'kcal' in food.per100g
-                ? t('ingredientSearch.energy', { kcal: formatNutrient('kcal', food.per100g.kcal) })
-                : undefined
-            }
-            leading={<FoodThumbnail thumbnail={food.thumbnail} />}
-            trailing={
-              food.dietType !== 'vegan' && (
-                <Badge
-                  isSmall
-                  tone={food.dietType === 'unknown' ? 'warning' : 'neutral'}
-                  label={t(`common:dietTypes.${food.dietType}`)}
-                />
-              )
-            }
-            onPress={() => onSelect(food)}
-          />
-        ))}
-      </Column>
+      <Column>{rows}</Column>
       {foods.length === 0 && isSearching && <ListSkeleton />}
       {foods.length === 0 && !isSearching && (
         <EmptyState
