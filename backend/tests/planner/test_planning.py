@@ -20,6 +20,18 @@ def test_another_seed_changes_most_recipes(table):
     assert len(first & second) < len(first) / 2
 
 
+def test_no_snack_is_in_most_weeks_of_one_profile(table):
+    weeks = [plan_meals(table, build_request(), seed) for seed in range(20)]
+    week_counts = Counter(meal.recipe_id for meals in weeks for meal in meals if meal.meal == Meal.SNACK)
+    assert max(week_counts.values()) <= 12
+
+
+def test_week_avoids_most_recipes_of_the_previous_plan(table):
+    recent_ids = frozenset(meal.recipe_id for meal in plan_meals(table, build_request(), seed=1))
+    meals = plan_meals(table, build_request(recent_recipe_ids=recent_ids | {"unpublished"}), seed=1)
+    assert sum(meal.recipe_id in recent_ids for meal in meals) < len(meals) / 2
+
+
 def test_vegan_week_covers_nearly_all_minimums(table, per_serving):
     request = build_request()
     coverage = calculate_coverage(sum_days(plan_meals(table, request, seed=1), per_serving), request.goals)

@@ -5,6 +5,7 @@ from sqlmodel import col, select
 
 from app.models.recipes import Recipe
 from app.models.supplements import Supplement
+from app.services.plans.personal_plan_service import list_recent_recipe_ids
 from app.services.recipes.recipe_ingredient_service import load_foods
 from tests.factories import COOKED_LENTILS_ID, PROFILE, create_account
 from tests.plan_factories import FREE_PLAN_ID, get_enrolment, get_plan, list_day_kcal, start_plan
@@ -86,6 +87,13 @@ async def test_regenerating_keeps_the_active_plan(client, subscriber, plan):
     await start_plan(client, subscriber, plan["id"])
     await create_plan(client, subscriber)
     assert (await get_enrolment(client, subscriber))["plan"] == plan
+
+
+async def test_recipes_of_completed_plan_count_as_recent(client, session, fixed_clock, subscriber, plan):
+    await start_plan(client, subscriber, plan["id"])
+    fixed_clock.advance_time(days=2)
+    expected_ids = {meal["recipeId"] for meal in plan["dayMeals"]}
+    assert await list_recent_recipe_ids(session, subscriber.user) == expected_ids
 
 
 async def test_swap_changes_one_meal_of_the_active_plan(client, subscriber, plan):

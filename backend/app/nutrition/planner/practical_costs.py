@@ -25,6 +25,7 @@ PRODUCE_REPEAT_COST = 0.35
 # The cost of a sweet snack for each serving of other sweet snacks on its day.
 SWEET_SNACK_REPEAT_COST = 5.0
 SECOND_WEEK_REPEAT_COST = 1.0
+RECENT_RECIPE_COST = 3.0
 NEW_PERISHABLE_COST = 3.0
 NEW_STAPLE_COST = 1.8
 
@@ -39,6 +40,9 @@ class PracticalCosts:
             + OTHER_MEAL_COST * ~table.is_meal[meal]
             for meal in Meal
         }
+        self.recency_costs = np.zeros(len(table.ids))
+        for recipe_id in menu.request.recent_recipe_ids & table.rows_by_id.keys():
+            self.recency_costs[table.rows_by_id[recipe_id]] = RECENT_RECIPE_COST
         self.is_sweet_snack = (table.is_sweet & table.is_meal[Meal.SNACK]).astype(float)
         self.leftover_costs = POOR_LEFTOVER_COST * ~np.isin(table.dish_type_names, REHEATABLE_DISH_TYPES)
         self.ingredient_costs = np.where(table.is_perishable, NEW_PERISHABLE_COST, NEW_STAPLE_COST)
@@ -48,6 +52,7 @@ class PracticalCosts:
         menu, table = self.menu, self.menu.table
         costs: FloatArray = (
             self.effort_costs[menu.get_meal(options.dish)][options.rows]
+            + self.recency_costs[options.rows]
             + self._calculate_similarity_costs(options, table.dish_types)
             + self._calculate_similarity_costs(options, table.protein_sources)
             + self._calculate_produce_costs(options)

@@ -19,6 +19,8 @@ class PlanRequest:
     disliked_ingredient_names: frozenset[str] = frozenset()
     max_minutes: int | None = None
     has_leftovers: bool = False
+    # The recipes of the plan that the member followed last.
+    recent_recipe_ids: frozenset[str] = frozenset()
 
 
 @dataclass(frozen=True)

@@ -4,6 +4,8 @@ from collections.abc import Sequence
 
 import numpy as np
 
+from app.nutrition.diet import Meal
+from app.nutrition.planner.goals import FloatArray
 from app.nutrition.planner.menu import DishOptions, Menu
 from app.nutrition.planner.nutrition_costs import NutritionCosts
 from app.nutrition.planner.practical_costs import PracticalCosts
@@ -23,6 +25,17 @@ INITIAL_VIOLATION_WEIGHT = 20.0
 VIOLATION_WEIGHT_GROWTH = 2.5
 # Each search gives every recipe a random cost up to this, so that a new seed gives a different menu.
 MAX_RANDOM_COST = 5.0
+# A few quick breakfasts and snacks lead by more than that, so each search also avoids a random share of them.
+AVOIDED_SHARES = {Meal.BREAKFAST: 0.5, Meal.SNACK: 0.7}
+AVOIDED_RECIPE_COST = 10.0
+
+
+def draw_random_costs(table: RecipeTable, generator: np.random.Generator) -> FloatArray:
+    recipe_count = len(table.ids)
+    costs = generator.uniform(0, MAX_RANDOM_COST, recipe_count)
+    for meal, share in AVOIDED_SHARES.items():
+        costs[table.is_meal[meal] & (generator.random(recipe_count) < share)] += AVOIDED_RECIPE_COST
+    return costs
 
 
 class MenuSearch:
@@ -35,7 +48,7 @@ class MenuSearch:
         """Return a menu that breaks no rule, or None if the search finds none."""
         menu = self.menu
         generator = np.random.default_rng(seed)
-        random_costs = generator.uniform(0, MAX_RANDOM_COST, len(menu.table.ids))
+        random_costs = draw_random_costs(menu.table, generator)
         for sweep_index in range(MAX_SWEEP_COUNT):
             violation_weight = INITIAL_VIOLATION_WEIGHT * VIOLATION_WEIGHT_GROWTH**sweep_index
             for dish_index in generator.permutation(len(menu.dishes)):

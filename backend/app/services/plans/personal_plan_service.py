@@ -18,6 +18,7 @@ from app.nutrition.planner.request import PlanRequest
 from app.schemas.plans import PlannerOptions
 from app.search.food_forms import select_food_forms
 from app.services.plans import plan_coverage_service, plan_meal_service
+from app.services.plans.plan_state_service import find_latest_enrolment
 from app.services.plans.recipe_table_service import get_recipe_table
 from app.services.recipes.recipe_ingredient_service import load_foods
 from app.services.shared.locks import lock_user
@@ -55,11 +56,18 @@ async def build_request(
     )
 
 
+async def list_recent_recipe_ids(session: AsyncSession, user: User) -> frozenset[str]:
+    enrolment = await find_latest_enrolment(session, user)
+    meals = plan_meal_service.parse_meals(enrolment.day_meals) if enrolment else []
+    return frozenset(meal.recipe_id for meal in meals)
+
+
 async def create_plan(session: AsyncSession, user: User, options: PlannerOptions) -> Plan:
     """Store a new personal plan, and delete the earlier ones that `user` never started."""
     await record_attempt(session, PLANNING_LIMIT, str(user.id))
     table = await get_recipe_table(session)
     request = await build_request(session, user, options, table)
+    request = replace(request, recent_recipe_ids=await list_recent_recipe_ids(session, user))
     plan_id = uuid4()
     try:
         meals = await asyncio.to_thread(plan_meals, table, request, seed=plan_id.int)
