@@ -12,6 +12,7 @@ import {
   test,
 } from '../support/app';
 import {
+  createPersonalPlanFollower,
   createPlanFollower,
   endSubscription,
   getSwapButtons,
@@ -129,4 +130,16 @@ test('editing plans', async ({ page, texts }) => {
   await pressButtonWithText(page, `${meals.lunch}: `);
   await expect(page.getByRole('dialog').getByRole('button').first()).toBeVisible();
   await saveScreenshot(page, 'plans-editor-search');
+});
+
+test('the fourth day of a personal plan', async ({ page, texts }) => {
+  const { plans } = texts;
+  const account = await createPersonalPlanFollower();
+  await page.clock.setSystemTime(addDays(new Date(), 3));
+  await openPlansTab(page, account, texts);
+  await pressButtonWithText(page, plans.active.allDays);
+  await saveScreenshot(page, 'plans-later-days');
+  await getSwapButtons(page).nth(1).click();
+  await expect(page.getByRole('dialog').getByRole('button').first()).toBeVisible();
+  await saveScreenshot(page, 'plans-later-leftovers');
 });

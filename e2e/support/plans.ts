@@ -18,6 +18,13 @@ export async function createPlanFollower() {
   return { account, enrolment };
 }
 
+export async function createPersonalPlanFollower() {
+  const account = await createAccount({ isSubscriber: true });
+  const { data: plan } = await account.api.post('/personal-plans', { dayCount: 7, hasLeftovers: true });
+  await account.api.post('/me/plan-enrolment', { planId: plan.id });
+  return account;
+}
+
 /** Uses the operator's command, since no route ends a subscription. */
 export function endSubscription({ email }: Account) {
   execFileSync(PYTHON_PATH, ['-m', 'dev.cli', 'set-subscription', email, '0'], {

@@ -9,6 +9,9 @@ from app.nutrition.planner.planning import Constraint, UnsatisfiableRequestError
 from app.nutrition.planner.search import MenuSearch
 from tests.planner.factories import build_request
 
+LEFTOVERS_REQUEST = build_request(day_count=2, has_leftovers=True)
+DINNER_INDEX, LEFTOVERS_INDEX = 2, 5
+
 
 def test_same_seed_gives_same_menu(table):
     request = build_request(day_count=2)
@@ -74,14 +77,33 @@ def test_meals_leave_room_for_a_supplement_under_the_upper_limit(table, per_serv
     assert max(totals["iron"] for totals in sum_days(meals, per_serving)) <= 45 - 28
 
 
-def test_swapping_leftovers_also_swaps_their_dinner(table):
-    request = build_request(day_count=2, has_leftovers=True)
-    meals = plan_meals(table, request, seed=1)
-    [alternative] = MenuSearch(table, request).list_alternatives(meals, meal_index=5, limit=1)
-    assert [(meal.day, meal.meal) for meal in alternative if meal not in meals] == [
-        (1, "dinner"),
-        (2, "lunch"),
-    ]
+def swap_meal(table, meals, meal_index):
+    [alternative] = MenuSearch(table, LEFTOVERS_REQUEST).list_alternatives(meals, meal_index, limit=1)
+    return alternative
+
+
+def list_changed_indices(old_meals, new_meals):
+    return [index for index, meal in enumerate(new_meals) if meal != old_meals[index]]
+
+
+@pytest.fixture(scope="module")
+def leftovers_menu(table):
+    return plan_meals(table, LEFTOVERS_REQUEST, seed=1)
+
+
+def test_swapping_dinner_also_swaps_its_leftovers(table, leftovers_menu):
+    swapped = swap_meal(table, leftovers_menu, DINNER_INDEX)
+    assert list_changed_indices(leftovers_menu, swapped) == [DINNER_INDEX, LEFTOVERS_INDEX]
+
+
+def test_swapping_leftovers_keeps_their_dinner(table, leftovers_menu):
+    swapped = swap_meal(table, leftovers_menu, LEFTOVERS_INDEX)
+    assert list_changed_indices(leftovers_menu, swapped) == [LEFTOVERS_INDEX]
+
+
+def test_swapping_dinner_keeps_the_lunch_that_replaced_its_leftovers(table, leftovers_menu):
+    meals = swap_meal(table, leftovers_menu, LEFTOVERS_INDEX)
+    assert list_changed_indices(meals, swap_meal(table, meals, DINNER_INDEX)) == [DINNER_INDEX]
 
 
 @pytest.mark.parametrize(

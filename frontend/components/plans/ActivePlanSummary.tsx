@@ -8,9 +8,9 @@ import { DietWarnings } from './DietWarnings';
 import { PlanDayCard } from './PlanDayCard';
 import type { EnrolmentRead } from '../../api/generated';
 import { useUser } from '../../context/AccountContext';
-import { getCurrentDay, getPlanDate } from '../../domain/plans';
+import { getPlanDate } from '../../domain/plans';
+import { usePlanProgress } from '../../hooks/plans/usePlanProgress';
 import { useShoppingList } from '../../hooks/plans/useShoppingList';
-import { useToday } from '../../hooks/shared/useClock';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Notice } from '../ui/Notice';
 
@@ -22,7 +22,8 @@ export function ActivePlanSummary({ enrolment }: Props): ReactNode {
   const { isSubscriber } = useUser();
   const navigation = useNavigation();
   const { items, isChecked } = useShoppingList(enrolment);
-  const day = getCurrentDay(enrolment, useToday());
+  const progress = usePlanProgress(enrolment);
+  const day = progress.currentDay;
   const { plan } = enrolment;
 
   return (
@@ -44,7 +45,12 @@ export function ActivePlanSummary({ enrolment }: Props): ReactNode {
           action={{ label: t('active.renew'), onPress: () => navigation.navigate('Paywall') }}
         />
       )}
-      <PlanDayCard plan={plan} day={day} title={formatDate(getPlanDate(enrolment, day), 'weekday')}>
+      <PlanDayCard
+        plan={plan}
+        day={day}
+        progress={progress}
+        title={formatDate(getPlanDate(enrolment, day), 'weekday')}
+      >
         <CardLink
           icon="calendar-outline"
           label={t('active.allDays')}

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoggedBadge } from './LoggedBadge';
 import { LogMealButton } from './LogMealButton';
 import { MealListCard } from './MealListCard';
 import type { CalendarDate } from '../../domain/dates';
 import { getDayMeals, getPlanDay, isMealLogged } from '../../domain/plans';
 import { useLogDays } from '../../hooks/log/useLogDays';
-import { useActiveEnrolment } from '../../hooks/plans/useEnrolment';
-import { Badge } from '../ui/Badge';
+import { useEnrolment } from '../../hooks/plans/useEnrolment';
 
 type Props = { date: CalendarDate };
 
+/** A completed plan's meals stay on their dates, so that its last dinner can be logged the next morning. */
 export function PlannedMealsCard({ date }: Props): ReactNode {
   const { t } = useTranslation('plans');
-  const enrolment = useActiveEnrolment();
+  const enrolment = useEnrolment().data;
   const entries = useLogDays(date, date).days[date];
-  if (!enrolment) return null;
+  if (!enrolment || enrolment.state === 'stopped') return null;
   const meals = getDayMeals(enrolment.plan.dayMeals, getPlanDay(enrolment, date));
   if (meals.length === 0) return null;
 
@@ -25,7 +26,7 @@ export function PlannedMealsCard({ date }: Props): ReactNode {
       meals={meals}
       renderAction={(meal) =>
         isMealLogged(enrolment, meal, entries) ? (
-          <Badge isSmall tone="neutral" icon="checkmark" label={t('log.logged')} />
+          <LoggedBadge />
         ) : (
           <LogMealButton enrolment={enrolment} meal={meal} date={date} />
         )

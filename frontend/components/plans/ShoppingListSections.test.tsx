@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { ShoppingListSections } from './ShoppingListSections';
-import { toCalendarDate } from '../../domain/dates';
+import { addCalendarDays, toCalendarDate } from '../../domain/dates';
+import { getAccountStorage } from '../../storage/accountStorage';
 import { buildUser } from '../../tests/factories';
 import { buildEnrolment } from '../../tests/planFactories';
 import { renderInApp } from '../../tests/renderInApp';
@@ -45,6 +46,19 @@ it('unchecks an item when another day increases its amount', async () => {
   toggleThirdDay();
 
   expect(await screen.findByRole('checkbox', { name: 'Onion: 3' })).not.toBeChecked();
+});
+
+it('keeps the ticks but drops the ingredients of days that have passed', async () => {
+  const data = { enrolmentId: 'enrolment-5', chosenDays: [1, 2, 3], checkedGrams: { onion: 250 } };
+  await getAccountStorage(buildUser().id)
+    .settings.createScope('query')
+    .writeValue('["shoppingList"]', { queryKey: ['shoppingList'], data, updatedAt: 1 });
+  const startDate = addCalendarDays(toCalendarDate(new Date()), -2);
+
+  await renderInApp(<ShoppingListSections enrolment={buildEnrolment({ id: data.enrolmentId, startDate })} />);
+
+  expect(await screen.findByRole('checkbox', { name: 'Onion: 2' })).toBeChecked();
+  expect(screen.getByText('All done')).toBeOnTheScreen();
 });
 
 it('checks only the staples with "Tick all"', async () => {

@@ -22,7 +22,9 @@ export function SwapSheet({ plan, meal, onClose }: Props): ReactNode {
   const { formatPortion } = usePlanTexts();
   const query = useMealAlternatives(plan.id, meal.index);
   const swap = useSwapMeal(plan.id, meal.index);
-  const hasLeftovers = plan.dayMeals.some((other) => other.isLeftover && other.recipeId === meal.recipeId);
+  const hasLeftovers = plan.dayMeals.some(
+    (other) => other.isLeftover && other.day === meal.day + 1 && other.recipeId === meal.recipeId,
+  );
 
   function chooseRecipe(recipeId: string): void {
     if (!swap.isPending) swap.mutate(recipeId, { onSuccess: onClose });
@@ -33,6 +35,7 @@ export function SwapSheet({ plan, meal, onClose }: Props): ReactNode {
       <Text variant="caption" color="secondaryText">
         {t('swap.message', { title: meal.title })}
         {hasLeftovers && ` ${t('swap.leftovers')}`}
+        {meal.isLeftover && ` ${t('swap.freshLunch')}`}
       </Text>
       {swap.isError && <ErrorNotice error={swap.error} onRetry={() => chooseRecipe(swap.variables)} />}
       <QueryState query={query} skeleton={<ListSkeleton rowCount={6} />}>

@@ -1,3 +1,5 @@
+import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 
 import { useStoredState } from './useStoredState';
@@ -16,7 +18,7 @@ import { useToday } from '../shared/useClock';
 type ListState = {
   enrolmentId: string;
   chosenDays: number[] | null;
-  /** The weight of each food when it was ticked. It is unticked again if the list comes to need more. */
+  /** Each food's weight for all chosen days, past ones too, when it was ticked. Needing more unticks it. */
   checkedGrams: Record<string, number>;
 };
 
@@ -43,17 +45,23 @@ export function useShoppingList(enrolment: EnrolmentRead): ShoppingList {
 
   const { chosenDays, checkedGrams } = discardIfOutdated(storedState);
   const days = chosenDays ?? listUpcomingDays(currentDay, enrolment.plan.days);
+  const [pastDays, remainingDays] = partition(days, (day) => day < currentDay);
+  const usedItems = keyBy(buildShoppingList(enrolment, pastDays), 'key');
+
+  function getTotalGrams(item: ShoppingItem): number {
+    return item.grams + (usedItems[item.key]?.grams ?? 0);
+  }
 
   function isChecked(item: ShoppingItem): boolean {
     const grams = checkedGrams[item.key];
     if (!grams) return false;
     const checkedAmount = calculatePurchase({ ...item, grams }, unitSystem).amount;
-    return checkedAmount >= calculatePurchase(item, unitSystem).amount;
+    return checkedAmount >= calculatePurchase({ ...item, grams: getTotalGrams(item) }, unitSystem).amount;
   }
 
   function setChecked(items: ShoppingItem[], areChecked: boolean): void {
     playSelectionHaptic();
-    const change = Object.fromEntries(items.map((item) => [item.key, areChecked ? item.grams : 0]));
+    const change = Object.fromEntries(items.map((item) => [item.key, areChecked ? getTotalGrams(item) : 0]));
     updateStoredState((state) => ({
       ...initialState,
       chosenDays: days,
@@ -62,8 +70,8 @@ export function useShoppingList(enrolment: EnrolmentRead): ShoppingList {
   }
 
   return {
-    days,
-    items: buildShoppingList(enrolment, days),
+    days: remainingDays,
+    items: buildShoppingList(enrolment, remainingDays),
     isChecked,
     setChecked,
     toggleDay: (day) =>

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getRecipeQueryOptions } from './useRecipes';
+import { prefetchRecipes } from './useRecipes';
 import { listFavouriteRecipes, type RecipeSummary } from '../../api/generated';
 import { playSelectionHaptic } from '../../services/feedback';
 import { useSingleFlight } from '../shared/useSingleFlight';
@@ -13,15 +13,10 @@ const PREFETCH_COUNT = 50;
 export function useFavouriteRecipes(): SyncedList<RecipeSummary> {
   const queryClient = useQueryClient();
 
-  async function prefetchRecipes(recipes: RecipeSummary[]): Promise<void> {
-    for (const { id } of recipes) {
-      await queryClient.prefetchQuery({ ...getRecipeQueryOptions(id), staleTime: 'static' });
-    }
-  }
-
   return useSyncedList(FAVOURITES_LIST_NAME, async () => {
     const { data: recipes } = await listFavouriteRecipes();
-    void prefetchRecipes(recipes.slice(-PREFETCH_COUNT));
+    const newestIds = recipes.slice(-PREFETCH_COUNT).map(({ id }) => id);
+    void prefetchRecipes(queryClient, newestIds);
     return recipes;
   });
 }

@@ -44,6 +44,13 @@ export function getRecipeQueryOptions(recipeId: string): UseQueryOptions<RecipeR
   return { queryKey: [RECIPE_KEY, recipeId], queryFn: () => fetchRecipe(recipeId), ...cachedQueryOptions };
 }
 
+/** Downloads, one at a time, the recipes that the phone has not stored. */
+export async function prefetchRecipes(queryClient: QueryClient, recipeIds: string[]): Promise<void> {
+  for (const recipeId of recipeIds) {
+    await queryClient.prefetchQuery({ ...getRecipeQueryOptions(recipeId), staleTime: 'static' });
+  }
+}
+
 export function setStoredRecipe(queryClient: QueryClient, recipeId: string, recipe: RecipeRead | null): void {
   queryClient.getQueryCache().build(queryClient, getRecipeQueryOptions(recipeId));
   queryClient.setQueryData([RECIPE_KEY, recipeId], recipe);

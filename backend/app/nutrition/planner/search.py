@@ -74,7 +74,13 @@ class MenuSearch:
         for slot_index, meal in enumerate(meals):
             menu.rows[slot_index] = menu.table.rows_by_id[meal.recipe_id]
             menu.servings[slot_index] = meal.servings
-        dish = next(dish for dish in menu.dishes if meal_index in dish)
+        planned_dish = next(dish for dish in menu.dishes if meal_index in dish)
+        # Leftovers follow their dinner. A dinner never follows its leftovers, since it may have been eaten.
+        dish = [
+            index
+            for index in planned_dish
+            if index >= meal_index and menu.rows[index] == menu.rows[meal_index]
+        ]
         rows = menu.allowed_rows[menu.get_meal(dish)]
         menu.clear_dish(dish)
         options = menu.list_options(dish, rows[rows != menu.rows[meal_index]])

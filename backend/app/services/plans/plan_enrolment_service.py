@@ -6,7 +6,7 @@ from app import clock
 from app.models.accounts import User
 from app.models.plans import EnrolmentState, Plan, PlanEnrolment
 from app.schemas.plans import EnrolmentCreate, EnrolmentRead
-from app.services.plans import plan_meal_service, plan_service, shopping_service
+from app.services.plans import plan_service, shopping_service
 from app.services.plans.plan_state_service import find_latest_enrolment
 from app.services.shared.locks import lock_user
 from app.services.tracking import target_service
@@ -43,14 +43,14 @@ async def start_plan(session: AsyncSession, user: User, request: EnrolmentCreate
 
 
 async def describe_enrolment(session: AsyncSession, user: User, enrolment: PlanEnrolment) -> EnrolmentRead:
-    is_active = enrolment.state == EnrolmentState.ACTIVE
     plan = await session.get_one(Plan, enrolment.plan_id)
     plan_copy = Plan.model_validate(plan, update=enrolment.model_dump(include=COPIED_PLAN_FIELDS))
-    meals = plan_meal_service.parse_meals(enrolment.day_meals) if is_active else []
-    enrolled_recipes, shopping_foods = await shopping_service.describe_purchases(session, meals)
+    readable_plan = await plan_service.describe_plan(session, user, plan_copy)
+    recipe_ids = {meal.recipe_id for meal in readable_plan.day_meals}
+    enrolled_recipes, shopping_foods = await shopping_service.describe_purchases(session, recipe_ids)
     return EnrolmentRead(
         **dict(enrolment),
-        plan=await plan_service.describe_plan(session, user, plan_copy),
+        plan=readable_plan,
         recipes=enrolled_recipes,
         shopping_foods=shopping_foods,
     )

@@ -1,7 +1,6 @@
 """Describes recipes' ingredients as shops sell them. The app adds them up, so that its list works offline."""
 
 import asyncio
-from collections.abc import Iterable
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -11,7 +10,6 @@ from app.content.shopping_units import ShoppingRules, load_shopping_rules
 from app.models.foods import Food
 from app.models.recipes import Recipe
 from app.nutrition.aisle import Aisle
-from app.nutrition.planner.request import PlannedMeal
 from app.nutrition.shopping_unit import ShoppingUnit
 from app.schemas.plans import EnrolledRecipe, ShoppingFood
 from app.services.plans.plan_meal_service import IS_PUBLISHED_RECIPE
@@ -40,10 +38,9 @@ def describe_food(key: str, food: Food, rules: ShoppingRules) -> ShoppingFood:
 
 
 async def describe_purchases(
-    session: AsyncSession, meals: Iterable[PlannedMeal]
+    session: AsyncSession, recipe_ids: set[UUID]
 ) -> tuple[dict[str, EnrolledRecipe], list[ShoppingFood]]:
-    """Return what one serving of each published recipe of `meals` needs, and those foods in aisle order."""
-    recipe_ids = {UUID(meal.recipe_id) for meal in meals}
+    """Return what one serving of each published recipe needs, and those foods in aisle order."""
     statement = select(Recipe).where(col(Recipe.id).in_(recipe_ids), IS_PUBLISHED_RECIPE)
     recipes = (await session.exec(statement)).all()
     rules = await asyncio.to_thread(load_shopping_rules)
