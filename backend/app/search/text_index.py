@@ -26,6 +26,9 @@ MISSING_OPTIONAL_PENALTY = 0.2
 RESPACING_PENALTY = 0.2
 MIN_COMPOUND_PART_LENGTH = 3
 MAX_QUERY_LENGTH = 120
+MAX_RELAXED_TOKEN_COUNT = 5
+MIN_RELAXED_SHARE = 0.25
+MIN_SHARE_WITHOUT_LAST_TOKEN = 0.51
 
 Scores = NDArray[np.float32]
 
@@ -70,12 +73,30 @@ class TextIndex:
 
     def search(self, query: str, limit: int | None = None) -> list[int]:
         """Return the indexes of the documents that match every required token of `query`, best first."""
-        tokens = list(dict.fromkeys(tokenize_text(query[:MAX_QUERY_LENGTH])))
+        tokens = _tokenize_query(query)
         if not tokens:
             return []
         scores = self._score_names(tokens)
         for variant in self._generate_respacings(tokens):
             scores = np.maximum(scores, self._score_names(variant) - RESPACING_PENALTY)
+        return self._rank_documents(scores, limit)
+
+    def search_without_one_token(self, query: str, limit: int | None = None) -> list[int]:
+        """Like `search`, but a document may lack any one required token of `query`."""
+        tokens = [token for token in _tokenize_query(query) if token not in OPTIONAL_TOKENS]
+        if not 2 <= len(tokens) <= MAX_RELAXED_TOKEN_COUNT:
+            return []
+        # The last token is usually the noun, so without it the others must be most of a name: "rocket
+        # leaves" finds "Rocket", but "frozen gyoza" does not find "Frozen yogurt".
+        scores = self._score_names(tokens[:-1])
+        scores[scores - self._base_scores < MIN_SHARE_WITHOUT_LAST_TOKEN] = -np.inf
+        for omitted in tokens[:-1]:
+            scores = np.maximum(scores, self._score_names([token for token in tokens if token != omitted]))
+        # Matches by a keyword or a distant spelling alone are too weak once a token is missing.
+        scores[scores - self._base_scores < MIN_RELAXED_SHARE] = -np.inf
+        return self._rank_documents(scores, limit)
+
+    def _rank_documents(self, scores: Scores, limit: int | None) -> list[int]:
         matches = np.flatnonzero(scores > -np.inf)
         ordered = matches[np.argsort(-scores[matches], kind="stable")]
         return list(dict.fromkeys(self._document_indexes[ordered].tolist()))[:limit]
@@ -102,6 +123,10 @@ class TextIndex:
             for length in range(MIN_COMPOUND_PART_LENGTH, len(token) - MIN_COMPOUND_PART_LENGTH + 1):
                 if token[:length] in self._vocabulary and token[length:] in self._vocabulary:
                     yield [*before, token[:length], token[length:], *after]
+
+
+def _tokenize_query(query: str) -> list[str]:
+    return list(dict.fromkeys(tokenize_text(query[:MAX_QUERY_LENGTH])))
 
 
 def _weigh_tokens(name: str) -> dict[str, float]:

@@ -3,9 +3,10 @@
 import re
 import unicodedata
 
-STOP_WORDS = frozenset(
-    {"a", "and", "in", "of", "on", "or", "the", "with", "al", "con", "de", "del", "el", "en", "la", "y"}
-)
+STOP_WORDS = frozenset({
+    "a", "and", "in", "n", "of", "on", "or", "the", "w", "with",
+    "al", "con", "de", "del", "el", "en", "la", "y",
+})  # fmt: skip
 _ACCENTS_AND_APOSTROPHES = re.compile("[\u0300-\u036f'’]")
 _TOKEN = re.compile(r"[^\W_]+")
 _STEM_ENDINGS = {"e": "", "y": "i", "z": "c", "f": "v"}

@@ -9,6 +9,7 @@ from app.models.accounts import User
 from app.models.foods import Food
 from app.schemas.foods import FoodRead
 from app.search.food_documents import build_food_document
+from app.search.food_query import search_food_index
 from app.search.text_index import TextIndex
 from app.services.shared.process_cache import ProcessCache
 from app.services.tracking import custom_food_service
@@ -29,7 +30,7 @@ class FoodIndex:
         )
 
     def search_foods(self, query: str, limit: int) -> list[FoodRead]:
-        return [self.foods[index] for index in self.text_index.search(query, limit)]
+        return [self.foods[index] for index in search_food_index(self.text_index, query, limit)]
 
 
 async def load_bundled_food_index(session: AsyncSession) -> FoodIndex:

@@ -1,0 +1,18 @@
+"""Searches for a food whose query can have a word that the food table lacks, such as a brand or a cut."""
+
+import re
+
+from app.search.text_index import TextIndex
+
+# The app splits a combination into its foods itself, and labels them as partial matches.
+_COMBINATION = re.compile(r"\b(and|n|with|w|on|y|con)\b|[&+]", re.IGNORECASE)
+# A result for "vegan brownie" or "pan sin gluten" would read as suitable.
+_RESTRICTION = re.compile(r"\b(vegan\w*|free|gf|no|non|without|sin)\b", re.IGNORECASE)
+
+
+def search_food_index(index: TextIndex, query: str, limit: int) -> list[int]:
+    """Return the foods that match all of `query`, or if there are none, all but one of its words."""
+    matches = index.search(query, limit)
+    if matches or _COMBINATION.search(query) or _RESTRICTION.search(query):
+        return matches
+    return index.search_without_one_token(query, limit)
