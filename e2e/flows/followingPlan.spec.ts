@@ -13,6 +13,7 @@ import {
 import {
   createPersonalPlanFollower,
   createPlanFollower,
+  endSubscription,
   getSwapButtons,
   openPlansTab,
 } from '../support/plans';
@@ -60,4 +61,17 @@ test('a logged meal cannot be swapped', async ({ page }) => {
 
   await expect(getSwapButtons(page)).toHaveCount(3);
   await expect(page.getByRole('group')).toContainText('Logged');
+});
+
+test('a swap offers renewal if the subscription ended while the app was open', async ({ page, texts }) => {
+  const account = await createPersonalPlanFollower();
+  const sessionRenewal = page.waitForResponse('**/auth/refresh');
+  await openPlansTab(page, account, texts);
+  await sessionRenewal;
+  endSubscription(account);
+
+  await getSwapButtons(page).first().click();
+
+  await expect(page.getByRole('button', { name: 'Renew' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -72,7 +72,9 @@ def test_dish_ranks_first_only_if_the_query_names_it(food_index, query, expected
     assert FOODS[food_index.search(query)[0]].key == expected_key
 
 
-@pytest.mark.parametrize(("query", "expected_key"), [("waitrose tahini", "tahini"), ("celery batons", "celery")])
+@pytest.mark.parametrize(
+    ("query", "expected_key"), [("waitrose tahini", "tahini"), ("celery batons", "celery")]
+)
 def test_one_unmatched_word_is_ignored(food_index, query, expected_key):
     [index] = search_food_index(food_index, query, limit=1)
     assert FOODS[index].key == expected_key

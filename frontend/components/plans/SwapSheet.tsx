@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import noop from 'lodash/noop';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '../../api/errors';
 import type { PlanMealRead, PlanRead } from '../../api/generated';
+import { useSession } from '../../context/SessionContext';
 import { useMealAlternatives, useSwapMeal } from '../../hooks/plans/usePersonalPlan';
 import { usePlanTexts } from '../../hooks/plans/usePlanTexts';
 import { EmptyState } from '../shared/EmptyState';
@@ -25,6 +28,13 @@ export function SwapSheet({ plan, meal, onClose }: Props): ReactNode {
   const hasLeftovers = plan.dayMeals.some(
     (other) => other.isLeftover && other.day === meal.day + 1 && other.recipeId === meal.recipeId,
   );
+
+  // A subscription can end while the app is open. Reloading the user replaces the swaps with "Renew".
+  const session = useSession();
+  const hasLapsed = getErrorCode(query.error) === 'subscription_required';
+  useEffect(() => {
+    if (hasLapsed) session.renewSession().then(onClose, noop);
+  }, [hasLapsed, session, onClose]);
 
   function chooseRecipe(recipeId: string): void {
     if (!swap.isPending) swap.mutate(recipeId, { onSuccess: onClose });

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RecipeSummary } from '../../api/generated';
+import { foodThumbnails } from '../../constants/foodThumbnails';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { Screen } from '../shared/Screen';
@@ -60,12 +62,13 @@ export function RecipeCoverScreen({ recipe, actions, footer, children }: Props):
         scrollEventThrottle={32}
         onScroll={(event) => setIsCoverHidden(event.nativeEvent.contentOffset.y > hidingOffset)}
       >
-        {/* The list size is usually cached, so it shows while the full size loads. */}
-        <View>
+        {/* The plate shows offline. The list size is usually cached, and shows while the full size loads. */}
+        <View style={[styles.cover, { height: coverHeight }]}>
+          <Image source={foodThumbnails.plate} alt="" style={styles.placeholder} />
           <ServerImage
             path={recipe.thumbnailUrl}
             contentPosition={COVER_POSITION}
-            style={{ height: coverHeight }}
+            style={[StyleSheet.absoluteFill, styles.photo]}
           />
           <ServerImage
             path={recipe.photoUrl}
@@ -93,6 +96,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.xs,
   },
   opaqueBar: { backgroundColor: colors.card, boxShadow: shadows.card },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.track },
+  placeholder: { width: 96, height: 96 },
   photo: { backgroundColor: colors.transparent },
   content: {
     marginTop: -radii.card,
