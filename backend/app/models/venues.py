@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Index, String, TextClause, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
@@ -14,18 +14,31 @@ IS_MEAT_FREE_SQL = f"diet <> '{VenueDiet.VEGAN_OPTIONS}'"
 IS_RATED_SQL = "review_count > 0"
 
 
+def create_area_index(name: str, area: str | TextClause, predicate: TextClause | None = None) -> Index:
+    """Index `area` with the trigrams of `search_text`, so that a search skips the matches in other areas.
+
+    GIN would read the whole index for a pattern of fewer than three letters.
+    """
+    return Index(
+        name,
+        area,
+        "search_text",
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops"},
+        postgresql_where=predicate,
+    )
+
+
 class Venue(SQLModel, table=True):
     __tablename__ = "venues"
     __table_args__ = (
         Index(None, "city_id", "diet"),
-        Index("ix_venues_position", text("point(lng, lat)"), postgresql_using="gist"),
-        Index(
-            "ix_venues_meat_free_position",
-            text("point(lng, lat)"),
-            postgresql_using="gist",
-            postgresql_where=text(IS_MEAT_FREE_SQL),
+        create_area_index("ix_venues_city_id_search_text", "city_id"),
+        create_area_index("ix_venues_meat_free_city_id_search_text", "city_id", text(IS_MEAT_FREE_SQL)),
+        create_area_index("ix_venues_position_search_text", text("point(lng, lat)")),
+        create_area_index(
+            "ix_venues_meat_free_position_search_text", text("point(lng, lat)"), text(IS_MEAT_FREE_SQL)
         ),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
         Index("ix_venues_rated_city_id", "city_id", postgresql_where=text(IS_RATED_SQL)),
         Index(None, "name", "id", postgresql_where=text("is_closed")),
     )
