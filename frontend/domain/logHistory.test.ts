@@ -64,6 +64,16 @@ describe('listRecentFoods', () => {
     expect(food.per100g).toEqual({ kcal: 116 });
   });
 
+  it('keeps the number of servings of a recipe whose serving changed', () => {
+    const serving = { name: 'serving', grams: 150 };
+    const foodsById = new Map([['food-1', buildFood({ source: 'recipe', portions: [serving] })]]);
+    const entries = buildHistory({ grams: 600, portion: { name: 'serving', grams: 300 } });
+    expect(listRecentFoods(entries, 'lunch', foodsById)[0].usualAmount).toEqual({
+      grams: 300,
+      portion: serving,
+    });
+  });
+
   it('omits a deleted custom food', () => {
     expect(listRecentFoods(buildHistory({ thumbnail: 'label' }), 'lunch', NO_STORED_FOODS)).toEqual([]);
   });

@@ -4,7 +4,7 @@ import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { createSnapshotFood, CUSTOM_FOOD_FIELDS, type FoodEntry, isFoodEntry } from './foods';
-import type { FoodAmount } from './portions';
+import { type FoodAmount, MAX_GRAMS } from './portions';
 import type { FoodRead, LogEntryRead, Meal } from '../api/generated';
 
 const MIN_USUAL_DAY_COUNT = 2;
@@ -28,13 +28,22 @@ function getUsualAmount(latestFirstEntries: FoodEntry[]): FoodAmount {
   return { grams, portion };
 }
 
+/** Editing a recipe changes the weight of its serving. The usual number of servings stays. */
+function applyCurrentServing(amount: FoodAmount, food: FoodRead | undefined): FoodAmount {
+  const serving = food?.source === 'recipe' ? food.portions[0] : undefined;
+  if (!serving || !amount.portion) return amount;
+  const grams = amount.grams * (serving.grams / amount.portion.grams);
+  return { grams: Math.min(grams, MAX_GRAMS), portion: serving };
+}
+
 function listLoggedFoods(entryGroups: FoodEntry[][], foodsById: FoodsById): LoggedFood[] {
   return entryGroups.flatMap((foodEntries) => {
     const [latestEntry] = foodEntries;
     const food = foodsById.get(latestEntry.foodId);
     // The phone stores all of the member's custom foods, so an absent one was deleted.
     if (!food && latestEntry.thumbnail === CUSTOM_FOOD_FIELDS.thumbnail) return [];
-    return [{ food: food ?? createSnapshotFood(latestEntry), usualAmount: getUsualAmount(foodEntries) }];
+    const usualAmount = applyCurrentServing(getUsualAmount(foodEntries), food);
+    return [{ food: food ?? createSnapshotFood(latestEntry), usualAmount }];
   });
 }
 

@@ -5,6 +5,7 @@ import { useCustomFoods } from './useCustomFoods';
 import type { FoodRead } from '../../api/generated';
 import { useAccountData } from '../../context/AccountContext';
 import type { CachedFoods } from '../../storage/foodCache';
+import { useLoggedRecipeChanges } from '../recipes/useLoggedRecipeChanges';
 
 /** The stored foods. They are empty in the first render, after which they are loaded and refreshed. */
 export function useCachedFoods(): CachedFoods {
@@ -22,5 +23,7 @@ export function useCachedFoods(): CachedFoods {
 export function useFoodsById(): ReadonlyMap<string, FoodRead> {
   const { commonFoods, loggedFoods } = useCachedFoods();
   const customFoods = useCustomFoods().items;
-  return new Map([...loggedFoods, ...commonFoods, ...customFoods].map((food) => [food.id, food]));
+  const { editedFoods } = useLoggedRecipeChanges();
+  const foods = [...loggedFoods, ...editedFoods, ...commonFoods, ...customFoods];
+  return new Map(foods.map((food) => [food.id, food]));
 }

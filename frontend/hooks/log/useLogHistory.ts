@@ -1,6 +1,7 @@
 import { useLogDays } from './useLogDays';
 import type { LogEntryRead } from '../../api/generated';
 import { addCalendarDays, getLatestEntryDate } from '../../domain/dates';
+import { useLoggedRecipeChanges } from '../recipes/useLoggedRecipeChanges';
 import { useToday } from '../shared/useClock';
 
 const HISTORY_DAY_COUNT = 30;
@@ -12,5 +13,7 @@ export function useLogHistory(): { entries: LogEntryRead[]; isComplete: boolean 
   const today = useToday();
   const startDate = addCalendarDays(today, -HISTORY_DAY_COUNT);
   const { days, isComplete } = useLogDays(startDate, getLatestEntryDate(today), { staleTime: STALE_TIME_MS });
-  return { entries: Object.values(days).flat(), isComplete };
+  const unavailableIds = new Set<string | null>(useLoggedRecipeChanges().unavailableIds);
+  const entries = Object.values(days).flat();
+  return { entries: entries.filter(({ foodId }) => !unavailableIds.has(foodId)), isComplete };
 }

@@ -26,7 +26,7 @@ import { getDefaultFilters, type RecipeFilters, searchStoredRecipes } from '../.
 import { cachedQueryOptions } from '../../storage/queryStorage';
 import { type PagedQuery, usePagedQuery } from '../shared/usePagedQuery';
 
-/** The first key element of every paged list of recipes. */
+/** The first key element of every list of recipes. */
 export const RECIPE_LISTS_KEY = 'recipeLists';
 const RECIPE_KEY = 'recipe';
 
