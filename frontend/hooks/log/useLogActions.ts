@@ -19,7 +19,7 @@ import { useFormatter } from '../shared/useFormatter';
 import { useEnqueueWrite } from '../shared/useWriteQueue';
 
 /** What the app needs to log a food or a recipe offline. */
-type LoggableFood = Pick<FoodRead, 'id' | 'name' | 'nameEs' | 'thumbnail' | 'per100g'>;
+type LoggableFood = Pick<FoodRead, 'id' | 'name' | 'nameEs' | 'thumbnail' | 'per100g' | 'unknownKcalShares'>;
 
 export type EntrySlot = { date: CalendarDate; meal: Meal };
 type FoodEntryInput = EntrySlot & {
@@ -86,7 +86,8 @@ export function useLogActions(): LogActions {
 
   async function createEntry(
     fields: Omit<LogEntryCreate, 'id'>,
-    snapshot: Pick<LogEntryRead, 'name' | 'nutrients'> & Partial<Pick<LogEntryRead, 'nameEs' | 'thumbnail'>>,
+    snapshot: Pick<LogEntryRead, 'name' | 'nutrients'> &
+      Partial<Pick<LogEntryRead, 'nameEs' | 'thumbnail' | 'unknownKcalShares'>>,
   ): Promise<LogEntryRead> {
     const body = { ...fields, id: createUuid() };
     const entry = { ...ENTRY_DEFAULTS, ...body, ...snapshot, createdAt: new Date().toISOString() };
@@ -95,17 +96,20 @@ export function useLogActions(): LogActions {
   }
 
   async function logFood({ food, ...fields }: FoodEntryInput): Promise<LogEntryRead> {
-    const { id, name, nameEs, thumbnail, per100g } = food;
+    const { id, name, nameEs, thumbnail, per100g, unknownKcalShares } = food;
     const nutrients = scaleAmounts(per100g, fields.grams / 100);
-    const entry = await createEntry({ ...fields, foodId: id }, { name, nameEs, thumbnail, nutrients });
+    const entry = await createEntry(
+      { ...fields, foodId: id },
+      { name, nameEs, thumbnail, nutrients, unknownKcalShares },
+    );
     if ('searchRank' in food) void foodCache.saveLoggedFood(food);
     return entry;
   }
 
   function copyEntry(entry: LogEntryRead, slot: EntrySlot): Promise<LogEntryRead> {
-    const { foodId, grams, portion, name, nameEs, thumbnail, nutrients } = entry;
+    const { foodId, grams, portion, name, nameEs, thumbnail, nutrients, unknownKcalShares } = entry;
     const fields = isFoodEntry(entry) ? { foodId, grams, portion } : { name, nutrients };
-    return createEntry({ ...slot, ...fields }, { name, nameEs, thumbnail, nutrients });
+    return createEntry({ ...slot, ...fields }, { name, nameEs, thumbnail, nutrients, unknownKcalShares });
   }
 
   async function editEntry(entry: LogEntryRead, edit: EntryEdit): Promise<LogEntryRead> {
