@@ -1,7 +1,7 @@
 /** Normalises English and Spanish text as the server's `app/search` does, so that both rank alike. */
 import deburr from 'lodash/deburr';
 
-const STOP_WORDS = new Set('a and in of on or the with al con de del el en la y'.split(' '));
+const STOP_WORDS = new Set('a and in n of on or the w with al con de del el en la y'.split(' '));
 const STEM_ENDINGS: Record<string, string> = { e: '', y: 'i', z: 'c', f: 'v' };
 const MAX_UNSTEMMED_LENGTH = 3;
 const SYNONYM_GROUPS = [
@@ -9,7 +9,7 @@ const SYNONYM_GROUPS = [
   'yogurt yoghurt',
   'chilli chili chile',
   'canned tinned',
-  'cooked boiled steamed',
+  'cooked boiled steamed sauteed',
   'baked roasted roast',
   'dry dried uncooked',
   'wholemeal wholewheat wholegrain',
@@ -20,11 +20,14 @@ const SYNONYM_GROUPS = [
   'beetroot beet',
   'chickpea garbanzo',
   'biscuit cookie',
+  'sandwich sarnie butty',
+  'potato spud',
+  'bocadillo bocata',
   'alubia frijol judia poroto',
   'patata papa',
   'zumo jugo',
   'cacahuete cacahuate mani',
-  'cocido cocida hervido hervida',
+  'cocido cocida hervido hervida salteado salteada',
   'conserva lata bote',
 ].map((group) => group.split(' ').map(stemToken));
 
