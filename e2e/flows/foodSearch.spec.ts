@@ -21,6 +21,13 @@ test('a search for a dish continues in the recipe library', async ({ page }) => 
   await expect(getFoodRow(page, 'Curry laksa')).toBeVisible();
 });
 
+test('results that ignore a word say that they are not exact', async ({ page }) => {
+  await page.getByRole('searchbox').fill('30g waitrose tahini');
+
+  await expect(getFoodRow(page, 'Tahini').first()).toContainText('30 g');
+  await expect(page.getByRole('heading', { name: 'No exact match' })).toBeVisible();
+});
+
 test('scrolling shows the results beyond the first page', async ({ page }) => {
   const addButtons = page.getByRole('button', { name: /^Add / });
   await page.getByRole('searchbox').fill('beans');

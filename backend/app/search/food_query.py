@@ -10,9 +10,8 @@ _COMBINATION = re.compile(r"\b(and|n|with|w|on|y|con)\b|[&+]", re.IGNORECASE)
 _RESTRICTION = re.compile(r"\b(vegan\w*|free|gf|no|non|without|sin)\b", re.IGNORECASE)
 
 
-def search_food_index(index: TextIndex, query: str, limit: int) -> list[int]:
-    """Return the foods that match all of `query`, or if there are none, all but one of its words."""
-    matches = index.search(query, limit)
-    if matches or _COMBINATION.search(query) or _RESTRICTION.search(query):
-        return matches
+def search_similar_foods(index: TextIndex, query: str, limit: int) -> list[int]:
+    """Return the foods that match all but one word of `query`."""
+    if _COMBINATION.search(query) or _RESTRICTION.search(query):
+        return []
     return index.search_without_one_token(query, limit)

@@ -5,7 +5,7 @@ import pytest
 
 from app.content.food_table import load_food_table
 from app.search.food_documents import build_food_document
-from app.search.food_query import search_food_index
+from app.search.food_query import search_similar_foods
 from app.search.text_index import TextIndex
 
 FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
@@ -23,7 +23,8 @@ def food_index():
 
 
 def search_top_ids(food_index, query):
-    return {FOODS[index].external_id for index in search_food_index(food_index, query, limit=3)}
+    indexes = food_index.search(query, limit=3) or search_similar_foods(food_index, query, limit=3)
+    return {FOODS[index].external_id for index in indexes}
 
 
 @pytest.mark.parametrize(
@@ -76,7 +77,7 @@ def test_dish_ranks_first_only_if_the_query_names_it(food_index, query, expected
     ("query", "expected_key"), [("waitrose tahini", "tahini"), ("celery batons", "celery")]
 )
 def test_one_unmatched_word_is_ignored(food_index, query, expected_key):
-    [index] = search_food_index(food_index, query, limit=1)
+    [index] = search_similar_foods(food_index, query, limit=1)
     assert FOODS[index].key == expected_key
 
 
@@ -90,4 +91,4 @@ def test_one_unmatched_word_is_ignored(food_index, query, expected_key):
     ],
 )
 def test_word_is_kept_if_ignoring_it_would_mislead(food_index, query):
-    assert search_food_index(food_index, query, limit=3) == []
+    assert search_similar_foods(food_index, query, limit=3) == []

@@ -95,6 +95,7 @@ ROUTE_RULES = [
     Rule(SIGNED_IN, "PUT /me/supplements/$supplement", {**bodies.SUPPLEMENT, "name": "Renamed"}),
     Rule(SIGNED_IN, "DELETE /me/supplements/$supplement"),
     Rule(SIGNED_IN, "GET /foods?q=lentils"),
+    Rule(SIGNED_IN, "GET /foods/similar?q=tesco+hummus"),
     Rule(SIGNED_IN, "GET /foods/common"),
     Rule(SUBSCRIBER, "POST /food-suggestions", {"deficits": {"iron": 5}, "allowances": {"kcal": 700}}),
     Rule(SIGNED_IN, "GET /custom-foods"),

@@ -11,7 +11,7 @@ import { type FoodQuery, parseFoodQuery } from '../../domain/search/typedQuantit
 
 const LOCAL_RESULT_LIMIT = 30;
 
-export type FoodQueryResult = FoodSearch &
+export type FoodQueryResult = Omit<FoodSearch, 'similarFoods'> &
   FoodQuery & {
     /** The foods that match a part of the query, if none matches all of it. */
     partialMatches: FoodRead[];
@@ -54,8 +54,14 @@ export function useFoodSearch(
     (food) => !searchIndexes.hasCustomFoodList || !isCustomFood(food),
   );
   const foods = uniqBy([...localFoods.slice(0, LOCAL_RESULT_LIMIT), ...serverFoods], 'id');
-  const hasNoMatch = foods.length === 0 && !serverSearch.isSearching;
-  const partialMatches = hasNoMatch ? searchQueryPhrases(indexes, foodText, preferredFoodIds) : [];
-  // The quantity in "100g pasta with pesto" does not apply to each partial match.
-  return { ...serverSearch, foodText, quantity: hasNoMatch ? null : quantity, foods, partialMatches };
+  const { similarFoods, isSearching, isOffline } = serverSearch;
+  const result = { foodText, quantity, foods, isSearching, isOffline };
+  if (foods.length > 0 || isSearching) return { ...result, partialMatches: [] };
+  if (similarFoods.length > 0) return { ...result, partialMatches: similarFoods };
+  // The quantity in "100g pasta with pesto" does not apply to each of its foods.
+  return {
+    ...result,
+    quantity: null,
+    partialMatches: searchQueryPhrases(indexes, foodText, preferredFoodIds),
+  };
 }

@@ -9,7 +9,7 @@ from app.models.accounts import User
 from app.models.foods import Food
 from app.schemas.foods import FoodRead
 from app.search.food_documents import build_food_document
-from app.search.food_query import search_food_index
+from app.search.food_query import search_similar_foods
 from app.search.text_index import TextIndex
 from app.services.shared.process_cache import ProcessCache
 from app.services.tracking import custom_food_service
@@ -30,7 +30,7 @@ class FoodIndex:
         )
 
     def search_foods(self, query: str, limit: int) -> list[FoodRead]:
-        return [self.foods[index] for index in search_food_index(self.text_index, query, limit)]
+        return [self.foods[index] for index in self.text_index.search(query, limit)]
 
 
 async def load_bundled_food_index(session: AsyncSession) -> FoodIndex:
@@ -58,6 +58,11 @@ async def search_foods(session: AsyncSession, user: User, query: str, limit: int
     index = await bundled_food_index.get_value(session)
     bundled_foods = index.search_foods(query, limit - len(custom_foods))
     return [*map(FoodRead.model_validate, custom_foods), *bundled_foods]
+
+
+async def list_similar_foods(session: AsyncSession, query: str, limit: int) -> list[FoodRead]:
+    food_index = await bundled_food_index.get_value(session)
+    return [food_index.foods[index] for index in search_similar_foods(food_index.text_index, query, limit)]
 
 
 async def list_common_foods(session: AsyncSession) -> list[FoodRead]:
