@@ -17,12 +17,33 @@ import { ProgressBar, ProgressRing } from '../ui/Progress';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+type MacroBarProps = { code: (typeof MACRO_CODES)[number]; grams: number; targetGrams: number; isIncomplete: boolean };
+
+function MacroBar({ code, grams, targetGrams, isIncomplete }: MacroBarProps): ReactNode {
+  const { formatNumber, getName } = useFormatter();
+  return (
+    <Column gap="xs">
+      <Row isWrapping gap="xs" justify="space-between">
+        <Text variant="label">{getName(getNutrient(code))}</Text>
+        <Text variant="caption" color="secondaryText">
+          <Text variant="label">
+            {formatNumber(grams, 0)}
+            {isIncomplete && '*'}
+          </Text>
+          {` / ${formatNumber(targetGrams, 0)} g`}
+        </Text>
+      </Row>
+      <ProgressBar progress={grams / targetGrams} color={code} />
+    </Column>
+  );
+}
+
 type Props = { date: CalendarDate; entries: LogEntryRead[]; targets: TargetsRead };
 
 export function SummaryCard({ date, entries, targets }: Props): ReactNode {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
-  const { formatNumber, getName } = useFormatter();
+  const { formatNumber } = useFormatter();
   const totals = sumAmounts(entries.map((entry) => entry.nutrients));
   const eatenKcal = Math.round(totals.kcal ?? 0);
   const remainingKcal = targets.kcal - eatenKcal;
@@ -42,19 +63,7 @@ export function SummaryCard({ date, entries, targets }: Props): ReactNode {
           </ProgressRing>
           <Column isFlexible gap="gap">
             {MACRO_CODES.map((code) => (
-              <Column key={code} gap="xs">
-                <Row isWrapping gap="xs" justify="space-between">
-                  <Text variant="label">{getName(getNutrient(code))}</Text>
-                  <Text variant="caption" color="secondaryText">
-                    <Text variant="label">
-                      {formatNumber(totals[code] ?? 0, 0)}
-                      {incompleteCodes.includes(code) && '*'}
-                    </Text>
-                    {` / ${formatNumber(getTargetMinimum(targets, code), 0)} g`}
-                  </Text>
-                </Row>
-                <ProgressBar progress={(totals[code] ?? 0) / getTargetMinimum(targets, code)} color={code} />
-              </Column>
+              <MacroBar key={code} code={code} grams={totals[code] ?? 0} targetGrams={getTargetMinimum(targets, code)} isIncomplete={incompleteCodes.includes(code)} />
             ))}
           </Column>
         </Row>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -22,7 +22,7 @@ type DayButtonProps = {
   onSelect: (date: CalendarDate) => void;
 };
 
-function DayButton({ date, isSelected, isDisabled, hasEntries, onSelect }: DayButtonProps): ReactNode {
+const DayButton = memo(function DayButton({ date, isSelected, isDisabled, hasEntries, onSelect }: DayButtonProps): ReactNode {
   const { t } = useTranslation('today');
   const styles = useStyles();
   const { formatDate } = useFormatter();
@@ -49,7 +49,7 @@ function DayButton({ date, isSelected, isDisabled, hasEntries, onSelect }: DayBu
       <View style={[styles.dot, hasEntries && (isSelected ? styles.selectedDot : styles.loggedDot)]} />
     </Touchable>
   );
-}
+});
 
 type Props = {
   selectedDate: CalendarDate;
