@@ -16,6 +16,7 @@ export function QuickAddSheet({ date, meal, onClose, onSaved }: Props): ReactNod
 
   async function saveEntry(values: QuickAddValues): Promise<void> {
     announceAddedEntries([await logNutrients({ date, meal, ...values })]);
+    onClose();
     onSaved();
   }
 

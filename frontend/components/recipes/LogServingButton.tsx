@@ -29,7 +29,6 @@ export function LogServingButton({ recipe }: { recipe: RecipeRead }): ReactNode 
           meal={plannedServing?.meal ?? defaultMeal}
           preferredAmount={plannedServing?.amount}
           onClose={() => setIsOpen(false)}
-          onSaved={() => setIsOpen(false)}
         />
       )}
     </>

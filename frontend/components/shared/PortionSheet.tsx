@@ -12,14 +12,15 @@ import { useUndoableActions } from '../../hooks/log/useUndoableActions';
 import { useFormatter } from '../../hooks/shared/useFormatter';
 import { Sheet } from '../ui/Sheet';
 
-type ContentProps = {
+type Props = {
   food: FoodRead;
   date: CalendarDate;
   meal: Meal;
   /** Replaces the food's default amount: a typed, planned or usual one. */
   preferredAmount?: FoodAmount;
-  /** Called after the entry is logged and announced. The parent then unmounts the sheet. */
-  onSaved: () => void;
+  /** Called after a save or a dismissal. The parent then unmounts the sheet. */
+  onClose: () => void;
+  onSaved?: () => void;
 };
 
 function PortionSheetContent({
@@ -27,8 +28,9 @@ function PortionSheetContent({
   date,
   meal: initialMeal,
   preferredAmount,
+  onClose,
   onSaved,
-}: ContentProps): ReactNode {
+}: Props): ReactNode {
   const { t } = useTranslation('foods');
   const { logFood } = useLogActions();
   const { announceAddedEntries } = useUndoableActions();
@@ -42,7 +44,8 @@ function PortionSheetContent({
     const isUntouched = amount === initialAmount;
     const entry = await logFood({ food, date, meal, ...(isUntouched ? proposedAmount : amount) });
     announceAddedEntries([entry]);
-    onSaved();
+    onClose();
+    onSaved?.();
   }
 
   return (
@@ -62,10 +65,10 @@ function PortionSheetContent({
 }
 
 /** Asks for an amount of a food or recipe and logs it. */
-export function PortionSheet({ onClose, ...props }: ContentProps & { onClose: () => void }): ReactNode {
+export function PortionSheet(props: Props): ReactNode {
   const { getName } = useFormatter();
   return (
-    <Sheet isTitleHidden title={getName(props.food)} onClose={onClose}>
+    <Sheet isTitleHidden title={getName(props.food)} onClose={props.onClose}>
       <PortionSheetContent {...props} />
     </Sheet>
   );

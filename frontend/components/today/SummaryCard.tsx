@@ -17,7 +17,12 @@ import { ProgressBar, ProgressRing } from '../ui/Progress';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-type MacroBarProps = { code: (typeof MACRO_CODES)[number]; grams: number; targetGrams: number; isIncomplete: boolean };
+type MacroBarProps = {
+  code: (typeof MACRO_CODES)[number];
+  grams: number;
+  targetGrams: number;
+  isIncomplete: boolean;
+};
 
 function MacroBar({ code, grams, targetGrams, isIncomplete }: MacroBarProps): ReactNode {
   const { formatNumber, getName } = useFormatter();
@@ -63,7 +68,13 @@ export function SummaryCard({ date, entries, targets }: Props): ReactNode {
           </ProgressRing>
           <Column isFlexible gap="gap">
             {MACRO_CODES.map((code) => (
-              <MacroBar key={code} code={code} grams={totals[code] ?? 0} targetGrams={getTargetMinimum(targets, code)} isIncomplete={incompleteCodes.includes(code)} />
+              <MacroBar
+                key={code}
+                code={code}
+                grams={totals[code] ?? 0}
+                targetGrams={getTargetMinimum(targets, code)}
+                isIncomplete={incompleteCodes.includes(code)}
+              />
             ))}
           </Column>
         </Row>

@@ -22,7 +22,13 @@ type DayButtonProps = {
   onSelect: (date: CalendarDate) => void;
 };
 
-const DayButton = memo(function DayButton({ date, isSelected, isDisabled, hasEntries, onSelect }: DayButtonProps): ReactNode {
+const DayButton = memo(function DayButton({
+  date,
+  isSelected,
+  isDisabled,
+  hasEntries,
+  onSelect,
+}: DayButtonProps): ReactNode {
   const { t } = useTranslation('today');
   const styles = useStyles();
   const { formatDate } = useFormatter();

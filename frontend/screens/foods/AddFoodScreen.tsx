@@ -14,6 +14,7 @@ import { Screen } from '../../components/shared/Screen';
 import { AddedEntriesContext } from '../../context/AddedEntriesContext';
 import type { FoodAmount } from '../../domain/portions';
 import { getTypedAmount } from '../../domain/search/typedQuantity';
+import { useDeferredGoBack } from '../../hooks/foods/useDeferredGoBack';
 import { useFoodSearch } from '../../hooks/foods/useFoodSearch';
 import { type FoodShortlists, useFoodShortlists } from '../../hooks/foods/useFoodShortlists';
 import { type SearchIndexes, useSearchIndexes } from '../../hooks/foods/useSearchIndexes';
@@ -37,6 +38,7 @@ function AddFoodContent({
 }: ContentProps): ReactNode {
   const { t } = useTranslation('foods');
   const navigation = useNavigation();
+  const goBackAfterSave = useDeferredGoBack();
   const { formatDate } = useFormatter();
   const today = useToday();
   const [searchText, setSearchText] = useState('');
@@ -104,7 +106,7 @@ function AddFoodContent({
             onSelect={selectFood}
           />
         ) : (
-          <RecipeLogList {...slot} source={tab} searchText={searchText} onSaved={navigation.goBack} />
+          <RecipeLogList {...slot} source={tab} searchText={searchText} onSaved={goBackAfterSave} />
         )}
       </AddedEntriesContext>
       {selectedFood && (
@@ -113,11 +115,11 @@ function AddFoodContent({
           food={selectedFood}
           preferredAmount={getAmount(selectedFood)}
           onClose={() => selectFood(undefined)}
-          onSaved={navigation.goBack}
+          onSaved={goBackAfterSave}
         />
       )}
       {isQuickAddOpen && (
-        <QuickAddSheet {...slot} onClose={() => setIsQuickAddOpen(false)} onSaved={navigation.goBack} />
+        <QuickAddSheet {...slot} onClose={() => setIsQuickAddOpen(false)} onSaved={goBackAfterSave} />
       )}
     </Screen>
   );
