@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
@@ -47,10 +48,9 @@ export function useTheme(): Theme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightColors));
-  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  const getStyles = memoize((colors: Colors) => StyleSheet.create(buildStyles(colors)));
   return function useStyles() {
     'use no memo'; // React Compiler supports only hooks that are declared at module level.
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme().colors);
   };
 }
