@@ -26,7 +26,8 @@ export function NutritionSection({ recipe }: { recipe: RecipeRead }): ReactNode 
     ({ code }) => code in perServing,
   );
   const incompleteNutrients = shownNutrients.filter(
-    ({ code }) => code in unknownKcalShares && perServing[code] > 0,
+    ({ code }) =>
+      code in unknownKcalShares && formatNutrient(code, perServing[code]) !== formatNutrient(code, 0),
   );
 
   return (
