@@ -6,7 +6,7 @@ from app.search.text_index import TextIndex
 
 # The app splits a combination into its foods itself, and labels them as partial matches.
 _COMBINATION = re.compile(r"\b(and|n|with|w|on|y|con)\b|[&+]", re.IGNORECASE)
-# A result for "vegan brownie" or "pan sin gluten" would read as suitable.
+# A result for "vegan cheesecake" or "pan sin gluten" would read as suitable.
 _RESTRICTION = re.compile(r"\b(vegan\w*|free|gf|no|non|without|sin)\b", re.IGNORECASE)
 
 

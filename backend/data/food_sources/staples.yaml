@@ -193,7 +193,7 @@ pomegranate-molasses:
   ingredients: {pomegranate-juice: 500}
   yield_grams: 100
 mirin:
-  ingredients: {rice-wine: 70, sugar: 30}
+  ingredients: {"43479": 70, sugar: 30}
 preserved-lemon:
   ingredients: {lemon: 60, lemon-zest: 32, salt: 8}
 creme-fraiche:
@@ -229,117 +229,110 @@ scone:
   ingredients: {self-raising-flour: 225, whole-milk: 150, butter: 55, sugar: 25}
   yield_grams: 390
 
-# Simple dishes and drinks
-porridge-soya:
-  ingredients: {rolled-oats: 45, soya-milk: 270}
-  yield_grams: 290
-porridge-milk:
-  ingredients: {rolled-oats: 45, semi-skimmed-milk: 270}
-  yield_grams: 290
-roast-potatoes:
-  ingredients: {potato: 1000, rapeseed-oil: 35}
-  yield_grams: 720
-roasted-chickpeas:
-  ingredients: {chickpeas-cooked: 250, olive-oil: 10, salt: 1}
-  yield_grams: 125
-dal:
-  ingredients: {red-lentils-dry: 200, water: 750, onion: 100, tomato: 100, rapeseed-oil: 25, garlic: 10, turmeric: 3, salt: 5}
-  yield_grams: 1000
-lentil-soup:
-  ingredients: {red-lentils-dry: 150, vegetable-stock: 1000, carrot: 150, onion: 110, olive-oil: 15}
-  yield_grams: 1250
-frozen-berries:
-  ingredients: {"09318": 1, "09518": 1, "09054": 1, "09048": 1}
-fruit-smoothie:
-  ingredients: {strawberries: 80, banana: 70, apple-juice: 100}
-latte:
-  ingredients: {espresso: 60, semi-skimmed-milk: 240}
-soya-latte:
-  ingredients: {espresso: 60, soya-milk: 240}
-oat-latte:
-  ingredients: {espresso: 60, oat-milk: 240}
-tea-with-milk:
-  ingredients: {black-tea: 220, semi-skimmed-milk: 30}
+# Plant milks, yogurts, creams and cheeses, without fortification
+coconut-yogurt:
+  ingredients: {coconut-milk: 60, coconut-water: 36, cornflour: 4}
+oat-yogurt:
+  ingredients: {rolled-oats: 11, rapeseed-oil: 3, cornflour: 3, water: 83}
+greek-style-soya-yogurt:
+  ingredients: {unfortified-soya-milk: 97, soya-protein-powder: 3}
+unfortified-oat-milk:
+  ingredients: {rolled-oats: 7, rapeseed-oil: 2.1, salt: 0.1, water: 90.8}
+cashew-milk:
+  ingredients: {cashews: 4, salt: 0.1, water: 95.9}
+hazelnut-milk:
+  ingredients: {hazelnuts: 3, sugar: 3, salt: 0.1, water: 93.9}
+hemp-milk:
+  ingredients: {hemp-seeds: 4, salt: 0.1, water: 95.9}
+oat-cream:
+  ingredients: {rolled-oats: 9, rapeseed-oil: 12, salt: 0.1, water: 78.9}
+vegan-parmesan:
+  ingredients: {cashews: 100, nutritional-yeast: 20, salt: 4, garlic-powder: 1}
+vegan-custard:
+  ingredients: {unfortified-soya-milk: 88, sugar: 7, cornflour: 4.5, vanilla-extract: 0.5}
+chocolate-soya-dessert:
+  ingredients: {unfortified-soya-milk: 86, sugar: 8, cornflour: 4, cocoa-powder: 2}
 
-# Everyday meals
-peanut-butter-toast:
-  ingredients: {wholemeal-bread: 40, peanut-butter: 16}
-  yield_grams: 52
-avocado-toast:
-  ingredients: {sourdough-bread: 50, avocado: 68, lemon-juice: 2, salt: 0.3}
-  yield_grams: 115
-beans-on-toast:
-  ingredients: {wholemeal-bread: 80, baked-beans: 208}
-  yield_grams: 280
-tomato-toast:
-  ingredients: {baguette: 60, tomato: 50, olive-oil: 10, salt: 0.3}
-  yield_grams: 115
-hummus-wrap:
-  ingredients: {flour-tortilla: 65, hummus: 60, carrot: 25, cucumber: 25, salad-leaves: 15}
-falafel-wrap:
-  ingredients: {flour-tortilla: 65, falafel: 51, hummus: 25, tomato: 29, salad-leaves: 15}
-hummus-sandwich:
-  ingredients: {wholemeal-bread: 80, hummus: 50, tomato: 35, salad-leaves: 15}
-peanut-butter-sandwich:
-  ingredients: {wholemeal-bread: 80, peanut-butter: 24, jam: 16}
-cheese-sandwich:
-  ingredients: {white-bread: 80, cheddar: 40, butter: 5}
-vegan-burger-in-bun:
-  ingredients: {vegan-burger: 110, burger-bun: 70, tomato: 25, iceberg-lettuce: 10, ketchup: 15, vegan-mayonnaise: 10}
-vegan-sausage-roll:
-  ingredients: {puff-pastry: 45, vegan-sausage: 50}
-  yield_grams: 90
-vegan-pizza:
-  ingredients: {strong-white-flour: 200, water: 125, passata: 120, vegan-cheese: 100, mushrooms: 60, red-pepper: 60, olive-oil: 15, salt: 4, dried-yeast: 2}
-  yield_grams: 600
-vegan-burrito:
-  ingredients: {flour-tortilla: 65, black-beans-cooked: 70, white-rice-cooked: 60, salsa: 35, guacamole: 25}
-vegetable-curry:
-  ingredients: {potato: 300, cauliflower: 300, peas: 120, onion: 150, tomatoes-canned: 400, coconut-milk: 250, rapeseed-oil: 30, curry-powder: 15, salt: 5}
-  yield_grams: 1400
-chickpea-curry:
-  ingredients: {chickpeas-cooked: 600, tomatoes-canned: 400, onion: 200, water: 150, rapeseed-oil: 35, curry-powder: 15, garlic: 10, salt: 5}
-  yield_grams: 1200
-vegetable-stir-fry:
-  ingredients: {broccoli: 200, red-pepper: 150, carrot: 100, beansprouts: 100, rapeseed-oil: 20, soy-sauce: 25}
-  yield_grams: 500
-tofu-stir-fry:
-  ingredients: {firm-tofu: 300, vegetable-stir-fry: 450, rapeseed-oil: 10}
-  yield_grams: 700
-vegetable-fried-rice:
-  ingredients: {white-rice-cooked: 400, mixed-vegetables-cooked: 150, rapeseed-oil: 20, soy-sauce: 20}
-  yield_grams: 560
-vegetable-paella:
-  ingredients: {paella-rice-dry: 300, vegetable-stock: 900, red-pepper: 150, green-beans: 150, tomato: 150, peas: 100, olive-oil: 45}
-  yield_grams: 1400
-bean-chilli:
-  ingredients: {kidney-beans-cooked: 400, black-beans-cooked: 240, tomatoes-canned: 600, onion: 150, red-pepper: 150, olive-oil: 25, chilli-powder: 10, salt: 4}
-  yield_grams: 1400
-tomato-pasta:
-  ingredients: {pasta-cooked: 200, passata: 130, olive-oil: 7, garlic: 3, salt: 1}
-  yield_grams: 320
-soya-bolognese:
-  ingredients: {pasta-cooked: 170, soya-mince-cooked: 60, passata: 120, onion: 25, olive-oil: 6, salt: 1}
-  yield_grams: 350
-tofu-scramble:
-  ingredients: {firm-tofu: 200, olive-oil: 7, turmeric: 1, salt: 1}
-  yield_grams: 170
-mixed-salad:
-  ingredients: {salad-leaves: 50, tomato: 65, cucumber: 50, olive-oil: 10, red-wine-vinegar: 5, salt: 0.5}
-vegetable-sushi:
-  ingredients: {white-rice-cooked: 130, avocado: 30, cucumber: 25, rice-vinegar: 8, sugar: 4, nori: 2.5, salt: 1}
-spanish-omelette:
-  ingredients: {potato: 600, egg: 300, onion: 150, olive-oil: 70, salt: 5}
-  yield_grams: 850
-gazpacho:
-  ingredients: {tomato: 1000, cucumber: 150, green-pepper: 80, water: 150, olive-oil: 50, sherry-vinegar: 20, garlic: 4, salt: 6}
-ratatouille:
-  ingredients: {tomato: 500, courgette: 350, aubergine: 250, red-pepper: 200, onion: 150, olive-oil: 50, salt: 5}
-  yield_grams: 1000
-lentil-stew:
-  ingredients: {lentils-dry: 280, water: 900, potato: 200, carrot: 120, onion: 120, olive-oil: 30, paprika: 4, salt: 6}
-  yield_grams: 1400
-tea-with-oat-milk:
-  ingredients: {black-tea: 220, oat-milk: 30}
-tea-with-soya-milk:
-  ingredients: {black-tea: 220, soya-milk: 30}
+# Meat alternatives
+baked-tofu:
+  ingredients: {extra-firm-tofu: 400, soy-sauce: 25, rapeseed-oil: 12, cornflour: 10}
+  yield_grams: 310
+tempeh-bacon:
+  ingredients: {tempeh: 225, soy-sauce: 35, maple-syrup: 20, rapeseed-oil: 14, smoked-paprika: 3}
+  yield_grams: 250
+vegan-meatballs:
+  ingredients: {soya-mince-cooked: 300, breadcrumbs: 50, onion: 60, rapeseed-oil: 35, gram-flour: 25, salt: 5}
+  yield_grams: 420
+vegan-chorizo:
+  ingredients: {vital-wheat-gluten: 100, water: 140, olive-oil: 40, tomato-puree: 25, smoked-paprika: 12, garlic: 6, salt: 5}
+vegan-deli-slices:
+  ingredients: {vital-wheat-gluten: 100, firm-tofu: 100, water: 120, rapeseed-oil: 15, soy-sauce: 15, salt: 4}
+vegan-schnitzel:
+  ingredients: {vegan-nuggets: 100}
+bean-burger:
+  ingredients: {black-beans-cooked: 400, breadcrumbs: 70, onion: 80, sweetcorn: 60, rapeseed-oil: 30, salt: 5}
+  yield_grams: 580
+nut-roast:
+  ingredients: {walnuts: 100, cashews: 100, red-lentils-cooked: 250, mushrooms: 150, onion: 120, carrot: 100, breadcrumbs: 90, egg: 100, olive-oil: 20, salt: 6}
+  yield_grams: 900
+
+# Dressings and gravy
+tahini-dressing:
+  ingredients: {tahini: 60, water: 55, lemon-juice: 30, garlic: 3, salt: 1.5}
+vegan-gravy:
+  ingredients: {vegetable-stock: 500, onion: 80, plain-flour: 25, rapeseed-oil: 15, soy-sauce: 15}
+  yield_grams: 520
+aioli:
+  ingredients: {mayonnaise: 95, garlic: 5}
+
+# Bars and snacks
+vegan-protein-bar:
+  ingredients: {soya-protein-powder: 30, dates: 25, peanut-butter: 18, agave-syrup: 15, dark-chocolate: 12}
+date-nut-bar:
+  ingredients: {dates: 52, cashews: 31, raisins: 17}
+nut-bar:
+  ingredients: {almonds: 35, roasted-peanuts: 30, golden-syrup: 20, dark-chocolate: 15}
+energy-ball:
+  ingredients: {dates: 200, almonds: 100, rolled-oats: 50, cocoa-powder: 15}
+bombay-mix:
+  ingredients: {gram-flour: 45, peanuts: 20, lentils-dry: 15, sunflower-oil: 22, curry-powder: 2, salt: 2}
+  yield_grams: 100
+seaweed-snack:
+  ingredients: {nori: 60, rapeseed-oil: 30, sesame-oil: 7, salt: 3}
+mixed-seeds:
+  ingredients: {sunflower-seeds: 40, pumpkin-seeds: 30, ground-flaxseed: 15, sesame-seeds: 15}
+
+# Vegan and other sweet baking
+vegan-brownie:
+  ingredients: {plain-flour: 180, sugar: 220, unfortified-soya-milk: 200, dark-chocolate: 120, rapeseed-oil: 90, cocoa-powder: 40, baking-powder: 4, salt: 2}
+  yield_grams: 780
+vegan-cookie:
+  ingredients: {plain-flour: 250, brown-sugar: 170, vegan-butter: 125, dark-chocolate: 120, unfortified-soya-milk: 45, bicarbonate-of-soda: 3}
+  yield_grams: 650
+vegan-chocolate-cake:
+  ingredients: {plain-flour: 250, sugar: 250, unfortified-soya-milk: 330, rapeseed-oil: 110, cocoa-powder: 80, icing-sugar: 200, vegan-butter: 100, baking-powder: 10}
+  yield_grams: 1230
+vegan-muffin:
+  ingredients: {plain-flour: 250, unfortified-soya-milk: 220, blueberries: 170, sugar: 140, rapeseed-oil: 80, baking-powder: 10, salt: 2}
+  yield_grams: 780
+vegan-banana-bread:
+  ingredients: {banana: 350, plain-flour: 225, brown-sugar: 100, rapeseed-oil: 70, baking-powder: 12}
+  yield_grams: 680
+vegan-pancakes:
+  ingredients: {plain-flour: 150, unfortified-soya-milk: 250, sugar: 20, rapeseed-oil: 20, baking-powder: 10, salt: 1}
+  yield_grams: 400
+vegan-flapjack:
+  ingredients: {rolled-oats: 250, vegan-butter: 125, brown-sugar: 100, golden-syrup: 60}
+  yield_grams: 505
+vegan-croissant:
+  ingredients: {strong-white-flour: 500, water: 280, vegan-butter: 260, sugar: 55, salt: 7, dried-yeast: 8}
+  yield_grams: 940
+hot-cross-bun:
+  ingredients: {strong-white-flour: 500, whole-milk: 300, sultanas: 170, sugar: 75, butter: 50, egg: 50, dried-yeast: 7, salt: 6, mixed-spice: 5}
+  yield_grams: 1060
+caramelised-biscuit:
+  ingredients: {plain-flour: 50, brown-sugar: 38, palm-oil: 18, bicarbonate-of-soda: 0.6, cinnamon: 0.4, salt: 0.4}
+  yield_grams: 100
+churros:
+  ingredients: {plain-flour: 250, water: 300, sunflower-oil: 85, salt: 4}
+  yield_grams: 460

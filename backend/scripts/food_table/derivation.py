@@ -1,4 +1,4 @@
-"""Calculates the nutrients of foods that SR28 lacks, from equivalents.csv and staples.yaml."""
+"""Calculates the nutrients of foods that SR28 lacks, from equivalents.csv and STAPLE_FILENAMES."""
 
 from dataclasses import dataclass
 
@@ -8,6 +8,7 @@ from app.nutrition.catalogue import NUTRIENTS, NutrientAmounts
 from scripts.food_table.source_files import read_csv_rows, read_yaml
 from scripts.food_table.sr28 import UsdaFood, UsdaMeasure
 
+STAPLE_FILENAMES = ("staples.yaml", "dishes.yaml", "fndds.yaml")
 MACRO_CODES = [nutrient.code for nutrient in NUTRIENTS if nutrient.group in ("energy", "macro")]
 # A blend's nutrient is unknown when the ingredients without a value supply more than this share of kcal.
 MAX_UNKNOWN_ENERGY_SHARE = 0.15
@@ -35,7 +36,7 @@ class CompositionResolver:
         self._usda_foods = usda_foods
         self._usda_ids_by_key = usda_ids_by_key
         self._equivalents = {row["key"]: row for row in read_csv_rows("equivalents.csv")}
-        self._staples = TypeAdapter(dict[str, Staple]).validate_python(read_yaml("staples.yaml"))
+        self._staples = load_staples()
 
     def resolve_composition(self, reference: str) -> Composition:
         """`reference` is a common food key or an SR28 food number."""
@@ -81,3 +82,10 @@ def blend_nutrients(parts: list[tuple[NutrientAmounts, float]], yield_grams: flo
         if unknown_energy <= MAX_UNKNOWN_ENERGY_SHARE * total_energy:
             blend[code] = sum(amounts.get(code, 0) * grams for amounts, grams in parts) / yield_grams
     return blend
+
+
+def load_staples() -> dict[str, Staple]:
+    staples: dict[str, Staple] = {}
+    for filename in STAPLE_FILENAMES:
+        staples |= TypeAdapter(dict[str, Staple]).validate_python(read_yaml(filename))
+    return staples

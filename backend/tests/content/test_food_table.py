@@ -22,8 +22,8 @@ def test_table_has_at_least_4000_foods():
     assert len(FOODS) >= 4000
 
 
-def test_table_has_at_least_700_common_foods():
-    assert len(COMMON_FOODS) >= 700
+def test_table_has_700_to_1000_common_foods():
+    assert 700 <= len(COMMON_FOODS) <= 1000
 
 
 def test_external_ids_are_unique():
@@ -82,6 +82,11 @@ def test_suggestable_foods_have_known_diet_type_and_allergens():
 @pytest.mark.parametrize("key", ["nutritional-yeast", "soya-mince-dry", "nori", "dark-chocolate", "seitan"])
 def test_unfortified_staple_supplies_no_b12(key):
     assert FOODS_BY_ID[key].per100g.get("b12", 0) == 0
+
+
+@pytest.mark.parametrize("key", ["sweetened-coconut-yogurt", "almond-yogurt", "vegan-ice-cream"])
+def test_nutrients_that_depend_on_fortification_are_unknown(key):
+    assert {"b12", "vitamin_d", "calcium", "iodine"}.isdisjoint(FOODS_BY_ID[key].per100g)
 
 
 def test_published_value_replaces_the_value_of_a_similar_food():

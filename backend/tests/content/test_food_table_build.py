@@ -1,11 +1,40 @@
 import pytest
 
-from app.content.food_table import Portion
-from scripts.food_table.derivation import blend_nutrients
+from app.content.food_table import Portion, load_food_table
+from scripts.food_table.derivation import blend_nutrients, load_staples
 from scripts.food_table.diet_rules import classify_food
 from scripts.food_table.portions import convert_measures, resolve_portions
 from scripts.food_table.sr28 import UsdaMeasure
 from scripts.food_table.usda_names import split_description
+
+
+@pytest.fixture(scope="module")
+def ingredient_pairs():
+    """Return (food, ingredient) for each common food that a calculated food contains."""
+    foods_by_key = {food.key: food for food in load_food_table()}
+    return [
+        (foods_by_key[key], foods_by_key[reference])
+        for key, staple in load_staples().items()
+        for reference in staple.ingredients
+        if reference in foods_by_key
+    ]
+
+
+def test_calculated_vegan_food_has_only_vegan_ingredients(ingredient_pairs):
+    ingredient_diet_types = {
+        ingredient.diet_type for food, ingredient in ingredient_pairs if food.diet_type == "vegan"
+    }
+    assert ingredient_diet_types == {"vegan"}
+
+
+def test_calculated_food_lists_the_allergens_of_its_ingredients(ingredient_pairs):
+    missing_allergens = [
+        (food.key, allergen)
+        for food, ingredient in ingredient_pairs
+        for allergen in ingredient.allergens or ()
+        if food.allergens is not None and allergen not in food.allergens
+    ]
+    assert missing_allergens == []
 
 
 def test_blend_is_scaled_to_its_yield():

@@ -85,7 +85,7 @@ def test_one_unmatched_word_is_ignored(food_index, query, expected_key):
     "query",
     [
         pytest.param("tahini with celery", id="combination"),
-        pytest.param("vegan brownie", id="restriction"),
+        pytest.param("vegan cheesecake", id="restriction"),
         pytest.param("frozen xyzzy", id="modifier without its noun"),
         pytest.param("chicken breast", id="distant spelling"),
     ],
