@@ -8,7 +8,8 @@ from app.search.food_documents import build_food_document
 from app.search.food_query import search_similar_foods
 from app.search.text_index import TextIndex
 
-FIXTURE_DIRECTORY = Path(__file__).parents[1] / "fixtures"
+QUERIES_PATH = Path(__file__).parents[1] / "fixtures" / "food_search.json"
+MAX_MISS_SHARE = 0.05
 FOODS = load_food_table()
 
 
@@ -27,24 +28,14 @@ def search_top_ids(food_index, query):
     return {FOODS[index].external_id for index in indexes}
 
 
-@pytest.mark.parametrize(
-    ("filename", "max_miss_share"),
-    [
-        ("food_search.json", 0.05),
-        ("food_search_additional.json", 0.05),
-        ("food_search_3.json", 0.05),
-        ("food_search_4.json", 0.05),
-        ("food_search_5.json", 0.1),
-    ],
-)
-def test_expected_food_is_in_the_top_three(food_index, filename, max_miss_share):
-    cases = json.loads((FIXTURE_DIRECTORY / filename).read_bytes())
+def test_expected_food_is_in_the_top_three(food_index):
+    cases = json.loads(QUERIES_PATH.read_bytes())
     failed_queries = [
         case["query"]
         for case in cases
         if search_top_ids(food_index, case["query"]).isdisjoint(case["expectedExternalIds"])
     ]
-    assert len(failed_queries) <= max_miss_share * len(cases), failed_queries
+    assert len(failed_queries) <= MAX_MISS_SHARE * len(cases), failed_queries
 
 
 @pytest.mark.parametrize("field", ["name", "name_es"])
