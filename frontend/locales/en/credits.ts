@@ -14,7 +14,7 @@ export const credits = {
     },
     fndds: {
       title: 'USDA FNDDS and FoodData Central',
-      description: 'Oat milk and soya mince. Public domain.',
+      description: 'Oat milk, soya mince, plant yogurts and some dishes and drinks. Public domain.',
     },
     iodine: { title: 'USDA, FDA and ODS-NIH', description: 'Iodine database, release 4. Public domain.' },
     ciqual: {

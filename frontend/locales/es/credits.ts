@@ -16,7 +16,8 @@ export const credits: typeof english = {
     },
     fndds: {
       title: 'USDA FNDDS y FoodData Central',
-      description: 'Bebida de avena y soja texturizada. Dominio público.',
+      description:
+        'Bebida de avena, soja texturizada, yogures vegetales y algunos platos y bebidas. Dominio público.',
     },
     iodine: {
       title: 'USDA, FDA y ODS-NIH',
