@@ -17,12 +17,20 @@ it.each([
   expect(parseFoodQuery(query)).toEqual({ foodText, quantity: { count, unit } });
 });
 
-it.each(['', '2', '100g', 'cup of', 'glass noodles', '2% milk', '7up', '0 eggs', '1,000 g rice'])(
-  'finds no quantity in "%s"',
-  (query) => {
-    expect(parseFoodQuery(query)).toEqual({ foodText: query, quantity: null });
-  },
-);
+it.each([
+  '',
+  '2',
+  '100g',
+  'cup of',
+  'glass noodles',
+  'half and half',
+  '2% milk',
+  '7up',
+  '0 eggs',
+  '1,000 g rice',
+])('finds no quantity in "%s"', (query) => {
+  expect(parseFoodQuery(query)).toEqual({ foodText: query, quantity: null });
+});
 
 function getTypedGrams(query, gramsByPortionName) {
   const portions = Object.entries(gramsByPortionName).map(([name, grams]) => ({ name, grams }));

@@ -65,6 +65,8 @@ function parseCount(word = ''): number | null {
 }
 
 function parseLeadingQuantity(words: string[]): FoodQuery | null {
+  // A count before "and" is part of a name, as in "half and half".
+  if (/^(and|&)$/i.test(words[1] ?? '')) return null;
   const count = parseCount(words[0]);
   const [firstWord, ...otherWords] = dropLinkWords(words.slice(count === null ? 0 : 1));
   // Without a count or "of", a unit word is part of a name, as in "glass noodles".
