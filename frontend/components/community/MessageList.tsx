@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, type NativeScrollEvent, StyleSheet } from 'react-native';
 
@@ -15,6 +15,7 @@ import {
 } from '../../domain/chatMessages';
 import type { Conversation } from '../../hooks/community/useConversation';
 import { Column } from '../ui/Layout';
+import { RecyclingList } from '../ui/RecyclingList';
 
 /** Prepended history leaves the visible rows where they are, and new messages scroll only a reader at the end. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
@@ -52,7 +53,7 @@ export function MessageList({
 
   return (
     <Column isFlexible onLayout={keepEndVisible}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         role="log"
         data={groupMessages(messages)}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
@@ -16,6 +15,7 @@ import { EmptyState } from '../shared/EmptyState';
 import { FoodThumbnail } from '../shared/FoodThumbnail';
 import { QueryState } from '../shared/QueryState';
 import { ListRow } from '../ui/ListRow';
+import { RecyclingList } from '../ui/RecyclingList';
 
 function CustomFoodRow({ food }: { food: CustomFoodRead }): ReactNode {
   const navigation = useNavigation();
@@ -38,7 +38,7 @@ export function CustomFoodList({ onCreate }: { onCreate: () => void }): ReactNod
   const { items, query } = useCustomFoods();
   const refreshControl = useRefreshControl(query.refetch);
   return (
-    <FlashList
+    <RecyclingList
       data={sortBy(items, (food) => deburr(food.name).toLowerCase())}
       keyExtractor={(food) => food.id}
       renderItem={({ item }) => <CustomFoodRow food={item} />}

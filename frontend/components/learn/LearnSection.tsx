@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,6 +19,7 @@ import { EmptyState } from '../shared/EmptyState';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryState } from '../shared/QueryState';
 import { Column } from '../ui/Layout';
+import { RecyclingList } from '../ui/RecyclingList';
 import { Text } from '../ui/Text';
 
 const EMPTY_FILTER: LearnFilter = { category: null, searchText: '' };
@@ -82,7 +83,7 @@ export function LearnSection(): ReactNode {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={guides}
       keyExtractor={(guide) => guide.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { RecipeCard } from './RecipeCard';
 import type { RecipeSummary } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { useRefreshControl } from '../../hooks/shared/useRefreshControl';
+import { RecyclingList } from '../ui/RecyclingList';
 
 type Props = { recipes: RecipeSummary[]; emptyState: ReactElement; onRefresh: () => Promise<unknown> };
 
@@ -13,7 +13,7 @@ type Props = { recipes: RecipeSummary[]; emptyState: ReactElement; onRefresh: ()
 export function RecipeGrid({ recipes, emptyState, onRefresh }: Props): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlashList
+    <RecyclingList
       data={recipes}
       numColumns={2}
       keyExtractor={(recipe) => recipe.id}

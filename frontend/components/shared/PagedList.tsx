@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { PagedQuery } from '../../hooks/shared/usePagedQuery';
 import { useRefreshControl } from '../../hooks/shared/useRefreshControl';
+import { RecyclingList } from '../ui/RecyclingList';
 
 type Props<Item> = {
   query: PagedQuery<Item>;
@@ -35,7 +35,7 @@ export function PagedList<Item extends { id: string | number }>({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={query.data}
       numColumns={columnCount}
       keyExtractor={(item) => String(item.id)}
