@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Page } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
@@ -45,6 +47,21 @@ test('reopens 233 lb and 5 ft 5 in unchanged', async ({ page }) => {
   await expect(getField(page, 'Height')).toHaveValue('5');
   await expect(getField(page, 'Inches')).toHaveValue('5');
   await expect(getField(page, 'Weight')).toHaveValue('233');
+});
+
+test('reopens the new weight while the weight entries load slowly', async ({ page }) => {
+  await openProfile(page);
+  await pressRow(page, 'Edit profile');
+  await fillField(page, 'Weight', '64');
+  await page.route('**/me/weight-entries', async (route) => {
+    await setTimeout(1_000);
+    await route.continue();
+  });
+  await pressButton(page, 'Save');
+
+  await pressRow(page, 'Edit profile');
+
+  await expect(getField(page, 'Weight')).toHaveValue('64');
 });
 
 test('saves other answers without changing untouched imperial measurements', async ({ page }) => {

@@ -12,6 +12,7 @@ import { useUser } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
 import { useErrorToast } from '../shared/useErrorToast';
 import { TARGETS_QUERY_KEY } from '../targets/useTargets';
+import { WEIGHT_LIST_NAME } from '../weight/useWeightEntries';
 
 type ProfileActions = {
   /** Returns the updated user, which the caller stores in the session. */
@@ -42,6 +43,8 @@ export function useProfileActions(): ProfileActions {
       const { data } = await updateProfile({ body: { ...profile, timeZone } });
       // Targets, weights, and everything that is filtered by diet or allergens depend on the profile.
       void queryClient.invalidateQueries();
+      // Edit profile starts from the latest entry, so reopening it any sooner would restore the old weight.
+      await queryClient.refetchQueries({ queryKey: [WEIGHT_LIST_NAME] }, { cancelRefetch: false });
       return data;
     },
     refreshProfile: () =>
