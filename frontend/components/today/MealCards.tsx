@@ -6,16 +6,18 @@ import type { LogEntryRead, Meal } from '../../api/generated';
 import type { CalendarDate } from '../../domain/dates';
 import { getMealEntries, MEALS } from '../../domain/logDays';
 import { useDelayedWrites } from '../../hooks/log/useDelayedWrites';
-import { useMealSuggestions } from '../../hooks/log/useMealSuggestions';
+import { type MealSuggestions, useMealSuggestions } from '../../hooks/log/useMealSuggestions';
 import { useOrderedEntries } from '../../hooks/log/useOrderedEntries';
 
-/** The other meals start below the fold, so they render after the first frame. */
+/** The suggestions and the other meals stand below the breakfast, so they render after the first frame. */
 const FIRST_FRAME_MEALS: readonly Meal[] = ['breakfast'];
+const NO_SUGGESTIONS: MealSuggestions = { previousDayEntries: [], usualFoods: [] };
 
 type Props = { date: CalendarDate; entries: LogEntryRead[] };
 
 export function MealCards({ date, entries }: Props): ReactNode {
-  const meals = useDeferredValue(MEALS, FIRST_FRAME_MEALS);
+  const isFirstFrame = useDeferredValue(false, true);
+  const meals = isFirstFrame ? FIRST_FRAME_MEALS : MEALS;
   const orderedEntries = useOrderedEntries(entries);
   const getSuggestions = useMealSuggestions(date);
   const unsyncedIds = new Set(useDelayedWrites().map((write) => write.change.itemId));
@@ -30,7 +32,7 @@ export function MealCards({ date, entries }: Props): ReactNode {
           meal={meal}
           entries={getMealEntries(orderedEntries, meal)}
           unsyncedIds={unsyncedIds}
-          suggestions={getSuggestions(meal)}
+          suggestions={isFirstFrame ? NO_SUGGESTIONS : getSuggestions(meal)}
           onEditEntry={setEditedEntry}
         />
       ))}
