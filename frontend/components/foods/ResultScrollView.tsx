@@ -22,14 +22,12 @@ export function ResultScrollView({ query, rows, header, footer }: Props): ReactN
   const maxRowCount = limit.query === query ? limit.rowCount : PAGE_SIZE;
   const renderedRows = useDeferredRows(rows.slice(0, maxRowCount));
   const scrollViewRef = useRef<ScrollView>(null);
-  const isScrolledRef = useRef(false);
 
   useEffect(() => {
-    if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    isScrolledRef.current = contentOffset.y > 0;
     const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
     if (isNearEnd && renderedRows.length === maxRowCount) {
       setLimit({ query, rowCount: maxRowCount + PAGE_SIZE });
