@@ -1,6 +1,6 @@
 /**
  * A food scores the share of its best name that the query covers, less penalties for inexact matches and
- * for its rank. Unlike MiniSearch's own score, this is comparable between indexes and with the server's.
+ * for its rank. The score is comparable between indexes and with the server's.
  */
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';

@@ -15,7 +15,7 @@ export function useQueuedWrites(): QueuedWrite[] {
 }
 
 /** The pending changes to `listName`. A write to another list does not render the caller again. */
-export function usePendingChanges<Item extends ListItem>(listName: string): ListChange<Item>[] {
+function usePendingChanges<Item extends ListItem>(listName: string): ListChange<Item>[] {
   return useStore(
     useAccountData().queue.store,
     useShallow((state) => getPendingChanges<Item>(state.writes, listName)),
